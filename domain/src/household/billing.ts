@@ -1,0 +1,67 @@
+import type { IsoDate } from '../values/dates';
+import type { Santim } from '../values/money';
+import { activeMembers } from './members';
+import { fullPremium, isLive, isSettled } from './membership';
+import type { Household, Membership } from './model';
+import { quotePremium } from './premium';
+
+function isRunning(membership: Membership, day: IsoDate): boolean {
+  return isLive(membership) && day <= membership.coverageEnd;
+}
+
+/** How far the formula for this many members lies above what the membership has been charged. */
+function unbilled(membership: Membership, memberCount: number): Santim {
+  return quotePremium(membership, membership.type, memberCount).total - fullPremium(membership);
+}
+
+function rebill(
+  household: Household,
+  day: IsoDate,
+  bill: (membership: Membership, memberCount: number) => Membership,
+): Household {
+  const memberCount = activeMembers(household).length;
+  const memberships = household.memberships.map((membership) =>
+    isRunning(membership, day) ? bill(membership, memberCount) : membership,
+  );
+  return { ...household, memberships };
+}
+
+/** Charges for a member who has just joined, where the formula asks more for them. */
+export function billAddedMember(household: Household, memberId: string, day: IsoDate): Household {
+  return rebill(household, day, (membership, memberCount) => {
+    if (unbilled(membership, memberCount) <= 0) return membership;
+    // A family that is not covered yet has no cover to protect, so it simply owes more.
+    return isSettled(membership)
+      ? { ...membership, addedMemberIds: [...membership.addedMemberIds, memberId] }
+      : { ...membership, basePremium: membership.basePremium + membership.premiumPerExtraMember };
+  });
+}
+
+/** Takes back the charge for a member who has just been removed as entered in error. */
+export function unbillMistakenMember(
+  household: Household,
+  memberId: string,
+  day: IsoDate,
+): Household {
+  return rebill(household, day, (membership, memberCount) => {
+    const { addedMemberIds, basePremium, premiumPerExtraMember } = membership;
+    if (unbilled(membership, memberCount) >= 0) return membership;
+    if (addedMemberIds.length === 0) {
+      return { ...membership, basePremium: basePremium - premiumPerExtraMember };
+    }
+    // When an original member goes, the first later dependent takes the place already paid for.
+    const relieved = addedMemberIds.includes(memberId) ? memberId : addedMemberIds[0];
+    return { ...membership, addedMemberIds: addedMemberIds.filter((id) => id !== relieved) };
+  });
+}
+
+/** The running memberships that one more dependent would cost an extra premium on. */
+export function chargesForNewMember(
+  household: Household,
+  day: IsoDate,
+): { membership: Membership; amount: Santim }[] {
+  const memberCount = activeMembers(household).length + 1;
+  return household.memberships
+    .filter((membership) => isRunning(membership, day) && unbilled(membership, memberCount) > 0)
+    .map((membership) => ({ membership, amount: membership.premiumPerExtraMember }));
+}

@@ -1,0 +1,26 @@
+import type { Household, Member } from './model';
+
+export function isActive(member: Member): boolean {
+  return member.removedReason === null;
+}
+
+export function activeMembers(household: Household): Member[] {
+  return household.members.filter(isActive);
+}
+
+/** The current head, or the last one of a household that nobody is left in. */
+export function headOf(household: Household): Member | undefined {
+  const heads = household.members.filter((member) => member.relationship === 'head');
+  return heads.find(isActive) ?? heads[heads.length - 1];
+}
+
+export function findById<T extends { id: string }>(
+  records: readonly T[],
+  id: string | null | undefined,
+): T | undefined {
+  return records.find((record) => record.id === id);
+}
+
+export function replaceById<T extends { id: string }>(records: readonly T[], record: T): T[] {
+  return records.map((other) => (other.id === record.id ? record : other));
+}

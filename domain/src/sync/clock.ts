@@ -1,0 +1,50 @@
+import { DAY_MS, MINUTE_MS } from '../values/dates';
+
+export const OFFLINE_SESSION_MS = 7 * DAY_MS;
+const DRIFT_WARNING_MS = DAY_MS;
+// Phones nudge their own clocks by this much when they find a network.
+const NUDGE_MS = 5 * MINUTE_MS;
+const IMPLAUSIBLE_LEAP_MS = 400 * DAY_MS;
+
+/** What a phone remembers about time. Moments are on the server's scale. */
+export interface ClockMemory {
+  /** Server time minus device time at the last contact. */
+  offset: number;
+  lastContact: number;
+  latestSeen: number;
+}
+
+export interface ClockReading {
+  now: number;
+  /** The device clock cannot be right, so `now` is only the latest time that was. */
+  uncertain: boolean;
+  /** Uncertain, or more than a day from the server's. */
+  warning: boolean;
+  /** More than seven days have passed since the last contact. */
+  sessionExpired: boolean;
+}
+
+export function clockAtContact(serverTime: number, deviceTime: number): ClockMemory {
+  return { offset: serverTime - deviceTime, lastContact: serverTime, latestSeen: serverTime };
+}
+
+/** Time never runs backwards here, so winding the clock back reopens neither a window nor a session. */
+export function readClock(
+  { offset, lastContact, latestSeen }: ClockMemory,
+  deviceTime: number,
+): ClockReading {
+  const drifted = Math.abs(offset) > DRIFT_WARNING_MS;
+  // An officer who was warned of drift may since have set the clock right, which voids the offset.
+  const candidates = drifted ? [deviceTime + offset, deviceTime] : [deviceTime + offset];
+  const time = candidates.find(
+    (candidate) =>
+      candidate >= latestSeen - NUDGE_MS && candidate <= latestSeen + IMPLAUSIBLE_LEAP_MS,
+  );
+  const now = Math.max(time ?? latestSeen, latestSeen);
+  return {
+    now,
+    uncertain: time === undefined,
+    warning: time === undefined || Math.abs(time - deviceTime) > DRIFT_WARNING_MS,
+    sessionExpired: now - lastContact >= OFFLINE_SESSION_MS,
+  };
+}

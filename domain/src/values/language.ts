@@ -1,0 +1,2 @@
+export const LANGUAGES = ['am', 'om', 'ti', 'en'] as const;
+export type Language = (typeof LANGUAGES)[number];

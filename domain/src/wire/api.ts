@@ -1,0 +1,129 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { DEFAULT_INCLUDED_MEMBERS, PERIOD_STATUSES } from '../period';
+import { LANGUAGES } from '../values/language';
+import { dateSchema, idSchema, instantSchema, moneySchema, versionSchema } from './fields';
+import { packedHouseholdsSchema } from './packing';
+
+export const ROLES = ['officer', 'supervisor'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const CLIENT_ID = 'cbhi-app';
+
+/** Every JSON reply carries the server's time. */
+export function replyOf<Shape extends z.ZodRawShape>(shape: Shape) {
+  return z.object({ ...shape, serverTime: instantSchema });
+}
+
+export const emptyReplySchema = replyOf({});
+export const errorReplySchema = replyOf({ error: z.string(), message: z.string() });
+
+export const profileSchema = z.object({
+  id: idSchema,
+  displayName: z.string(),
+  role: z.enum(ROLES),
+  /** A supervisor's are all of the scheme's kebeles. */
+  kebeleIds: z.array(idSchema),
+  language: z.enum(LANGUAGES),
+});
+export type Profile = z.output<typeof profileSchema>;
+
+export const tokenReplySchema = replyOf({
+  accessToken: z.string(),
+  expiresAt: instantSchema,
+  user: profileSchema,
+  /** Unique to this sign-in. It starts the phone's temporary household numbers. */
+  deviceNumber: z.int(),
+});
+export type TokenReply = z.output<typeof tokenReplySchema>;
+
+export const kebeleSchema = z.object({
+  id: idSchema,
+  schemeId: idSchema,
+  code: z.string(),
+  name: z.string(),
+  woreda: z.string(),
+  zone: z.string(),
+  region: z.string(),
+});
+export type Kebele = z.output<typeof kebeleSchema>;
+
+export const periodSettingsSchema = z.object({
+  windowStart: dateSchema,
+  windowEnd: dateSchema,
+  coverageStart: dateSchema,
+  coverageEnd: dateSchema,
+  premiumPerHousehold: moneySchema,
+  premiumPerExtraMember: moneySchema.default(0),
+  includedMembers: z.int().default(DEFAULT_INCLUDED_MEMBERS),
+  status: z.enum(PERIOD_STATUSES).default('draft'),
+});
+export const periodSchema = periodSettingsSchema.extend({
+  id: idSchema,
+  schemeId: idSchema,
+  version: versionSchema,
+});
+
+export const kebelesReplySchema = replyOf({ kebeles: z.array(kebeleSchema) });
+export const periodsReplySchema = replyOf({ periods: z.array(periodSchema) });
+
+export const cursorSchema = z.string().max(100);
+
+const page = {
+  households: packedHouseholdsSchema,
+  /** The next `since`. */
+  cursor: cursorSchema,
+  more: z.boolean(),
+  /** How many households are still to come after this page. */
+  remaining: z.int(),
+};
+export const pageReplySchema = replyOf({ ...page, epoch: z.string() });
+export type PageReply = z.output<typeof pageReplySchema>;
+
+const kebelePageSchema = z.object({ kebeleId: idSchema, ...page });
+export type KebelePage = z.output<typeof kebelePageSchema>;
+
+export const syncRequestSchema = z.object({
+  /** Read one by one, so that a malformed item fails alone. */
+  items: z.array(z.unknown()).max(LIMITS.batchItems, 'too_large'),
+  /** The epoch that the phone knows. If the server's differs, no item is taken. */
+  epoch: z.string().max(100).optional(),
+  /** The revision of the reference data that the phone holds; 0 for none. */
+  revision: versionSchema.optional(),
+  /** By kebele id. When present, the reply carries the first changes of every kebele in scope. */
+  cursors: z.record(idSchema, cursorSchema).optional(),
+});
+export type SyncRequest = z.input<typeof syncRequestSchema>;
+
+export const itemResultSchema = z.object({
+  id: z.string(),
+  state: z.enum(['synced', 'failed']),
+  error: z.string().optional(),
+  householdNumber: z.string().optional(),
+  /** Signed proof of acceptance, which the phone sends back after a restore. */
+  ack: z.string().optional(),
+  /** The supervisor's reason for a rejection. */
+  note: z.string().optional(),
+});
+export type ItemResult = z.output<typeof itemResultSchema>;
+
+const referenceSchema = z.object({
+  user: profileSchema,
+  kebeles: z.array(kebeleSchema),
+  periods: z.array(periodSchema),
+});
+export type Reference = z.output<typeof referenceSchema>;
+
+export const syncReplySchema = replyOf({
+  results: z.array(itemResultSchema),
+  epoch: z.string(),
+  /** Rises whenever the scheme's periods, kebeles, users or assignments change. */
+  revision: versionSchema.optional(),
+  /** Present when the request named another revision. */
+  reference: referenceSchema.optional(),
+  /** A page for each kebele that has changes past its cursor, or that had no cursor. */
+  pages: z.array(kebelePageSchema).optional(),
+  /** The account is closed: its items are held for the supervisor, and nothing else is returned. */
+  deactivated: z.boolean().optional(),
+});
+export type SyncReply = z.output<typeof syncReplySchema>;

@@ -1,0 +1,27 @@
+import * as z from 'zod';
+import { reasonProblem } from '../household/validation';
+import { formatMoney, parseMoney } from '../values/money';
+
+export const idSchema = z.guid();
+export const dateSchema = z.iso.date('date_invalid');
+export const instantSchema = z.iso.datetime({ offset: true });
+export const versionSchema = z.int().min(0).max(2_000_000_000);
+
+/** Only a bound on size. What a field may hold is the rules' to say, with a code of its own. */
+export const textSchema = z.string().max(2000, 'text_too_long');
+
+/** A decimal string on the wire, whole santim inside. */
+export const moneySchema = z.codec(z.string().max(20, 'amount_too_large'), z.int().min(0), {
+  decode: (text, context) => {
+    const amount = parseMoney(text);
+    if (amount.ok) return amount.value;
+    context.issues.push({ code: 'custom', message: amount.problem, input: text });
+    return z.NEVER;
+  },
+  encode: formatMoney,
+});
+
+export const reasonSchema = textSchema.check((context) => {
+  const problem = reasonProblem(context.value);
+  if (problem) context.issues.push({ code: 'custom', message: problem, input: context.value });
+});

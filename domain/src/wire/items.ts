@@ -1,0 +1,147 @@
+import * as z from 'zod';
+import { MEMBERSHIP_TYPES, RELATIONSHIPS, REMOVAL_REASONS, SEXES } from '../household/model';
+import { LIMITS } from '../limits';
+import { accept, isProblem, refuse, type Outcome, type Problem } from '../problems';
+import {
+  dateSchema,
+  idSchema,
+  instantSchema,
+  moneySchema,
+  textSchema,
+  versionSchema,
+} from './fields';
+
+const capture = {
+  capturedAt: instantSchema,
+  /** The phone's clock could not be trusted when this was captured. */
+  timeUncertain: z.boolean().optional(),
+};
+
+const memberDetails = {
+  fullName: textSchema,
+  sex: z.enum(SEXES),
+  dateOfBirth: dateSchema,
+  dobEstimated: z.boolean(),
+  relationship: z.enum(RELATIONSHIPS),
+  phone: textSchema.nullish(),
+};
+const newMember = { ...memberDetails, dobEstimated: z.boolean().optional() };
+
+const householdDetails = {
+  village: textSchema,
+  cardNumber: textSchema.nullish(),
+  lat: z.number().min(-90).max(90).nullish(),
+  lng: z.number().min(-180).max(180).nullish(),
+};
+
+const cash = { receiptNumber: textSchema.nullish(), amount: moneySchema };
+
+const membershipTerms = {
+  periodId: idSchema,
+  periodVersion: versionSchema,
+  type: z.enum(MEMBERSHIP_TYPES),
+  indigentRef: textSchema.nullish(),
+  indigentNote: textSchema.nullish(),
+  payment: z.object({ id: idSchema, ...cash }).nullish(),
+};
+
+type Edits<Fields extends Record<string, z.ZodType>> = {
+  [Field in keyof Fields]: z.ZodOptional<
+    z.ZodObject<{ from: z.ZodOptional<z.ZodUnknown>; to: Fields[Field] }>
+  >;
+};
+
+/** `{field: {from, to}}`. An unknown field is refused, since dropping it would lose an edit silently. */
+function editsOf<Fields extends Record<string, z.ZodType>>(fields: Fields) {
+  const edits = Object.entries(fields).map(([field, to]) => [
+    field,
+    z.object({ from: z.unknown().optional(), to }).optional(),
+  ]);
+  return z.strictObject(Object.fromEntries(edits) as Edits<Fields>);
+}
+
+function itemOf<
+  const Kind extends string,
+  const Table extends string,
+  const Op extends string,
+  Payload extends z.ZodRawShape,
+>(kind: Kind, table: Table, op: Op, payload: Payload) {
+  const wire = z.object({
+    id: idSchema,
+    table: z.literal(table),
+    op: z.literal(op),
+    recordId: idSchema,
+    baseVersion: versionSchema.optional(),
+    /** The failed item that this one corrects. */
+    replaces: idSchema.optional(),
+    /** The same household's item that must be accepted first. */
+    after: idSchema.optional(),
+    /** The server's earlier acknowledgement, sent back after a restore. */
+    ack: z.string().max(200).optional(),
+    payload: z.object({ ...capture, ...payload }),
+  });
+  return { kind, table, op, wire };
+}
+
+/** One item is one officer action. */
+export const ITEM_TYPES = [
+  itemOf('enroll', 'households', 'insert', {
+    kebeleId: idSchema,
+    temporaryNumber: z.string().regex(/^T-[\x21-\x7e]{1,60}$/),
+    ...householdDetails,
+    members: z
+      .array(z.object({ id: idSchema, ...newMember }))
+      .max(LIMITS.householdMembers, 'household_too_large'),
+    membership: z.object({ id: idSchema, ...membershipTerms }),
+  }),
+  itemOf('renew', 'memberships', 'insert', { householdId: idSchema, ...membershipTerms }),
+  itemOf('pay', 'payments', 'insert', { membershipId: idSchema, ...cash }),
+  itemOf('addMember', 'members', 'insert', {
+    householdId: idSchema,
+    ...newMember,
+    payment: z.object({ id: idSchema, membershipId: idSchema, ...cash }).nullish(),
+  }),
+  itemOf('updateMember', 'members', 'update', { changes: editsOf(memberDetails) }),
+  itemOf('removeMember', 'members', 'delete', {
+    reason: z.enum(REMOVAL_REASONS),
+    newHeadId: idSchema.nullish(),
+  }),
+  itemOf('updateHousehold', 'households', 'update', { changes: editsOf(householdDetails) }),
+  itemOf('discard', 'syncItems', 'delete', {}),
+] as const;
+
+type ItemType = (typeof ITEM_TYPES)[number];
+export type ActionKind = ItemType['kind'];
+type WireOf<Kind extends ActionKind> = Extract<ItemType, { kind: Kind }>['wire'];
+
+/** An item as it travels and as both sides store it. */
+export type SyncItem<Kind extends ActionKind = ActionKind> = z.input<WireOf<Kind>>;
+
+/** An item once read: its kind is known and its money is in santim. */
+export type Action<Kind extends ActionKind = ActionKind> = {
+  [Each in Kind]: z.output<WireOf<Each>> & { kind: Each };
+}[Kind];
+
+export type HouseholdAction = Action<Exclude<ActionKind, 'discard'>>;
+
+/** The first of our own codes among a schema's complaints. */
+export function problemOf(issues: readonly { message?: string }[], otherwise: Problem): Problem {
+  return issues.map((issue) => issue.message).find(isProblem) ?? otherwise;
+}
+
+export function readItem(item: unknown): Outcome<Action> {
+  const { table, op } = Object(item) as { table?: unknown; op?: unknown };
+  const type = ITEM_TYPES.find((one) => one.table === table && one.op === op);
+  if (!type) return refuse('invalid_item');
+  const parsed = type.wire.safeParse(item);
+  if (!parsed.success) return refuse(problemOf(parsed.error.issues, 'invalid_item'));
+  return accept({ ...parsed.data, kind: type.kind } as Action);
+}
+
+export function makeItem<Kind extends ActionKind>(
+  kind: Kind,
+  fields: Omit<SyncItem<Kind>, 'table' | 'op'>,
+): SyncItem<Kind> {
+  const { table, op } = ITEM_TYPES.find((one) => one.kind === kind) as ItemType;
+  return { table, op, ...fields } as SyncItem<Kind>;
+}

@@ -1,0 +1,248 @@
+import type {
+  Change,
+  Delivery,
+  Language,
+  MembershipKind,
+  MembershipType,
+  PeriodStatus,
+  Relationship,
+  RemovalReason,
+  Role,
+  Sex,
+} from '@cbhi/domain';
+
+// One set of types serves both databases: money is santim, days and moments are ISO text, and
+// booleans are 0 or 1.
+export type Bit = 0 | 1;
+
+interface InScheme {
+  schemeId: string;
+  id: string;
+}
+
+/** One row. */
+export interface InstallationTable {
+  id: 1;
+  /** New after each restore, which tells phones to resend. */
+  epoch: string;
+  /** Signs acknowledgements. */
+  secret: string;
+  isDemo: Bit;
+}
+
+export interface CountersTable {
+  name: 'household' | 'device';
+  value: number;
+  movedAt: string;
+}
+
+export interface SchemesTable {
+  id: string;
+  region: string;
+  zone: string;
+  woreda: string;
+  /** The three names without case or spacing. Unique. */
+  nameKey: string;
+  /** Raised first by every write in the scheme. The row lock orders commits, which keeps cursors safe. */
+  sequence: number;
+  /** Rises with each change to the scheme's periods, kebeles, users or assignments. Starts at 1. */
+  revision: number;
+}
+
+export interface KebelesTable extends InScheme {
+  code: string;
+  name: string;
+}
+
+export interface UsersTable extends InScheme {
+  /** Lower case. Unique. */
+  username: string;
+  passwordHash: string;
+  displayName: string;
+  role: Role;
+  language: Language;
+  deactivatedAt: string | null;
+}
+
+/** Ended rows stay, since late work is judged by them. */
+export interface AssignmentsTable extends InScheme {
+  userId: string;
+  kebeleId: string;
+  endedAt: string | null;
+  endedRevision: number | null;
+}
+
+export interface SessionsTable {
+  id: string;
+  userId: string;
+  tokenHash: string;
+  expiresAt: string;
+}
+
+export interface AuthorizationCodesTable {
+  codeHash: string;
+  userId: string;
+  codeChallenge: string;
+  redirectUri: string;
+  expiresAt: string;
+}
+
+/** In the database so that every server process counts the same guesses. */
+export interface SignInAttemptsTable {
+  keyHash: string;
+  attempts: number;
+  expiresAt: string;
+}
+
+export interface DeliveriesTable {
+  sessionId: string;
+  subject: Delivery['subject'];
+  revision: number;
+  deliveredAt: string;
+}
+
+interface TermsColumns {
+  premiumPerHousehold: number;
+  premiumPerExtraMember: number;
+  includedMembers: number;
+  coverageStart: string;
+  coverageEnd: string;
+}
+
+/** Append-only: a period is its highest version. */
+export interface PeriodVersionsTable extends InScheme, TermsColumns {
+  version: number;
+  windowStart: string;
+  windowEnd: string;
+  status: PeriodStatus;
+  revision: number;
+  savedAt: string;
+  savedBy: string;
+}
+
+export interface HouseholdsTable extends InScheme {
+  kebeleId: string;
+  householdNumber: string;
+  temporaryNumber: string;
+  cardNumber: string | null;
+  village: string;
+  lat: number | null;
+  lng: number | null;
+  createdBy: string;
+  createdAt: string;
+  updatedAt: string;
+  version: number;
+  mergedInto: string | null;
+  /** The scheme's sequence at its last change. With the id, it is the pull cursor. */
+  sequence: number;
+}
+
+interface InHousehold extends InScheme {
+  householdId: string;
+  /** Its place in its parent's list. */
+  position: number;
+}
+
+export interface MembersTable extends InHousehold {
+  kebeleId: string;
+  fullName: string;
+  sex: Sex;
+  dateOfBirth: string;
+  dobEstimated: Bit;
+  relationship: Relationship;
+  phone: string | null;
+  removedReason: RemovalReason | null;
+  mergedInto: string | null;
+}
+
+export interface MembershipsTable extends InHousehold, TermsColumns {
+  periodId: string;
+  kind: MembershipKind;
+  type: MembershipType;
+  indigentRef: string | null;
+  indigentNote: string | null;
+  basePremium: number;
+  /** Ids joined by spaces. */
+  addedMemberIds: string;
+  enrolledBy: string;
+  enrolledAt: string;
+  late: Bit;
+  cancelReason: string | null;
+}
+
+export interface PaymentsTable extends InHousehold {
+  membershipId: string;
+  periodId: string;
+  receiptNumber: string;
+  receiptKey: string;
+  amount: number;
+  receivedBy: string;
+  receivedAt: string;
+  voidReason: string | null;
+}
+
+export interface ChangeLogTable extends InScheme, Change {
+  userId: string;
+  at: string;
+}
+
+export interface DuplicateFlagsTable extends InScheme {
+  kebeleId: string;
+  memberId: string;
+  matchMemberId: string;
+  /** The two ids in order. Unique, so that a pair once kept is not flagged again. */
+  pairKey: string;
+  score: number;
+  status: 'open' | 'merged' | 'kept';
+  createdAt: string;
+  resolvedBy: string | null;
+}
+
+/** The result of every item, by its sender and id. */
+export interface SyncItemsTable extends InScheme {
+  userId: string;
+  state: 'synced' | 'failed';
+  error: string | null;
+  householdNumber: string | null;
+  ack: string | null;
+  /** The item as JSON, kept unless it was accepted, so that no cash is known to a phone alone. */
+  body: string | null;
+  receivedAt: string;
+  /** Its place in its batch. */
+  position: number;
+  replacedBy: string | null;
+  discardedAt: string | null;
+  decidedBy: string | null;
+  /** The supervisor's reason for a rejection. */
+  note: string | null;
+}
+
+export interface PhotosTable {
+  schemeId: string;
+  memberId: string;
+  jpeg: Buffer;
+  uploadedBy: string;
+  uploadedAt: string;
+}
+
+export interface Tables {
+  installation: InstallationTable;
+  counters: CountersTable;
+  schemes: SchemesTable;
+  kebeles: KebelesTable;
+  users: UsersTable;
+  assignments: AssignmentsTable;
+  sessions: SessionsTable;
+  authorizationCodes: AuthorizationCodesTable;
+  signInAttempts: SignInAttemptsTable;
+  deliveries: DeliveriesTable;
+  periodVersions: PeriodVersionsTable;
+  households: HouseholdsTable;
+  members: MembersTable;
+  memberships: MembershipsTable;
+  payments: PaymentsTable;
+  changeLog: ChangeLogTable;
+  duplicateFlags: DuplicateFlagsTable;
+  syncItems: SyncItemsTable;
+  photos: PhotosTable;
+}
