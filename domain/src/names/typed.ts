@@ -1,0 +1,34 @@
+export type NameProblem = 'name_length' | 'name_letters' | 'name_abbreviated';
+
+const MIN_LENGTH = 2;
+const MAX_LENGTH = 80;
+/** Afaan Oromo writes its glottal stop with an apostrophe (Ka'o), which keyboards type variously. */
+const WORD = /^\p{L}[\p{L}\p{M}]*(?:['‘’`´′]\p{L}[\p{L}\p{M}]*)*$/u;
+/** G/Mariam, ገ/ማርያም, W/ro and G. Mariam. */
+const ABBREVIATION = /[\p{L}\p{M}] ?[/\\]|(?:^| )\p{L}{1,3}\./u;
+
+/** The name as it is stored: what was typed, with its spacing put in order. */
+export function tidyName(typed: string): string {
+  return typed
+    .replace(/[\s፡\u200b]+/g, ' ')
+    .trim()
+    .normalize('NFC');
+}
+
+export function nameProblem(typed: string): NameProblem | null {
+  const name = tidyName(typed);
+  const length = [...name].length;
+  if (length < MIN_LENGTH || length > MAX_LENGTH) return 'name_length';
+  if (ABBREVIATION.test(name)) return 'name_abbreviated';
+  return name.split(' ').every((word) => WORD.test(word)) ? null : 'name_letters';
+}
+
+/** A child's name continues with the father's own name and his father's. */
+export function offeredChildSurname(father: string): string {
+  return tidyName(father).split(' ').slice(0, 2).join(' ');
+}
+
+export function lowerCaseWords(name: string): string[] {
+  const tidy = tidyName(name).toLowerCase();
+  return tidy === '' ? [] : tidy.split(' ');
+}
