@@ -1,6 +1,9 @@
 /** The sixth-order vowel, which Latin spellings write as i, as e or not at all. */
 export const FAINT_VOWEL = 'ə';
 
+/** The sound of ኸ, written h in Amharic names (Gezahegn) and k or kh in Tigrinya ones (Teklay). */
+export const SOFT_K = 'χ';
+
 const BLOCK_START = 0x1200;
 const SYLLABLE = /[\u1200-\u1357]/g;
 /**
@@ -8,7 +11,7 @@ const SYLLABLE = /[\u1200-\u1357]/g;
  * (ሀ ሐ ኀ, ሰ ሠ, አ ዐ, ጸ ፀ) share a spelling, and so do sounds that Latin names do not tell apart.
  */
 const CONSONANTS =
-  'h l h m s r s sh k kw k kw b v t ch h hw n gn - k kw h hw w - z zh y d d j g gw g t ch p ts ts f p'.split(
+  'h l h m s r s sh k kw k kw b v t ch h hw n gn - k kw χ hw w - z zh y d d j g gw g t ch p ts ts f p'.split(
     ' ',
   );
 const VOWELS = ['e', 'u', 'i', 'a', 'e', FAINT_VOWEL, 'o', 'wa'];
@@ -44,7 +47,8 @@ export function foldSpelling(roman: string): string {
     .replace(/p/g, 'f')
     .replace(/t[sz]/g, 's')
     .replace(/t?ch/g, 'c')
-    .replace(/([tdf])h/g, '$1')
+    .replace(/kh/g, SOFT_K)
+    .replace(/([tdfg])h/g, '$1')
     .replace(/gn|ny/g, 'n')
     .replace(/(.)\1+/g, '$1')
     .replace(/(sh)\1/g, '$1')

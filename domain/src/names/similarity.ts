@@ -1,41 +1,76 @@
 import { UNRELATED } from './spelling-cost';
 import { lowerCaseWords } from './typed';
-import { readWord, wordCost, type Word } from './word';
+import { endInOtherVowels, nearlyCovers, readWord, wordCost, type Word } from './word';
 
 export interface Name {
   /** Without case and spaces. */
   compact: string;
   words: Word[];
+  /** The first word's, kept here for dismissing most pairs at once. */
+  opening: number;
 }
 
-const MAX_PART_COST = 7;
+const MAX_COMPOUND_COST = 3;
 const MAX_NAME_COST = 16;
 /** Two parts are weaker evidence than three, so less may differ in them. */
-const MISSING_PART_COST = 8;
+const MISSING_PART_COST = 10;
 const BEST_INEXACT_SCORE = 0.98;
-const SCORE_PER_COST = 0.025;
+const SCORE_PER_COST = 0.02;
 
 export function readName(fullName: string): Name {
-  const words = lowerCaseWords(fullName);
-  return { compact: words.join(''), words: words.map(readWord) };
+  const typed = lowerCaseWords(fullName);
+  const words = typed.map(readWord);
+  return { compact: typed.join(''), words, opening: words[0]?.opening ?? 0 };
+}
+
+/** The cost of reading two words as one compound name (Gebre Mariam, Gebremariam). */
+function compoundCost(whole: Word, first: Word, second: Word | undefined): number {
+  const isPossible =
+    second !== undefined &&
+    whole.sound.length > Math.max(first.sound.length, second.sound.length) &&
+    nearlyCovers(whole.consonants, first.consonants | second.consonants) &&
+    nearlyCovers(first.consonants | second.consonants, whole.consonants);
+  if (!isPossible) return UNRELATED;
+  const cost = wordCost(whole, readWord(first.typed + second.typed));
+  return cost <= MAX_COMPOUND_COST ? cost : UNRELATED;
 }
 
 /** The cost of the names from words `i` and `j` on, once `matched` parts have agreed. */
 function remainingCost(a: Word[], b: Word[], i: number, j: number, matched: number): number {
-  const [left, right] = [a[i], b[j]];
+  const left = a[i];
+  const right = b[j];
   if (!left || !right) {
     if (!left && !right) return matched >= 3 ? 0 : MISSING_PART_COST;
     return matched >= 2 ? MISSING_PART_COST : UNRELATED;
   }
-  const cost = wordCost(left, right);
-  if (cost > MAX_PART_COST) return UNRELATED;
-  return cost + remainingCost(a, b, i + 1, j + 1, matched + 1);
+  const single = wordCost(left, right);
+  const joinedLeft = compoundCost(right, left, a[i + 1]);
+  const joinedRight = compoundCost(left, right, b[j + 1]);
+  const cost = Math.min(single, joinedLeft, joinedRight);
+  if (cost === UNRELATED) return UNRELATED;
+  if (cost === single) return cost + remainingCost(a, b, i + 1, j + 1, matched + 1);
+  if (cost === joinedLeft) return cost + remainingCost(a, b, i + 2, j + 1, matched + 1);
+  return cost + remainingCost(a, b, i + 1, j + 2, matched + 1);
+}
+
+/**
+ * Siblings often have names that differ in the last vowel. Where nothing else is spelled
+ * differently, that vowel is meant, and no mere habit of spelling.
+ */
+function areSiblings([ownA, ...restA]: Word[], [ownB, ...restB]: Word[]): boolean {
+  if (!ownA || !ownB || !endInOtherVowels(ownA, ownB)) return false;
+  if (ownA.sound.slice(0, -1) !== ownB.sound.slice(0, -1)) return false;
+  return restA.every((word, at) => {
+    const other = restB[at] ?? word;
+    return word.typed === other.typed || word.geez || other.geez;
+  });
 }
 
 export function compareNames(a: Name, b: Name): number {
+  if ((a.opening & b.opening) === 0) return 0;
   if (a.compact === b.compact) return 1;
   const cost = remainingCost(a.words, b.words, 0, 0, 0);
-  if (cost > MAX_NAME_COST) return 0;
+  if (cost > MAX_NAME_COST || areSiblings(a.words, b.words)) return 0;
   return Math.round((BEST_INEXACT_SCORE - cost * SCORE_PER_COST) * 100) / 100;
 }
 

@@ -10,7 +10,10 @@ const SWAPS: [letters: string, cost: number][] = [
   ['əi', 0],
   ['əe', 0],
   ['iy', 0],
+  ['χk', 0],
+  ['χh', 0],
   ['ei', 1],
+  ['eo', 3],
   ['əu', 2],
   ['ae', 2],
   ['ou', 2],
@@ -20,36 +23,64 @@ const SWAPS: [letters: string, cost: number][] = [
   ['sz', 4],
   ['jz', 4],
 ];
-const SWAP_COSTS = new Map(
-  SWAPS.flatMap(([letters, cost]) => [
-    [letters, cost],
-    [[...letters].reverse().join(''), cost],
-  ]),
-);
 const OTHER_VOWEL = 4;
 
-function gapCost(letter: string): number {
-  return GAP_COSTS[letter] ?? UNRELATED;
+/** The letters above, numbered so that the inner loop reads arrays. All others come after them. */
+const LETTERS = [...new Set([...VOWELS, ...SWAPS.flatMap(([letters]) => [...letters])])];
+const GAP_TABLE = LETTERS.map((letter) => GAP_COSTS[letter] ?? UNRELATED);
+const SWAP_TABLE = LETTERS.map((a) =>
+  LETTERS.map((b) => {
+    const listed = SWAPS.find(([letters]) => letters === a + b || letters === b + a);
+    return listed?.[1] ?? (VOWELS.includes(a) && VOWELS.includes(b) ? OTHER_VOWEL : UNRELATED);
+  }),
+);
+
+export function numberLetters(sound: string): number[] {
+  return [...sound].map((letter) =>
+    LETTERS.includes(letter) ? LETTERS.indexOf(letter) : LETTERS.length + letter.charCodeAt(0),
+  );
 }
 
-function swapCost(a: string, b: string): number {
+function gapCost(letter: number): number {
+  return letter < LETTERS.length ? GAP_TABLE[letter]! : UNRELATED;
+}
+
+function swapCost(a: number, b: number): number {
   if (a === b) return 0;
-  const bothVowels = VOWELS.includes(a) && VOWELS.includes(b);
-  return SWAP_COSTS.get(a + b) ?? (bothVowels ? OTHER_VOWEL : UNRELATED);
+  return a < LETTERS.length && b < LETTERS.length ? SWAP_TABLE[a]![b]! : UNRELATED;
 }
 
-/** An edit distance in which vowels are cheap and consonants, which carry a name, are not. */
-export function spellingCost(a: string, b: string): number {
-  let above = [0];
-  for (let j = 0; j < b.length; j++) above.push(above[j]! + gapCost(b.charAt(j)));
-  for (let i = 0; i < a.length; i++) {
-    const gap = gapCost(a.charAt(i));
-    const row = [above[0]! + gap];
+const INTERCHANGEABLE_STARTS = ['aeiə', 'ou', 'ck', 'khχ'];
+
+/** The letters that another spelling of this word may start with. Alem and Lemma are two names. */
+export function startingLetters(sound: string): string {
+  const first = sound.charAt(0);
+  return first + INTERCHANGEABLE_STARTS.filter((group) => group.includes(first)).join('');
+}
+
+/**
+ * An edit distance in which vowels are cheap and consonants, which carry a name, are not.
+ * Past `limit` it is `UNRELATED`.
+ */
+export function spellingCost(a: number[], b: number[], limit: number): number {
+  const row = [0];
+  for (let j = 0; j < b.length; j++) row.push(row[j]! + gapCost(b[j]!));
+  for (const letter of a) {
+    const gap = gapCost(letter);
+    let diagonal = row[0]!;
+    let cheapest = (row[0] = diagonal + gap);
     for (let j = 0; j < b.length; j++) {
-      const swapped = above[j]! + swapCost(a.charAt(i), b.charAt(j));
-      row.push(Math.min(swapped, above[j + 1]! + gap, row[j]! + gapCost(b.charAt(j))));
+      const above = row[j + 1]!;
+      const cost = Math.min(
+        diagonal + swapCost(letter, b[j]!),
+        above + gap,
+        row[j]! + gapCost(b[j]!),
+      );
+      row[j + 1] = cost;
+      diagonal = above;
+      cheapest = Math.min(cheapest, cost);
     }
-    above = row;
+    if (cheapest > limit) return UNRELATED;
   }
-  return above[b.length]!;
+  return row[b.length]! <= limit ? row[b.length]! : UNRELATED;
 }

@@ -1,4 +1,5 @@
 import { offeredChildSurname } from '../names';
+import { shiftDate } from '../values/dates';
 import { AMHARIC, OROMO, TIGRINYA, type GivenName, type NamingTradition } from './sample-names';
 
 export interface SamplePerson {
@@ -14,7 +15,6 @@ export interface SamplePeople {
   household(size: number): SamplePerson[];
 }
 
-const DAY_MS = 86_400_000;
 const YEAR_DAYS = 365.25;
 const YOUNGEST_PARENT = 19;
 const OLDEST_CHILD = 17;
@@ -40,8 +40,7 @@ export function createSamplePeople(
   const skewed = <T>(items: T[]): T => items[Math.floor(random() ** 1.6 * items.length)]!;
 
   function born(age: number): string {
-    const days = Math.ceil(age * YEAR_DAYS);
-    return new Date(Date.parse(today) - days * DAY_MS).toISOString().slice(0, 10);
+    return shiftDate(today, -Math.ceil(age * YEAR_DAYS), 'day');
   }
 
   function household(size: number): SamplePerson[] {
