@@ -1,0 +1,79 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space } from '@/constants/theme';
+import { createStyles, useTheme } from '@/hooks/useTheme';
+import { Disc } from './Disc';
+import { ScrollBody } from './ScrollBody';
+
+interface PageProps {
+  /** A TopRow. It scrolls away with the body, which leaves more room above a keyboard. */
+  top?: ReactNode;
+  children?: ReactNode;
+  /** Stays at the foot, above the keyboard. */
+  footer?: ReactNode;
+  /** False when the body holds a list that scrolls by itself. */
+  scroll?: boolean;
+  testID?: string;
+}
+
+export function Page({ top, children, footer, scroll = true, testID }: PageProps): ReactElement {
+  const styles = useStyles();
+  const [teal, blue, green] = useTheme().colors.pageDiscs;
+  const insets = useSafeAreaInsets();
+  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottom = aboveTabBar ? 0 : insets.bottom;
+  const safe = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: bottom,
+  };
+
+  return (
+    // Android draws edge to edge and does not resize for the keyboard, so both systems need padding.
+    // The keyboard covers the bottom inset, which the offset gives back.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.page}>
+      <View style={styles.backdrop}>
+        <Disc color={teal} diameter={220} top={-70} right={-50} />
+        <Disc color={blue} diameter={220} top={280} left={-110} />
+        <Disc color={green} diameter={260} bottom={-40} right={-90} />
+      </View>
+      <View role="main" testID={testID} style={[styles.fill, safe]}>
+        {scroll ? (
+          <ScrollBody style={[styles.column, styles.body, styles.end]}>
+            {top}
+            {children}
+          </ScrollBody>
+        ) : (
+          <View style={[styles.fill, styles.column, styles.body]}>
+            {top}
+            {children}
+          </View>
+        )}
+        {!!footer && (
+          <View style={styles.footer}>
+            <View style={[styles.column, styles.footerContent]}>{footer}</View>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  backdrop: { ...StyleSheet.absoluteFillObject, overflow: 'hidden' },
+  fill: { flex: 1 },
+  column: {
+    width: '100%',
+    maxWidth: size.pageWidth,
+    alignSelf: 'center',
+    paddingHorizontal: space.md,
+  },
+  body: { gap: space.md, paddingTop: space.sm },
+  end: { paddingBottom: space.lg },
+  footer: { borderTopWidth: 1, borderTopColor: colors.hairline },
+  footerContent: { gap: space.sm, paddingVertical: space.sm },
+}));

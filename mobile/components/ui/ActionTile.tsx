@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { radius, space, type Tone } from '@/constants/theme';
+import { createStyles, SurfacePalette } from '@/hooks/useTheme';
+import { Icon, IconBadge, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ActionTileProps {
+  icon: IconName;
+  title: string;
+  onPress: () => void;
+  caption?: string;
+  figure?: string | number;
+  tone?: Tone;
+  /** The screen's main action: solid, and a row to itself. */
+  main?: boolean;
+  disabled?: boolean;
+  testID?: string;
+}
+
+const NARROWEST_TILE = 140;
+
+/** Inside a Row, tiles sit two abreast, and stack when the user's text is large. */
+export function ActionTile({
+  icon,
+  title,
+  caption,
+  figure,
+  tone,
+  main,
+  ...rest
+}: ActionTileProps): ReactElement {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const words = (
+    <View style={styles.words}>
+      <Text variant={main ? 'heading' : 'strong'}>{title}</Text>
+      {!!caption && (
+        <Text variant="small" color="muted">
+          {caption}
+        </Text>
+      )}
+    </View>
+  );
+
+  if (main) {
+    return (
+      <Touchable {...rest} style={[styles.tile, styles.main]}>
+        <SurfacePalette value="daylight">
+          <IconBadge name={icon} tone={tone ?? 'success'} />
+          {words}
+        </SurfacePalette>
+        <View style={styles.go}>
+          <SurfacePalette value="navy">
+            <Icon name="arrow-forward" />
+          </SurfacePalette>
+        </View>
+      </Touchable>
+    );
+  }
+  return (
+    <Touchable
+      {...rest}
+      style={[styles.tile, styles.plain, { flexBasis: NARROWEST_TILE * fontScale }]}
+    >
+      <View style={styles.head}>
+        <IconBadge name={icon} tone={tone} />
+        {figure !== undefined && <Text variant="figure">{figure}</Text>}
+      </View>
+      {words}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  tile: {
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+  },
+  plain: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch', backgroundColor: colors.card },
+  main: {
+    width: '100%',
+    minHeight: 88,
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.paper,
+  },
+  head: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  words: { flexGrow: 1, flexShrink: 1 },
+  go: { padding: space.sm, borderRadius: radius.round, backgroundColor: colors.tileButton },
+}));

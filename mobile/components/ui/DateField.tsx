@@ -1,0 +1,146 @@
+import { useId, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { useRevealField } from '@/components/layout/ScrollBody';
+import { space } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { useTheme } from '@/hooks/useTheme';
+import { CalendarButton } from '@/platform/CalendarButton';
+import { BOX_LENGTH, DATE_BOXES, digitsOf, isFilled, readBox, type DateBox } from './dateEntry';
+import { FieldNote } from './FieldNote';
+import { Icon } from './Icon';
+import { InputBox } from './InputBox';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useDateEntry, type DateChange } from './useDateEntry';
+
+export interface DateFieldHandle {
+  focus: () => void;
+}
+
+interface DateFieldProps {
+  label: string;
+  /** A Gregorian YYYY-MM-DD, whichever calendar it is typed in. */
+  value: string | null;
+  onChange: DateChange;
+  /** The last digit of a real date was typed, or Return pressed in the year: move the focus on. */
+  onDone?: () => void;
+  /** Follows the date in words, such as the age that it gives. */
+  hint?: string;
+  error?: string | null;
+  ref?: Ref<DateFieldHandle>;
+  testID?: string;
+}
+
+export function DateField({
+  label,
+  value,
+  onChange,
+  onDone,
+  hint,
+  error,
+  ref,
+  testID,
+}: DateFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { colors } = useTheme();
+  const { calendar, digits, date, enter, switchCalendar } = useDateEntry(value, onChange);
+  const [typing, setTyping] = useState(false);
+  const noteId = useId();
+  const field = useRef<View>(null);
+  const inputs = useRef<(TextInput | null)[]>([]);
+  const reveal = useRevealField();
+  useImperativeHandle(ref, () => ({ focus: () => inputs.current[0]?.focus() }), []);
+
+  function moveOn(index: number): void {
+    const next = inputs.current[index + 1];
+    if (next) next.focus();
+    else onDone?.();
+  }
+
+  function type(box: DateBox, index: number, typed: string): void {
+    const read = readBox(box, typed);
+    const entered = enter({ ...digits, [box]: read.digits });
+    if (read.finished && (box !== 'year' || entered)) moveOn(index);
+  }
+
+  const filled = isFilled(digits);
+  const impossible = filled && !date ? t(`date.noSuchDay.${calendar}`) : null;
+  // A date that is still being typed is not wrong yet.
+  const shownError = impossible ?? (typing && !filled ? null : error);
+  const note = [date && format.date(date, calendar), hint].filter(Boolean).join(' · ');
+  const calendarName = t(`date.calendar.${calendar}`);
+
+  return (
+    <View ref={field} collapsable={false} role="group" aria-label={label} testID={testID}>
+      <View style={styles.head}>
+        <Text variant="strong">{label}</Text>
+        <Touchable
+          aria-label={t('date.switchCalendar', { calendar: calendarName })}
+          onPress={switchCalendar}
+          style={styles.calendar}
+        >
+          <Icon name="swap-horizontal" size={18} color={colors.link} />
+          <Text variant="label" color="link">
+            {calendarName}
+          </Text>
+        </Touchable>
+      </View>
+      <View style={styles.boxes}>
+        {DATE_BOXES.map((box, index) => (
+          <View key={box} style={box === 'year' ? styles.wide : styles.narrow}>
+            <InputBox
+              ref={(input) => {
+                inputs.current[index] = input;
+              }}
+              aria-label={t(`date.${box}`)}
+              accessibilityHint={shownError || `${label}, ${calendarName}`}
+              placeholder={t(`date.${box}`)}
+              noteId={shownError || note ? noteId : undefined}
+              invalid={!!shownError}
+              inputMode="numeric"
+              returnKeyType="next"
+              maxLength={BOX_LENGTH[box]}
+              maxFontSizeMultiplier={1.4}
+              selectTextOnFocus
+              value={digits[box]}
+              onChangeText={(typed) => type(box, index, typed)}
+              onSubmitEditing={() => moveOn(index)}
+              onKeyPress={({ nativeEvent }) => {
+                if (nativeEvent.key === 'Backspace' && digits[box] === '')
+                  inputs.current[index - 1]?.focus();
+              }}
+              onFocus={() => {
+                setTyping(true);
+                reveal(field);
+              }}
+              onBlur={() => setTyping(false)}
+              style={styles.digits}
+            />
+          </View>
+        ))}
+        {calendar === 'gregorian' && (
+          <CalendarButton value={date} onPick={(picked) => enter(digitsOf(picked, calendar))} />
+        )}
+      </View>
+      <FieldNote id={noteId} hint={note} error={shownError} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    marginTop: -space.sm,
+  },
+  calendar: { flexDirection: 'row', alignItems: 'center', gap: space.xxs, maxWidth: '100%' },
+  boxes: { flexDirection: 'row', gap: space.xs, marginBottom: space.xs },
+  narrow: { flex: 4 },
+  wide: { flex: 5 },
+  digits: { textAlign: 'center', paddingHorizontal: 2 },
+});

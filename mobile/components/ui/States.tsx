@@ -1,0 +1,86 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { space, type Tone } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { Button, type ButtonProps } from './Button';
+import { IconBadge, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: ButtonProps;
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.state}>
+      <IconBadge name={icon} tone={tone} />
+      <Text variant="heading" center>
+        {title}
+      </Text>
+      {!!message && (
+        <Text color="muted" center>
+          {message}
+        </Text>
+      )}
+      {action && <Button {...action} style={styles.action} />}
+      {children}
+    </View>
+  );
+}
+
+export function LoadingState({ label }: { label?: string }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View role="status" style={styles.state}>
+      <ActivityIndicator aria-hidden size="large" color={colors.link} />
+      <Text color="muted" center>
+        {label ?? t('common.loading')}
+      </Text>
+    </View>
+  );
+}
+
+interface ErrorStateProps {
+  title?: string;
+  message?: string;
+  onRetry?: () => void;
+}
+
+export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View role="alert">
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="danger"
+        title={title ?? t('common.somethingWrong')}
+        message={message}
+        action={onRetry && { label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.lg,
+    paddingHorizontal: space.md,
+  },
+  action: { alignSelf: 'stretch', marginTop: space.xs },
+});

@@ -1,0 +1,58 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, size, space, themes } from '@/constants/theme';
+import { createStyles, SurfacePalette } from '@/hooks/useTheme';
+import { useToast } from '@/stores/toast';
+import { IconBadge } from './Icon';
+import { TONE_ICONS } from './Notice';
+import { Text } from './Text';
+
+const SHOWN_MS = 4000;
+
+/** At the top, clear of the keyboard and the main button. Taps pass through it. */
+export function ToastHost(): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const shown = useToast((state) => state.shown);
+  useEffect(() => {
+    if (!shown) return;
+    AccessibilityInfo.announceForAccessibility(shown.message);
+    const timer = setTimeout(() => useToast.setState({ shown: null }), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [shown]);
+
+  return (
+    <View role="status" style={[styles.host, { top: top + space.xs }]}>
+      {shown && (
+        <View style={styles.toast}>
+          <SurfacePalette value="daylight">
+            <IconBadge name={TONE_ICONS[shown.tone]} tone={shown.tone} />
+            <Text variant="strong">{shown.message}</Text>
+          </SurfacePalette>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  host: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: size.dialogWidth,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.sm,
+    borderRadius: radius.notice,
+    backgroundColor: themes.daylight.colors.sheet,
+    boxShadow: `0 6px 24px -6px ${colors.scrim}`,
+  },
+}));

@@ -1,0 +1,36 @@
+import { addisDay, addisTime, displayMoney, toCalendar, type Calendar } from '@cbhi/domain';
+import type { TFunction } from 'i18next';
+
+const MONTHS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '10', '11', '12'] as const;
+const MONTH_LABELS = {
+  gregorian: MONTHS.map((month) => `date.gregorianMonths.${month}` as const),
+  ethiopian: [...MONTHS, '13' as const].map((month) => `date.ethiopianMonths.${month}` as const),
+};
+
+export interface Format {
+  /** "30 Jun 2025" or "23 Sene 2017 E.C.", in the user's calendar unless one is named. */
+  date: (iso: string, calendar?: Calendar) => string;
+  /** In Addis Ababa time, from epoch milliseconds or an ISO instant. */
+  dateTime: (instant: number | string) => string;
+  money: (santim: number) => string;
+}
+
+export function createFormat(t: TFunction, usualCalendar: Calendar): Format {
+  function date(iso: string, calendar = usualCalendar): string {
+    const { year, month, day } = toCalendar(iso, calendar);
+    return t(`date.written.${calendar}`, {
+      day,
+      month: t(MONTH_LABELS[calendar][month - 1]!),
+      year,
+    });
+  }
+
+  return {
+    date,
+    dateTime(instant) {
+      const ms = new Date(instant).getTime();
+      return t('date.withTime', { date: date(addisDay(ms)), time: addisTime(ms) });
+    },
+    money: (santim) => t('common.money', { amount: displayMoney(santim) }),
+  };
+}

@@ -1,0 +1,3 @@
+const still = (): void => {};
+
+export const haptics = { select: still, success: still, error: still };

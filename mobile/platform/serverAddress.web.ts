@@ -1,0 +1,1 @@
+export const builtInServerUrl: string = window.location.origin;

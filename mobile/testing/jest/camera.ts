@@ -1,0 +1,28 @@
+import { randomUUID } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { device } from './device';
+
+const EMPTY_JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
+
+function newPicture(): string {
+  const uri = join(device.documents, `${randomUUID()}.jpg`);
+  writeFileSync(uri, EMPTY_JPEG);
+  return uri;
+}
+
+export const imagePicker = {
+  CameraType: { back: 'back' },
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchCameraAsync: jest.fn(async () => ({
+    assets: [{ uri: newPicture(), width: 3000, height: 4000 }],
+  })),
+  getPendingResultAsync: jest.fn(async () => null),
+};
+
+const image = { saveAsync: async () => ({ uri: newPicture() }) };
+
+export const imageManipulator = {
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: { manipulate: () => ({ resize: () => ({ renderAsync: async () => image }) }) },
+};

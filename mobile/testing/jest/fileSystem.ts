@@ -1,0 +1,27 @@
+import * as fs from 'node:fs';
+import { join } from 'node:path';
+import { device } from './device';
+
+// The part of expo-file-system that the app uses, on a temporary folder.
+
+export const Paths = { document: device.documents };
+
+export class File {
+  uri: string;
+
+  constructor(...parts: string[]) {
+    this.uri = join(...parts);
+  }
+
+  get exists(): boolean {
+    return fs.existsSync(this.uri);
+  }
+
+  bytes = async (): Promise<Uint8Array> => new Uint8Array(fs.readFileSync(this.uri));
+  delete = (): void => fs.rmSync(this.uri);
+  move = (target: File): void => fs.renameSync(this.uri, target.uri);
+}
+
+export class Directory extends File {
+  create = (): void => void fs.mkdirSync(this.uri, { recursive: true });
+}
