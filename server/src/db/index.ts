@@ -1,0 +1,4 @@
+export * from './database';
+export * from './rows';
+export type * from './tables';
+export * from './transactions';

@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import type { Database } from './database';
+import { createTables } from './migrations/0001-tables';
+
+export type Engine = 'postgres' | 'sqlite';
+
+/** Append only: a migration's place here is its version. */
+const MIGRATIONS = [createTables];
+const MIGRATION_LOCK = 0x63626869;
+
+/**
+ * One transaction under one lock, so a crash leaves nothing half made and a second process waits.
+ * Kysely's own migrator gives SQLite neither.
+ */
+export async function migrate(db: Database, engine: Engine): Promise<void> {
+  await db.transaction().execute(async (trx) => {
+    if (engine === 'postgres') {
+      await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK}, hashtext(current_schema()))`.execute(
+        trx,
+      );
+    }
+    await sql`create table if not exists migrations (version integer primary key)`.execute(trx);
+    const { rows: applied } = await sql`select version from migrations`.execute(trx);
+    if (applied.length > MIGRATIONS.length) {
+      throw new Error('This database was made by a newer version of cbhi. Upgrade to open it.');
+    }
+    for (const [index, migration] of MIGRATIONS.entries()) {
+      if (index < applied.length) continue;
+      await migration(trx, engine);
+      await sql`insert into migrations (version) values (${index + 1})`.execute(trx);
+    }
+  });
+}

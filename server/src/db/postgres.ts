@@ -1,0 +1,27 @@
+import { PostgresDialect, type Dialect } from 'kysely';
+import pg from 'pg';
+
+const POOL_SIZE = 10;
+const CONNECT_TIMEOUT_MS = 20_000;
+/** A process that hangs inside a transaction would otherwise hold its scheme's lock for ever. */
+const IDLE_IN_TRANSACTION_MS = 60_000;
+
+export function postgresDialect(url: string): Dialect {
+  // Counts and sums of santim are far below 2^53.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_MS,
+    types,
+  });
+  // Unheard, a dropped connection ends the process. The pool replaces it, and a query on it rejects.
+  const ignore = (): void => {};
+  pool.on('error', ignore);
+  pool.on('connect', (client) => client.on('error', ignore));
+  return new PostgresDialect({ pool });
+}

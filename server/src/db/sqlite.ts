@@ -1,0 +1,58 @@
+import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import Sqlite from 'better-sqlite3';
+import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
+import type { DatabaseConnection, Dialect, Driver, TransactionSettings } from 'kysely';
+
+const BUSY_TIMEOUT_MS = 15_000;
+const WAL_ATTEMPTS = 50;
+const WAL_RETRY_MS = 100;
+
+/** A deferred transaction that later writes fails at once if another process wrote first. */
+class ImmediateDriver extends SqliteDriver {
+  override async beginTransaction(
+    connection: DatabaseConnection,
+    settings?: TransactionSettings,
+  ): Promise<void> {
+    const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
+    await connection.executeQuery(CompiledQuery.raw(begin));
+  }
+}
+
+class ImmediateDialect extends SqliteDialect {
+  constructor(private readonly database: Sqlite.Database) {
+    super({ database });
+  }
+
+  override createDriver(): Driver {
+    return new ImmediateDriver({ database: this.database });
+  }
+}
+
+/** SQLite skips the busy timeout when two processes switch a new file to WAL at once. */
+async function switchToWal(database: Sqlite.Database): Promise<void> {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      database.pragma('journal_mode = WAL');
+      return;
+    } catch (error) {
+      const busy = error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+      if (!busy || attempt === WAL_ATTEMPTS) throw error;
+      await sleep(WAL_RETRY_MS);
+    }
+  }
+}
+
+export async function sqliteDialect(file: string): Promise<Dialect> {
+  // Private to the owner. SQLite gives its WAL files the same permissions.
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  if (!existsSync(file)) closeSync(openSync(file, 'a', 0o600));
+
+  const database = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
+  await switchToWal(database);
+  // WAL alone does not flush each commit, and an acknowledged item must survive a power cut.
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  return new ImmediateDialect(database);
+}

@@ -1,0 +1,37 @@
+import { toInstant } from '@cbhi/domain';
+import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import * as z from 'zod';
+import { explain, failureOf } from './errors';
+
+function stamped(body: unknown, now: number): object {
+  return { ...(body as object), serverTime: toInstant(now) };
+}
+
+/** Requests are decoded and replies encoded by their zod schemas, and every failure has one shape. */
+export function shapeReplies(app: FastifyInstance, now: () => number): void {
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (body) =>
+        JSON.stringify(z.encode(schema, body)),
+  );
+  app.addHook('preSerialization', async (_request, _reply, body) => stamped(body, now()));
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+
+  app.setNotFoundHandler((_request, reply) => reply.code(404).send(failureOf('not_found').body));
+  app.setErrorHandler<FastifyError>((error, request, reply) => {
+    const { status, body } = explain(error);
+    if (status >= 500) request.log.error({ err: error }, 'request failed');
+    if (status === 401) reply.header('www-authenticate', 'Bearer');
+    return reply.code(status).type('application/json').send(body);
+  });
+}
+
+/** For a URL that the router cannot read, which no hook sees. */
+export function refuseUnroutable(reply: FastifyReply, now: number): void {
+  const { status, body } = failureOf('invalid_request');
+  reply.code(status).header('cache-control', 'no-store').send(stamped(body, now));
+}

@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import {
+  firstProblem,
+  periodProblems,
+  periodSettingsSchema,
+  RefusedError,
+  toInstant,
+} from '@cbhi/domain';
+import type { Period, PeriodSettings, PeriodVersion, Role } from '@cbhi/domain';
+import { bumpRevision, inScheme, type Database, type SchemesTable } from '../db';
+
+const SETTINGS = periodSettingsSchema.keyof().options;
+
+/** A whole new period, or changes to the one with this id. */
+export type PeriodChange =
+  | (PeriodSettings & { id?: undefined; version?: undefined })
+  | (Partial<PeriodSettings> & { id: string; version?: number });
+
+/** Oldest first. */
+export async function loadPeriodVersions(db: Database, schemeId: string): Promise<PeriodVersion[]> {
+  const rows = await db
+    .selectFrom('periodVersions')
+    .select(['id', 'schemeId', 'version', 'revision', 'savedAt', ...SETTINGS])
+    .where('schemeId', '=', schemeId)
+    .orderBy('revision')
+    .execute();
+  return rows.map((row) => ({ ...row, savedAt: Date.parse(row.savedAt) }));
+}
+
+async function currentPeriods(db: Database, schemeId: string): Promise<Period[]> {
+  const latest = new Map<string, Period>();
+  for (const { revision, savedAt, ...period } of await loadPeriodVersions(db, schemeId)) {
+    latest.set(period.id, period);
+  }
+  return [...latest.values()].sort((a, b) => (a.windowStart < b.windowStart ? 1 : -1));
+}
+
+/** The latest window first. Only a supervisor sees drafts. */
+export async function loadPeriods(
+  db: Database,
+  { schemeId, role }: { schemeId: string; role: Role },
+): Promise<Period[]> {
+  const periods = await currentPeriods(db, schemeId);
+  return periods.filter((period) => role === 'supervisor' || period.status !== 'draft');
+}
+
+function membershipsIn(trx: Database, { schemeId, id }: Period) {
+  return trx
+    .selectFrom('memberships')
+    .select('householdId')
+    .where('schemeId', '=', schemeId)
+    .where('periodId', '=', id);
+}
+
+/** Everyone in a period has its coverage, and phones learn of the change by their next pull. */
+async function moveCoverage(trx: Database, scheme: SchemesTable, period: Period): Promise<void> {
+  await trx
+    .updateTable('memberships')
+    .set({ coverageStart: period.coverageStart, coverageEnd: period.coverageEnd })
+    .where('schemeId', '=', scheme.id)
+    .where('periodId', '=', period.id)
+    .execute();
+  await trx
+    .updateTable('households')
+    .set((eb) => ({ sequence: scheme.sequence, version: eb('version', '+', 1) }))
+    .where('schemeId', '=', scheme.id)
+    .where('id', 'in', membershipsIn(trx, period))
+    .execute();
+}
+
+export function savePeriod(
+  db: Database,
+  { schemeId, userId }: { schemeId: string; userId: string },
+  change: PeriodChange,
+  now: number,
+): Promise<Period> {
+  return inScheme(db, schemeId, async (trx, scheme) => {
+    const periods = await currentPeriods(trx, schemeId);
+    const before = periods.find((period) => period.id === change.id);
+    if (change.id !== undefined && !before) throw new RefusedError('not_found');
+
+    const settings = Object.fromEntries(
+      SETTINGS.map((field) => [field, change[field] ?? before?.[field]]),
+    ) as unknown as PeriodSettings;
+    // Ahead of the version check, so that a save repeated after a lost reply succeeds.
+    if (before && SETTINGS.every((field) => settings[field] === before[field])) return before;
+    if (change.version !== undefined && change.version !== before?.version) {
+      throw new RefusedError('stale_version');
+    }
+    const others = periods.filter((period) => period !== before);
+    const problem = firstProblem(periodProblems(settings, others));
+    if (problem) throw new RefusedError(problem);
+    if (before && settings.status === 'draft') {
+      const used = await membershipsIn(trx, before).limit(1).executeTakeFirst();
+      if (used) throw new RefusedError('period_in_use');
+    }
+
+    const id = before?.id ?? randomUUID();
+    const period = { ...settings, id, schemeId, version: (before?.version ?? 0) + 1 };
+    const revision = await bumpRevision(trx, schemeId);
+    await trx
+      .insertInto('periodVersions')
+      .values({ ...period, revision, savedAt: toInstant(now), savedBy: userId })
+      .execute();
+    const moved =
+      before &&
+      (before.coverageStart !== period.coverageStart || before.coverageEnd !== period.coverageEnd);
+    if (moved) await moveCoverage(trx, scheme, period);
+    return period;
+  });
+}

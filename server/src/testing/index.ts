@@ -1,0 +1,93 @@
+import type { Authorization, TokenReply } from '@cbhi/domain';
+import type { FastifyInstance } from 'fastify';
+import { openDatabase, type Database, type DatabaseTarget } from '../db';
+import { buildApp, type AppOptions } from '../http/app';
+import { findUser, openSession } from '../users';
+import { createScratchDatabase } from './database';
+import { authorize, call, exchangeCode, type CallOptions, type TestReply } from './requests';
+import { seedDatabase, TEST_PASSWORD, type Seed } from './seed';
+
+export * from './database';
+export * from './requests';
+export * from './seed';
+
+export const TEST_START = Date.parse('2027-01-06T07:00:00Z');
+
+export interface TestServerOptions extends Omit<AppOptions, 'db' | 'now'> {
+  /** Where the clock stands until it is moved. */
+  startAt?: number;
+}
+
+export interface TestClock {
+  now(): number;
+  set(time: number): void;
+  advance(ms: number): void;
+}
+
+export interface TestServer extends Seed {
+  url: string;
+  app: FastifyInstance;
+  db: Database;
+  target: DatabaseTarget;
+  clock: TestClock;
+  /** A new sign-in that skips the page and its password hashing. */
+  session(username: string): Promise<Omit<TokenReply, 'serverTime'>>;
+  token(username: string): Promise<string>;
+  /** A code from the real page, not yet exchanged. */
+  authorize(username: string, password?: string): Promise<Authorization>;
+  /** A new sign-in through the real page and token route. */
+  signIn(username: string, password?: string): Promise<TokenReply>;
+  call<Body = Record<string, unknown>>(
+    method: string,
+    path: string,
+    options?: CallOptions,
+  ): Promise<TestReply<Body>>;
+  close(): Promise<void>;
+}
+
+function createClock(start: number): TestClock {
+  let time = start;
+  return {
+    now: () => time,
+    set: (to) => void (time = to),
+    advance: (ms) => void (time += ms),
+  };
+}
+
+/** The real server on a free loopback port, over a fresh seeded database. */
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  const { startAt = TEST_START, ...settings } = options;
+  const clock = createClock(startAt);
+  const { target, drop } = await createScratchDatabase();
+  const db = await openDatabase(target);
+  const seed = await seedDatabase(db, startAt);
+  const app = await buildApp({ rateLimit: 1_000_000, ...settings, db, now: clock.now });
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+
+  const server: TestServer = {
+    ...seed,
+    url,
+    app,
+    db,
+    target,
+    clock,
+    async session(username) {
+      const user = await findUser(db, username);
+      if (!user) throw new Error(`No user is named ${username}`);
+      return openSession(db, user.id, clock.now());
+    },
+    token: async (username) => (await server.session(username)).accessToken,
+    authorize: (username, password = TEST_PASSWORD) => authorize(url, username, password),
+    signIn: async (username, password) =>
+      (await exchangeCode(url, await server.authorize(username, password))).body,
+    call: (method, path, request) => call(url + path, method, request),
+    async close() {
+      const closed = app.close();
+      app.server.closeAllConnections();
+      await closed;
+      await db.destroy();
+      await drop();
+    },
+  };
+  return server;
+}

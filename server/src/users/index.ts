@@ -1,0 +1,3 @@
+export * from './passwords';
+export * from './sessions';
+export * from './users';
