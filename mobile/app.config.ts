@@ -1,5 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
+import { require as requireTypeScript } from 'tsx/cjs/api';
 import { version } from './package.json';
+
+// Expo compiles this file, but not the TypeScript that it imports.
+const { withPrivateData }: typeof import('./plugins/withPrivateData') = requireTypeScript(
+  './plugins/withPrivateData.ts',
+  __filename,
+);
 
 const NAVY = '#062C49';
 const APP_ID = 'et.cbhi.enrollment';
@@ -67,7 +74,6 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
-    './plugins/withPrivateData.ts',
   ],
   experiments: {
     typedRoutes: true,
@@ -77,4 +83,4 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+export default withPrivateData(config);

@@ -109,7 +109,7 @@ const navy: Theme = {
     control: 'rgba(255,255,255,0.1)',
     controlBorder: 'rgba(255,255,255,0.18)',
     field: 'rgba(255,255,255,0.06)',
-    fieldBorder: 'rgba(255,255,255,0.45)',
+    fieldBorder: 'rgba(255,255,255,0.48)',
     main: '#FFFFFF',
     onMain: '#0C6A80',
   },

@@ -71,6 +71,5 @@ const withoutICloudBackup: ConfigPlugin = (config) =>
   });
 
 /** Keeps households' data out of backups, and off any unencrypted connection that leaves the phone. */
-const withPrivateData: ConfigPlugin = (config) => withoutICloudBackup(withAndroidRules(config));
-
-export default withPrivateData;
+export const withPrivateData: ConfigPlugin = (config) =>
+  withoutICloudBackup(withAndroidRules(config));

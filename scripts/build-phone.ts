@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import { cpSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { mobileRoot, repoRoot, runExpo } from './expo';
+
+const BUNDLES = join(repoRoot, 'dist/phone');
+const HERMES_MAGIC = 'c61fbc03c103191f';
+const CONFIG_INPUTS = ['app.config.ts', 'package.json', 'assets', 'plugins'];
+// The libraries' own manifests add only the network-state permissions to these.
+const ANDROID_PERMISSIONS = [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'INTERNET',
+  'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+type Read = (path: string) => string;
+
+const captures = (text: string, pattern: RegExp): (string | undefined)[] =>
+  [...text.matchAll(pattern)].map((match) => match[1]).sort();
+
+function buildBundles(): void {
+  rmSync(BUNDLES, { recursive: true, force: true });
+  const staging = mkdtempSync(join(mobileRoot, '.expo/phone-'));
+  try {
+    runExpo(['export', '--platform', 'android', '--platform', 'ios', '--output-dir', staging]);
+    cpSync(staging, BUNDLES, { recursive: true });
+  } finally {
+    rmSync(staging, { recursive: true, force: true });
+  }
+  for (const platform of ['android', 'ios']) {
+    const folder = join(BUNDLES, '_expo/static/js', platform);
+    const bundle = readFileSync(join(folder, readdirSync(folder)[0]!));
+    assert.equal(
+      bundle.toString('hex', 0, 8),
+      HERMES_MAGIC,
+      `The ${platform} bundle is not Hermes bytecode`,
+    );
+    console.log(`${platform}: ${(bundle.length / 1e6).toFixed(1)} MB of Hermes bytecode`);
+  }
+}
+
+function checkAndroid(read: Read): void {
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  assert.match(read('android/gradle.properties'), /^expo\.sqlite\.useSQLCipher=true$/m);
+  assert.match(manifest, /android:allowBackup="false"/);
+  assert.match(manifest, /android:dataExtractionRules="@xml\/data_extraction_rules"/);
+  assert.match(manifest, /android:scheme="cbhi"/);
+  assert.match(manifest, /android:usesCleartextTraffic="false"/);
+  assert.match(manifest, /android:networkSecurityConfig="@xml\/network_security_config"/);
+  assert.match(manifest, /RECORD_AUDIO" tools:node="remove"/);
+  assert.doesNotMatch(manifest, /CAMERA" tools:node="remove"/);
+  assert.deepEqual(
+    captures(
+      manifest,
+      /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g,
+    ),
+    ANDROID_PERMISSIONS,
+  );
+
+  const network = read('android/app/src/main/res/xml/network_security_config.xml');
+  assert.match(network, /<base-config cleartextTrafficPermitted="false"/);
+  assert.deepEqual(captures(network, />([^<>]+)<\/domain>/g), ['127.0.0.1', 'localhost']);
+}
+
+function checkIos(read: Read): void {
+  const info = read('ios/CBHIEnrollment/Info.plist');
+  assert.match(read('ios/Podfile.properties.json'), /"expo\.sqlite\.useSQLCipher": "true"/);
+  assert.match(read('ios/CBHIEnrollment/AppDelegate.swift'), /isExcludedFromBackup = true/);
+  assert.match(info, /<string>cbhi<\/string>/);
+  assert.doesNotMatch(info, /<key>NSAllows\w+<\/key>\s*<true\/>/);
+  assert.deepEqual(captures(info, /<key>NS(\w+)UsageDescription<\/key>/g), [
+    'Camera',
+    'LocationWhenInUse',
+  ]);
+}
+
+/** Generates the native projects from a copy of the config, so that a developer's own are untouched. */
+function checkNativeProjects(): void {
+  const copy = mkdtempSync(join(mobileRoot, '.expo/native-'));
+  try {
+    for (const input of CONFIG_INPUTS)
+      cpSync(join(mobileRoot, input), join(copy, input), { recursive: true });
+    runExpo(['prebuild', '--no-install'], { cwd: copy });
+    const read: Read = (path) => readFileSync(join(copy, path), 'utf8');
+    checkAndroid(read);
+    checkIos(read);
+  } finally {
+    rmSync(copy, { recursive: true, force: true });
+  }
+  console.log(
+    'Native config: SQLCipher on, no backups, expected permissions, cleartext to loopback only',
+  );
+}
+
+mkdirSync(join(mobileRoot, '.expo'), { recursive: true });
+checkNativeProjects();
+buildBundles();
