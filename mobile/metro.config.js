@@ -10,4 +10,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The address is compiled into the bundle, so a cached file must not carry an earlier one.
+config.cacheVersion += process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+
 module.exports = config;

@@ -116,9 +116,9 @@ const navy: Theme = {
   tones: {
     neutral: { fill: '#35566E', text: '#F1F6F9' },
     info: { fill: '#14587A', text: '#CDEEFF' },
-    success: { fill: '#135C55', text: '#8CF0C7' },
-    warning: { fill: '#63521F', text: '#FEF3C7' },
-    danger: { fill: '#74303F', text: '#FED2D2' },
+    success: { fill: '#8CF0C7', text: '#0A4A37' },
+    warning: { fill: '#FEF3C7', text: '#7C4504' },
+    danger: { fill: '#FED2D2', text: '#8F1616' },
   },
 };
 

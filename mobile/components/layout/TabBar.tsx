@@ -105,7 +105,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
     paddingHorizontal: space.xxs,
     overflow: 'hidden',
     borderRadius: space.sm,
-    color: tones.warning.fill,
-    backgroundColor: tones.warning.text,
+    color: tones.warning.text,
+    backgroundColor: tones.warning.fill,
   },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { radius, space, type Tone } from '@/constants/theme';
+import { radius, size, space, type Tone } from '@/constants/theme';
 import { createStyles, SurfacePalette } from '@/hooks/useTheme';
 import { Icon, IconBadge, type IconName } from './Icon';
 import { Text } from './Text';
@@ -91,5 +91,12 @@ const useStyles = createStyles(({ colors }) => ({
   },
   head: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   words: { flexGrow: 1, flexShrink: 1 },
-  go: { padding: space.sm, borderRadius: radius.round, backgroundColor: colors.tileButton },
+  go: {
+    width: size.badge,
+    height: size.badge,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.tileButton,
+  },
 }));
