@@ -3,9 +3,8 @@ import formbody from '@fastify/formbody';
 import * as z from 'zod';
 import type { Feature } from '../http/feature';
 import { closeSession } from '../users';
+import { authorizeRoutes, FORM_BYTES } from './authorize';
 import { redeemCode } from './codes';
-
-const FORM_BYTES = 8192;
 
 const tokenRequestSchema = z.object({
   grant_type: z.literal('authorization_code'),
@@ -18,6 +17,7 @@ const tokenRequestSchema = z.object({
 export const authRoutes: Feature = async (app, services) => {
   const { db, now } = services;
   await app.register(formbody, { bodyLimit: FORM_BYTES });
+  await authorizeRoutes(app, services);
 
   app.post(
     '/auth/token',
