@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { View, type TextInput, type TextInputProps } from 'react-native';
 import { fonts, radius, size, space } from '@/constants/theme';
 import { createStyles, useTheme } from '@/hooks/useTheme';
+import { Input } from '@/platform/Input';
 import { Icon, type IconName } from './Icon';
 
 export interface InputBoxProps extends TextInputProps {
@@ -35,12 +36,10 @@ export function InputBox({
           <Icon name={icon} color={colors.muted} />
         </View>
       )}
-      <TextInput
+      <Input
         autoCorrect={false}
         autoComplete="off"
         submitBehavior={rest.multiline ? 'newline' : 'submit'}
-        // react-native-web reads only this older name for the same choice.
-        blurOnSubmit={false}
         keyboardAppearance={statusBar === 'light' ? 'dark' : 'light'}
         placeholderTextColor={colors.muted}
         cursorColor={colors.link}
