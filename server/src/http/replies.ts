@@ -17,8 +17,11 @@ export function shapeReplies(app: FastifyInstance, now: () => number): void {
         JSON.stringify(z.encode(schema, body)),
   );
   app.addHook('preSerialization', async (_request, _reply, body) => stamped(body, now()));
-  app.addHook('onRequest', async (_request, reply) => {
-    reply.header('cache-control', 'no-store');
+  // A route may allow caching, but never of its failures.
+  app.addHook('onSend', async (_request, reply) => {
+    if (reply.statusCode >= 400 || !reply.hasHeader('cache-control')) {
+      reply.header('cache-control', 'no-store');
+    }
   });
 
   app.setNotFoundHandler((_request, reply) => reply.code(404).send(failureOf('not_found').body));

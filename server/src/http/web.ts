@@ -1,6 +1,4 @@
-import { readdir } from 'node:fs/promises';
-import { extname, join, relative, resolve, sep } from 'node:path';
-import { RefusedError } from '@cbhi/domain';
+import { extname, resolve } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { Feature } from './feature';
 import { allowOnPage } from './protection';
@@ -22,19 +20,9 @@ const WEB_APP_POLICY = {
 /** The bundler puts a hash of the content in these names. */
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
-async function filesIn(root: string): Promise<Set<string>> {
-  const entries = await readdir(root, { recursive: true, withFileTypes: true });
-  const paths = entries
-    .filter((entry) => entry.isFile())
-    .map((entry) => relative(root, join(entry.parentPath, entry.name)).replaceAll(sep, '/'));
-  return new Set(paths);
-}
-
 export const webRoutes: Feature = async (app, { webDir }) => {
   if (!webDir) return;
-  const root = resolve(webDir);
-  const files = await filesIn(root);
-  await app.register(fastifyStatic, { root, serve: false, cacheControl: false });
+  await app.register(fastifyStatic, { root: resolve(webDir), serve: false, cacheControl: false });
 
   const page = {
     config: { access: 'public' },
@@ -45,9 +33,8 @@ export const webRoutes: Feature = async (app, { webDir }) => {
 
   app.get<{ Params: { '*': string } }>('/app/*', page, (request, reply) => {
     const path = request.params['*'];
-    // Any other path is a screen, but a missing script must not be answered with the page.
-    if (!files.has(path) && extname(path)) throw new RefusedError('not_found');
-    const file = files.has(path) ? path : 'index.html';
+    // A path without an extension is a screen. A missing script must not be answered with the page.
+    const file = extname(path) ? path : 'index.html';
     allowOnPage(reply, WEB_APP_POLICY);
     const caching = HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache';
     return reply.header('cache-control', caching).sendFile(file, { acceptRanges: false });
