@@ -1,0 +1,30 @@
+import type { MembershipStatus } from '@cbhi/domain';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusChip } from '@/components/ui';
+import type { SyncState } from '@/services/database/queue';
+
+type Look = Pick<ComponentProps<typeof StatusChip>, 'tone' | 'icon'>;
+
+const STATUS_LOOKS: Record<MembershipStatus, Look> = {
+  active: { tone: 'success', icon: 'shield-checkmark-outline' },
+  pending_payment: { tone: 'warning', icon: 'cash-outline' },
+  expired: { tone: 'neutral', icon: 'hourglass-outline' },
+  cancelled: { tone: 'danger', icon: 'close-circle-outline' },
+};
+
+const SYNC_LOOKS: Record<SyncState, Look> = {
+  synced: { tone: 'success', icon: 'cloud-done-outline' },
+  pending: { tone: 'warning', icon: 'cloud-upload-outline' },
+  failed: { tone: 'danger', icon: 'alert-circle-outline' },
+};
+
+export function MembershipChip({ status }: { status: MembershipStatus }): ReactElement {
+  const { t } = useTranslation();
+  return <StatusChip label={t(`status.${status}`)} {...STATUS_LOOKS[status]} />;
+}
+
+export function SyncChip({ state }: { state: SyncState }): ReactElement {
+  const { t } = useTranslation();
+  return <StatusChip label={t(`syncState.${state}`)} {...SYNC_LOOKS[state]} />;
+}

@@ -1,0 +1,66 @@
+import { findById, type Kebele } from '@cbhi/domain';
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { Device } from '@/services/device';
+import type { Workspace } from '@/services/queries/workspace';
+import { DEVICE_QUERIES } from '@/services/queryClient';
+import { useSession, type SignedInUser } from '@/stores/session';
+import { useSettings } from '@/stores/settings';
+import { requestSync } from '@/stores/sync';
+
+/** For screens behind the sign-in. */
+export function useSignedIn<Part extends keyof SignedInUser>(part: Part): SignedInUser[Part] {
+  const value = useSession((session) => session.user?.[part]);
+  if (!value) throw new Error('This screen needs a signed-in user');
+  return value;
+}
+
+export function useDevice(): Device {
+  return useSignedIn('device');
+}
+
+export function useWorkspace(): Workspace {
+  return useSignedIn('workspace');
+}
+
+/** The chosen kebele, or the first when none is chosen or the chosen one is no longer the user's. */
+export function useKebele(): Kebele | undefined {
+  const { kebeles } = useWorkspace();
+  const chosenId = useSettings((settings) => settings.kebeleId);
+  return findById(kebeles, chosenId) ?? kebeles[0];
+}
+
+/**
+ * Reads the device database, and reads again whenever it changes. With `keepPrevious`, the last
+ * result stays on screen while one for new arguments is on its way.
+ */
+export function useDeviceQuery<Args extends unknown[], Result>(
+  name: string,
+  query: (device: Device, ...args: Args) => Promise<Result>,
+  args: Args,
+  { keepPrevious = false, enabled = true } = {},
+): UseQueryResult<Result> {
+  const device = useDevice();
+  return useQuery({
+    queryKey: [DEVICE_QUERIES, device.userId, name, args],
+    queryFn: () => query(device, ...args),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    enabled,
+  });
+}
+
+/** Runs a use case that saves work on the phone, then syncs. A broken rule arrives as a `RefusedError`. */
+export function useSave<Input, Result>(
+  save: (device: Device, input: Input) => Promise<Result>,
+): UseMutationResult<Result, Error, Input> {
+  const device = useDevice();
+  return useMutation({
+    mutationFn: (input: Input) => save(device, input),
+    onSuccess: () => void requestSync('saved'),
+  });
+}

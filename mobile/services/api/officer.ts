@@ -1,0 +1,63 @@
+import {
+  CLIENT_ID,
+  emptyReplySchema,
+  pageReplySchema,
+  syncReplySchema,
+  tokenReplySchema,
+  type ApiClient,
+} from '@cbhi/domain';
+import { gzipSync, strToU8 } from 'fflate';
+import { ENDPOINTS } from './endpoints';
+import type { Http, Request } from './http';
+
+// Below this, gzip's own header and ours outweigh what it saves.
+const WORTH_COMPRESSING = 500;
+
+/** axios sends a view's whole buffer, so the bytes get one of their own. */
+function bytesOf(view: Uint8Array): ArrayBufferLike {
+  return new Uint8Array(view).buffer;
+}
+
+function jsonBody(body: object): Pick<Request, 'data' | 'headers'> {
+  const json = JSON.stringify(body);
+  const headers = { 'Content-Type': 'application/json' };
+  if (json.length < WORTH_COMPRESSING) return { data: json, headers };
+  return {
+    data: bytesOf(gzipSync(strToU8(json), { mtime: 0 })),
+    headers: { ...headers, 'Content-Encoding': 'gzip' },
+  };
+}
+
+export function createApiClient(http: Http): ApiClient {
+  return {
+    signIn: ({ code, codeVerifier, redirectUri }) =>
+      http(tokenReplySchema, {
+        method: 'POST',
+        url: ENDPOINTS.token,
+        headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
+        data: {
+          grant_type: 'authorization_code',
+          client_id: CLIENT_ID,
+          code,
+          code_verifier: codeVerifier,
+          redirect_uri: redirectUri,
+        },
+      }),
+    signOut: async (token) => {
+      await http(emptyReplySchema, { method: 'POST', url: ENDPOINTS.revoke, token, data: {} });
+    },
+    sync: (token, request) =>
+      http(syncReplySchema, { method: 'POST', url: ENDPOINTS.sync, token, ...jsonBody(request) }),
+    pull: (token, kebele, since) =>
+      http(pageReplySchema, { url: ENDPOINTS.households, token, params: { kebele, since } }),
+    uploadPhoto: async (token, memberId, jpeg) => {
+      const body = { data: bytesOf(jpeg), headers: { 'Content-Type': 'image/jpeg' } };
+      await http(emptyReplySchema, {
+        method: 'PUT',
+        url: ENDPOINTS.photo(memberId),
+        token,
+        ...body,
+      });
+    },
+  };
+}

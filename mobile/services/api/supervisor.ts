@@ -1,0 +1,73 @@
+import {
+  emptyReplySchema,
+  flagsReplySchema,
+  heldItemsReplySchema,
+  officersReplySchema,
+  periodReplySchema,
+  periodSettingsSchema,
+  periodsReplySchema,
+  totalsReplySchema,
+  type DuplicateFlag,
+  type FlagResolution,
+  type HeldDecision,
+  type Officer,
+  type Period,
+  type PeriodSettings,
+  type Totals,
+  type UnacceptedItem,
+} from '@cbhi/domain';
+import type { ZodType } from 'zod';
+import { ENDPOINTS } from './endpoints';
+import type { Http } from './http';
+
+/** Supervisor actions go straight to the server, so they alone need a connection. */
+export interface SupervisorApi {
+  listPeriods(): Promise<Period[]>;
+  savePeriod(settings: PeriodSettings, existing?: Period): Promise<Period>;
+  listOfficers(): Promise<Officer[]>;
+  assign(userId: string, kebeleIds: string[]): Promise<void>;
+  deactivateOfficer(userId: string): Promise<void>;
+  listFlags(): Promise<{ flags: DuplicateFlag[]; more: boolean }>;
+  resolveFlag(flagId: string, resolution: FlagResolution): Promise<void>;
+  listHeldItems(): Promise<{ items: UnacceptedItem[]; more: boolean }>;
+  decideHeldItem(
+    item: Pick<UnacceptedItem, 'id' | 'officerId'>,
+    decision: HeldDecision,
+  ): Promise<void>;
+  cancelMembership(membershipId: string, reason: string): Promise<void>;
+  voidPayment(paymentId: string, reason: string): Promise<void>;
+  readTotals(periodId: string): Promise<Totals>;
+}
+
+export function createSupervisorApi(http: Http, token: string): SupervisorApi {
+  const get = <Reply>(reply: ZodType<Reply>, url: string): Promise<Reply> =>
+    http(reply, { url, token });
+  const send = async (method: 'POST' | 'PUT', url: string, data: object): Promise<void> => {
+    await http(emptyReplySchema, { method, url, token, data });
+  };
+  return {
+    listPeriods: async () => (await get(periodsReplySchema, ENDPOINTS.periods)).periods,
+    savePeriod: async (settings, existing) => {
+      const data = {
+        ...periodSettingsSchema.encode(settings),
+        id: existing?.id,
+        version: existing?.version,
+      };
+      const method = existing ? 'PUT' : 'POST';
+      return (await http(periodReplySchema, { method, url: ENDPOINTS.periods, token, data }))
+        .period;
+    },
+    listOfficers: async () => (await get(officersReplySchema, ENDPOINTS.officers)).officers,
+    assign: (userId, kebeleIds) => send('PUT', ENDPOINTS.assignments, { userId, kebeleIds }),
+    deactivateOfficer: (userId) => send('POST', ENDPOINTS.deactivateOfficer(userId), {}),
+    listFlags: () => get(flagsReplySchema, ENDPOINTS.flags),
+    resolveFlag: (flagId, resolution) => send('POST', ENDPOINTS.resolveFlag(flagId), resolution),
+    listHeldItems: () => get(heldItemsReplySchema, ENDPOINTS.heldItems),
+    decideHeldItem: ({ id, officerId }, decision) =>
+      send('POST', ENDPOINTS.decideHeldItem(officerId, id), decision),
+    cancelMembership: (membershipId, reason) =>
+      send('POST', ENDPOINTS.cancelMembership(membershipId), { reason }),
+    voidPayment: (paymentId, reason) => send('POST', ENDPOINTS.voidPayment(paymentId), { reason }),
+    readTotals: (periodId) => get(totalsReplySchema, ENDPOINTS.totals(periodId)),
+  };
+}

@@ -1,0 +1,175 @@
+import {
+  applyAction,
+  cashOf,
+  contextAt,
+  findById,
+  headOf,
+  makeItem,
+  openPeriod,
+  readClock,
+  receiptAddedBy,
+  RefusedError,
+  validPayments,
+  valueOrThrow,
+  referenceKey,
+  type Action,
+  type Household,
+  type HouseholdAction,
+  type Period,
+  type SyncItem,
+} from '@cbhi/domain';
+import type { Sql } from '../database/connection';
+import { deleteDraft } from '../database/drafts';
+import { readFacts, writeFacts, type Facts } from '../database/facts';
+import { readHousehold, readHouseholdBefore, rebuildHouseholds } from '../database/households';
+import { lookUp, lookupKeys } from '../database/indexes';
+import { putPhotos } from '../database/photos';
+import {
+  actionOf,
+  isWithdrawable,
+  putEntries,
+  readQueue,
+  UNTRIED,
+  type QueueEntry,
+} from '../database/queue';
+import type { Device } from '../device';
+
+export interface CaptureOptions {
+  /** The unsent or refused item that this one takes the place of. */
+  corrects?: string;
+  /** The draft that this completes. It goes in the same transaction. */
+  draft?: string;
+}
+
+/** What a use case may ask while it composes its item. */
+export interface Scene {
+  sql: Sql;
+  facts: Facts;
+  corrected: { entry: QueueEntry; action: Action } | undefined;
+  /** The household before this action. */
+  household(): Household;
+  /** The terms for a new membership. Refuses when no window is open. */
+  period(): Period;
+  /** A correction keeps its payment's id, so that the cash can never count twice. */
+  paymentId(): string;
+}
+
+type PayloadOf<Item> = Item extends { payload: infer Payload } ? Omit<Payload, 'capturedAt'> : never;
+
+export type Composed = {
+  [Kind in HouseholdAction['kind']]: {
+    kind: Kind;
+    recordId: string;
+    payload: PayloadOf<SyncItem<Kind>>;
+    period?: Period;
+    photos?: { id: string; photoUri?: string | null }[];
+  };
+}[HouseholdAction['kind']];
+
+function required<T>(value: T | undefined, problem: RefusedError['problem']): T {
+  if (value === undefined) throw new RefusedError(problem);
+  return value;
+}
+
+export async function readWithdrawable(sql: Sql, itemId: string): Promise<QueueEntry> {
+  const [entry] = await readQueue(sql, 'id = ?', itemId);
+  return required(entry && isWithdrawable(entry) ? entry : undefined, 'already_decided');
+}
+
+/** A correction is judged as of its first capture, unless that moment is the very thing that was refused. */
+function keepsItsMoment(entry: QueueEntry, facts: Facts): boolean {
+  const periodLost = entry.period !== null && !findById(facts.periods, entry.period.id);
+  return entry.error !== 'window_closed' && !periodLost;
+}
+
+async function refuseUsedReceipt(
+  sql: Sql,
+  action: HouseholdAction,
+  household: Household,
+): Promise<string | undefined> {
+  const receipt = receiptAddedBy(action, household);
+  if (!receipt) return undefined;
+  const { periodId, receiptKey } = receipt;
+  const holders = await lookUp(sql, lookupKeys.receipt(periodId, receiptKey));
+  const ownUses = household.memberships
+    .filter((membership) => membership.periodId === periodId)
+    .flatMap(validPayments)
+    .filter((payment) => referenceKey(payment.receiptNumber) === receiptKey);
+  if (ownUses.length > 1 || holders.some((id) => id !== household.id))
+    throw new RefusedError('receipt_used');
+  return periodId;
+}
+
+/**
+ * Checks one officer action against every rule, then saves it and its queue entry in one transaction.
+ * It rejects with a `RefusedError` and changes nothing when a rule refuses.
+ */
+export function capture(
+  device: Device,
+  householdId: string,
+  options: CaptureOptions,
+  compose: (scene: Scene) => Composed | null | Promise<Composed | null>,
+): Promise<Household> {
+  return device.db.write(async (sql) => {
+    const facts = await readFacts(sql);
+    const clock = readClock(facts.clock, device.deviceTime());
+    const entry = options.corrects ? await readWithdrawable(sql, options.corrects) : undefined;
+    const corrected = entry && { entry, action: actionOf(entry) };
+    const kept = entry && keepsItsMoment(entry, facts) ? entry : undefined;
+    const before = entry
+      ? await readHouseholdBefore(sql, entry, device.userId)
+      : await readHousehold(sql, householdId);
+    const context = contextAt(
+      device.userId,
+      kept ? Date.parse(kept.item.payload.capturedAt) : clock.now,
+    );
+
+    const composed = await compose({
+      sql,
+      facts,
+      corrected,
+      household: () => required(before, 'not_found'),
+      period: () =>
+        required(kept?.period ?? openPeriod(facts.periods, context.day), 'window_closed'),
+      paymentId: () => (corrected && cashOf(corrected.action)?.id) ?? device.newId(),
+    });
+    if (options.draft) await deleteDraft(sql, options.draft);
+    if (!composed) return required(before, 'not_found');
+
+    const timeUncertain = kept ? kept.item.payload.timeUncertain : clock.uncertain || undefined;
+    const item = makeItem(composed.kind, {
+      id: device.newId(),
+      recordId: composed.recordId,
+      baseVersion: before?.version ?? 0,
+      replaces: entry?.sent ? entry.id : entry?.item.replaces,
+      payload: { capturedAt: context.at, timeUncertain, ...composed.payload },
+    } as SyncItem<HouseholdAction['kind']>);
+    const action = actionOf({ item }) as HouseholdAction;
+    const { household } = valueOrThrow(
+      applyAction(before, action, { ...context, period: composed.period }),
+    );
+    if (!kept && !facts.profile.kebeleIds.includes(household.kebeleId))
+      throw new RefusedError('kebele_not_assigned');
+    const paidPeriodId = await refuseUsedReceipt(sql, action, household);
+
+    await putEntries(sql, [
+      {
+        ...UNTRIED,
+        position: entry?.position ?? null,
+        id: item.id,
+        householdId: household.id,
+        kebeleId: household.kebeleId,
+        kind: action.kind,
+        item,
+        period: composed.period ?? findById(facts.periods, paidPeriodId) ?? null,
+        day: context.day,
+        headName: headOf(household)?.fullName ?? '',
+        householdNumber: household.householdNumber,
+      },
+    ]);
+    await putPhotos(sql, household.id, composed.photos ?? []);
+    await writeFacts(sql, { clock: { ...facts.clock, latestSeen: clock.now } });
+    await rebuildHouseholds(sql, device.userId, [household.id]);
+    return household;
+  });
+}

@@ -1,0 +1,55 @@
+import { temporaryNumber, type Household, type HouseholdDetails } from '@cbhi/domain';
+import { writeFacts } from '../database/facts';
+import { readHousehold } from '../database/households';
+import type { Device } from '../device';
+import { capture, type CaptureOptions, type Scene } from './capture';
+import { wireMembership, type MembershipInput, type NewMemberInput } from './inputs';
+
+export interface EnrollmentInput extends HouseholdDetails {
+  /** Chosen when the draft starts, so that confirming twice makes one household. */
+  householdId: string;
+  kebeleId: string;
+  members: NewMemberInput[];
+  membership: MembershipInput;
+}
+
+async function takeTemporaryNumber({ sql, facts, corrected }: Scene): Promise<string> {
+  // The family may have written the first number down already.
+  if (corrected?.action.kind === 'enroll' && corrected.entry.error !== 'temporary_number_taken') {
+    return corrected.action.payload.temporaryNumber;
+  }
+  const numbering = { ...facts.numbering, issued: facts.numbering.issued + 1 };
+  await writeFacts(sql, { numbering });
+  return temporaryNumber(numbering.deviceNumber, numbering.issued);
+}
+
+export function enrollHousehold(
+  device: Device,
+  input: EnrollmentInput,
+  options: CaptureOptions = {},
+): Promise<Household> {
+  const { householdId, kebeleId, village, cardNumber, lat, lng, members, membership } = input;
+  return capture(device, householdId, options, async (scene) => {
+    const earlier = scene.corrected?.action;
+    if (!earlier && (await readHousehold(scene.sql, householdId))) return null;
+    const period = scene.period();
+    const membershipId =
+      earlier?.kind === 'enroll' ? earlier.payload.membership.id : device.newId();
+    return {
+      kind: 'enroll',
+      recordId: householdId,
+      period,
+      photos: members,
+      payload: {
+        kebeleId,
+        temporaryNumber: await takeTemporaryNumber(scene),
+        village,
+        cardNumber,
+        lat,
+        lng,
+        members: members.map(({ photoUri: _photoUri, ...member }) => member),
+        membership: { id: membershipId, ...wireMembership(membership, period, scene) },
+      },
+    };
+  });
+}

@@ -1,0 +1,69 @@
+import {
+  cashOf,
+  formatMoney,
+  referenceKey,
+  type Action,
+  type MemberDetails,
+  type MembershipType,
+  type Period,
+  type Santim,
+  type SyncItem,
+} from '@cbhi/domain';
+import type { Scene } from './capture';
+
+export interface CashInput {
+  receiptNumber: string;
+  amount: Santim;
+}
+
+/** The fields of the type that was not chosen are ignored. */
+export interface MembershipInput extends CashInput {
+  type: MembershipType;
+  indigentRef: string;
+  indigentNote: string;
+}
+
+export interface NewMemberInput extends MemberDetails {
+  id: string;
+  photoUri: string | null;
+}
+
+type WireMembership = Omit<SyncItem<'enroll'>['payload']['membership'], 'id'>;
+type WirePayment = NonNullable<WireMembership['payment']>;
+
+/** No receipt and no money is no payment. */
+export function wirePayment(
+  { receiptNumber, amount }: CashInput,
+  scene: Scene,
+): WirePayment | undefined {
+  if (amount === 0 && referenceKey(receiptNumber) === '') return undefined;
+  return { id: scene.paymentId(), receiptNumber, amount: formatMoney(amount) };
+}
+
+export function wireMembership(
+  input: MembershipInput,
+  period: Period,
+  scene: Scene,
+): WireMembership {
+  const { type, indigentRef, indigentNote } = input;
+  const terms = { periodId: period.id, periodVersion: period.version, type };
+  return type === 'indigent'
+    ? { ...terms, indigentRef, indigentNote }
+    : { ...terms, payment: wirePayment(input, scene) };
+}
+
+export function cashInputOf(action: Action): CashInput {
+  const cash = cashOf(action);
+  return { receiptNumber: cash?.receiptNumber ?? '', amount: cash?.amount ?? 0 };
+}
+
+export function membershipInputOf(action: Action<'enroll' | 'renew'>): MembershipInput {
+  const { type, indigentRef, indigentNote } =
+    action.kind === 'enroll' ? action.payload.membership : action.payload;
+  return {
+    type,
+    indigentRef: indigentRef ?? '',
+    indigentNote: indigentNote ?? '',
+    ...cashInputOf(action),
+  };
+}

@@ -1,0 +1,21 @@
+import type { Household } from '@cbhi/domain';
+import type { Device } from '../device';
+import { capture, type CaptureOptions } from './capture';
+import { wireMembership, type MembershipInput } from './inputs';
+
+export function renewMembership(
+  device: Device,
+  { householdId, membership }: { householdId: string; membership: MembershipInput },
+  options: CaptureOptions = {},
+): Promise<Household> {
+  return capture(device, householdId, options, (scene) => {
+    const period = scene.period();
+    return {
+      kind: 'renew',
+      // Later payments in the queue name this membership, so a correction keeps its id.
+      recordId: scene.corrected?.action.recordId ?? device.newId(),
+      period,
+      payload: { householdId: scene.household().id, ...wireMembership(membership, period, scene) },
+    };
+  });
+}

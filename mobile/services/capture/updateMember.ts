@@ -1,0 +1,35 @@
+import {
+  editsBetween,
+  findById,
+  RefusedError,
+  type Household,
+  type MemberDetails,
+} from '@cbhi/domain';
+import { putPhotos } from '../database/photos';
+import type { Device } from '../device';
+import { capture, type CaptureOptions } from './capture';
+
+export interface MemberUpdate {
+  householdId: string;
+  memberId: string;
+  /** Only the fields that the officer changed: any other would undo another phone's edit. */
+  details: Partial<MemberDetails>;
+  photoUri?: string | null;
+}
+
+export function updateMember(
+  device: Device,
+  update: MemberUpdate,
+  options: CaptureOptions = {},
+): Promise<Household> {
+  const { householdId, memberId, details, photoUri } = update;
+  return capture(device, householdId, options, async (scene) => {
+    const household = scene.household();
+    const member = findById(household.members, memberId);
+    if (!member) throw new RefusedError('not_found');
+    await putPhotos(scene.sql, household.id, [{ id: memberId, photoUri }]);
+    const changes = editsBetween<MemberDetails>(member, details);
+    if (Object.keys(changes).length === 0 && !scene.corrected) return null;
+    return { kind: 'updateMember', recordId: memberId, payload: { changes } };
+  });
+}

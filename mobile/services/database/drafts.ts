@@ -1,0 +1,24 @@
+import type { Device } from '../device';
+import type { Sql } from './connection';
+
+/** Keeps a half-filled form through a kill. Each form has one draft, under its own name. */
+export async function saveDraft(device: Device, name: string, draft: object): Promise<void> {
+  await device.db.writeQuietly((sql) =>
+    sql.run('INSERT OR REPLACE INTO drafts VALUES (?, ?)', name, JSON.stringify(draft)),
+  );
+}
+
+export async function loadDraft<Draft>(device: Device, name: string): Promise<Draft | null> {
+  const [row] = await device.db.read((sql) =>
+    sql.all<{ value: string }>('SELECT value FROM drafts WHERE name = ?', name),
+  );
+  return row ? JSON.parse(row.value) : null;
+}
+
+export async function deleteDraft(sql: Sql, name: string): Promise<void> {
+  await sql.run('DELETE FROM drafts WHERE name = ?', name);
+}
+
+export function discardDraft(device: Device, name: string): Promise<void> {
+  return device.db.write((sql) => deleteDraft(sql, name));
+}

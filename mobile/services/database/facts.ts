@@ -1,0 +1,48 @@
+import type { ClockMemory, Kebele, Period, Profile } from '@cbhi/domain';
+import type { Sql } from './connection';
+
+export interface PullState {
+  cursor: string;
+  /** Households still on the server when the last page came. */
+  remaining: number;
+  /** The kebele has arrived whole at least once. */
+  complete: boolean;
+}
+
+/** The single values that the phone keeps. The first three are written at sign-in. */
+export interface Facts {
+  profile: Profile;
+  clock: ClockMemory;
+  numbering: { deviceNumber: number; issued: number };
+  epoch: string | null;
+  revision: number;
+  kebeles: Kebele[];
+  periods: Period[];
+  pulls: Record<string, PullState>;
+  lastSyncAt: number | null;
+  deactivated: boolean;
+}
+
+const BEFORE_FIRST_SYNC: Omit<Facts, 'profile' | 'clock' | 'numbering'> = {
+  epoch: null,
+  revision: 0,
+  kebeles: [],
+  periods: [],
+  pulls: {},
+  lastSyncAt: null,
+  deactivated: false,
+};
+
+export async function readFacts(sql: Sql): Promise<Facts> {
+  const rows = await sql.all<{ name: string; value: string }>('SELECT name, value FROM facts');
+  const stored = Object.fromEntries(rows.map(({ name, value }) => [name, JSON.parse(value)]));
+  return { ...BEFORE_FIRST_SYNC, ...stored } as Facts;
+}
+
+export async function writeFacts(sql: Sql, facts: Partial<Facts>): Promise<void> {
+  const values = Object.entries(facts).map(([name, value]) => [name, JSON.stringify(value)]);
+  await sql.run(
+    'INSERT OR REPLACE INTO facts SELECT key, value FROM json_each(?)',
+    JSON.stringify(Object.fromEntries(values)),
+  );
+}

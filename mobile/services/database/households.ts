@@ -1,0 +1,141 @@
+import { applyAction, contextAt, type Household } from '@cbhi/domain';
+import { IN_LIST, putRows, type Sql } from './connection';
+import { indexHouseholds, unindexHouseholds } from './indexes';
+import { actionOf, readQueue, type QueueEntry } from './queue';
+
+interface Row {
+  id: string;
+  stale: 0 | 1;
+  base: string | null;
+  view: string | null;
+}
+
+function parse(json: string | null | undefined): Household | undefined {
+  return json ? JSON.parse(json) : undefined;
+}
+
+/** Households as the officer sees them, in the order asked for. */
+export async function readHouseholds(sql: Sql, ids: string[]): Promise<Household[]> {
+  const rows = await sql.all<{ json: string }>(
+    `SELECT coalesce(view, base) AS json
+     FROM json_each(?) AS wanted JOIN households ON households.id = wanted.value ORDER BY wanted.key`,
+    JSON.stringify(ids),
+  );
+  return rows.map((row) => JSON.parse(row.json));
+}
+
+/** Follows a merge to the household that the family is in now. */
+export async function readHousehold(sql: Sql, id: string): Promise<Household | undefined> {
+  const [household] = await readHouseholds(sql, [id]);
+  return household?.mergedInto ? readHousehold(sql, household.mergedInto) : household;
+}
+
+/** Lays entries over the server's copy. One that no longer fits, or is in it already, is passed over. */
+function replay(
+  base: Household | undefined,
+  entries: QueueEntry[],
+  userId: string,
+): Household | undefined {
+  return entries.reduce((household, entry) => {
+    const action = actionOf(entry);
+    if (action.kind === 'discard') return household;
+    const context = contextAt(userId, Date.parse(action.payload.capturedAt));
+    const outcome = applyAction(household, action, {
+      ...context,
+      period: entry.period ?? undefined,
+    });
+    if (!outcome.ok) return household;
+    const applied = outcome.value.household;
+    return action.kind === 'enroll'
+      ? { ...applied, householdNumber: entry.householdNumber }
+      : applied;
+  }, base);
+}
+
+/** The household as it would be without this entry and those after it. */
+export async function readHouseholdBefore(
+  sql: Sql,
+  entry: QueueEntry,
+  userId: string,
+): Promise<Household | undefined> {
+  const { householdId, position } = entry;
+  const [row] = await sql.all<Row>('SELECT base FROM households WHERE id = ?', householdId);
+  const earlier = await readQueue(
+    sql,
+    'settled = 0 AND householdId = ? AND position < ?',
+    householdId,
+    position,
+  );
+  return replay(parse(row?.base), earlier, userId);
+}
+
+export interface Rebuilt {
+  /** What the officer saw before, when it included work of their own. */
+  shown: Household | undefined;
+  household: Household;
+}
+
+/**
+ * The only writer of households. It takes in any server copies, then works out anew what the officer
+ * sees of those and of `changedIds`, so a pull can never overwrite unsent work.
+ */
+export async function rebuildHouseholds(
+  sql: Sql,
+  userId: string,
+  changedIds: string[],
+  pulled: Household[] = [],
+): Promise<Rebuilt[]> {
+  const pulledById = new Map(pulled.map((household) => [household.id, household]));
+  const ids = [...new Set([...changedIds, ...pulledById.keys()])];
+  if (ids.length === 0) return [];
+  const list = JSON.stringify(ids);
+  const stored = await sql.all<Row>(
+    `SELECT id, stale, base, view FROM households WHERE id ${IN_LIST}`,
+    list,
+  );
+  const storedById = new Map(stored.map((row) => [row.id, row]));
+  const entriesById = new Map<string, QueueEntry[]>();
+  for (const entry of await readQueue(sql, `settled = 0 AND householdId ${IN_LIST}`, list)) {
+    entriesById.set(entry.householdId, [...(entriesById.get(entry.householdId) ?? []), entry]);
+  }
+
+  const rebuilt: Rebuilt[] = [];
+  const rows: unknown[][] = [];
+  const goneIds: string[] = [];
+  for (const id of ids) {
+    const row = storedById.get(id);
+    const base = pulledById.get(id) ?? parse(row?.base);
+    const household = replay(base, entriesById.get(id) ?? [], userId);
+    if (!household) {
+      goneIds.push(id);
+      continue;
+    }
+    const stale = pulledById.has(id) ? 0 : (row?.stale ?? 0);
+    rows.push([id, household.kebeleId, stale, base ?? null, household === base ? null : household]);
+    rebuilt.push({ shown: parse(row?.view), household });
+  }
+
+  if (stored.length > 0) await unindexHouseholds(sql, [...storedById.keys()]);
+  if (goneIds.length > 0)
+    await sql.run(`DELETE FROM households WHERE id ${IN_LIST}`, JSON.stringify(goneIds));
+  await putRows(sql, 'households', ['id', 'kebeleId', 'stale', 'base', 'view'], rows);
+  await indexHouseholds(
+    sql,
+    rebuilt.map(({ household }) => household),
+    userId,
+  );
+  return rebuilt;
+}
+
+/** Drops the server's copy of the households that match. Those with unsent work keep that work. */
+export async function forgetServerCopies(
+  sql: Sql,
+  condition: string,
+  ...params: string[]
+): Promise<string[]> {
+  const rows = await sql.all<{ id: string }>(
+    `UPDATE households SET base = NULL, stale = 0 WHERE ${condition} RETURNING id`,
+    ...params,
+  );
+  return rows.map((row) => row.id);
+}

@@ -1,0 +1,56 @@
+import {
+  birthRange,
+  findDuplicates,
+  type Household,
+  type Member,
+  type Person,
+  type Sex,
+} from '@cbhi/domain';
+import { readHouseholds } from '../database/households';
+import { cohortOf, lookUp, lookupKeys } from '../database/indexes';
+import type { Device } from '../device';
+
+export interface PossibleDuplicate<P extends Person> {
+  person: P;
+  match: Member;
+  household: Household;
+}
+
+/** Known members of the kebele who may be these people. A person never matches the record with their id. */
+export function findPossibleDuplicates<P extends Person & { id: string }>(
+  device: Device,
+  kebeleId: string,
+  people: P[],
+): Promise<PossibleDuplicate<P>[]> {
+  return device.db.read(async (sql) => {
+    const found: PossibleDuplicate<P>[] = [];
+    for (const person of people) {
+      const { from, to } = birthRange(person.dateOfBirth);
+      const candidates = await sql.all<{ householdId: string; place: number; sex: Sex } & Person>(
+        `SELECT householdId, place, fullName, substr(cohort, 1, 1) AS sex, substr(cohort, 2) AS dateOfBirth
+         FROM people WHERE cohort BETWEEN ? AND ?`,
+        cohortOf(person.sex, from),
+        cohortOf(person.sex, to),
+      );
+      for (const { match: candidate } of findDuplicates(person, candidates)) {
+        const [household] = await readHouseholds(sql, [candidate.householdId]);
+        const match = household?.members[candidate.place];
+        if (household?.kebeleId === kebeleId && match && match.id !== person.id)
+          found.push({ person, match, household });
+      }
+    }
+    return found;
+  });
+}
+
+/** The households on this phone that hold a receipt number or an indigent reference in a period. */
+export function findHolders(
+  device: Device,
+  kind: 'receipt' | 'indigent',
+  periodId: string,
+  reference: string,
+): Promise<Household[]> {
+  return device.db.read(async (sql) =>
+    readHouseholds(sql, await lookUp(sql, lookupKeys[kind](periodId, reference))),
+  );
+}

@@ -1,0 +1,47 @@
+import {
+  addisDay,
+  MINUTE_MS,
+  openPeriod,
+  readClock,
+  type ClockReading,
+  type IsoDate,
+  type Period,
+} from '@cbhi/domain';
+import { readFacts, writeFacts, type Facts } from '../database/facts';
+import type { Device } from '../device';
+
+export interface Workspace extends Pick<
+  Facts,
+  'profile' | 'kebeles' | 'periods' | 'pulls' | 'lastSyncAt' | 'deactivated'
+> {
+  /** False between the first sign-in and the first reply: kebeles and periods are not known yet. */
+  loaded: boolean;
+  clock: ClockReading;
+  today: IsoDate;
+  openPeriod: Period | undefined;
+}
+
+/** Who is working, where, and when. Looking at the time also marks it as seen. */
+export async function readWorkspace(device: Device): Promise<Workspace> {
+  return device.db.read(async (sql) => {
+    const facts = await readFacts(sql);
+    const clock = readClock(facts.clock, device.deviceTime());
+    if (clock.now > facts.clock.latestSeen + MINUTE_MS) {
+      await writeFacts(sql, { clock: { ...facts.clock, latestSeen: clock.now } });
+    }
+    const { profile, periods, pulls, lastSyncAt, deactivated } = facts;
+    const today = addisDay(clock.now);
+    return {
+      profile,
+      kebeles: facts.kebeles.filter((kebele) => profile.kebeleIds.includes(kebele.id)),
+      periods,
+      pulls,
+      lastSyncAt,
+      deactivated,
+      loaded: facts.epoch !== null && (facts.revision > 0 || deactivated),
+      clock,
+      today,
+      openPeriod: openPeriod(periods, today),
+    };
+  });
+}

@@ -1,0 +1,24 @@
+import { createIdSource } from '@cbhi/domain';
+import { randomUUID } from 'expo-crypto';
+import { openUserDatabase } from '@/platform/database';
+import { deletePhoto, readPhoto } from '@/platform/photos';
+import { DeviceDatabase } from '../database/connection';
+import { migrate } from '../database/migrations';
+import type { Device } from '../device';
+
+export async function openDevice(userId: string): Promise<Device> {
+  const db = new DeviceDatabase(await openUserDatabase(userId));
+  try {
+    await migrate(db);
+  } catch (error) {
+    await db.close();
+    throw error;
+  }
+  return {
+    db,
+    userId,
+    deviceTime: () => Date.now(),
+    newId: createIdSource(randomUUID),
+    files: { read: readPhoto, remove: deletePhoto },
+  };
+}

@@ -1,0 +1,69 @@
+import { clockAtContact, type SyncReply } from '@cbhi/domain';
+import type { Sql } from '../database/connection';
+import { readFacts, writeFacts, type Facts } from '../database/facts';
+import { receive, releaseFormerKebeles, startEpoch } from './inbox';
+import type { Link } from './link';
+import { recordAttempt, recordResults, type Batch } from './outbox';
+
+export interface Exchange {
+  /** The server was restored, took nothing, and everything is pending again. */
+  restored: boolean;
+  unanswered: number;
+  /** Kebeles with more to pull. */
+  behind: string[];
+}
+
+function factsIn(reply: SyncReply, known: Facts): Partial<Facts> {
+  if (reply.deactivated) return { deactivated: true, profile: { ...known.profile, kebeleIds: [] } };
+  if (!reply.reference) return {};
+  const { user, kebeles, periods } = reply.reference;
+  return { profile: user, kebeles, periods, revision: reply.revision ?? 0, deactivated: false };
+}
+
+async function takeReply(
+  sql: Sql,
+  { device }: Link,
+  batch: Batch,
+  reply: SyncReply,
+  receivedAt: number,
+): Promise<Exchange> {
+  const known = await readFacts(sql);
+  const serverTime = Date.parse(reply.serverTime);
+  const clock = clockAtContact(serverTime, receivedAt);
+  if (known.epoch !== null && known.epoch !== reply.epoch) {
+    await writeFacts(sql, { clock });
+    await startEpoch(sql, reply.epoch);
+    return { restored: true, unanswered: 0, behind: [] };
+  }
+  const learnt = { clock, epoch: reply.epoch, ...factsIn(reply, known) };
+  await writeFacts(sql, learnt);
+  const facts = { ...known, ...learnt };
+
+  const unanswered = await recordResults(sql, batch.entries, reply.results, serverTime);
+  await recordAttempt(sql, unanswered, 'bad_reply');
+  const behind = (reply.pages ?? []).filter((page) => page.more).map((page) => page.kebeleId);
+  await receive(sql, device.userId, facts, {
+    pages: reply.pages ?? [],
+    currentKebeleIds: reply.pages
+      ? facts.profile.kebeleIds.filter((id) => !behind.includes(id))
+      : [],
+    changedIds: batch.entries.map((entry) => entry.householdId),
+  });
+  await releaseFormerKebeles(sql, device.userId, await readFacts(sql));
+  return { restored: false, unanswered: unanswered.length, behind };
+}
+
+/** One request: a batch goes up, and with the last batch the server's changes come down. */
+export async function exchange(link: Link, batch: Batch): Promise<Exchange> {
+  const { device, api, token } = link;
+  const { epoch, revision, pulls } = await device.db.read(readFacts);
+  const cursors = Object.fromEntries(Object.entries(pulls).map(([id, { cursor }]) => [id, cursor]));
+  const reply = await api.sync(token, {
+    items: batch.items,
+    epoch: epoch ?? undefined,
+    revision,
+    cursors: batch.last ? cursors : undefined,
+  });
+  const receivedAt = device.deviceTime();
+  return device.db.write((sql) => takeReply(sql, link, batch, reply, receivedAt));
+}

@@ -1,0 +1,90 @@
+import { ApiError, LIMITS, type Problem } from '@cbhi/domain';
+import { readFacts, writeFacts } from '../database/facts';
+import { ORPHANED, removePhotos } from '../database/photos';
+import { exchange } from './exchange';
+import { pruneAcknowledged } from './inbox';
+import type { Link } from './link';
+import { recordAttempt, restartAttempts, takeBatch, type Batch } from './outbox';
+import { pullKebele } from './pull';
+import { uploadPhotos } from './uploadPhotos';
+
+export type SyncPhase = 'sending' | 'receiving' | 'photos';
+
+export interface SyncOptions {
+  /** Gives items that ran out of attempts a new start. */
+  restart?: boolean;
+  onPhase?(phase: SyncPhase): void;
+  shouldYield?(): boolean;
+}
+
+/** `problem` is null when the server answered everything, even if it refused some of it. */
+export interface SyncOutcome {
+  problem: Problem | null;
+  retryAfterMs?: number;
+}
+
+const USES_NO_ATTEMPT: Problem[] = ['offline', 'rate_limited', 'unauthorized'];
+export const WORTH_RETRYING: Problem[] = ['server_error', 'network_error', 'bad_reply'];
+
+async function chargeAttempt({ device }: Link, batch: Batch, { problem }: ApiError): Promise<void> {
+  if (USES_NO_ATTEMPT.includes(problem)) return;
+  await device.db.write((sql) =>
+    recordAttempt(sql, batch.entries, problem, !WORTH_RETRYING.includes(problem)),
+  );
+}
+
+/** Sends every item that is ready, at most once each. */
+async function push(link: Link): Promise<{ behind: string[]; unanswered: number }> {
+  const tried = new Set<string>();
+  let size: number = LIMITS.batchItems;
+  let unanswered = 0;
+  let behind: string[] | undefined;
+  for (;;) {
+    const batch = await link.device.db.writeQuietly((sql) => takeBatch(sql, size, tried));
+    if (behind && batch.entries.length === 0) return { behind, unanswered };
+    try {
+      const done = await exchange(link, batch);
+      if (done.restored) tried.clear();
+      else batch.entries.forEach((entry) => tried.add(entry.id));
+      unanswered += done.unanswered;
+      behind = batch.last && !done.restored ? done.behind : undefined;
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      if (error.problem === 'too_large' && batch.entries.length > 1) {
+        size = Math.ceil(batch.entries.length / 2);
+        continue;
+      }
+      await chargeAttempt(link, batch, error);
+      throw error;
+    }
+  }
+}
+
+/** One whole sync: records up, changes down, then photos. It is safe to kill at any point. */
+export async function runSync(link: Link, options: SyncOptions = {}): Promise<SyncOutcome> {
+  const { device } = link;
+  // Checked first so that work captured offline is not frozen by a request that cannot leave.
+  if (!(await link.isOnline())) return { problem: 'offline' };
+  if (options.restart) await device.db.write(restartAttempts);
+  try {
+    options.onPhase?.('sending');
+    const { behind, unanswered } = await push(link);
+    options.onPhase?.('receiving');
+    for (const kebeleId of behind) await pullKebele(link, kebeleId);
+    if (unanswered > 0) return { problem: 'bad_reply' };
+
+    const { deactivated } = await device.db.write(async (sql) => {
+      const facts = await readFacts(sql);
+      await writeFacts(sql, { lastSyncAt: facts.clock.lastContact });
+      await pruneAcknowledged(sql, facts.clock.lastContact);
+      return facts;
+    });
+    options.onPhase?.('photos');
+    await removePhotos(device, ORPHANED);
+    if (!deactivated) await uploadPhotos(link, options.shouldYield ?? (() => false));
+    return { problem: null };
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    return { problem: error.problem, retryAfterMs: error.details.retryAfterMs };
+  }
+}

@@ -1,0 +1,68 @@
+import { MINUTE_MS } from '@cbhi/domain';
+import { MAX_ATTEMPTS } from '../database/queue';
+import { WORTH_RETRYING, type SyncOptions, type SyncOutcome } from './runSync';
+
+export type SyncTrigger = 'manual' | 'reconnected' | 'foreground' | 'saved' | 'retry';
+
+const FIRST_DELAY_MS = 2000;
+const LONGEST_DELAY_MS = 5 * MINUTE_MS;
+
+/** Decides when to sync: one run at a time, again if asked meanwhile, and later after a failure. */
+export class SyncScheduler {
+  private running: Promise<void> | null = null;
+  private wanted: { restart: boolean } | null = null;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private failures = 0;
+  private toldToWait = false;
+  private stopped = false;
+
+  /** `run` must not reject. */
+  constructor(
+    private readonly run: (options: SyncOptions) => Promise<SyncOutcome>,
+    private readonly random: () => number = Math.random,
+  ) {}
+
+  /** Resolves once a run that began after this call has ended. */
+  request(trigger: SyncTrigger): Promise<void> {
+    if (this.stopped) return Promise.resolve();
+    if (this.toldToWait && trigger !== 'manual' && trigger !== 'retry') return Promise.resolve();
+    const restart = trigger === 'manual' || trigger === 'reconnected';
+    this.wanted = { restart: restart || (this.wanted?.restart ?? false) };
+    this.running ??= this.drain();
+    return this.running;
+  }
+
+  /** Asks for no more runs. One that is under way ends by itself. */
+  stop(): void {
+    this.stopped = true;
+    this.wanted = null;
+    clearTimeout(this.timer);
+  }
+
+  private async drain(): Promise<void> {
+    while (this.wanted) {
+      const { restart } = this.wanted;
+      this.wanted = null;
+      clearTimeout(this.timer);
+      if (restart) this.failures = 0;
+      this.planRetry(
+        await this.run({ restart, shouldYield: () => this.wanted !== null || this.stopped }),
+      );
+    }
+    this.running = null;
+  }
+
+  private planRetry({ problem, retryAfterMs = 0 }: SyncOutcome): void {
+    this.failures = problem ? this.failures + 1 : 0;
+    this.toldToWait = problem === 'rate_limited';
+    if (this.toldToWait && !this.wanted?.restart) this.wanted = null;
+    const patient = problem === 'offline' || problem === 'rate_limited';
+    const hasAttempts =
+      problem !== null && WORTH_RETRYING.includes(problem) && this.failures < MAX_ATTEMPTS;
+    if (this.stopped || !(patient || hasAttempts)) return;
+    const backoff = Math.min(FIRST_DELAY_MS * 2 ** (this.failures - 1), LONGEST_DELAY_MS);
+    // Jitter keeps the phones of a woreda from coming back all at once.
+    const delay = retryAfterMs + backoff * (0.5 + this.random());
+    this.timer = setTimeout(() => void this.request('retry'), delay);
+  }
+}

@@ -1,0 +1,20 @@
+import type { Problem } from '@cbhi/domain';
+import { create } from 'zustand';
+import type { SyncPhase } from '@/services/sync/runSync';
+import type { SyncScheduler, SyncTrigger } from '@/services/sync/scheduler';
+
+interface SyncState {
+  /** Null between runs. */
+  phase: SyncPhase | null;
+  /** Why the last run stopped short. `storage` is a fault on the phone itself. */
+  problem: Problem | 'storage' | null;
+  scheduler: SyncScheduler | null;
+}
+
+export const IDLE_SYNC: SyncState = { phase: null, problem: null, scheduler: null };
+
+export const useSync = create<SyncState>(() => IDLE_SYNC);
+
+export async function requestSync(trigger: SyncTrigger): Promise<void> {
+  await useSync.getState().scheduler?.request(trigger);
+}
