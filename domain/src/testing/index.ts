@@ -1,1 +1,3 @@
 export * from './sample-people';
+export * from './enrollment-item';
+export * from './fake-api';
