@@ -1,8 +1,11 @@
-import { SplashScreen, Stack } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { SplashScreen } from 'expo-router';
+import type { ReactElement } from 'react';
 import { AppShell } from '@/components/layout/AppShell';
+import { SessionGate } from '@/components/session/SessionGate';
 import { useAppReady } from '@/hooks/useAppReady';
 import { completeAuthorization } from '@/platform/signInReturn';
+import { queryClient } from '@/services/queryClient';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -11,14 +14,12 @@ const isSignInPopup = completeAuthorization();
 
 export default function RootLayout(): ReactElement | null {
   const ready = useAppReady();
-  useEffect(() => {
-    if (ready) void SplashScreen.hideAsync();
-  }, [ready]);
-
   if (!ready || isSignInPopup) return null;
   return (
-    <AppShell>
-      <Stack screenOptions={{ headerShown: false }} />
-    </AppShell>
+    <QueryClientProvider client={queryClient}>
+      <AppShell>
+        <SessionGate />
+      </AppShell>
+    </QueryClientProvider>
   );
 }

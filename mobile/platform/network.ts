@@ -24,3 +24,10 @@ export function onForeground(listener: () => void): () => void {
   });
   return () => subscription.remove();
 }
+
+export function onConnectionLost(listener: () => void): () => void {
+  const subscription = addNetworkStateListener(({ isConnected }) => {
+    if (isConnected === false) listener();
+  });
+  return () => subscription.remove();
+}

@@ -15,3 +15,9 @@ export function onForeground(listener: () => void): () => void {
   document.addEventListener('visibilitychange', notify);
   return () => document.removeEventListener('visibilitychange', notify);
 }
+
+export function onConnectionLost(listener: () => void): () => void {
+  const notify = (): void => listener();
+  window.addEventListener('offline', notify);
+  return () => window.removeEventListener('offline', notify);
+}

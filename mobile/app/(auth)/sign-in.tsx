@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Hero, Page, TopRow } from '@/components/layout';
+import { ServerAddressSheet } from '@/components/session/ServerAddressSheet';
+import { SignInNotices } from '@/components/session/SignInNotices';
+import { AppVersion } from '@/components/settings/AppVersion';
+import { Button, Card, IconButton, LanguagePicker } from '@/components/ui';
+import { useOnline } from '@/hooks/useOnline';
+import { builtInServerUrl } from '@/platform/serverAddress';
+import { signIn } from '@/services/session';
+import { useSettings } from '@/stores/settings';
+
+export default function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const hasServer = useSettings((settings) => !!(settings.serverUrl ?? builtInServerUrl));
+  const [busy, setBusy] = useState(false);
+  const [choosingServer, setChoosingServer] = useState(false);
+
+  function start(): void {
+    if (!hasServer) return setChoosingServer(true);
+    setBusy(true);
+    void signIn().then(() => setBusy(false));
+  }
+
+  return (
+    <Page
+      top={
+        <TopRow>
+          <IconButton
+            icon="server-outline"
+            label={t('signIn.server')}
+            onPress={() => setChoosingServer(true)}
+          />
+        </TopRow>
+      }
+      footer={
+        <>
+          <Button
+            label={t('signIn.submit')}
+            icon="log-in-outline"
+            busy={busy}
+            disabled={!online}
+            onPress={start}
+          />
+          <AppVersion />
+        </>
+      }
+    >
+      <Hero eyebrow={t('signIn.eyebrow')} title={t('signIn.title')} subtitle={t('signIn.hint')} />
+      <SignInNotices online={online} />
+      <Card>
+        <LanguagePicker />
+      </Card>
+      <ServerAddressSheet visible={choosingServer} onClose={() => setChoosingServer(false)} />
+    </Page>
+  );
+}

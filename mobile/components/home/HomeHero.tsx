@@ -1,0 +1,38 @@
+import type { Kebele } from '@cbhi/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Hero } from '@/components/layout';
+import { KebeleSheet } from '@/components/settings/KebeleSheet';
+import { Pill, StatusChip } from '@/components/ui';
+import { useWorkspace } from '@/hooks/useDevice';
+import { useFormat } from '@/hooks/useFormat';
+
+export function HomeHero({ kebele }: { kebele: Kebele }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { profile, openPeriod } = useWorkspace();
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <>
+      <Hero eyebrow={kebele.woreda} title={profile.displayName}>
+        <Pill
+          icon="location-outline"
+          trailingIcon="chevron-down"
+          label={kebele.name}
+          spokenLabel={`${kebele.name}. ${t('home.changeKebele')}`}
+          onPress={() => setChoosing(true)}
+        />
+        {openPeriod ? (
+          <StatusChip
+            tone="success"
+            icon="calendar-outline"
+            label={t('home.openUntil', { date: format.date(openPeriod.windowEnd) })}
+          />
+        ) : (
+          <StatusChip tone="warning" icon="lock-closed-outline" label={t('home.closed')} />
+        )}
+      </Hero>
+      <KebeleSheet visible={choosing} onClose={() => setChoosing(false)} />
+    </>
+  );
+}

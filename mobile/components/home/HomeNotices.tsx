@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/ui';
+import { useKebele, useWorkspace } from '@/hooks/useDevice';
+import { useQueueCounts } from '@/hooks/useQueueCounts';
+
+/** What the officer should know before the next family, so it stands above the tiles. */
+export function HomeNotices(): ReactElement {
+  const { t } = useTranslation();
+  const { clock, deactivated, pulls } = useWorkspace();
+  const kebele = useKebele();
+  const failed = useQueueCounts()?.failed ?? 0;
+  const openSync = { label: t('home.openSync'), onPress: () => router.navigate('/sync') };
+  return (
+    <>
+      {deactivated && (
+        <Notice
+          tone="danger"
+          icon="lock-closed-outline"
+          title={t('home.deactivated')}
+          message={t('home.deactivatedHelp')}
+        />
+      )}
+      {clock.warning && (
+        <Notice
+          tone="warning"
+          icon="time-outline"
+          title={t('home.clock')}
+          message={t(clock.uncertain ? 'home.clockUncertain' : 'home.clockHelp')}
+        />
+      )}
+      {failed > 0 && (
+        <Notice tone="danger" title={t('home.failed', { n: failed })} action={openSync} />
+      )}
+      {kebele && !deactivated && !pulls[kebele.id]?.complete && (
+        <Notice
+          icon="cloud-download-outline"
+          title={t('home.incomplete')}
+          message={t('home.incompleteHelp')}
+          action={openSync}
+        />
+      )}
+    </>
+  );
+}

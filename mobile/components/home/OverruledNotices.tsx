@@ -1,0 +1,53 @@
+import type { MembershipDifference } from '@cbhi/domain';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Notice, toast } from '@/components/ui';
+import { useDevice, useDeviceQuery } from '@/hooks/useDevice';
+import { useFormat } from '@/hooks/useFormat';
+import { dismissNotice, listNotices } from '@/services/database/notices';
+
+// The rest follow as these are closed, so that a long run of them cannot bury Home.
+const SHOWN_AT_ONCE = 3;
+
+/** The officer may have told the family what the phone showed, so each stays until it is closed. */
+export function OverruledNotices(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const device = useDevice();
+  const notices = useDeviceQuery('notices', listNotices, []).data ?? [];
+  const dismiss = useMutation({
+    mutationFn: (id: number) => dismissNotice(device, id),
+    onError: () => toast(t('problems.storage'), 'danger'),
+  });
+
+  function describe(difference: MembershipDifference): string {
+    if (difference.field === 'cancelled') return t('home.difference.cancelled');
+    const values =
+      difference.field === 'coverageEnd'
+        ? { from: format.date(difference.from), to: format.date(difference.to) }
+        : { from: format.money(difference.from), to: format.money(difference.to) };
+    return t(`home.difference.${difference.field}`, values);
+  }
+
+  return (
+    <>
+      {notices.slice(0, SHOWN_AT_ONCE).map(({ id, householdId, headName, differences }) => (
+        <Notice
+          key={id}
+          icon="swap-horizontal-outline"
+          title={t('home.overruled', { name: headName })}
+          message={differences.map(describe).join('\n')}
+        >
+          <Button
+            kind="second"
+            label={t('syncItem.open')}
+            onPress={() => router.push(`/household/${householdId}`)}
+          />
+          <Button kind="link" label={t('common.close')} onPress={() => dismiss.mutate(id)} />
+        </Notice>
+      ))}
+    </>
+  );
+}

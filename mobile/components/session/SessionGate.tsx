@@ -1,0 +1,28 @@
+import { SplashScreen, Stack } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { resumeSession } from '@/services/session';
+import { useSession } from '@/stores/session';
+
+const SIGNED_IN_ROUTES = ['(tabs)', 'enroll', 'household', 'supervise', 'sync-item/[id]', 'cash'];
+
+/** Opens the cached session, then offers either the app or the sign-in, never both. */
+export function SessionGate(): ReactElement | null {
+  const phase = useSession((session) => session.phase);
+  useEffect(() => {
+    void resumeSession().then(() => SplashScreen.hideAsync());
+  }, []);
+
+  if (phase === 'starting') return null;
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={phase === 'signedIn'}>
+        {SIGNED_IN_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+      </Stack.Protected>
+      <Stack.Protected guard={phase === 'signedOut'}>
+        <Stack.Screen name="(auth)/sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

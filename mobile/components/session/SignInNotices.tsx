@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/ui';
+import { useProblemText } from '@/hooks/useProblemText';
+import { resumeSession } from '@/services/session';
+import { useSession, type SignInNotice } from '@/stores/session';
+
+function Reason({ notice }: { notice: SignInNotice }): ReactElement {
+  const { t } = useTranslation();
+  const problemText = useProblemText();
+  const retry = { label: t('common.retry'), onPress: () => void resumeSession() };
+  switch (notice.reason) {
+    case 'expired':
+    case 'revoked':
+      return (
+        <Notice
+          icon="key-outline"
+          title={t('signIn.expired')}
+          message={t(`signIn.${notice.reason}Help`)}
+        />
+      );
+    case 'open_elsewhere':
+      return (
+        <Notice
+          tone="warning"
+          title={t('signIn.elsewhere')}
+          message={t('signIn.elsewhereHelp')}
+          action={retry}
+        />
+      );
+    case 'storage':
+      return (
+        <Notice
+          tone="danger"
+          title={t('signIn.storage')}
+          message={t('signIn.storageHelp')}
+          action={retry}
+        />
+      );
+    case 'refused':
+      return (
+        <Notice
+          tone="danger"
+          title={t('signIn.refused')}
+          message={notice.serverMessage ?? problemText(notice.problem)}
+        />
+      );
+  }
+}
+
+/** Why the officer is here, and what stands in the way. An unreachable server counts as offline. */
+export function SignInNotices({ online }: { online: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const notice = useSession((session) => session.notice);
+  const unreachable = notice?.reason === 'refused' && notice.problem === 'offline';
+  return (
+    <>
+      {(!online || unreachable) && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline-outline"
+          title={t('signIn.connect')}
+          message={t('signIn.connectHelp')}
+        />
+      )}
+      {notice && !unreachable && <Reason notice={notice} />}
+    </>
+  );
+}
