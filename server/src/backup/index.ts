@@ -1,0 +1,3 @@
+export { backUp } from './back-up';
+export { beginEpoch } from './epoch';
+export { restoreBackup } from './restore';

@@ -1,0 +1,37 @@
+import type { Database } from '../db';
+import { buildApp, type AppOptions } from '../http/app';
+import { listen, type Settings } from '../settings';
+
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
+/** A phone on a weak signal must not hold up a stop. It sends again what was cut off. */
+const GRACE_MS = 10_000;
+
+export type Serving = Omit<Settings, 'dataDir' | 'database'> & Pick<AppOptions, 'webDir' | 'log'>;
+
+/** The listeners stay, since npm passes on a Ctrl-C that the terminal has already delivered. */
+function stopSignal(): Promise<unknown> {
+  return new Promise((resolve) => STOP_SIGNALS.forEach((signal) => process.on(signal, resolve)));
+}
+
+/** Returns after a stop signal, once the requests under way are answered. */
+export async function serveUntilStopped(
+  db: Database,
+  { host, port, tls, trustedProxy, publicUrl, rateLimit, webDir, log }: Serving,
+  announce: (address: string) => void,
+): Promise<void> {
+  const options = { tls, trustedProxy, publicUrl, rateLimit, webDir, log };
+  const app = await buildApp({ ...options, db, now: Date.now });
+  try {
+    const address = await listen(app, { host, port, tls, trustedProxy });
+    const stopped = stopSignal();
+    announce(address);
+    await stopped;
+  } catch (cause) {
+    if ((cause as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw cause;
+    throw new Error(`Port ${port} is in use. Set PORT to another.`, { cause });
+  } finally {
+    const cutOff = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+    await app.close();
+    clearTimeout(cutOff);
+  }
+}

@@ -1,0 +1,1 @@
+export { readKebeleFile } from './kebele-file';
