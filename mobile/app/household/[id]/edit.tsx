@@ -1,0 +1,64 @@
+import { editedValues, textProblem, villageProblem, type HouseholdDetails } from '@cbhi/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormPage } from '@/components/household/FormPage';
+import { HouseholdLoader, type Subject } from '@/components/household/HouseholdLoader';
+import { Card, TextField } from '@/components/ui';
+import { useSubmit } from '@/hooks/household/useSubmit';
+import { useProblemText } from '@/hooks/useProblemText';
+import { updateHousehold } from '@/services/capture/updateHousehold';
+
+function DetailsForm({ household, corrected }: Subject): ReactElement {
+  const { t } = useTranslation();
+  const problemText = useProblemText();
+  const action = corrected?.action;
+  const earlier =
+    action?.kind === 'updateHousehold'
+      ? editedValues<HouseholdDetails>(action.payload.changes)
+      : {};
+  const [edits, setEdits] = useState<Partial<HouseholdDetails>>({});
+  const details = { ...earlier, ...edits };
+  const { village, cardNumber } = { ...household, ...details };
+  const villageError = problemText(villageProblem(village));
+  const cardError = problemText(textProblem(cardNumber));
+  const { submit, busy, error } = useSubmit(updateHousehold, {
+    dirty: Object.keys(edits).length > 0,
+    doneMessage: t('household.saved'),
+  });
+
+  return (
+    <FormPage
+      title={t('household.updateDetails')}
+      household={household}
+      error={error}
+      action={{
+        label: t('common.save'),
+        busy,
+        disabled: !!(villageError ?? cardError),
+        onPress: () => submit({ householdId: household.id, details }),
+      }}
+    >
+      <Card>
+        <TextField
+          label={t('household.village')}
+          autoFocus
+          autoCapitalize="words"
+          value={village}
+          error={villageError}
+          onChangeText={(typed) => setEdits({ ...edits, village: typed })}
+        />
+        <TextField
+          label={t('household.cardNumber')}
+          autoCapitalize="characters"
+          value={cardNumber ?? ''}
+          error={cardError}
+          onChangeText={(typed) => setEdits({ ...edits, cardNumber: typed || null })}
+        />
+      </Card>
+    </FormPage>
+  );
+}
+
+export default function EditHouseholdScreen(): ReactElement {
+  return <HouseholdLoader>{(subject) => <DetailsForm {...subject} />}</HouseholdLoader>;
+}

@@ -1,0 +1,60 @@
+import { accountOf, currentMembership, membershipHistory } from '@cbhi/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormerMembers } from '@/components/household/FormerMembers';
+import { HouseholdFacts } from '@/components/household/HouseholdFacts';
+import { HouseholdHero } from '@/components/household/HouseholdHero';
+import { NoHousehold } from '@/components/household/HouseholdLoader';
+import { MainActions, openPayment } from '@/components/household/MainActions';
+import { MemberList } from '@/components/household/MemberList';
+import { MembershipCard } from '@/components/household/MembershipCard';
+import { UnsyncedWork } from '@/components/household/UnsyncedWork';
+import { Page, TopRow } from '@/components/layout';
+import { Button, SectionTitle } from '@/components/ui';
+import { useDeviceQuery, useWorkspace } from '@/hooks/useDevice';
+import { viewHousehold } from '@/services/queries/household';
+
+export default function HouseholdScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { profile, today } = useWorkspace();
+  const params = useLocalSearchParams<{ id: string }>();
+  const query = useDeviceQuery('household', viewHousehold, [params.id]);
+  const view = query.data;
+  if (!view) return <NoHousehold query={query} />;
+
+  const { household, photos, syncState } = view;
+  const { id } = household;
+  const current = currentMembership(household, today);
+  const runningId = current && today <= current.coverageEnd ? current.id : undefined;
+  return (
+    <Page top={<TopRow back />} testID="household">
+      <HouseholdHero {...view} />
+      {syncState === 'failed' && <UnsyncedWork {...view} />}
+      <MainActions household={household} />
+      <MemberList household={household} photos={photos} />
+      {syncState === 'pending' && <UnsyncedWork {...view} />}
+      <SectionTitle title={t('household.history')} />
+      {membershipHistory(household).map((membership) => (
+        <MembershipCard
+          key={membership.id}
+          membership={membership}
+          onPay={
+            membership.id !== runningId && accountOf(membership).outstanding > 0
+              ? () => openPayment(id, membership.id)
+              : undefined
+          }
+        />
+      ))}
+      {profile.role === 'supervisor' && (
+        <Button
+          kind="second"
+          label={t('household.supervise')}
+          onPress={() => router.push({ pathname: '/supervise/household/[id]', params: { id } })}
+        />
+      )}
+      <FormerMembers household={household} />
+      <HouseholdFacts household={household} />
+    </Page>
+  );
+}

@@ -1,0 +1,45 @@
+import { headOf, type Household } from '@cbhi/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Hero, Page, TopRow } from '@/components/layout';
+import { Button, Notice } from '@/components/ui';
+import type { ButtonProps } from '@/components/ui/Button';
+import { useProblemText } from '@/hooks/useProblemText';
+
+interface FormPageProps {
+  title: string;
+  household: Household;
+  action?: ButtonProps;
+  /** Why the last save failed. */
+  error?: Error | null;
+  children: ReactNode;
+}
+
+export function FormPage({
+  title,
+  household,
+  action,
+  error,
+  children,
+}: FormPageProps): ReactElement {
+  const { t } = useTranslation();
+  const problemText = useProblemText();
+  const footer = action && (
+    <>
+      {error && (
+        <Notice tone="danger" title={t('household.notSaved')} message={problemText(error)} />
+      )}
+      <Button {...action} />
+    </>
+  );
+  return (
+    <Page top={<TopRow back />} footer={footer}>
+      <Hero
+        slim
+        title={title}
+        subtitle={`${headOf(household)?.fullName} · ${household.householdNumber}`}
+      />
+      {children}
+    </Page>
+  );
+}

@@ -1,0 +1,36 @@
+import { findById, type Household } from '@cbhi/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, SectionTitle, ValueRow } from '@/components/ui';
+import { useWorkspace } from '@/hooks/useDevice';
+
+export function HouseholdFacts({ household }: { household: Household }): ReactElement {
+  const { t } = useTranslation();
+  const { kebeles } = useWorkspace();
+  const { id, householdNumber, temporaryNumber, lat, lng } = household;
+  const facts = [
+    ['number', householdNumber !== temporaryNumber && householdNumber],
+    ['temporaryNumber', temporaryNumber],
+    ['cardNumber', household.cardNumber],
+    ['kebele', findById(kebeles, household.kebeleId)?.name],
+    ['village', household.village],
+    ['location', lat !== null && lng !== null && `${lat.toFixed(5)}, ${lng.toFixed(5)}`],
+  ] as const;
+  return (
+    <>
+      <SectionTitle title={t('household.details')} />
+      <Card tight>
+        {facts.map(([name, value]) =>
+          value ? <ValueRow key={name} label={t(`household.${name}`)} value={value} /> : null,
+        )}
+      </Card>
+      <Button
+        kind="second"
+        icon="create-outline"
+        label={t('household.updateDetails')}
+        onPress={() => router.push({ pathname: '/household/[id]/edit', params: { id } })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import type { Action, Household } from '@cbhi/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page, TopRow } from '@/components/layout';
+import { EmptyState, ErrorState, LoadingState } from '@/components/ui';
+import { useDeviceQuery } from '@/hooks/useDevice';
+import { useProblemText } from '@/hooks/useProblemText';
+import type { Photo } from '@/services/database/photos';
+import type { QueueEntry } from '@/services/database/queue';
+import type { Device } from '@/services/device';
+import { viewHousehold } from '@/services/queries/household';
+import { viewEntry } from '@/services/queries/queue';
+
+/** What a form works on. In a correction, the household is as it was before the corrected action. */
+export interface Subject {
+  household: Household;
+  photos: Photo[];
+  corrected?: { entry: QueueEntry; action: Action };
+}
+
+async function readSubject(device: Device, id: string, corrects?: string): Promise<Subject | null> {
+  if (!corrects) return viewHousehold(device, id);
+  const view = await viewEntry(device, corrects);
+  if (!view?.before) return null;
+  const { before, photos, entry, action } = view;
+  return { household: before, photos, corrected: { entry, action } };
+}
+
+interface NoHouseholdProps {
+  query?: { isPending: boolean; error: Error | null; refetch: () => unknown };
+}
+
+/** The page while the household is being read, or when it cannot be. */
+export function NoHousehold({ query }: NoHouseholdProps): ReactElement {
+  const { t } = useTranslation();
+  const problemText = useProblemText();
+  return (
+    <Page top={<TopRow back />}>
+      {query?.isPending ? (
+        <LoadingState />
+      ) : query?.error ? (
+        <ErrorState message={problemText(query.error)} onRetry={query.refetch} />
+      ) : (
+        <EmptyState
+          icon="home-outline"
+          title={t('household.gone')}
+          message={t('household.goneHint')}
+        />
+      )}
+    </Page>
+  );
+}
+
+/** Reads the route's household, or the record that `?corrects=` names, and then draws its form. */
+export function HouseholdLoader({
+  children,
+}: {
+  children: (subject: Subject) => ReactElement;
+}): ReactElement {
+  const { id, corrects } = useLocalSearchParams<{ id: string; corrects?: string }>();
+  const query = useDeviceQuery('subject', readSubject, [id, corrects]);
+  // A form starts from a fresh read, and keeps what was typed if its record goes meanwhile.
+  const [subject, setSubject] = useState<Subject>();
+  if (query.data && !query.isFetching && query.data !== subject) setSubject(query.data);
+  return subject ? (
+    children(subject)
+  ) : (
+    <NoHousehold query={{ ...query, isPending: query.isFetching }} />
+  );
+}

@@ -1,0 +1,129 @@
+import { accountOf, activeMembers, isLive, type Household, type Member } from '@cbhi/domain';
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  Card,
+  Divider,
+  IconButton,
+  ListRow,
+  SectionTitle,
+  StatusChip,
+} from '@/components/ui';
+import { radius, size } from '@/constants/theme';
+import { useAgeText } from '@/hooks/useAgeText';
+import { useWorkspace } from '@/hooks/useDevice';
+import { displayUri } from '@/platform/photos';
+import type { Photo } from '@/services/database/photos';
+
+interface MemberRowProps {
+  householdId: string;
+  member: Member;
+  photo: Photo | undefined;
+  uncovered: boolean;
+  editable: boolean;
+}
+
+function MemberRow({
+  householdId,
+  member,
+  photo,
+  uncovered,
+  editable,
+}: MemberRowProps): ReactElement {
+  const { t } = useTranslation();
+  const ageText = useAgeText();
+  const params = { id: householdId, memberId: member.id };
+  const photoNote = photo && photo.state !== 'sent' && t(`household.photo.${photo.state}`);
+  const facts = [t(`relationship.${member.relationship}`), t(`sex.${member.sex}`), ageText(member)];
+  return (
+    <ListRow
+      testID="member-row"
+      title={member.fullName}
+      subtitle={[facts.join(' · '), member.phone].filter(Boolean).join('\n')}
+      icon={member.sex === 'F' ? 'woman-outline' : 'man-outline'}
+      leading={
+        photo && photo.state !== 'missing' ? (
+          <Image aria-hidden source={displayUri(photo.uri)} style={styles.photo} />
+        ) : undefined
+      }
+      onPress={
+        editable ? () => router.push({ pathname: '/household/[id]/member', params }) : undefined
+      }
+      trailing={
+        editable && (
+          <IconButton
+            icon="person-remove-outline"
+            label={t('household.removeNamed', { name: member.fullName })}
+            onPress={() => router.push({ pathname: '/household/[id]/remove-member', params })}
+          />
+        )
+      }
+    >
+      {(uncovered || photoNote) && (
+        <>
+          {uncovered && (
+            <StatusChip tone="warning" icon="cash-outline" label={t('household.notCovered')} />
+          )}
+          {photoNote && <StatusChip icon="camera-outline" label={photoNote} />}
+        </>
+      )}
+    </ListRow>
+  );
+}
+
+interface MemberListProps {
+  household: Household;
+  photos: Photo[];
+  editable?: boolean;
+}
+
+/** The active members, head first, each opening Update member. */
+export function MemberList({ household, photos, editable = true }: MemberListProps): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useWorkspace();
+  const isHead = (member: Member): number => Number(member.relationship === 'head');
+  const members = activeMembers(household).sort((a, b) => isHead(b) - isHead(a));
+  const uncoveredIds = household.memberships
+    .filter((membership) => isLive(membership) && today <= membership.coverageEnd)
+    .flatMap((membership) => accountOf(membership).uncoveredMemberIds);
+  const add = (): void =>
+    router.push({ pathname: '/household/[id]/add-member', params: { id: household.id } });
+
+  return (
+    <>
+      <SectionTitle title={t('household.members', { n: members.length })} />
+      {members.length > 0 && (
+        <Card tight>
+          {members.map((member, index) => (
+            <Fragment key={member.id}>
+              {index > 0 && <Divider />}
+              <MemberRow
+                householdId={household.id}
+                member={member}
+                photo={photos.find((photo) => photo.memberId === member.id)}
+                uncovered={uncoveredIds.includes(member.id)}
+                editable={editable}
+              />
+            </Fragment>
+          ))}
+        </Card>
+      )}
+      {editable && members.length > 0 && (
+        <Button
+          kind="second"
+          icon="person-add-outline"
+          label={t('household.addDependent')}
+          onPress={add}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: size.badge, height: size.badge, borderRadius: radius.control },
+});

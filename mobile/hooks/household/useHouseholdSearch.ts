@@ -1,0 +1,44 @@
+import type { Household } from '@cbhi/domain';
+import { useState } from 'react';
+import { useDeviceQuery, useKebele, useWorkspace } from '@/hooks/useDevice';
+import { searchHouseholds } from '@/services/queries/search';
+
+const PAGE = 20;
+
+export interface HouseholdSearch {
+  /** Undefined until the first answer. */
+  found: { households: Household[]; total: number } | undefined;
+  error: Error | null;
+  /** A searched kebele has not arrived whole yet. */
+  incomplete: boolean;
+  retry: () => void;
+  loadMore: () => void;
+}
+
+/** No text lists the current kebele; text searches every kebele of the user's. */
+export function useHouseholdSearch(typed: string, notRenewedIn?: string): HouseholdSearch {
+  const { kebeles, pulls, loaded } = useWorkspace();
+  const current = useKebele();
+  const searched = typed === '' && current ? [current] : kebeles;
+  const kebeleIds = searched.map((kebele) => kebele.id);
+
+  const key = JSON.stringify([typed, kebeleIds, notRenewedIn]);
+  const [paging, setPaging] = useState({ key, limit: PAGE });
+  const limit = paging.key === key ? paging.limit : PAGE;
+  const { data, error, refetch } = useDeviceQuery(
+    'search',
+    searchHouseholds,
+    [{ typed, kebeleIds, notRenewedIn, limit }],
+    { keepPrevious: true },
+  );
+
+  return {
+    found: data,
+    error,
+    incomplete: !loaded || kebeleIds.some((id) => !pulls[id]?.complete),
+    retry: () => void refetch(),
+    loadMore: () => {
+      if (data && data.total > limit) setPaging({ key, limit: limit * 2 });
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import {
+  currentMembership,
+  membershipStatus,
+  type Household,
+  type MembershipStatus,
+} from '@cbhi/domain';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@/hooks/useDevice';
+import { useFormat } from '@/hooks/useFormat';
+
+/** The status of the household's current membership, and its expiry in words. */
+export function useStanding(household: Household): { status?: MembershipStatus; expiry?: string } {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { today } = useWorkspace();
+  const membership = currentMembership(household, today);
+  if (!membership) return {};
+  const status = membershipStatus(membership, today);
+  if (status === 'cancelled') return { status };
+  const date = format.date(membership.coverageEnd);
+  return { status, expiry: t(status === 'expired' ? 'find.ended' : 'find.until', { date }) };
+}

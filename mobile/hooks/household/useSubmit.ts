@@ -1,0 +1,72 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { router, useLocalSearchParams, type Href } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { confirm, toast } from '@/components/ui';
+import { useSave } from '@/hooks/useDevice';
+import { haptics } from '@/platform/haptics';
+import type { CaptureOptions } from '@/services/capture/capture';
+import type { Device } from '@/services/device';
+
+/** Goes back, or to `fallback` from a page that was opened by its address. */
+export function leaveScreen(fallback: Href): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallback);
+}
+
+export interface Submission<Input> {
+  submit: (input: Input) => void;
+  /** Stays true after a save, while the form is on its way out. */
+  busy: boolean;
+  error: Error | null;
+}
+
+/** Saves a household form once, then says so and leaves. Leaving with unsaved changes asks first. */
+export function useSubmit<Input>(
+  save: (device: Device, input: Input, options: CaptureOptions) => Promise<unknown>,
+  { dirty, doneMessage }: { dirty: boolean; doneMessage: string },
+): Submission<Input> {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, corrects } = useLocalSearchParams<{ id: string; corrects?: string }>();
+  const { mutate, isPending, isSuccess, error } = useSave((device, input: Input) =>
+    save(device, input, { corrects }),
+  );
+
+  usePreventRemove(dirty && !isSuccess, async ({ data }) => {
+    const discard = await confirm({
+      title: t('household.discardTitle'),
+      message: t('household.discardMessage'),
+      confirmLabel: t('household.discard'),
+      cancelLabel: t('household.keepEditing'),
+      danger: true,
+    });
+    if (discard) navigation.dispatch(data.action);
+  });
+
+  // After the render that lifts the guard above.
+  useEffect(() => {
+    if (!isSuccess) return;
+    // The corrected record has a new id, so its old page is no place to return to.
+    if (corrects) router.dismissTo('/sync');
+    else leaveScreen({ pathname: '/household/[id]', params: { id } });
+  }, [isSuccess, corrects, id]);
+
+  // A second tap can land before the button is redrawn as busy.
+  const started = useRef(false);
+  const submit = (input: Input): void => {
+    if (started.current) return;
+    started.current = true;
+    mutate(input, {
+      onSuccess: () => {
+        haptics.success();
+        toast(doneMessage, 'success');
+      },
+      onError: () => {
+        haptics.error();
+        started.current = false;
+      },
+    });
+  };
+  return { submit, busy: isPending || isSuccess, error };
+}
