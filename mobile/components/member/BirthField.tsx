@@ -1,0 +1,96 @@
+import type { IsoDate } from '@cbhi/domain';
+import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { Column } from '@/components/layout';
+import { Button, ChoiceChips, DateField, TextField, type DateFieldHandle } from '@/components/ui';
+import { useAgeText } from '@/hooks/useAgeText';
+import { estimatedBirth, type MemberForm } from './memberForm';
+
+const AGE_UNITS = ['years', 'months'] as const;
+
+interface BirthFieldProps {
+  form: MemberForm;
+  today: IsoDate;
+  error?: string;
+  onChange: (change: Partial<MemberForm>) => void;
+  onDone: () => void;
+  ref: Ref<DateFieldHandle>;
+}
+
+/** A date of birth, or an age for the many who know no date. */
+export function BirthField({
+  form,
+  today,
+  error,
+  onChange,
+  onDone,
+  ref,
+}: BirthFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const ageText = useAgeText();
+  const date = useRef<DateFieldHandle>(null);
+  const age = useRef<TextInput>(null);
+  const switched = useRef(false);
+  const { dateOfBirth, dobEstimated } = form;
+
+  useImperativeHandle(ref, () => ({ focus: () => (age.current ?? date.current)?.focus() }), []);
+  useEffect(() => {
+    if (switched.current) (dobEstimated ? age : date).current?.focus();
+  }, [dobEstimated]);
+
+  function switchKind(): void {
+    switched.current = true;
+    // An estimate must never pass for a known date, so the date boxes start empty.
+    onChange(
+      dobEstimated
+        ? { dobEstimated: false, dateOfBirth: null }
+        : estimatedBirth(form.age, form.ageUnit, today),
+    );
+  }
+
+  return (
+    <View>
+      {dobEstimated ? (
+        <Column>
+          <TextField
+            ref={age}
+            label={t('member.estimatedAge')}
+            value={form.age}
+            error={error}
+            inputMode="numeric"
+            maxLength={3}
+            returnKeyType="next"
+            onChangeText={(typed) => onChange(estimatedBirth(typed, form.ageUnit, today))}
+            onSubmitEditing={onDone}
+          />
+          <ChoiceChips
+            labelHidden
+            label={t('member.ageUnit')}
+            options={AGE_UNITS.map((value) => ({ value, label: t(`member.${value}`) }))}
+            value={form.ageUnit}
+            onChange={(unit) => onChange(estimatedBirth(form.age, unit, today))}
+          />
+        </Column>
+      ) : (
+        <DateField
+          ref={date}
+          label={t('member.dateOfBirth')}
+          value={dateOfBirth}
+          error={error}
+          hint={dateOfBirth && !error ? ageText({ dateOfBirth, dobEstimated }) : undefined}
+          onChange={(typed, problem) => onChange({ dateOfBirth: typed, dateInvalid: !!problem })}
+          onDone={onDone}
+        />
+      )}
+      <Button
+        kind="link"
+        label={t(dobEstimated ? 'member.useDate' : 'member.useAge')}
+        onPress={switchKind}
+        style={styles.switch}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ switch: { alignSelf: 'flex-start', paddingHorizontal: 0 } });

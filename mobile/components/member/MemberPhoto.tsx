@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
+import { radius, size } from '@/constants/theme';
+import { displayUri } from '@/platform/photos';
+
+export function MemberPhoto({ uri }: { uri: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Image
+      accessibilityLabel={t('member.photo')}
+      source={{ uri: displayUri(uri) }}
+      style={styles.photo}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: size.control, height: size.control, borderRadius: radius.control },
+});

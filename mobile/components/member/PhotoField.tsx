@@ -1,0 +1,53 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column, Row } from '@/components/layout';
+import { Button, FieldNote, IconButton } from '@/components/ui';
+import { takePhoto } from '@/platform/photos';
+import { MemberPhoto } from './MemberPhoto';
+
+interface PhotoFieldProps {
+  uri: string | null;
+  onChange: (uri: string | null) => void;
+  /** Awaited before the camera opens, since Android may then end the app. */
+  beforeCamera?: () => Promise<void>;
+}
+
+export function PhotoField({ uri, onChange, beforeCamera }: PhotoFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const [trouble, setTrouble] = useState<'cameraDenied' | 'cameraFailed' | null>(null);
+
+  async function take(): Promise<void> {
+    setTrouble(null);
+    if (beforeCamera) await beforeCamera();
+    const photo = await takePhoto();
+    if (photo === 'denied') setTrouble('cameraDenied');
+    else if (photo) onChange(photo.uri);
+  }
+
+  return (
+    <Column gap="xs">
+      <Row>
+        {!!uri && <MemberPhoto uri={uri} />}
+        <Button
+          kind="second"
+          icon="camera-outline"
+          label={t(uri ? 'member.retakePhoto' : 'member.takePhoto')}
+          onPress={() => void take().catch(() => setTrouble('cameraFailed'))}
+          style={styles.button}
+        />
+        {!!uri && (
+          <IconButton
+            danger
+            icon="trash-outline"
+            label={t('member.removePhoto')}
+            onPress={() => onChange(null)}
+          />
+        )}
+      </Row>
+      {trouble && <FieldNote hint={t(`member.${trouble}`)} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, maxWidth: '100%' } });

@@ -1,0 +1,4 @@
+export { DuplicateWarning } from './DuplicateWarning';
+export { MemberFields, type MemberFieldsHandle } from './MemberFields';
+export * from './memberForm';
+export { MemberPhoto } from './MemberPhoto';

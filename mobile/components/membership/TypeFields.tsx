@@ -1,0 +1,86 @@
+import { headOf, MEMBERSHIP_TYPES, membershipProblems, referenceKey } from '@cbhi/domain';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { Column } from '@/components/layout';
+import { ChoiceChips, Notice, TextField } from '@/components/ui';
+import { useDeviceQuery } from '@/hooks/useDevice';
+import { useProblemText } from '@/hooks/useProblemText';
+import { findHolders } from '@/services/queries/checks';
+import type { TypeForm } from './membershipForm';
+
+const ICONS = { paying: 'cash-outline', indigent: 'document-text-outline' } as const;
+
+interface TypeFieldsProps {
+  form: TypeForm;
+  onChange: (change: Partial<TypeForm>) => void;
+  attempted: boolean;
+  periodId: string;
+  householdId: string;
+}
+
+export function TypeFields({
+  form,
+  onChange,
+  attempted,
+  periodId,
+  householdId,
+}: TypeFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const problemText = useProblemText();
+  const note = useRef<TextInput>(null);
+  const shown = attempted ? membershipProblems(form) : {};
+  const key = referenceKey(form.indigentRef);
+  const holders = useDeviceQuery('holders', findHolders, ['indigent', periodId, key], {
+    enabled: key !== '',
+  });
+  const holder = holders.data?.find((household) => household.id !== householdId);
+  return (
+    <Column gap="md">
+      <ChoiceChips
+        label={t('membership.type')}
+        options={MEMBERSHIP_TYPES.map((value) => ({
+          value,
+          label: t(`membershipType.${value}`),
+          icon: ICONS[value],
+        }))}
+        value={form.type}
+        hint={form.type ? t(`membership.${form.type}Hint`) : undefined}
+        error={problemText(shown.type)}
+        onChange={(type) => onChange({ type })}
+      />
+      {form.type === 'indigent' && (
+        <>
+          <TextField
+            label={t('membership.indigentRef')}
+            error={problemText(shown.indigentRef)}
+            value={form.indigentRef}
+            autoFocus={key === ''}
+            autoCapitalize="characters"
+            returnKeyType="next"
+            onChangeText={(indigentRef) => onChange({ indigentRef })}
+            onSubmitEditing={() => note.current?.focus()}
+          />
+          {holder && (
+            <Notice
+              tone="warning"
+              title={t('membership.referenceUsed')}
+              message={t('membership.referenceUsedBy', {
+                name: headOf(holder)?.fullName,
+                number: holder.householdNumber,
+              })}
+            />
+          )}
+          <TextField
+            ref={note}
+            multiline
+            label={t('membership.indigentNote')}
+            error={problemText(shown.indigentNote)}
+            value={form.indigentNote}
+            onChangeText={(indigentNote) => onChange({ indigentNote })}
+          />
+        </>
+      )}
+    </Column>
+  );
+}

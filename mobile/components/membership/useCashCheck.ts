@@ -1,0 +1,64 @@
+import {
+  fieldProblems,
+  firstProblem,
+  referenceKey,
+  type Household,
+  type Santim,
+} from '@cbhi/domain';
+import { useDeviceQuery } from '@/hooks/useDevice';
+import type { CashInput } from '@/services/capture/inputs';
+import { findHolders } from '@/services/queries/checks';
+import { amountOf, cashProblems, type CashForm, type CashProblems } from './membershipForm';
+
+interface CashTerms {
+  due: Santim;
+  periodId: string;
+  attempted: boolean;
+  /** In a correction, the receipt that the corrected item holds. It is not a second use. */
+  own?: { householdId: string; receiptNumber: string };
+}
+
+export interface CashCheck {
+  due: Santim;
+  /** Null while the amount cannot be read. */
+  amount: Santim | null;
+  /** What to save. Null while there is a problem. */
+  input: CashInput | null;
+  problems: CashProblems;
+  /** The problems to point out now. */
+  shown: CashProblems;
+  /** The household that already holds this receipt. */
+  holder: Household | undefined;
+}
+
+export function useCashCheck(
+  form: CashForm,
+  { due, periodId, attempted, own }: CashTerms,
+): CashCheck {
+  const key = referenceKey(form.receiptNumber);
+  const holders = useDeviceQuery('holders', findHolders, ['receipt', periodId, key], {
+    enabled: key !== '',
+  });
+  const ownId = own && referenceKey(own.receiptNumber) === key ? own.householdId : undefined;
+  const holder = holders.data?.find((household) => household.id !== ownId);
+  const problems: CashProblems = {
+    ...cashProblems(form, due),
+    ...(holder && { receiptNumber: 'receipt_used' }),
+  };
+  const amount = amountOf(form, due);
+  const typedWrong = fieldProblems({
+    receiptNumber: key ? problems.receiptNumber : null,
+    amount: form.amount?.trim() ? problems.amount : null,
+  });
+  return {
+    due,
+    amount,
+    input:
+      amount === null || firstProblem(problems)
+        ? null
+        : { receiptNumber: form.receiptNumber, amount },
+    problems,
+    shown: attempted ? problems : typedWrong,
+    holder,
+  };
+}

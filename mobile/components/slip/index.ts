@@ -1,0 +1,1 @@
+export { PrintSlipButton } from './PrintSlipButton';

@@ -1,0 +1,85 @@
+import {
+  accountOf,
+  activeMembers,
+  currentMembership,
+  membershipStatus,
+  validPayments,
+  type Household,
+  type IsoDate,
+  type Membership,
+} from '@cbhi/domain';
+import type { TFunction } from 'i18next';
+import type { createFormat } from '@/i18n/format';
+
+interface SlipContext {
+  t: TFunction;
+  format: ReturnType<typeof createFormat>;
+  language: string;
+  today: IsoDate;
+  kebeleName: string;
+}
+
+const STYLE = `body{max-width:130mm;margin:8mm auto;font-size:11pt}h1{font-size:24pt;margin:0}
+h2{font-size:12pt;margin:5mm 0 1mm}p{margin:1mm 0}table{width:100%;border-collapse:collapse;margin-top:2mm}
+td{border-top:1px solid;padding:1.5mm 2mm 1.5mm 0;vertical-align:top}`;
+
+function element(tag: string, text: string): string {
+  return `<${tag}>${text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`)}</${tag}>`;
+}
+
+function table(rows: string[][]): string {
+  const lines = rows.map(
+    (cells) => `<tr>${cells.map((cell) => element('td', cell)).join('')}</tr>`,
+  );
+  return `<table>${lines.join('')}</table>`;
+}
+
+/** The slip leaves out the membership type, so that it marks no family as indigent. */
+function membershipRows(membership: Membership, { t, format, today }: SlipContext): string[][] {
+  const { premiumDue, outstanding } = accountOf(membership);
+  const coverage = {
+    from: format.date(membership.coverageStart),
+    to: format.date(membership.coverageEnd),
+  };
+  return [
+    [t('slip.status'), t(`status.${membershipStatus(membership, today)}`)],
+    [t('membership.coverage'), t('membership.dateRange', coverage)],
+    [t('membership.premiumDue'), format.money(premiumDue)],
+    ...validPayments(membership).flatMap(({ amount, receiptNumber }) => [
+      [t('membership.received'), format.money(amount)],
+      [t('membership.receipt'), receiptNumber],
+    ]),
+    ...(outstanding > 0 ? [[t('membership.outstanding'), format.money(outstanding)]] : []),
+  ];
+}
+
+export function slipHtml(household: Household, context: SlipContext): string {
+  const { t, format, language, today, kebeleName } = context;
+  const { householdNumber, temporaryNumber, village } = household;
+  const membership = currentMembership(household, today);
+  const uncovered = membership ? accountOf(membership).uncoveredMemberIds : [];
+  const members = activeMembers(household).map((member) => [
+    member.fullName,
+    t(`relationship.${member.relationship}`),
+    t(`sex.${member.sex}`),
+    uncovered.includes(member.id) ? t('slip.notCovered') : '',
+  ]);
+  return [
+    `<!doctype html><html lang="${language}"><head><meta charset="utf-8">`,
+    element('title', householdNumber),
+    `<style>${STYLE}</style></head><body>`,
+    element('h2', t('slip.title')),
+    element('p', t('slip.number')),
+    element('h1', householdNumber),
+    householdNumber === temporaryNumber ? element('p', t('slip.temporary')) : '',
+    table([
+      [t('slip.kebele'), kebeleName],
+      [t('enroll.village'), village],
+      ...(membership ? membershipRows(membership, context) : []),
+    ]),
+    element('h2', t('slip.members')),
+    table(members),
+    element('p', format.date(today)),
+    '</body></html>',
+  ].join('');
+}
