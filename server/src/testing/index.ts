@@ -10,6 +10,7 @@ import { seedDatabase, TEST_PASSWORD, type Seed } from './seed';
 export * from './database';
 export * from './requests';
 export * from './seed';
+export * from './snapshot';
 
 export const TEST_START = Date.parse('2027-01-06T07:00:00Z');
 

@@ -1,0 +1,43 @@
+import { beginEpoch } from '../backup';
+import { inTransaction, insertRows, type Tables } from '../db';
+import type { TestServer } from '.';
+
+/** Parents before their children. A record, so that a new table cannot be forgotten. */
+const TABLES: Record<keyof Tables, true> = {
+  installation: true,
+  counters: true,
+  schemes: true,
+  kebeles: true,
+  users: true,
+  assignments: true,
+  sessions: true,
+  authorizationCodes: true,
+  signInAttempts: true,
+  deliveries: true,
+  periodVersions: true,
+  households: true,
+  members: true,
+  memberships: true,
+  payments: true,
+  changeLog: true,
+  duplicateFlags: true,
+  syncItems: true,
+  photos: true,
+};
+
+/** Backs up either kind of database in memory. Returns what restores it, under a new epoch. */
+export async function takeSnapshot({ db, clock }: TestServer): Promise<() => Promise<void>> {
+  const tables = Object.keys(TABLES) as (keyof Tables)[];
+  const copies = await Promise.all(
+    tables.map(async (table) => ({
+      table,
+      rows: await db.selectFrom(table).selectAll().execute(),
+    })),
+  );
+  return () =>
+    inTransaction(db, async (trx) => {
+      for (const table of [...tables].reverse()) await trx.deleteFrom(table).execute();
+      for (const { table, rows } of copies) await insertRows(trx, table, rows);
+      await beginEpoch(trx, clock.now());
+    });
+}
