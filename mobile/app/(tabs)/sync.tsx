@@ -1,12 +1,35 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Hero, Page, TopRow } from '@/components/layout';
+import { Page, TopRow } from '@/components/layout';
+import { PageList } from '@/components/layout/PageList';
+import { QueueRow } from '@/components/sync/QueueRow';
+import { SyncSummary } from '@/components/sync/SyncSummary';
+import { EmptyState, ErrorState, LoadingState } from '@/components/ui';
+import { useDeviceQuery } from '@/hooks/useDevice';
+import { listQueue } from '@/services/queries/queue';
 
 export default function SyncTab(): ReactElement {
   const { t } = useTranslation();
+  const queue = useDeviceQuery('queue', listQueue, []);
+
+  function withoutRows(): ReactElement {
+    if (queue.isPending) return <LoadingState />;
+    if (queue.isError)
+      return <ErrorState message={t('problems.storage')} onRetry={() => void queue.refetch()} />;
+    return (
+      <EmptyState icon="cloud-done-outline" title={t('sync.empty')} message={t('sync.emptyHelp')} />
+    );
+  }
+
   return (
-    <Page top={<TopRow />}>
-      <Hero title={t('tabs.sync')} />
+    <Page top={<TopRow />} scroll={false}>
+      <PageList
+        data={queue.data}
+        keyExtractor={(entry) => entry.id}
+        renderItem={({ item }) => <QueueRow entry={item} />}
+        ListHeaderComponent={SyncSummary}
+        ListEmptyComponent={withoutRows()}
+      />
     </Page>
   );
 }

@@ -3,13 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import { useKebele, useWorkspace } from '@/hooks/useDevice';
+import { useHasDraft } from '@/hooks/useHasDraft';
 import { useQueueCounts } from '@/hooks/useQueueCounts';
 
 /** What the officer should know before the next family, so it stands above the tiles. */
 export function HomeNotices(): ReactElement {
   const { t } = useTranslation();
-  const { clock, deactivated, pulls } = useWorkspace();
+  const { clock, deactivated, pulls, openPeriod } = useWorkspace();
   const kebele = useKebele();
+  const hasDraft = useHasDraft();
   const failed = useQueueCounts()?.failed ?? 0;
   const openSync = { label: t('home.openSync'), onPress: () => router.navigate('/sync') };
   return (
@@ -39,6 +41,13 @@ export function HomeNotices(): ReactElement {
           title={t('home.incomplete')}
           message={t('home.incompleteHelp')}
           action={openSync}
+        />
+      )}
+      {hasDraft && kebele && openPeriod && (
+        <Notice
+          icon="create-outline"
+          title={t('home.draft')}
+          action={{ label: t('home.resume'), onPress: () => router.push('/enroll') }}
         />
       )}
     </>

@@ -1,0 +1,34 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page, TopRow } from '@/components/layout';
+import { EntryActions } from '@/components/sync/EntryActions';
+import { EntryDetails } from '@/components/sync/EntryDetails';
+import { EmptyState, ErrorState, LoadingState } from '@/components/ui';
+import { useDeviceQuery } from '@/hooks/useDevice';
+import { viewEntry } from '@/services/queries/queue';
+
+export default function SyncItemScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { data: view, isPending, isError, refetch } = useDeviceQuery('entry', viewEntry, [id]);
+  return (
+    <Page top={<TopRow back />}>
+      {isPending && <LoadingState />}
+      {isError && <ErrorState message={t('problems.storage')} onRetry={() => void refetch()} />}
+      {view === null && (
+        <EmptyState
+          icon="checkmark-done-outline"
+          title={t('syncItem.gone')}
+          action={{ label: t('home.openSync'), onPress: () => router.dismissTo('/sync') }}
+        />
+      )}
+      {view && (
+        <>
+          <EntryDetails view={view} />
+          <EntryActions view={view} />
+        </>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,29 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
+
+function Gap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
+/** A list of cards under a header that scrolls with it, for a Page with `scroll={false}`. */
+export function PageList<Item>(props: FlashListProps<Item>): ReactElement {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      // New rows arrive at the top, where they must be seen and not scrolled past.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponentStyle={styles.header}
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  gap: { height: space.sm },
+  header: { paddingBottom: space.md },
+  content: { paddingBottom: space.lg },
+});

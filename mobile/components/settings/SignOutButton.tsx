@@ -1,0 +1,62 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, confirm, toast } from '@/components/ui';
+import { useDevice } from '@/hooks/useDevice';
+import { countQueue, listQueue } from '@/services/queries/queue';
+import { signOut } from '@/services/session';
+
+const MOST_NAMED = 10;
+
+export function SignOutButton(): ReactElement {
+  const { t } = useTranslation();
+  const device = useDevice();
+
+  // Read at the tap, so that the question names exactly what would be lost.
+  async function ask(): Promise<boolean> {
+    const { photosWaiting } = await countQueue(device);
+    const records = (await listQueue(device)).filter((entry) => entry.state !== 'synced');
+    const cancelLabel = t('settings.stay');
+    if (records.length === 0 && photosWaiting === 0) {
+      return confirm({
+        title: t('settings.signOutTitle'),
+        message: t('settings.signOutHelp'),
+        confirmLabel: t('settings.signOut'),
+        cancelLabel,
+      });
+    }
+    const losses = records
+      .slice(0, MOST_NAMED)
+      .map(({ headName, kind }) => `${headName} · ${t(`actionKind.${kind}`)}`);
+    if (records.length > MOST_NAMED)
+      losses.push(t('settings.more', { n: records.length - MOST_NAMED }));
+    if (photosWaiting > 0) losses.push(t('sync.photosWaiting', { n: photosWaiting }));
+    return confirm({
+      danger: true,
+      title:
+        records.length > 0
+          ? t('settings.unsyncedTitle', { n: records.length })
+          : t('settings.signOutTitle'),
+      message: `${losses.join('\n')}\n\n${t('settings.unsyncedHelp')}`,
+      confirmLabel: t('settings.eraseAndSignOut'),
+      cancelLabel,
+    });
+  }
+
+  const leaving = useMutation({
+    mutationFn: async () => {
+      if (await ask()) await signOut();
+    },
+    onError: () => toast(t('problems.storage'), 'danger'),
+  });
+
+  return (
+    <Button
+      kind="second"
+      icon="log-out-outline"
+      label={t('settings.signOut')}
+      busy={leaving.isPending}
+      onPress={() => leaving.mutate()}
+    />
+  );
+}

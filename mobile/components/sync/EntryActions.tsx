@@ -1,0 +1,108 @@
+import { cashOf } from '@cbhi/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '@/components/layout';
+import { Button, confirm, toast } from '@/components/ui';
+import { useSave } from '@/hooks/useDevice';
+import { useFormat } from '@/hooks/useFormat';
+import { useProblemText } from '@/hooks/useProblemText';
+import { recordPayment, type PaymentInput } from '@/services/capture/recordPayment';
+import { withdrawItem } from '@/services/capture/withdrawItem';
+import { isUndelivered } from '@/services/database/queue';
+import type { EntryView } from '@/services/queries/queue';
+import { requestSync, useSync } from '@/stores/sync';
+import { correctionRoute } from './correctionRoute';
+
+/** The ways forward for one record, the likeliest first. */
+export function EntryActions({ view }: { view: EntryView }): ReactElement {
+  const { entry, action, before, canCorrect, canWithdraw, movablePayment } = view;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const problemText = useProblemText();
+  const syncing = useSync((sync) => sync.phase !== null);
+  const move = useSave((device, payment: PaymentInput) =>
+    recordPayment(device, payment, { corrects: entry.id }),
+  );
+  const withdraw = useSave(withdrawItem);
+  const failed = entry.state === 'failed';
+  const removal = failed ? 'discard' : 'delete';
+  const form = canCorrect && correctionRoute(action, entry.householdId);
+
+  async function finish(saving: Promise<unknown>, message: string): Promise<void> {
+    try {
+      await saving;
+      toast(message, 'success');
+      router.dismissTo('/sync');
+    } catch (error) {
+      toast(problemText(error as Error) ?? t('common.somethingWrong'), 'danger');
+    }
+  }
+
+  async function askToWithdraw(): Promise<void> {
+    const cash = cashOf(action);
+    const warnings = [
+      t('syncItem.withdrawHelp', {
+        record: `${entry.headName} · ${t(`actionKind.${entry.kind}`)}`,
+      }),
+      cash &&
+        t('syncItem.withdrawCash', {
+          amount: format.money(cash.amount),
+          receipt: cash.receiptNumber,
+        }),
+      entry.kind === 'enroll' && t('syncItem.withdrawLater'),
+    ];
+    const agreed = await confirm({
+      danger: true,
+      title: t(`syncItem.${removal}Title`),
+      message: warnings.filter(Boolean).join('\n\n'),
+      confirmLabel: t(`syncItem.${removal}`),
+    });
+    if (agreed) await finish(withdraw.mutateAsync(entry.id), t('common.done'));
+  }
+
+  return (
+    <Column>
+      {movablePayment && (
+        <Button
+          label={t('syncItem.move', { amount: format.money(movablePayment.amount) })}
+          busy={move.isPending}
+          onPress={() => void finish(move.mutateAsync(movablePayment), t('syncItem.moved'))}
+        />
+      )}
+      {/* A correction takes this record's place, so its form takes this screen's. */}
+      {form && (
+        <Button
+          kind={movablePayment ? 'second' : 'main'}
+          icon="create-outline"
+          label={t(failed ? 'syncItem.correct' : 'common.edit')}
+          onPress={() => router.replace(form)}
+        />
+      )}
+      {isUndelivered(entry) && (
+        <Button
+          icon="sync-outline"
+          label={t('sync.now')}
+          busy={syncing}
+          onPress={() => void requestSync('manual')}
+        />
+      )}
+      {(before || entry.kind === 'enroll') && (
+        <Button
+          kind="second"
+          label={t('syncItem.open')}
+          onPress={() => router.push(`/household/${entry.householdId}`)}
+        />
+      )}
+      {canWithdraw && (
+        <Button
+          kind="danger"
+          icon="trash-outline"
+          label={t(`syncItem.${removal}`)}
+          busy={withdraw.isPending}
+          onPress={() => void askToWithdraw()}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SyncChip } from '@/components/household/StateChips';
+import { Column, Row } from '@/components/layout';
+import { ListRow, Text } from '@/components/ui';
+import { useProblemText } from '@/hooks/useProblemText';
+import type { QueueEntry } from '@/services/database/queue';
+
+export function QueueRow({ entry }: { entry: QueueEntry }): ReactElement {
+  const { t } = useTranslation();
+  const reason = useProblemText()(entry.error);
+  return (
+    <ListRow
+      card
+      testID="queue-row"
+      title={entry.headName}
+      subtitle={`${t(`actionKind.${entry.kind}`)} · ${entry.householdNumber}`}
+      onPress={() => router.push(`/sync-item/${entry.id}`)}
+    >
+      <Column gap="xs">
+        <Row>
+          <SyncChip state={entry.state} />
+        </Row>
+        {!!reason && (
+          <Text variant="small" color={entry.state === 'failed' ? 'danger' : 'warning'}>
+            {reason}
+          </Text>
+        )}
+      </Column>
+    </ListRow>
+  );
+}
