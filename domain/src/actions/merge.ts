@@ -58,10 +58,20 @@ function absorb(kept: Household, spare: Household, day: IsoDate): Merge {
   return { households: [household, emptied], changes };
 }
 
-/**
- * Two records of one person become one. The households become one too when both records are heads,
- * or when the dropped record was all that its household had.
- */
+/** They become one when both records are heads, or when the dropped one was all its household had. */
+export function mergeJoinsHouseholds(
+  kept: Pick<Member, 'relationship'> & { householdId: string },
+  dropped: Pick<Member, 'relationship'> & { householdId: string },
+  relativesOfDropped: number,
+): boolean {
+  return (
+    kept.householdId !== dropped.householdId &&
+    dropped.relationship === 'head' &&
+    (kept.relationship === 'head' || relativesOfDropped === 0)
+  );
+}
+
+/** Two records of one person become one, and sometimes their households too. */
 export function mergeMembers(
   keep: MergeSide,
   drop: MergeSide,
@@ -73,10 +83,11 @@ export function mergeMembers(
   if (!isActive(kept) || !isActive(dropped)) return refuse('member_removed');
 
   const others = activeMembers(drop.household).filter((member) => member !== dropped);
-  const joinsHouseholds =
-    keep.household.id !== drop.household.id &&
-    dropped.relationship === 'head' &&
-    (kept.relationship === 'head' || others.length === 0);
+  const joinsHouseholds = mergeJoinsHouseholds(
+    { ...kept, householdId: keep.household.id },
+    { ...dropped, householdId: drop.household.id },
+    others.length,
+  );
   const successor = joinsHouseholds
     ? undefined
     : (findById(others, kept.id) ?? chooseSuccessor(others));

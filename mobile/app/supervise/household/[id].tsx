@@ -1,0 +1,39 @@
+import { headOf, membershipHistory } from '@cbhi/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loaded } from '@/components/supervise/Loaded';
+import { MembershipControls } from '@/components/supervise/MembershipControls';
+import { SupervisePage } from '@/components/supervise/SupervisePage';
+import { EmptyState, Notice } from '@/components/ui';
+import { useDeviceQuery } from '@/hooks/useDevice';
+import { viewHousehold } from '@/services/queries/household';
+
+export default function SuperviseHousehold(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useDeviceQuery('household', viewHousehold, [id]);
+  const household = query.data?.household;
+  const subtitle =
+    household && [headOf(household)?.fullName, household.householdNumber].join(' · ');
+  return (
+    <SupervisePage title={t('supervise.household.title')} subtitle={subtitle}>
+      <Loaded query={query}>
+        {(view) =>
+          view ? (
+            <>
+              {view.syncState !== 'synced' && (
+                <Notice tone="warning" title={t('supervise.household.unsynced')} />
+              )}
+              {membershipHistory(view.household).map((membership) => (
+                <MembershipControls key={membership.id} membership={membership} />
+              ))}
+            </>
+          ) : (
+            <EmptyState icon="home-outline" title={t('supervise.household.missing')} />
+          )
+        }
+      </Loaded>
+    </SupervisePage>
+  );
+}

@@ -1,0 +1,89 @@
+import {
+  accountOf,
+  isLive,
+  membershipStatus,
+  MERGED_REASON,
+  type Membership,
+  type Payment,
+} from '@cbhi/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MembershipChip } from '@/components/household/StateChips';
+import { Column, Row } from '@/components/layout';
+import { Card, Divider, StatusChip, Text, ValueRow } from '@/components/ui';
+import { useWorkspace } from '@/hooks/useDevice';
+import { useFormat } from '@/hooks/useFormat';
+import { ReasonButton } from './ReasonButton';
+import { useDateRange } from './useDateRange';
+
+function PaymentControls({ payment }: { payment: Payment }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const named = { number: payment.receiptNumber, amount: format.money(payment.amount) };
+  return (
+    <Column gap="xs" testID="payment">
+      <Divider />
+      <ValueRow label={t('supervise.held.receipt', named)} value={named.amount} />
+      <Text variant="small" color="muted">
+        {format.dateTime(payment.receivedAt)}
+      </Text>
+      {payment.voidReason === null ? (
+        <ReasonButton
+          label={t('supervise.household.void')}
+          consequence={t('supervise.household.voidMessage', named)}
+          done={t('supervise.household.voided')}
+          change={(api, reason) => api.voidPayment(payment.id, reason)}
+        />
+      ) : (
+        <Text color="danger">
+          {t('supervise.household.voidedFor', { reason: payment.voidReason })}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export function MembershipControls({ membership }: { membership: Membership }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const range = useDateRange();
+  const { today } = useWorkspace();
+  const { premiumPaid, outstanding, owedBack } = accountOf(membership);
+  return (
+    <Card testID="membership">
+      <Column gap="xs">
+        <Row>
+          <MembershipChip status={membershipStatus(membership, today)} />
+          <StatusChip label={t(`membershipType.${membership.type}`)} />
+        </Row>
+        <Text variant="heading" level={2}>
+          {range(membership.coverageStart, membership.coverageEnd)}
+        </Text>
+        <ValueRow label={t('supervise.household.paid')} value={money(premiumPaid)} />
+        {outstanding > 0 && (
+          <ValueRow label={t('supervise.totals.outstanding')} value={money(outstanding)} />
+        )}
+        {owedBack > 0 && (
+          <ValueRow label={t('supervise.totals.owedBack')} value={money(owedBack)} />
+        )}
+      </Column>
+      {isLive(membership) ? (
+        <ReasonButton
+          label={t('supervise.household.cancel')}
+          consequence={t('supervise.household.cancelMessage')}
+          done={t('supervise.household.cancelled')}
+          change={(api, reason) => api.cancelMembership(membership.id, reason)}
+        />
+      ) : (
+        <Text color="danger">
+          {membership.cancelReason === MERGED_REASON
+            ? t('supervise.household.mergedAway')
+            : t('supervise.household.cancelledFor', { reason: membership.cancelReason })}
+        </Text>
+      )}
+      {membership.payments.map((payment) => (
+        <PaymentControls key={payment.id} payment={payment} />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,64 @@
+import { reasonProblem } from '@cbhi/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Sheet, Text, TextField, toast } from '@/components/ui';
+import { useProblemText } from '@/hooks/useProblemText';
+import { useSupervisorChange } from '@/hooks/useSupervisor';
+import type { SupervisorApi } from '@/services/api/supervisor';
+import { SaveFailure } from './SaveFailure';
+
+interface ReasonButtonProps {
+  label: string;
+  consequence: string;
+  /** Announced once the server has made the change. */
+  done: string;
+  change: (api: SupervisorApi, reason: string) => Promise<unknown>;
+}
+
+/** Makes a change that needs a reason. What was typed survives closing the sheet. */
+export function ReasonButton({
+  label,
+  consequence,
+  done,
+  change,
+}: ReasonButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const problemText = useProblemText();
+  const [open, setOpen] = useState(false);
+  const [reason, setReason] = useState('');
+  const [tried, setTried] = useState(false);
+  const { mutateAsync, isPending, isSuccess, error } = useSupervisorChange(change);
+  const problem = reasonProblem(reason);
+
+  function submit(): void {
+    setTried(true);
+    if (problem || isPending) return;
+    mutateAsync(reason).then(
+      () => {
+        setOpen(false);
+        toast(done);
+      },
+      // The sheet shows the failure, and may have been closed during the wait.
+      () => setOpen(true),
+    );
+  }
+
+  return (
+    <>
+      <Button kind="danger" label={label} disabled={isSuccess} onPress={() => setOpen(true)} />
+      <Sheet visible={open} title={label} onClose={() => setOpen(false)}>
+        <Text>{consequence}</Text>
+        <TextField
+          autoFocus
+          label={t('supervise.reason')}
+          value={reason}
+          onChangeText={setReason}
+          onSubmitEditing={submit}
+          error={tried ? problemText(problem) : undefined}
+        />
+        <SaveFailure error={error} />
+        <Button kind="danger" label={label} busy={isPending} onPress={submit} />
+      </Sheet>
+    </>
+  );
+}

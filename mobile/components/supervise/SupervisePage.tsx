@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Hero, Page, TopRow } from '@/components/layout';
+
+interface SupervisePageProps {
+  title: string;
+  subtitle?: string;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function SupervisePage({
+  title,
+  subtitle,
+  footer,
+  children,
+}: SupervisePageProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Page top={<TopRow back />} footer={footer}>
+      <Hero slim eyebrow={t('tabs.supervisor')} title={title} subtitle={subtitle} />
+      {children}
+    </Page>
+  );
+}

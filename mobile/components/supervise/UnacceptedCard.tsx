@@ -1,0 +1,50 @@
+import { ITEM_TYPES, type UnacceptedItem } from '@cbhi/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Row } from '@/components/layout';
+import { Card, StatusChip, Text, ValueRow } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useProblemText } from '@/hooks/useProblemText';
+
+interface UnacceptedCardProps {
+  item: UnacceptedItem;
+  children?: ReactNode;
+}
+
+/** Work that the server held or refused: whose it is, why, and the cash taken for it. */
+export function UnacceptedCard({ item, children }: UnacceptedCardProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const problemText = useProblemText();
+  const kind = ITEM_TYPES.find((type) => type.kind === item.kind)?.kind;
+  const action = kind ? t(`actionKind.${kind}`) : t('supervise.held.unreadable');
+  return (
+    <Card testID="unaccepted">
+      <Column gap="xxs">
+        <Text variant="strong">{item.subject ? `${action} · ${item.subject}` : action}</Text>
+        <Text color="warning">{problemText(item.error)}</Text>
+        <ValueRow label={t('supervise.held.officer')} value={item.officerName} />
+        {item.capturedAt !== null && (
+          <ValueRow label={t('supervise.held.captured')} value={format.dateTime(item.capturedAt)} />
+        )}
+        <ValueRow label={t('supervise.held.received')} value={format.dateTime(item.receivedAt)} />
+        {item.amount > 0 && (
+          <ValueRow
+            label={
+              item.receiptNumber
+                ? t('supervise.held.receipt', { number: item.receiptNumber })
+                : t('supervise.totals.cash')
+            }
+            value={format.money(item.amount)}
+          />
+        )}
+        {item.discarded && (
+          <Row>
+            <StatusChip label={t('supervise.held.discarded')} icon="trash-outline" />
+          </Row>
+        )}
+      </Column>
+      {children}
+    </Card>
+  );
+}
