@@ -1,0 +1,142 @@
+import type { Household, Membership } from '@cbhi/domain';
+import { chunksOf, type Database } from '../db';
+
+// prettier-ignore
+export const HOUSEHOLD_COLUMNS = [
+  'id', 'householdNumber', 'temporaryNumber', 'kebeleId', 'village', 'cardNumber', 'lat', 'lng',
+  'createdBy', 'createdAt', 'updatedAt', 'version', 'mergedInto',
+] as const;
+
+// prettier-ignore
+const MEMBER_COLUMNS = [
+  'householdId', 'position', 'id', 'fullName', 'sex', 'dateOfBirth', 'dobEstimated', 'relationship',
+  'phone', 'removedReason', 'mergedInto',
+] as const;
+
+// prettier-ignore
+const PAYMENT_COLUMNS = [
+  'membershipId', 'position', 'id', 'receiptNumber', 'amount', 'receivedBy', 'receivedAt', 'voidReason',
+] as const;
+
+type HouseholdRow = Omit<Household, 'members' | 'memberships'>;
+
+/** Gives household rows their members, memberships and payments, in three queries. */
+export async function withChildren(
+  db: Database,
+  schemeId: string,
+  rows: HouseholdRow[],
+): Promise<Household[]> {
+  const households = new Map(
+    rows.map((row): [string, Household] => [row.id, { ...row, members: [], memberships: [] }]),
+  );
+  for (const ids of chunksOf([...households.keys()])) {
+    const members = await db
+      .selectFrom('members')
+      .select(MEMBER_COLUMNS)
+      .where('schemeId', '=', schemeId)
+      .where('householdId', 'in', ids)
+      .execute();
+    for (const { householdId, position, ...member } of members) {
+      (households.get(householdId) as Household).members[position] = {
+        ...member,
+        dobEstimated: member.dobEstimated === 1,
+      };
+    }
+
+    const memberships = new Map<string, Membership>();
+    const membershipRows = await db
+      .selectFrom('memberships')
+      .selectAll()
+      .where('schemeId', '=', schemeId)
+      .where('householdId', 'in', ids)
+      .execute();
+    for (const { schemeId: _schemeId, householdId, position, ...row } of membershipRows) {
+      const addedMemberIds = row.addedMemberIds === '' ? [] : row.addedMemberIds.split(' ');
+      const membership = { ...row, addedMemberIds, late: row.late === 1, payments: [] };
+      memberships.set(row.id, membership);
+      (households.get(householdId) as Household).memberships[position] = membership;
+    }
+
+    const payments = await db
+      .selectFrom('payments')
+      .select(PAYMENT_COLUMNS)
+      .where('schemeId', '=', schemeId)
+      .where('householdId', 'in', ids)
+      .execute();
+    for (const { membershipId, position, ...payment } of payments) {
+      (memberships.get(membershipId) as Membership).payments[position] = payment;
+    }
+  }
+  return [...households.values()];
+}
+
+/** In no set order. Call it inside a transaction or snapshot, since it takes several queries. */
+export async function loadHouseholds(
+  db: Database,
+  schemeId: string,
+  ids: readonly string[],
+): Promise<Household[]> {
+  const rows: HouseholdRow[] = [];
+  for (const chunk of chunksOf([...new Set(ids)])) {
+    rows.push(
+      ...(await db
+        .selectFrom('households')
+        .select(HOUSEHOLD_COLUMNS)
+        .where('schemeId', '=', schemeId)
+        .where('id', 'in', chunk)
+        .execute()),
+    );
+  }
+  return withChildren(db, schemeId, rows);
+}
+
+/** The households that hold these records, of whatever table, and those that they were merged into. */
+export async function loadOwners(
+  db: Database,
+  schemeId: string,
+  recordIds: readonly string[],
+): Promise<Household[]> {
+  let wanted = [...recordIds];
+  for (const table of ['members', 'memberships', 'payments'] as const) {
+    for (const ids of chunksOf(recordIds)) {
+      const rows = await db
+        .selectFrom(table)
+        .select('householdId')
+        .where('schemeId', '=', schemeId)
+        .where('id', 'in', ids)
+        .execute();
+      wanted.push(...rows.map((row) => row.householdId));
+    }
+  }
+  const owners = new Map<string, Household>();
+  while (wanted.length > 0) {
+    const found = await loadHouseholds(db, schemeId, wanted);
+    found.forEach((household) => owners.set(household.id, household));
+    wanted = found.flatMap(({ mergedInto }) =>
+      mergedInto && !owners.has(mergedInto) ? [mergedInto] : [],
+    );
+  }
+  return [...owners.values()];
+}
+
+/** Every household that has a membership in a period, a page at a time. */
+export async function* householdsInPeriod(
+  db: Database,
+  schemeId: string,
+  periodId: string,
+): AsyncGenerator<Household> {
+  const rows = await db
+    .selectFrom('memberships')
+    .select('householdId')
+    .distinct()
+    .where('schemeId', '=', schemeId)
+    .where('periodId', '=', periodId)
+    .execute();
+  for (const page of chunksOf(rows, 500)) {
+    yield* await loadHouseholds(
+      db,
+      schemeId,
+      page.map((row) => row.householdId),
+    );
+  }
+}

@@ -1,0 +1,77 @@
+import { packHouseholds, type KebelePage } from '@cbhi/domain';
+import type { Database } from '../db';
+import { HOUSEHOLD_COLUMNS, withChildren } from './load';
+
+export const PAGE_SIZE = 1000;
+
+export interface PageScope {
+  schemeId: string;
+  epoch: string;
+}
+
+/** `epoch.sequence`, and `.id` too when the page ends inside one commit. Any other starts over. */
+function readCursor(cursor: string, epoch: string): { sequence: number; id?: string } {
+  const [, ofEpoch, sequence, id] = /^(.+?)\.(\d{1,10})(?:\.([\w-]+))?$/.exec(cursor) ?? [];
+  return ofEpoch === epoch && Number(sequence) < 2 ** 31
+    ? { sequence: Number(sequence), id }
+    : { sequence: 0 };
+}
+
+/** A kebele's households that changed after the cursor, in commit order. Call it inside a snapshot. */
+export async function readPage(
+  db: Database,
+  { schemeId, epoch }: PageScope,
+  kebeleId: string,
+  since: string,
+  size: number,
+): Promise<KebelePage> {
+  const start = readCursor(since, epoch);
+  const changed = db
+    .selectFrom('households')
+    .where('schemeId', '=', schemeId)
+    .where('kebeleId', '=', kebeleId)
+    .where((eb) =>
+      start.id
+        ? eb(eb.refTuple('sequence', 'id'), '>', eb.tuple(start.sequence, start.id))
+        : eb('sequence', '>', start.sequence),
+    );
+  const rows = await changed
+    .select([...HOUSEHOLD_COLUMNS, 'sequence'])
+    .orderBy('sequence')
+    .orderBy('id')
+    .limit(size)
+    .execute();
+  const { total } =
+    rows.length < size
+      ? { total: rows.length }
+      : await changed
+          .select((eb) => eb.fn.countAll<number>().as('total'))
+          .executeTakeFirstOrThrow();
+  const more = total > rows.length;
+  const end = rows.at(-1) ?? start;
+  return {
+    kebeleId,
+    households: packHouseholds(await withChildren(db, schemeId, rows)),
+    cursor: [epoch, end.sequence, ...(more && end.id ? [end.id] : [])].join('.'),
+    more,
+    remaining: total - rows.length,
+  };
+}
+
+/** The first page of each kebele that has news for a phone, up to `budget` households in all. */
+export async function readFirstPages(
+  db: Database,
+  scope: PageScope,
+  kebeleIds: readonly string[],
+  cursors: Record<string, string>,
+  budget: number,
+): Promise<KebelePage[]> {
+  const pages: KebelePage[] = [];
+  let left = budget;
+  for (const kebeleId of kebeleIds) {
+    const page = await readPage(db, scope, kebeleId, cursors[kebeleId] ?? '', left);
+    left -= page.households.households.id.length;
+    if (page.more || page.cursor !== cursors[kebeleId]) pages.push(page);
+  }
+  return pages;
+}

@@ -1,0 +1,87 @@
+import {
+  addisDay,
+  cursorSchema,
+  householdRecord,
+  householdReplySchema,
+  idSchema,
+  pageReplySchema,
+  RefusedError,
+} from '@cbhi/domain';
+import * as z from 'zod';
+import { readSnapshot } from '../db';
+import { requireKebele } from '../http/access';
+import type { Feature } from '../http/feature';
+import { readInstallation } from '../sync/installation';
+import { loadOwners } from './load';
+import { PAGE_SIZE, readPage } from './pages';
+
+export const householdRoutes: Feature = (app, { db, now }) => {
+  app.get(
+    '/households',
+    {
+      config: { access: 'user' },
+      schema: {
+        summary: "One page of a kebele's changed households",
+        querystring: z.object({ kebele: idSchema, since: cursorSchema.default('') }),
+        response: { 200: pageReplySchema },
+      },
+    },
+    ({ caller, query }) => {
+      requireKebele(caller, query.kebele);
+      return readSnapshot(db, async (trx) => {
+        const { epoch } = await readInstallation(trx);
+        const page = await readPage(
+          trx,
+          { schemeId: caller.schemeId, epoch },
+          query.kebele,
+          query.since,
+          PAGE_SIZE,
+        );
+        return { ...page, epoch };
+      });
+    },
+  );
+
+  app.get(
+    '/households/:number',
+    {
+      config: { access: 'user' },
+      schema: {
+        summary: 'A household, by its permanent or temporary number',
+        params: z.object({ number: z.string().regex(/^[\x20-\x7e]{1,80}$/) }),
+        response: { 200: householdReplySchema },
+      },
+    },
+    ({ caller, params }) =>
+      readSnapshot(db, async (trx) => {
+        const { schemeId } = caller;
+        const spellings = [params.number.trim(), params.number.trim().toUpperCase()];
+        const { id } = await trx
+          .selectFrom('households')
+          .select('id')
+          .where('schemeId', '=', schemeId)
+          .where(
+            spellings[1]?.startsWith('T-') ? 'temporaryNumber' : 'householdNumber',
+            'in',
+            spellings,
+          )
+          .executeTakeFirstOrThrow(() => new RefusedError('not_found'));
+        const household = (await loadOwners(trx, schemeId, [id])).find((one) => !one.mergedInto);
+        if (!household) throw new RefusedError('not_found');
+        requireKebele(caller, household.kebeleId);
+        const photos = await trx
+          .selectFrom('photos')
+          .select('memberId')
+          .where('schemeId', '=', schemeId)
+          .where(
+            'memberId',
+            'in',
+            household.members.map((member) => member.id),
+          )
+          .execute();
+        const photoUriOf = (memberId: string): string | null =>
+          photos.some((photo) => photo.memberId === memberId) ? `/photos/${memberId}` : null;
+        return { household: householdRecord(household, addisDay(now()), photoUriOf) };
+      }),
+  );
+};

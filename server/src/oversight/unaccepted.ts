@@ -1,0 +1,76 @@
+import {
+  cashOf,
+  headOf,
+  Ledger,
+  readItem,
+  targetIdOf,
+  type Action,
+  type UnacceptedItem,
+} from '@cbhi/domain';
+import type { Database } from '../db';
+import { loadOwners } from '../households';
+
+export interface Unaccepted {
+  summary: UnacceptedItem;
+  action: Action | undefined;
+}
+
+function subjectOf(action: Action | undefined, ledger: Ledger): string | null {
+  if (!action || action.kind === 'discard') return null;
+  if (action.kind === 'enroll') {
+    const head = action.payload.members.find((member) => member.relationship === 'head');
+    return [head?.fullName, action.payload.temporaryNumber].filter(Boolean).join(' · ');
+  }
+  const household = ledger.ownerOf(targetIdOf(action));
+  return household ? `${headOf(household)?.fullName} · ${household.householdNumber}` : null;
+}
+
+/** A scheme's failed items that nothing has replaced, oldest first, and the households that they name. */
+export async function loadUnaccepted(
+  db: Database,
+  schemeId: string,
+  { heldOnly = false, limit = 2 ** 31 - 1 } = {},
+): Promise<{ items: Unaccepted[]; ledger: Ledger }> {
+  const rows = await db
+    .selectFrom('syncItems')
+    .innerJoin('users', (join) =>
+      join.onRef('users.id', '=', 'syncItems.userId').on('users.schemeId', '=', schemeId),
+    )
+    .select(['syncItems.id', 'userId', 'displayName', 'error', 'body', 'receivedAt', 'discardedAt'])
+    .where('syncItems.schemeId', '=', schemeId)
+    .where('state', '=', 'failed')
+    .where('replacedBy', 'is', null)
+    .$if(heldOnly, (query) => query.where('error', 'like', 'held%'))
+    .orderBy('receivedAt')
+    .orderBy('position')
+    .limit(limit)
+    .execute();
+  const read = rows.map((row) => {
+    const outcome = readItem(JSON.parse(row.body ?? 'null'));
+    return { row, action: outcome.ok ? outcome.value : undefined };
+  });
+  const recordIds = read.flatMap(({ action }) =>
+    action && action.kind !== 'discard'
+      ? [targetIdOf(action), cashOf(action)?.id ?? action.recordId]
+      : [],
+  );
+  const ledger = new Ledger(await loadOwners(db, schemeId, recordIds));
+  const items = read.map(({ row, action }) => {
+    const cash = action && cashOf(action);
+    const summary = {
+      id: row.id,
+      officerId: row.userId,
+      officerName: row.displayName,
+      kind: action?.kind ?? null,
+      subject: subjectOf(action, ledger),
+      error: row.error ?? '',
+      capturedAt: action?.payload.capturedAt ?? null,
+      receivedAt: row.receivedAt,
+      receiptNumber: cash?.receiptNumber ?? null,
+      amount: cash?.amount ?? 0,
+      discarded: row.discardedAt !== null,
+    };
+    return { summary, action };
+  });
+  return { items, ledger };
+}

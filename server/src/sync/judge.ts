@@ -1,0 +1,123 @@
+import {
+  isHoldReason,
+  isProvisional,
+  refuse,
+  toInstant,
+  type Action,
+  type Circumstances,
+  type HouseholdAction,
+  type Ledger,
+  type Outcome,
+  type Revision,
+} from '@cbhi/domain';
+import type { SyncItemsTable } from '../db';
+import type { Acknowledged } from './acknowledgements';
+import type { Incoming } from './incoming';
+import type { Journal } from './journal';
+
+export interface Court {
+  journal: Journal;
+  ledger: Ledger;
+  facts: Omit<Circumstances, 'arrivedAt' | 'vouched'>;
+  now: number;
+  deactivated: boolean;
+  /** The supervisor who is accepting held items. */
+  acceptedBy: string | undefined;
+  acknowledgementOf(incoming: Incoming): Acknowledged | null;
+}
+
+export interface Accepted {
+  incoming: Incoming;
+  action: HouseholdAction;
+  revision: Revision;
+  arrivedAt: number;
+  formerNumber: string | undefined;
+}
+
+function isOpenToJudgement(stored: SyncItemsTable | undefined, court: Court): boolean {
+  if (!stored) return true;
+  if (stored.replacedBy || stored.discardedAt) return false;
+  return (
+    isProvisional(stored.error) || (court.acceptedBy !== undefined && isHoldReason(stored.error))
+  );
+}
+
+function isRefused(stored: SyncItemsTable | undefined): stored is SyncItemsTable {
+  return stored?.state === 'failed' && !isHoldReason(stored.error);
+}
+
+/** The refused item that this one corrects, if it kept that one's moment and so inherits its standing. */
+function originalOf(action: Action, { journal }: Court): SyncItemsTable | undefined {
+  const replaced = journal.get(action.replaces);
+  if (!isRefused(replaced) || replaced.error === 'rejected') return undefined;
+  const capturedAt: unknown = JSON.parse(replaced.body ?? '{}').payload?.capturedAt;
+  return capturedAt === action.payload.capturedAt ? replaced : undefined;
+}
+
+function decide(
+  action: HouseholdAction,
+  standing: Pick<Circumstances, 'arrivedAt' | 'vouched'>,
+  court: Court,
+): Outcome<Revision> {
+  const { journal, acceptedBy } = court;
+  const replaced = journal.get(action.replaces);
+  if (replaced && !isRefused(replaced)) return refuse('already_decided');
+  // Before any look-up, so that a closed account learns nothing from the answer.
+  if (court.deactivated && !standing.vouched) return refuse('held_deactivated');
+  const earlier = journal.get(action.after);
+  const waits = acceptedBy
+    ? isHoldReason(earlier?.error)
+    : action.after && earlier?.state !== 'synced';
+  return waits ? refuse('blocked') : court.ledger.submit(action, { ...court.facts, ...standing });
+}
+
+/** Puts one item's result in the journal, unless it has one already. Returns it if it changed a household. */
+export function judge(incoming: Incoming, position: number, court: Court): Accepted | undefined {
+  const { journal, now } = court;
+  const { id, body } = incoming;
+  const stored = journal.get(id);
+  if (!isOpenToJudgement(stored, court)) return undefined;
+  const record = (error: string | null, receivedAt: number): void =>
+    journal.record({
+      id,
+      position,
+      error,
+      state: error ? 'failed' : 'synced',
+      body: error ? body : null,
+      receivedAt: toInstant(receivedAt),
+    });
+
+  if (!incoming.action.ok) return void record(incoming.action.problem, now);
+  const action = incoming.action.value;
+  if (action.kind === 'discard') {
+    if (isRefused(journal.get(action.recordId)))
+      journal.amend(action.recordId, { discardedAt: toInstant(now) });
+    return void record(null, now);
+  }
+
+  const acknowledged = court.acknowledgementOf(incoming);
+  const original = originalOf(action, court);
+  // Only the same content may claim an earlier arrival under the same id.
+  const waiting =
+    stored && JSON.parse(stored.body ?? '{}').payload?.capturedAt === action.payload.capturedAt
+      ? stored
+      : undefined;
+  const firstSeen = waiting ?? original;
+  const arrivedAt = acknowledged?.arrivedAt ?? (firstSeen ? Date.parse(firstSeen.receivedAt) : now);
+  const decidedBy = court.acceptedBy ?? (court.deactivated ? null : original?.decidedBy) ?? null;
+  const vouched = acknowledged ? 'acknowledgement' : decidedBy ? 'supervisor' : undefined;
+  const outcome = decide(action, { arrivedAt, vouched }, court);
+
+  record(outcome.ok ? null : outcome.problem, arrivedAt);
+  journal.amend(id, { decidedBy });
+  if (action.replaces && isRefused(journal.get(action.replaces)))
+    journal.amend(action.replaces, { replacedBy: id });
+  if (!outcome.ok) return undefined;
+  return {
+    incoming,
+    action,
+    revision: outcome.value,
+    arrivedAt,
+    formerNumber: acknowledged?.issuedNumber,
+  };
+}

@@ -1,0 +1,67 @@
+import { MINUTE_MS, syncReplySchema, syncRequestSchema } from '@cbhi/domain';
+import { readSnapshot, type Database } from '../db';
+import { PAGE_SIZE, readFirstPages } from '../households/pages';
+import type { Feature } from '../http/feature';
+import { loadReference, recordDelivery } from '../reference';
+import { readInstallation } from './installation';
+import { receiveItems } from './receiveItems';
+
+// Results must not wait behind a long download on a weak link.
+const PAGE_SIZE_WITH_RESULTS = 300;
+// The phone may be capturing while a reply is still on its way to it.
+const REPLY_TRANSIT_MS = 2 * MINUTE_MS;
+
+/** A phone that still names an older revision never got the reply that carried a newer one. */
+async function forgetLostDeliveries(
+  db: Database,
+  sessionId: string,
+  heldRevision: number,
+): Promise<void> {
+  await db
+    .deleteFrom('deliveries')
+    .where('sessionId', '=', sessionId)
+    .where('revision', '>', heldRevision)
+    .execute();
+}
+
+export const syncRoutes: Feature = (app, { db, now }) => {
+  app.post(
+    '/sync',
+    {
+      config: { access: 'sync' },
+      schema: {
+        summary: "Send a batch of an officer's actions, and learn what has changed",
+        body: syncRequestSchema,
+        response: { 200: syncReplySchema },
+      },
+    },
+    async ({ caller, body }) => {
+      const { epoch } = await readInstallation(db);
+      // After a restore, the phone's older items must go in before its newer ones.
+      if (body.epoch !== undefined && body.epoch !== epoch) return { results: [], epoch };
+      const { schemeId, sessionId, kebeleIds, revision } = caller;
+      const { items, cursors, revision: held = revision } = body;
+      if (held < revision) await forgetLostDeliveries(db, sessionId, held);
+
+      const results = await receiveItems(db, caller, items, now());
+      if (caller.deactivated) return { results, epoch, deactivated: true };
+
+      const reference = held === revision ? undefined : await loadReference(db, caller);
+      if (reference)
+        await recordDelivery(
+          db,
+          sessionId,
+          ['periods', 'kebeles'],
+          revision,
+          now() + REPLY_TRANSIT_MS,
+        );
+      const budget = items.length > 0 ? PAGE_SIZE_WITH_RESULTS : PAGE_SIZE;
+      const pages =
+        cursors &&
+        (await readSnapshot(db, (trx) =>
+          readFirstPages(trx, { schemeId, epoch }, kebeleIds, cursors, budget),
+        ));
+      return { results, epoch, revision, reference, pages };
+    },
+  );
+};
