@@ -77,7 +77,7 @@ export async function readWithdrawable(sql: Sql, itemId: string): Promise<QueueE
 }
 
 /** A correction is judged as of its first capture, unless that moment is the very thing that was refused. */
-function keepsItsMoment(entry: QueueEntry, facts: Facts): boolean {
+export function keepsItsMoment(entry: QueueEntry, facts: Pick<Facts, 'periods'>): boolean {
   const periodLost = entry.period !== null && !findById(facts.periods, entry.period.id);
   return entry.error !== 'window_closed' && !periodLost;
 }
