@@ -8,6 +8,7 @@ import { useProblemText } from '@/hooks/useProblemText';
 
 interface FormPageProps {
   title: string;
+  eyebrow?: string;
   household: Household;
   action?: ButtonProps;
   /** Why the last save failed. */
@@ -17,6 +18,7 @@ interface FormPageProps {
 
 export function FormPage({
   title,
+  eyebrow,
   household,
   action,
   error,
@@ -37,6 +39,7 @@ export function FormPage({
       <Hero
         slim
         title={title}
+        eyebrow={eyebrow}
         subtitle={`${headOf(household)?.fullName} · ${household.householdNumber}`}
       />
       {children}

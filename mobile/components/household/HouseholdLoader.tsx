@@ -1,4 +1,6 @@
 import type { Action, Household } from '@cbhi/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { useIsMutating } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -62,7 +64,10 @@ export function HouseholdLoader({
   const query = useDeviceQuery('subject', readSubject, [id, corrects]);
   // A form starts from a fresh read, and keeps what was typed if its record goes meanwhile.
   const [subject, setSubject] = useState<Subject>();
-  if (query.data && !query.isFetching && query.data !== subject) setSubject(query.data);
+  // It stands still while it saves and leaves, or it would answer its own save with "Already enrolled".
+  const saving = useIsMutating() > 0;
+  const follows = (useIsFocused() && !saving) || !subject;
+  if (follows && query.data && !query.isFetching && query.data !== subject) setSubject(query.data);
   return subject ? (
     children(subject)
   ) : (

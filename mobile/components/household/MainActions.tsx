@@ -1,4 +1,11 @@
-import { accountOf, currentMembership, liveMembership, type Household } from '@cbhi/domain';
+import {
+  accountOf,
+  currentMembership,
+  isSettled,
+  isLive,
+  liveMembership,
+  type Household,
+} from '@cbhi/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,12 +26,13 @@ export function MainActions({ household }: { household: Household }): ReactEleme
   const { id } = household;
   const renewable = openPeriod && !liveMembership(household, openPeriod.id);
   const current = currentMembership(household, today);
-  const outstanding = current && today <= current.coverageEnd ? accountOf(current).outstanding : 0;
+  const running = current && isLive(current) && today <= current.coverageEnd;
+  const outstanding = current ? accountOf(current).outstanding : 0;
   const renew = (): void => router.push({ pathname: '/household/[id]/renew', params: { id } });
 
   return (
     <>
-      {current && outstanding > 0 && (
+      {running && (outstanding > 0 || !isSettled(current)) && (
         <Row>
           <ActionTile
             main={!renewable}

@@ -1,9 +1,8 @@
 import { accountOf, activeMembers, isLive, type Household, type Member } from '@cbhi/domain';
-import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { MemberPhoto } from '@/components/member';
 import {
   Button,
   Card,
@@ -13,10 +12,8 @@ import {
   SectionTitle,
   StatusChip,
 } from '@/components/ui';
-import { radius, size } from '@/constants/theme';
 import { useAgeText } from '@/hooks/useAgeText';
 import { useWorkspace } from '@/hooks/useDevice';
-import { displayUri } from '@/platform/photos';
 import type { Photo } from '@/services/database/photos';
 
 interface MemberRowProps {
@@ -45,11 +42,7 @@ function MemberRow({
       title={member.fullName}
       subtitle={[facts.join(' · '), member.phone].filter(Boolean).join('\n')}
       icon={member.sex === 'F' ? 'woman-outline' : 'man-outline'}
-      leading={
-        photo && photo.state !== 'missing' ? (
-          <Image aria-hidden source={displayUri(photo.uri)} style={styles.photo} />
-        ) : undefined
-      }
+      leading={photo && photo.state !== 'missing' ? <MemberPhoto uri={photo.uri} /> : undefined}
       onPress={
         editable ? () => router.push({ pathname: '/household/[id]/member', params }) : undefined
       }
@@ -123,7 +116,3 @@ export function MemberList({ household, photos, editable = true }: MemberListPro
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { width: size.badge, height: size.badge, borderRadius: radius.control },
-});

@@ -11,6 +11,7 @@ import { MemberList } from '@/components/household/MemberList';
 import { MembershipCard } from '@/components/household/MembershipCard';
 import { UnsyncedWork } from '@/components/household/UnsyncedWork';
 import { Page, TopRow } from '@/components/layout';
+import { PrintSlipButton } from '@/components/slip';
 import { Button, SectionTitle } from '@/components/ui';
 import { useDeviceQuery, useWorkspace } from '@/hooks/useDevice';
 import { viewHousehold } from '@/services/queries/household';
@@ -32,6 +33,7 @@ export default function HouseholdScreen(): ReactElement {
       <HouseholdHero {...view} />
       {syncState === 'failed' && <UnsyncedWork {...view} />}
       <MainActions household={household} />
+      <PrintSlipButton household={household} />
       <MemberList household={household} photos={photos} />
       {syncState === 'pending' && <UnsyncedWork {...view} />}
       <SectionTitle title={t('household.history')} />

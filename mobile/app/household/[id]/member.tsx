@@ -1,0 +1,98 @@
+import {
+  editedValues,
+  editsBetween,
+  findById,
+  type Member,
+  type MemberDetails,
+} from '@cbhi/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormPage } from '@/components/household/FormPage';
+import { HouseholdLoader, NoHousehold, type Subject } from '@/components/household/HouseholdLoader';
+import {
+  DuplicateWarning,
+  memberDetailsOf,
+  MemberFields,
+  memberFormOf,
+  type MemberFieldsHandle,
+} from '@/components/member';
+import { Card } from '@/components/ui';
+import { useSubmit } from '@/hooks/household/useSubmit';
+import { useWorkspace } from '@/hooks/useDevice';
+import { updateMember } from '@/services/capture/updateMember';
+
+function UpdateForm({
+  household,
+  photos,
+  corrected,
+  member,
+}: Subject & { member: Member }): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useWorkspace();
+  // Changes are measured from the member as first shown, so that a sync meanwhile is not undone.
+  const [shown] = useState(member);
+  const [initial] = useState(() => {
+    const action = corrected?.action;
+    const earlier =
+      action?.kind === 'updateMember' ? editedValues<MemberDetails>(action.payload.changes) : {};
+    const photo = photos.find((one) => one.memberId === member.id && one.state !== 'missing');
+    return memberFormOf({ ...member, ...earlier }, today, photo?.uri);
+  });
+  const [form, setForm] = useState(initial);
+  const [attempted, setAttempted] = useState(false);
+  const fields = useRef<MemberFieldsHandle>(null);
+  const { submit, busy, error } = useSubmit(updateMember, {
+    dirty: Object.keys(editsBetween(initial, form)).length > 0,
+    doneMessage: t('household.saved'),
+  });
+
+  const save = (): void => {
+    setAttempted(true);
+    const typed = memberDetailsOf(form, today);
+    if (!typed) return void fields.current?.focusProblem();
+    const details = editedValues<MemberDetails>(editsBetween<MemberDetails>(shown, typed));
+    submit({ householdId: household.id, memberId: member.id, details, photoUri: form.photoUri });
+  };
+  const identityChanged = (['fullName', 'sex', 'dateOfBirth'] as const).some(
+    (name) => form[name] !== shown[name],
+  );
+
+  return (
+    <FormPage
+      title={t('household.updateMember')}
+      household={household}
+      error={error}
+      action={{ label: t('common.save'), busy, onPress: save }}
+    >
+      <Card>
+        <MemberFields
+          ref={fields}
+          form={form}
+          onChange={(change) => setForm((typed) => ({ ...typed, ...change }))}
+          today={today}
+          attempted={attempted}
+        >
+          {identityChanged && (
+            <DuplicateWarning kebeleId={household.kebeleId} member={{ ...form, id: member.id }} />
+          )}
+        </MemberFields>
+      </Card>
+    </FormPage>
+  );
+}
+
+export default function UpdateMemberScreen(): ReactElement {
+  const { memberId } = useLocalSearchParams<{ memberId?: string }>();
+  return (
+    <HouseholdLoader>
+      {(subject) => {
+        const member = findById(
+          subject.household.members,
+          subject.corrected?.action.recordId ?? memberId,
+        );
+        return member ? <UpdateForm {...subject} member={member} /> : <NoHousehold />;
+      }}
+    </HouseholdLoader>
+  );
+}

@@ -1,0 +1,86 @@
+import { accountOf, findById, fullPremium, type Membership } from '@cbhi/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormPage } from '@/components/household/FormPage';
+import { HouseholdLoader, NoHousehold, type Subject } from '@/components/household/HouseholdLoader';
+import { CashFields, useCashWording } from '@/components/membership';
+import { Card, Divider, FieldNote, ValueRow } from '@/components/ui';
+import { useCashForm } from '@/hooks/household/useCashForm';
+import { useSubmit } from '@/hooks/household/useSubmit';
+import { useFormat } from '@/hooks/useFormat';
+import { recordPayment } from '@/services/capture/recordPayment';
+
+function PaymentForm({
+  subject,
+  membership,
+}: {
+  subject: Subject;
+  membership: Membership;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { acceptAmount } = useCashWording();
+  const [attempted, setAttempted] = useState(false);
+  const { outstanding: due, premiumPaid } = accountOf(membership);
+  const cash = useCashForm(subject, { due, periodId: membership.periodId, attempted });
+  const { input, amount } = cash.fields.check;
+  const { submit, busy, error } = useSubmit(recordPayment, {
+    dirty: cash.dirty,
+    doneMessage: t('pay.done'),
+  });
+  // A premium of 0 still needs its receipt, so nothing is a valid amount only then.
+  const paysNothing = amount === 0 && due > 0;
+
+  const pay = async (): Promise<void> => {
+    setAttempted(true);
+    if (!input || paysNothing || !(await acceptAmount(input.amount, due))) return;
+    cash.claimReceipt();
+    submit({ householdId: subject.household.id, membershipId: membership.id, ...input });
+  };
+
+  return (
+    <FormPage
+      title={t('household.recordPayment')}
+      eyebrow={t('household.renewFor', { date: format.date(membership.coverageEnd) })}
+      household={subject.household}
+      error={error}
+      action={{
+        label: amount
+          ? t('pay.confirm', { amount: format.money(amount) })
+          : t('household.recordPayment'),
+        busy,
+        onPress: () => void pay(),
+      }}
+    >
+      <Card>
+        <CashFields {...cash.fields} autoFocus />
+        {attempted && paysNothing && <FieldNote error={t('pay.amountNeeded')} />}
+      </Card>
+      <Card tight>
+        <ValueRow label={t('household.premium')} value={format.money(fullPremium(membership))} />
+        <ValueRow label={t('household.paid')} value={format.money(premiumPaid)} />
+        <Divider />
+        <ValueRow large label={t('pay.due')} value={format.money(due)} />
+      </Card>
+    </FormPage>
+  );
+}
+
+export default function PayScreen(): ReactElement {
+  const { membershipId } = useLocalSearchParams<{ membershipId?: string }>();
+  return (
+    <HouseholdLoader>
+      {(subject) => {
+        const action = subject.corrected?.action;
+        const earlierId = action?.kind === 'pay' ? action.payload.membershipId : undefined;
+        const membership = findById(subject.household.memberships, membershipId ?? earlierId);
+        return membership ? (
+          <PaymentForm subject={subject} membership={membership} />
+        ) : (
+          <NoHousehold />
+        );
+      }}
+    </HouseholdLoader>
+  );
+}

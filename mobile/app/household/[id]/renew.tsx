@@ -1,0 +1,44 @@
+import { liveMembership } from '@cbhi/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormPage } from '@/components/household/FormPage';
+import { HouseholdLoader, type Subject } from '@/components/household/HouseholdLoader';
+import { MembershipCard } from '@/components/household/MembershipCard';
+import { RenewalForm } from '@/components/household/RenewalForm';
+import { Notice } from '@/components/ui';
+import { useWorkspace } from '@/hooks/useDevice';
+import { useFormat } from '@/hooks/useFormat';
+import { keepsItsMoment } from '@/services/capture/capture';
+
+function Renewal({ subject }: { subject: Subject }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const workspace = useWorkspace();
+  const { household, corrected } = subject;
+  const kept =
+    corrected && keepsItsMoment(corrected.entry, workspace) ? corrected.entry.period : null;
+  const period = kept ?? workspace.openPeriod;
+  const existing = period && liveMembership(household, period.id);
+  if (period && !existing) return <RenewalForm subject={subject} period={period} />;
+
+  return (
+    <FormPage title={t('renew.title')} household={household}>
+      {existing ? (
+        <>
+          <Notice
+            tone="warning"
+            title={t('problems.already_enrolled')}
+            message={t('household.alreadyCovered', { date: format.date(existing.coverageEnd) })}
+          />
+          <MembershipCard membership={existing} />
+        </>
+      ) : (
+        <Notice tone="warning" title={t('problems.window_closed')} />
+      )}
+    </FormPage>
+  );
+}
+
+export default function RenewScreen(): ReactElement {
+  return <HouseholdLoader>{(subject) => <Renewal subject={subject} />}</HouseholdLoader>;
+}

@@ -1,0 +1,45 @@
+import { accountOf } from '@cbhi/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CashFields } from '@/components/membership';
+import { Card, ChoiceChips, Text, ValueRow } from '@/components/ui';
+import type { ExtraPremium } from '@/hooks/household/useExtraPremium';
+import { useFormat } from '@/hooks/useFormat';
+
+export function ExtraPremiumCard({
+  charge,
+  otherCharges,
+  when,
+  setWhen,
+  cash,
+}: ExtraPremium): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (!charge) return null;
+  const { outstanding } = accountOf(charge.membership);
+  return (
+    <Card>
+      <ChoiceChips
+        label={t('addMember.when')}
+        options={[
+          { value: 'now', label: t('addMember.payNow') },
+          { value: 'later', label: t('addMember.payLater') },
+        ]}
+        value={when}
+        onChange={setWhen}
+      />
+      {outstanding > 0 && (
+        <ValueRow label={t('addMember.owedBefore')} value={format.money(outstanding)} />
+      )}
+      {when === 'now' && <CashFields {...cash.fields} />}
+      {otherCharges.map(({ membership, amount }) => (
+        <Text key={membership.id} variant="small" color="warning">
+          {t('addMember.alsoOwed', {
+            amount: format.money(amount),
+            date: format.date(membership.coverageEnd),
+          })}
+        </Text>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,109 @@
+import { activeMembers, isLive, membershipHistory, quotePremium, type Period } from '@cbhi/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  CashFields,
+  EMPTY_TYPE,
+  membershipOf,
+  PremiumCard,
+  TypeFields,
+  useCashWording,
+  type TypeForm,
+} from '@/components/membership';
+import { Card, Notice, Text } from '@/components/ui';
+import { useCashForm } from '@/hooks/household/useCashForm';
+import { useSubmit } from '@/hooks/household/useSubmit';
+import { useFormat } from '@/hooks/useFormat';
+import { membershipInputOf } from '@/services/capture/inputs';
+import { renewMembership } from '@/services/capture/renewMembership';
+import { FormPage } from './FormPage';
+import type { Subject } from './HouseholdLoader';
+import { MemberList } from './MemberList';
+
+export function RenewalForm({
+  subject,
+  period,
+}: {
+  subject: Subject;
+  period: Period;
+}): ReactElement {
+  const { household, photos, corrected } = subject;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { acceptAmount } = useCashWording();
+  const history = membershipHistory(household);
+  const previous = history.find(isLive) ?? history[0];
+  // The reference is left empty, since the indigent list is drawn up anew each year.
+  const [initial] = useState<TypeForm>(() =>
+    corrected?.action.kind === 'renew'
+      ? membershipInputOf(corrected.action)
+      : { ...EMPTY_TYPE, type: previous?.type ?? null },
+  );
+  const [typeForm, setTypeForm] = useState(initial);
+  const [attempted, setAttempted] = useState(false);
+  const changeType = (change: Partial<TypeForm>): void =>
+    setTypeForm((form) => ({ ...form, ...change }));
+
+  const paying = typeForm.type === 'paying';
+  const memberCount = activeMembers(household).length;
+  const due = quotePremium(period, 'paying', memberCount).total;
+  const cash = useCashForm(subject, { due, periodId: period.id, attempted });
+  const { check } = cash.fields;
+  const { submit, busy, error } = useSubmit(renewMembership, {
+    dirty: cash.dirty || typeForm !== initial,
+    doneMessage: t('renew.done'),
+  });
+
+  const renew = async (): Promise<void> => {
+    setAttempted(true);
+    const membership = membershipOf(typeForm, cash.fields.form, due);
+    if (!membership || (paying && !check.input)) return;
+    if (!(await acceptAmount(membership.amount, due))) return;
+    cash.claimReceipt();
+    submit({ householdId: household.id, membership });
+  };
+  const label =
+    paying && check.amount
+      ? t('renew.confirmCash', { amount: format.money(check.amount) })
+      : t(paying && check.amount === 0 ? 'renew.confirmUnpaid' : 'renew.confirm');
+  const lastRef = typeForm.type === 'indigent' && !typeForm.indigentRef && previous?.indigentRef;
+
+  return (
+    <FormPage
+      title={t('renew.title')}
+      eyebrow={t('household.renewFor', { date: format.date(period.coverageEnd) })}
+      household={household}
+      error={error}
+      action={{ label, busy, onPress: () => void renew() }}
+    >
+      {!!lastRef && (
+        <Notice
+          title={t('renew.lastRef', { reference: lastRef })}
+          message={t('renew.lastRefHint')}
+          action={{
+            label: t('renew.stillListed'),
+            onPress: () => changeType({ indigentRef: lastRef }),
+          }}
+        />
+      )}
+      <Card>
+        <TypeFields
+          form={typeForm}
+          onChange={changeType}
+          attempted={attempted}
+          periodId={period.id}
+          householdId={household.id}
+        />
+        {paying && <CashFields {...cash.fields} autoFocus />}
+      </Card>
+      {paying && <PremiumCard terms={period} memberCount={memberCount} />}
+      {!corrected && (
+        <Text variant="small" color="muted">
+          {t('renew.checkMembers')}
+        </Text>
+      )}
+      {/* A change made now would be queued after the renewal that is being corrected. */}
+      <MemberList household={household} photos={photos} editable={!corrected} />
+    </FormPage>
+  );
+}

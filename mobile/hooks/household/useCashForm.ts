@@ -1,0 +1,30 @@
+import { cashOf, type Santim } from '@cbhi/domain';
+import { useState, type ComponentProps } from 'react';
+import type { Subject } from '@/components/household/HouseholdLoader';
+import { cashFormOf, EMPTY_CASH, useCashCheck, type CashFields } from '@/components/membership';
+import { cashInputOf } from '@/services/capture/inputs';
+
+interface CashFormState {
+  fields: ComponentProps<typeof CashFields>;
+  dirty: boolean;
+  /** From now on the typed receipt is this household's own, and no second use. */
+  claimReceipt: () => void;
+}
+
+/** The receipt and amount of a household form. A correction starts from the cash that it held. */
+export function useCashForm(
+  { household, corrected }: Subject,
+  terms: { due: Santim; periodId: string; attempted: boolean },
+): CashFormState {
+  const [initial] = useState(() =>
+    corrected && cashOf(corrected.action) ? cashFormOf(cashInputOf(corrected.action)) : EMPTY_CASH,
+  );
+  const [form, setForm] = useState(initial);
+  const [receiptNumber, setOwnReceipt] = useState(initial.receiptNumber);
+  const check = useCashCheck(form, { ...terms, own: { householdId: household.id, receiptNumber } });
+  return {
+    fields: { form, check, onChange: (change) => setForm((typed) => ({ ...typed, ...change })) },
+    dirty: form !== initial,
+    claimReceipt: () => setOwnReceipt(form.receiptNumber),
+  };
+}
