@@ -33,9 +33,14 @@ export function searchQueryOf(typed: string): string[][] {
   const readings = [typed];
   if (/^[\s+(]*\d/.test(typed)) {
     const digits = nationalDigits(typed);
-    readings.push(`T${typed.trim()}`, digits, `0${digits}`);
-    // "09" is the start of a phone number, not household 9.
-    if (!/^0[79]/.test(digits) || digits.length === 6) readings.push(`H${digits}`);
+    const serial = typed.replace(/\s/g, '');
+    readings.push(`T${typed.trim()}`, `0${digits}`);
+    // The country code alone would match every phone number.
+    if (digits !== '0') readings.push(digits);
+    // "09" and "+251" start a phone number, but "2519" may be a household.
+    if (/^\d+$/.test(serial) && (!/^0[79]/.test(serial) || serial.length === 6)) {
+      readings.push(`H${serial}`);
+    }
   }
   return [[...new Set(readings.map(numberTerm))]];
 }
