@@ -16,7 +16,7 @@ export interface ClockMemory {
 
 export interface ClockReading {
   now: number;
-  /** The device clock cannot be right, so `now` is only the latest time that was. */
+  /** The device clock cannot be trusted, so `now` is only the earliest that the time can be. */
   uncertain: boolean;
   /** Uncertain, or more than a day from the server's. */
   warning: boolean;
@@ -36,15 +36,20 @@ export function readClock(
   const drifted = Math.abs(offset) > DRIFT_WARNING_MS;
   // An officer who was warned of drift may since have set the clock right, which voids the offset.
   const candidates = drifted ? [deviceTime + offset, deviceTime] : [deviceTime + offset];
-  const time = candidates.find(
+  const plausible = candidates.filter(
     (candidate) =>
       candidate >= latestSeen - NUDGE_MS && candidate <= latestSeen + IMPLAUSIBLE_LEAP_MS,
   );
+  // Setting a very slow clock right looks just like a long absence. Believing the absence would lock
+  // the officer out in the field, so work goes on, and the supervisor judges it.
+  const ambiguous = plausible.length > 1 && offset >= OFFLINE_SESSION_MS;
+  const time = ambiguous ? deviceTime : plausible[0];
   const now = Math.max(time ?? latestSeen, latestSeen);
+  const uncertain = time === undefined || ambiguous;
   return {
     now,
-    uncertain: time === undefined,
-    warning: time === undefined || Math.abs(time - deviceTime) > DRIFT_WARNING_MS,
+    uncertain,
+    warning: uncertain || Math.abs(time - deviceTime) > DRIFT_WARNING_MS,
     sessionExpired: now - lastContact >= OFFLINE_SESSION_MS,
   };
 }
