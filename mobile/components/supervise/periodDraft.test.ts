@@ -1,3 +1,4 @@
+import { expect, test } from 'vitest';
 import { nextDraft, readDraft } from './periodDraft';
 
 const lastYear = {

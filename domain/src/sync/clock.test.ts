@@ -1,0 +1,59 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { NOW } from '../testing/factories';
+import { DAY_MS, HOUR_MS } from '../values/dates';
+import { clockAtContact, readClock } from './clock';
+
+const exact = clockAtContact(NOW, NOW);
+
+test.each([
+  [DAY_MS, false],
+  [DAY_MS + 1, true],
+  [-2 * DAY_MS, true],
+])('a phone %i ms off tells the server’s time, with warning %s', (drift, warning) => {
+  const reading = readClock(clockAtContact(NOW, NOW + drift), NOW + drift + HOUR_MS);
+  expect(reading).toMatchObject({ now: NOW + HOUR_MS, uncertain: false, warning });
+});
+
+test.each(['1970-01-01', '2035-01-01'])('a clock that jumps to %s is not believed', (day) => {
+  expect(readClock(exact, Date.parse(day))).toEqual({
+    now: NOW,
+    uncertain: true,
+    warning: true,
+    sessionExpired: false,
+  });
+});
+
+test.each([-2000 * DAY_MS, 30 * DAY_MS])(
+  'setting right a clock that was %i ms off ends the warning',
+  (drift) => {
+    expect(readClock(clockAtContact(NOW, NOW + drift), NOW + HOUR_MS)).toEqual({
+      now: NOW + HOUR_MS,
+      uncertain: false,
+      warning: false,
+      sessionExpired: false,
+    });
+  },
+);
+
+test('setting right a clock that was a month slow locks nobody out, but leaves the time in doubt', () => {
+  const reading = readClock(clockAtContact(NOW, NOW - 30 * DAY_MS), NOW + HOUR_MS);
+  expect(reading).toMatchObject({ now: NOW + HOUR_MS, uncertain: true, sessionExpired: false });
+});
+
+test('a session lasts seven days offline, and winding the clock back does not revive it', () => {
+  const end = NOW + 7 * DAY_MS;
+  expect(readClock(exact, end - 1).sessionExpired).toBe(false);
+  expect(readClock(exact, end).sessionExpired).toBe(true);
+  expect(readClock({ ...exact, latestSeen: end }, NOW).sessionExpired).toBe(true);
+});
+
+test('time never runs backwards, whatever the phone says', () => {
+  const time = fc.integer({ min: -500, max: 500 }).map((days) => NOW + days * DAY_MS);
+  fc.assert(
+    fc.property(time, time, (atContact, later) => {
+      expect(readClock(clockAtContact(NOW, atContact), later).now).toBeGreaterThanOrEqual(NOW);
+    }),
+    { seed: 1 },
+  );
+});

@@ -1,0 +1,44 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { aHousehold, aMember, aMembership, aPayment } from '../testing/factories';
+import { packedHouseholdsSchema, packHouseholds, unpackHouseholds } from './packing';
+
+const few = { maxLength: 3 };
+const text = fc.string({ unit: 'grapheme', maxLength: 8 });
+const members = fc
+  .record({ fullName: text, dobEstimated: fc.boolean(), phone: fc.option(text) })
+  .map(aMember);
+const payments = fc.record({ amount: fc.nat(), voidReason: fc.option(text) }).map(aPayment);
+const memberships = fc
+  .record({
+    payments: fc.array(payments, few),
+    addedMemberIds: fc.array(fc.uuid(), few),
+    cancelReason: fc.option(text),
+  })
+  .map(aMembership);
+const households = fc
+  .record({
+    village: text,
+    lat: fc.option(fc.constant(9.03)),
+    members: fc.array(members, few),
+    memberships: fc.array(memberships, few),
+  })
+  .map(aHousehold);
+
+test('households come through packing, JSON and the schema unchanged', () => {
+  fc.assert(
+    fc.property(fc.array(households, { maxLength: 5 }), (sent) => {
+      const received = packedHouseholdsSchema.parse(
+        JSON.parse(JSON.stringify(packHouseholds(sent))),
+      );
+      expect(unpackHouseholds(received)).toEqual(sent);
+    }),
+    { seed: 1, numRuns: 50 },
+  );
+});
+
+test('a table whose columns differ in length is refused', () => {
+  const packed = packHouseholds([aHousehold(), aHousehold()]);
+  packed.members.fullName.pop();
+  expect(packedHouseholdsSchema.safeParse(packed).success).toBe(false);
+});
