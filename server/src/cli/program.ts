@@ -2,6 +2,7 @@ import { Command, CommanderError } from 'commander';
 import manifest from '../../package.json';
 import { addBackupCommands } from './backup';
 import { addKebeleCommands } from './kebeles';
+import { addPeriodCommands } from './periods';
 import { addServeCommands } from './serve';
 import type { Shell } from './shell';
 import { addUserCommands } from './users';
@@ -42,6 +43,7 @@ export async function runCommand(args: string[], shell: Shell): Promise<number> 
   addServeCommands(program, shell);
   addKebeleCommands(program, shell);
   addUserCommands(program, shell);
+  addPeriodCommands(program, shell);
   addBackupCommands(program, shell);
 
   try {

@@ -2,8 +2,12 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { Option, type Command } from 'commander';
+import { openDatabase } from '../db';
 import { serveUntilStopped } from './serving';
 import { print, settingsOf, typedPath, withDatabase, type Shell } from './shell';
+
+/** `dist/web`, as seen from this source file and from the packaged bundle in `dist/cli`. */
+const WEB_BUILD = import.meta.url.endsWith('.ts') ? '../../../dist/web' : '../web';
 
 interface WebOptions {
   web?: boolean;
@@ -17,7 +21,7 @@ function webDirOption(): Option {
 function findWebBuild(shell: Shell, { webDir }: WebOptions): string {
   const folder = webDir
     ? typedPath(shell, webDir)
-    : fileURLToPath(new URL('../../../dist/web', import.meta.url));
+    : fileURLToPath(new URL(WEB_BUILD, import.meta.url));
   if (!existsSync(join(folder, 'index.html'))) {
     throw new Error(`There is no web build in ${folder}. Make one with "npm run build:web".`);
   }
@@ -34,6 +38,30 @@ async function serve(shell: Shell, options: WebOptions): Promise<void> {
   );
 }
 
+async function demo(shell: Shell, options: WebOptions): Promise<void> {
+  // Loaded here, so that a real server never holds the demo's accounts.
+  const { DEMO_ACCOUNTS, DEMO_PASSWORD, prepareDemo } = await import('../demo');
+  const { port, dataDir, rateLimit } = settingsOf(shell);
+  const webDir = findWebBuild(shell, options);
+  const folder = join(dataDir, 'demo');
+  const db = await openDatabase({ file: join(folder, 'demo.sqlite') });
+  try {
+    await prepareDemo(db, Date.now());
+    // Loopback whatever HOST says, since the password is published.
+    await serveUntilStopped(db, { host: '127.0.0.1', port, rateLimit, webDir }, (address) =>
+      print(
+        shell,
+        `CBHI Enrollment demo: ${address}/app/`,
+        `Sign in as ${DEMO_ACCOUNTS.map(({ username }) => username).join(', ')}`,
+        `Password: ${DEMO_PASSWORD}`,
+        `Everyone in it is invented. Ctrl-C stops it. To start afresh, delete ${folder}`,
+      ),
+    );
+  } finally {
+    await db.destroy();
+  }
+}
+
 export function addServeCommands(program: Command, shell: Shell): void {
   program
     .command('serve')
@@ -41,4 +69,10 @@ export function addServeCommands(program: Command, shell: Shell): void {
     .option('--web', 'also serve the web app, whose data a browser stores unencrypted')
     .addOption(webDirOption())
     .action((options: WebOptions) => serve(shell, options));
+
+  program
+    .command('demo')
+    .description('try the app on this computer, with invented data in a database of its own')
+    .addOption(webDirOption())
+    .action((options: WebOptions) => demo(shell, options));
 }

@@ -1,4 +1,4 @@
-import { LANGUAGES, type Kebele, type Language, type Role } from '@cbhi/domain';
+import { LANGUAGES, type Language, type Role } from '@cbhi/domain';
 import { Option, type Command } from 'commander';
 import type { Database, UsersTable } from '../db';
 import { addUser, deactivateUser, findUser, listUsers, resetPassword } from '../users';
@@ -59,7 +59,7 @@ async function list(shell: Shell, db: Database, code?: string): Promise<void> {
   if (users.length === 0) return print(shell, 'No users yet. Add one with "cbhi users add".');
   const kebeles = await allKebeles(db);
   const codes = new Map(kebeles.map((kebele) => [kebele.id, kebele.code]));
-  const woredas = new Map(kebeles.map((kebele: Kebele) => [kebele.schemeId, kebele.woreda]));
+  const woredas = new Map(kebeles.map((kebele) => [kebele.schemeId, kebele.woreda]));
   printTable(
     shell,
     ['USERNAME', 'NAME', 'ROLE', 'STATE', 'WOREDA', 'KEBELES'],

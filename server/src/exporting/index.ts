@@ -1,0 +1,1 @@
+export { exportPeriod } from './export-period';

@@ -1,0 +1,102 @@
+import { addisDayOf, formatMoney, type HouseholdRecord } from '@cbhi/domain';
+import type { KebelesTable } from '../db';
+
+type MembershipRecord = HouseholdRecord['memberships'][number];
+type Cell = string | boolean | null | undefined;
+
+/** A household with only the exported period's memberships, and the names behind its ids. */
+export interface Entry {
+  household: HouseholdRecord;
+  kebele: KebelesTable | undefined;
+  usernames: ReadonlyMap<string, string>;
+}
+
+export interface Sheet {
+  name: string;
+  header: string[];
+  rows(entry: Entry): Cell[][];
+}
+
+type Columns<Row> = Record<string, (row: Row, entry: Entry) => Cell>;
+
+const HOUSEHOLD_COLUMNS: Columns<unknown> = {
+  household_number: (_, { household }) => household.householdNumber,
+  kebele_code: (_, { kebele }) => kebele?.code,
+  kebele: (_, { kebele }) => kebele?.name,
+};
+
+function sheet<Row>(
+  name: string,
+  rowsOf: (household: HouseholdRecord) => Row[],
+  own: Columns<Row>,
+): Sheet {
+  const columns: Columns<Row> = {
+    ...HOUSEHOLD_COLUMNS,
+    ...own,
+    household_id: (_, { household }) => household.id,
+  };
+  const cells = Object.values(columns);
+  return {
+    name,
+    header: Object.keys(columns),
+    rows: (entry) => rowsOf(entry.household).map((row) => cells.map((cell) => cell(row, entry))),
+  };
+}
+
+/** Excel reads ten digits as a number and drops the 0. With spaces they stay text. */
+function spacedPhone(phone: string | null): string | undefined {
+  return phone?.replace(/^(\d{3})(\d{3})(\d{4})$/, '$1 $2 $3');
+}
+
+function paymentsOf({ id, payments }: MembershipRecord) {
+  return payments.map((payment) => ({ ...payment, membershipId: id }));
+}
+
+export const SHEETS = [
+  sheet('members', (household) => household.members, {
+    village: (_, { household }) => household.village,
+    full_name: (member) => member.fullName,
+    sex: (member) => member.sex,
+    date_of_birth: (member) => member.dateOfBirth,
+    dob_estimated: (member) => member.dobEstimated,
+    relationship: (member) => member.relationship,
+    phone: (member) => spacedPhone(member.phone),
+    active: (member) => member.active,
+    removed_reason: (member) => member.removedReason,
+    merged_into: (member) => member.mergedInto,
+    member_id: (member) => member.id,
+  }),
+  sheet('memberships', (household) => household.memberships, {
+    card_number: (_, { household }) => household.cardNumber,
+    kind: (membership) => membership.kind,
+    type: (membership) => membership.type,
+    status: (membership) => membership.status,
+    premium_due: (membership) => formatMoney(membership.premiumDue),
+    premium_paid: (membership) => formatMoney(membership.premiumPaid),
+    outstanding: (membership) => formatMoney(membership.outstanding),
+    owed_back: (membership) => formatMoney(membership.owedBack),
+    receipt_number: (membership) => membership.receiptNumber,
+    indigent_ref: (membership) => membership.indigentRef,
+    indigent_note: (membership) => membership.indigentNote,
+    coverage_start: (membership) => membership.coverageStart,
+    coverage_end: (membership) => membership.coverageEnd,
+    enrolled_by: (membership, { usernames }) => usernames.get(membership.enrolledBy),
+    enrolled_at: (membership) => membership.enrolledAt,
+    late: (membership) => membership.late,
+    cancel_reason: (membership) => membership.cancelReason,
+    uncovered_member_ids: (membership) => membership.uncoveredMemberIds.join(' '),
+    membership_id: (membership) => membership.id,
+    period_id: (membership) => membership.periodId,
+  }),
+  sheet('payments', (household) => household.memberships.flatMap(paymentsOf), {
+    receipt_number: (payment) => payment.receiptNumber,
+    amount: (payment) => formatMoney(payment.amount),
+    received_by: (payment, { usernames }) => usernames.get(payment.receivedBy),
+    received_on: (payment) => addisDayOf(payment.receivedAt),
+    received_at: (payment) => payment.receivedAt,
+    voided: (payment) => payment.voidReason !== null,
+    void_reason: (payment) => payment.voidReason,
+    payment_id: (payment) => payment.id,
+    membership_id: (payment) => payment.membershipId,
+  }),
+];
