@@ -6,19 +6,15 @@ import { SignInNotices } from '@/components/session/SignInNotices';
 import { AppVersion } from '@/components/settings/AppVersion';
 import { Button, Card, IconButton, LanguagePicker } from '@/components/ui';
 import { useOnline } from '@/hooks/useOnline';
-import { builtInServerUrl } from '@/platform/serverAddress';
 import { signIn } from '@/services/session';
-import { useSettings } from '@/stores/settings';
 
 export default function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const hasServer = useSettings((settings) => !!(settings.serverUrl ?? builtInServerUrl));
   const [busy, setBusy] = useState(false);
   const [choosingServer, setChoosingServer] = useState(false);
 
   function start(): void {
-    if (!hasServer) return setChoosingServer(true);
     setBusy(true);
     void signIn().then(() => setBusy(false));
   }

@@ -33,7 +33,7 @@ export function ServerAddressSheet({ visible, onClose }: ServerAddressSheetProps
         label={t('signIn.server')}
         hint={t('signIn.serverHint')}
         error={problemText(problem)}
-        placeholder={builtInServerUrl ?? undefined}
+        placeholder={builtInServerUrl}
         inputMode="url"
         autoCapitalize="none"
         value={typed}

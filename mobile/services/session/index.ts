@@ -76,7 +76,7 @@ export async function resumeSession(): Promise<void> {
 /** Call it straight from the tap, or a browser blocks the page. Any failure becomes the session's notice. */
 export async function signIn(): Promise<void> {
   const { serverUrl: chosen, language } = useSettings.getState();
-  const address = parseServerAddress(chosen ?? builtInServerUrl ?? '');
+  const address = parseServerAddress(chosen ?? builtInServerUrl);
   if (!address.ok) return showSignIn({ reason: 'refused', problem: address.problem });
   const serverUrl = address.value;
   try {
