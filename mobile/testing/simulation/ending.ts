@@ -1,0 +1,49 @@
+import { MINUTE_MS } from '@cbhi/domain';
+import { isWithdrawable } from '../../services/database/queue';
+import { discard } from './fieldwork';
+import { sync } from './steps';
+import { decideHeldItem, supervise } from './supervision';
+import type { World } from './world';
+
+const MOST_ROUNDS = 60;
+
+async function queueStates({ officers }: World): Promise<string> {
+  const states = officers.map(({ phone }) =>
+    phone.db.read((sql) => sql.all('SELECT id, state, error, settled FROM queue')),
+  );
+  return JSON.stringify([await Promise.all(states), officers.map(({ phone }) => phone.token)]);
+}
+
+/** The faults stop, the supervisor decides what is held, and all sync until a round changes nothing. */
+export async function becomeQuiet(world: World): Promise<void> {
+  for (const { phone, network } of world.officers) {
+    phone.clockError = 0;
+    network.meanwhile = undefined;
+    await network.deliverDelayed();
+  }
+  for (let round = 0; round < MOST_ROUNDS; round++) {
+    world.server.clock.advance(MINUTE_MS);
+    const before = await queueStates(world);
+    let decided = false;
+    while (await supervise(world, decideHeldItem)) decided = true;
+    for (const officer of world.officers) await sync(world, officer, true);
+    if (!decided && before === (await queueStates(world))) return;
+  }
+  throw new Error('The phones never became quiet');
+}
+
+/** Officers give up all that was refused, which must leave every phone exactly like the server. */
+export async function discardRefused(world: World): Promise<void> {
+  for (let round = 0; round < MOST_ROUNDS; round++) {
+    let discarded = false;
+    for (const officer of world.officers) {
+      for (const { id } of (await officer.phone.queue()).filter(isWithdrawable)) {
+        await discard(officer, id);
+        discarded = true;
+      }
+    }
+    if (!discarded) return;
+    await becomeQuiet(world);
+  }
+  throw new Error('The queues never emptied');
+}

@@ -1,0 +1,136 @@
+import { isDeepStrictEqual } from 'node:util';
+import { sumOf, type Household } from '@cbhi/domain';
+import { isWithdrawable, type QueueEntry } from '../../services/database/queue';
+import { readServerState } from './serverState';
+import type { Deed, Officer, World } from './world';
+
+type Tracked = Deed & { entry: QueueEntry };
+
+function repeats(values: string[]): string[] {
+  return values.filter((value, index) => values.indexOf(value) !== index);
+}
+
+function* exactlyOnce(accepted: Tracked[], held: string[]): Generator<string> {
+  const confirmed = accepted.flatMap(({ facts }) => facts);
+  for (const fact of confirmed) if (!held.includes(fact)) yield `missing: ${fact}`;
+  for (const fact of held) if (!confirmed.includes(fact)) yield `unexplained: ${fact}`;
+  for (const fact of repeats(held)) yield `doubled: ${fact}`;
+}
+
+function* removalsHold(accepted: Tracked[], households: Household[]): Generator<string> {
+  const removedIds = accepted.map(({ plan }) => plan.removedMemberId);
+  for (const { id, removedReason, mergedInto } of households.flatMap(({ members }) => members)) {
+    if (!mergedInto && removedIds.includes(id) !== (removedReason !== null))
+      yield `removal missing or unexplained: ${id}`;
+  }
+}
+
+function* rulesHold(households: Household[]): Generator<string> {
+  const numbers = households.flatMap((one) => [one.householdNumber, one.temporaryNumber]);
+  for (const number of repeats(numbers)) yield `number used twice: ${number}`;
+  const receipts = households
+    .flatMap(({ memberships }) => memberships)
+    .flatMap(({ periodId, payments }) =>
+      payments.filter((one) => !one.voidReason).map((one) => `${one.receiptNumber} ${periodId}`),
+    );
+  for (const receipt of repeats(receipts)) yield `receipt used twice: ${receipt}`;
+  for (const { id, members, memberships } of households) {
+    const active = members.filter(({ removedReason }) => !removedReason);
+    const heads = active.filter(({ relationship }) => relationship === 'head');
+    if (active.length > 0 && heads.length !== 1) yield `not one head: ${id}`;
+    const periodIds = memberships.filter((one) => !one.cancelReason).map((one) => one.periodId);
+    if (repeats(periodIds).length > 0) yield `two live memberships: ${id}`;
+  }
+}
+
+function* numbersKept(accepted: Tracked[], households: Household[]): Generator<string> {
+  for (const { entry, numberTold } of accepted.filter((deed) => deed.entry.kind === 'enroll')) {
+    const number = households.find(({ id }) => id === entry.householdId)?.householdNumber;
+    if (number !== entry.householdNumber || number !== (numberTold ?? number))
+      yield `number changed: ${entry.householdId}`;
+  }
+}
+
+/** The supervisor's totals hold every accepted birr, and list every refused one exactly once. */
+async function* cashAddsUp(world: World, deeds: Tracked[]): AsyncGenerator<string> {
+  const api = await world.supervisor();
+  const listed = new Map<string, number>();
+  let counted = 0;
+  for (const { id } of await api.listPeriods()) {
+    const { rows, unacceptedCash } = await api.readTotals(id);
+    counted += sumOf(rows, (row) => row.cash + row.voided);
+    for (const item of unacceptedCash) if (!item.discarded) listed.set(item.id, item.amount);
+  }
+  const amountsOf = (synced: boolean): number[] =>
+    deeds.flatMap(({ entry, plan }) =>
+      plan.amount && (entry.state === 'synced') === synced ? plan.amount : [],
+    );
+  const taken = sumOf(amountsOf(true), (amount) => amount);
+  if (counted !== taken) yield `cash: the totals say ${counted}, the officers took ${taken}`;
+  const [refused, known] = [amountsOf(false), [...listed.values()]];
+  for (const amount of refused)
+    if (!known.includes(amount)) yield `cash known to a phone alone: ${amount}`;
+  for (const [index, amount] of known.entries())
+    if (!refused.includes(amount) || known.indexOf(amount) !== index)
+      yield `cash listed in error: ${amount}`;
+}
+
+function* noDeadEnds(queue: QueueEntry[]): Generator<string> {
+  const unsynced = queue.filter(({ state }) => state !== 'synced');
+  const refused = unsynced.filter((entry) => entry.error !== null && isWithdrawable(entry));
+  for (const { id, householdId, kind, state, error } of unsynced) {
+    if (!refused.some((entry) => entry.householdId === householdId))
+      yield `no way forward: ${kind} ${id} is ${state} with ${error}`;
+  }
+}
+
+async function* phoneEqualsServer(
+  { server }: World,
+  { phone }: Officer,
+  queue: QueueEntry[],
+  households: Household[],
+): AsyncGenerator<string> {
+  const assignments = await server.db
+    .selectFrom('assignments')
+    .select('kebeleId')
+    .where('userId', '=', phone.userId)
+    .where('endedAt', 'is', null)
+    .execute();
+  const due = households.filter((one) => assignments.some((to) => to.kebeleId === one.kebeleId));
+  const rows = await phone.db.read((sql) =>
+    sql.all<{ id: string; base: string | null; view: string | null }>('SELECT * FROM households'),
+  );
+  const refusedIds = queue.filter(({ state }) => state !== 'synced').map((one) => one.householdId);
+  for (const household of due) {
+    const row = rows.find(({ id }) => id === household.id);
+    const json = refusedIds.includes(household.id) ? row?.base : (row?.view ?? row?.base);
+    if (!isDeepStrictEqual(JSON.parse(json ?? 'null'), household))
+      yield `phone differs from server: ${household.id}`;
+  }
+  for (const { id } of rows) {
+    if (!due.some((household) => household.id === id) && !refusedIds.includes(id))
+      yield `phone holds a stray household: ${id}`;
+  }
+}
+
+/** Every way in which a quiet world breaks the promise. */
+export async function* violationsIn(world: World): AsyncGenerator<string> {
+  const { households, facts } = await readServerState(world.server);
+  const deeds: Tracked[] = [];
+  for (const officer of world.officers) {
+    const queue = await officer.phone.queue();
+    for (const [id, deed] of officer.deeds) {
+      const entry = queue.find((one) => one.id === id);
+      if (entry) deeds.push({ ...deed, entry });
+      else yield `lost from its phone: ${id}`;
+    }
+    yield* noDeadEnds(queue);
+    yield* phoneEqualsServer(world, officer, queue, households);
+  }
+  const accepted = deeds.filter(({ entry }) => entry.state === 'synced');
+  yield* exactlyOnce(accepted, facts);
+  yield* removalsHold(accepted, households);
+  yield* numbersKept(accepted, households);
+  yield* rulesHold(households);
+  yield* cashAddsUp(world, deeds);
+}

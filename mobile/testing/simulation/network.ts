@@ -1,0 +1,107 @@
+import type { TestServer } from '@cbhi/server/testing';
+import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import { createHttp, type Http } from '../../services/api/http';
+
+type Request = InternalAxiosRequestConfig;
+type Reply = Pick<AxiosResponse<string>, 'status' | 'data'>;
+
+export const NETWORK_FAULTS = [
+  'dropped request',
+  'delayed request',
+  'repeated request',
+  'lost reply',
+  'repeated reply',
+  'partial reply',
+  'portal page',
+  '5xx before commit',
+  '5xx after commit',
+  '413',
+  '429',
+] as const;
+export type NetworkFault = (typeof NETWORK_FAULTS)[number];
+
+/** One line to the server, beneath the app's own axios client. Requests skip only the socket. */
+export class Network {
+  /** Strikes one request, after `spared` others have passed. */
+  fault: { name: NetworkFault; spared: number } | undefined;
+  /** Runs once, while the next reply is on its way. */
+  meanwhile: (() => Promise<unknown>) | undefined;
+  readonly http: Http;
+  private readonly delayed: Request[] = [];
+  private lastReply: Reply = { status: 502, data: '' };
+
+  constructor(private readonly server: TestServer) {
+    const http = createHttp(server.url, async () => true);
+    this.http = (reply, request) =>
+      http(reply, { ...request, adapter: (config) => this.answer(config) });
+  }
+
+  /** Requests that the phone gave up on reach the server after all. */
+  async deliverDelayed(): Promise<void> {
+    for (const request of this.delayed.splice(0)) await this.deliver(request);
+  }
+
+  private async deliver({ method, url, params, headers, data }: Request): Promise<Reply> {
+    const { statusCode, body } = await this.server.app.inject({
+      method: method as 'get' | 'post' | 'put',
+      url,
+      query: params,
+      headers: headers.toJSON(true) as Record<string, string>,
+      payload: data instanceof ArrayBuffer ? Buffer.from(data) : data,
+    });
+    // Axios would pass this off as bad weather, and the phone would quietly try again.
+    if (statusCode >= 500) throw new Error(`The server failed at ${method} ${url}`);
+    return { status: statusCode, data: body };
+  }
+
+  private async strike(fault: NetworkFault, request: Request): Promise<Reply> {
+    switch (fault) {
+      case 'dropped request':
+        throw new AxiosError(fault, 'ECONNRESET');
+      case 'delayed request':
+        this.delayed.push(request);
+        throw new AxiosError(fault, 'ETIMEDOUT');
+      case 'portal page':
+        return { status: 200, data: '<html>Please recharge</html>' };
+      case '5xx before commit':
+        return { status: 503, data: '' };
+      case '413':
+      case '429':
+        return { status: Number(fault), data: '' };
+    }
+    const earlier = this.lastReply;
+    const reply = await this.pass(request);
+    switch (fault) {
+      case 'repeated request':
+        return this.pass(request);
+      case 'lost reply':
+        throw new AxiosError(fault, 'ECONNRESET');
+      case 'repeated reply':
+        return earlier;
+      case '5xx after commit':
+        return { status: 504, data: '' };
+      case 'partial reply': {
+        const body = JSON.parse(reply.data) as { results?: unknown[] };
+        const results = body.results?.filter((_, index) => index % 2 === 1);
+        return { ...reply, data: JSON.stringify({ ...body, results }) };
+      }
+    }
+  }
+
+  private async pass(request: Request): Promise<Reply> {
+    this.lastReply = await this.deliver(request);
+    const { meanwhile } = this;
+    this.meanwhile = undefined;
+    await meanwhile?.();
+    return this.lastReply;
+  }
+
+  private async answer(config: Request): Promise<AxiosResponse> {
+    const due = this.fault && this.fault.spared-- === 0 ? this.fault.name : undefined;
+    if (due) this.fault = undefined;
+    const reply = await (due ? this.strike(due, config) : this.pass(config));
+    const response = { ...reply, statusText: '', headers: {}, config };
+    if (reply.status >= 400) throw new AxiosError('Refused', undefined, config, null, response);
+    return response;
+  }
+}

@@ -1,0 +1,132 @@
+import { activeMembers, isLive, REMOVAL_REASONS, type Household } from '@cbhi/domain';
+import type { SamplePerson } from '@cbhi/domain/testing';
+import { addDependent } from '../../services/capture/addDependent';
+import { enrollHousehold } from '../../services/capture/enrollHousehold';
+import type { MembershipInput, NewMemberInput } from '../../services/capture/inputs';
+import { recordPayment } from '../../services/capture/recordPayment';
+import { removeMember } from '../../services/capture/removeMember';
+import { renewMembership } from '../../services/capture/renewMembership';
+import { updateHousehold } from '../../services/capture/updateHousehold';
+import { updateMember } from '../../services/capture/updateMember';
+import { enrollmentInput, indigentInput, payingInput, type Phone } from '../phone';
+import type { Plan, World } from './world';
+
+function newAmount({ random, serial }: World): number {
+  return random.pick([0, 10_000, 25_000, 40_000]) + serial();
+}
+
+function newMember({ random }: World, phone: Phone, person: SamplePerson): NewMemberInput {
+  const photoUri = random.chance(0.03) ? phone.takePhoto() : null;
+  return { ...person, id: random.uuid(), dobEstimated: false, photoUri };
+}
+
+function newMembership(world: World): { amount?: number; input(receipt: string): MembershipInput } {
+  if (world.random.chance(0.2)) return { input: () => indigentInput() };
+  const amount = newAmount(world);
+  return { amount, input: (receiptNumber) => payingInput({ receiptNumber, amount }) };
+}
+
+/** Some heads have been enrolled before, which gives the supervisor duplicates to merge. */
+export function planEnrollment(world: World, phone: Phone, kebeleId: string): Plan {
+  const { random, people, heads } = world;
+  const [stranger, ...dependents] = people.household(random.pick([1, 2, 3, 6]));
+  const head = (random.chance(0.3) && random.pick(heads)) || (stranger as SamplePerson);
+  heads.push(head);
+  const members = [head, ...dependents].map((person) => newMember(world, phone, person));
+  const householdId = random.uuid();
+  const { amount, input } = newMembership(world);
+  return {
+    facts: [`household ${householdId}`, ...members.map(({ id }) => `member ${id}`)],
+    amount,
+    opensMembership: true,
+    perform: (receipt, options) =>
+      enrollHousehold(
+        phone,
+        enrollmentInput(kebeleId, { householdId, members, membership: input(receipt) }),
+        options,
+      ),
+  };
+}
+
+type Planner = (world: World, phone: Phone, household: Household) => Plan | undefined;
+
+/** What an officer can do to a household that is on the phone. */
+export const HOUSEHOLD_PLANS = {
+  renew(world, phone, { id: householdId }) {
+    const { amount, input } = newMembership(world);
+    return {
+      facts: [],
+      amount,
+      opensMembership: true,
+      perform: (receipt, options) =>
+        renewMembership(phone, { householdId, membership: input(receipt) }, options),
+    };
+  },
+
+  pay(world, phone, { id: householdId, memberships }) {
+    const membership = world.random.pick(memberships.filter(({ type }) => type === 'paying'));
+    if (!membership) return undefined;
+    const cash = { householdId, membershipId: membership.id, amount: newAmount(world) };
+    return {
+      facts: [],
+      amount: cash.amount,
+      perform: (receiptNumber, options) =>
+        recordPayment(phone, { ...cash, receiptNumber }, options),
+    };
+  },
+
+  addMember(world, phone, { id: householdId, memberships }) {
+    const member = newMember(world, phone, world.people.household(3)[2] as SamplePerson);
+    const billed = memberships.find((one) => isLive(one) && one.type === 'paying');
+    const cash =
+      billed && world.random.chance(0.5)
+        ? { membershipId: billed.id, amount: newAmount(world) }
+        : undefined;
+    return {
+      facts: [`member ${member.id}`],
+      amount: cash?.amount,
+      perform: (receiptNumber, options) =>
+        addDependent(
+          phone,
+          { householdId, member, payment: cash && { ...cash, receiptNumber } },
+          options,
+        ),
+    };
+  },
+
+  updateMember({ random, serial }, phone, household) {
+    const member = random.pick(activeMembers(household));
+    if (!member) return undefined;
+    const details = { phone: `09${10_000_000 + serial()}` };
+    return {
+      facts: [`edit ${member.id} ${details.phone}`],
+      perform: (_receipt, options) =>
+        updateMember(phone, { householdId: household.id, memberId: member.id, details }, options),
+    };
+  },
+
+  removeMember({ random }, phone, household) {
+    const members = activeMembers(household);
+    const member = random.pick(members);
+    if (!member) return undefined;
+    const removal = {
+      householdId: household.id,
+      memberId: member.id,
+      reason: random.pick(REMOVAL_REASONS),
+      newHeadId: random.pick(members.filter((other) => other !== member))?.id,
+    };
+    return {
+      facts: [],
+      removedMemberId: member.id,
+      perform: (_receipt, options) => removeMember(phone, removal, options),
+    };
+  },
+
+  updateHousehold({ serial }, phone, { id: householdId }) {
+    const details = { village: `Village ${serial()}` };
+    return {
+      facts: [`village ${details.village}`],
+      perform: (_receipt, options) => updateHousehold(phone, { householdId, details }, options),
+    };
+  },
+} satisfies Record<string, Planner>;

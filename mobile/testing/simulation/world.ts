@@ -1,0 +1,101 @@
+import { addisDay, createIdSource, type Household, type Santim } from '@cbhi/domain';
+import { createSamplePeople, type SamplePeople, type SamplePerson } from '@cbhi/domain/testing';
+import { startTestServer, type TestServer } from '@cbhi/server/testing';
+import { createApiClient } from '../../services/api/officer';
+import { createSupervisorApi, type SupervisorApi } from '../../services/api/supervisor';
+import type { CaptureOptions } from '../../services/capture/capture';
+import { Phone } from '../phone';
+import { Battery } from './battery';
+import { Network } from './network';
+import { Random } from './random';
+
+/** What an officer means to record. */
+export interface Plan {
+  /** What the server must hold, once each, if it accepts the work. */
+  facts: string[];
+  /** Unlike any other amount in the run, so that it names the cash without the app's ids. */
+  amount?: Santim;
+  opensMembership?: boolean;
+  removedMemberId?: string;
+  perform(receiptNumber: string, options: CaptureOptions): Promise<Household>;
+}
+
+/** The simulation's own note of work that a phone confirmed. */
+export interface Deed {
+  plan: Plan;
+  facts: string[];
+  /** The first permanent number that the family was given. */
+  numberTold?: string;
+}
+
+export interface Officer {
+  username: string;
+  phone: Phone;
+  battery: Battery;
+  network: Network;
+  /** By item id. Only the officer's own correction or discard takes one out. */
+  deeds: Map<string, Deed>;
+  lastId(): string;
+}
+
+export interface World {
+  server: TestServer;
+  random: Random;
+  people: SamplePeople;
+  officers: [Officer, ...Officer[]];
+  heads: SamplePerson[];
+  /** A number that has not been used in this run. */
+  serial(): number;
+  supervisor(): Promise<SupervisorApi>;
+  /** Counts something that happened. */
+  note(event: string): void;
+  events: Record<string, number>;
+}
+
+async function hire(server: TestServer, username: string, random: Random): Promise<Officer> {
+  const battery = new Battery();
+  const network = new Network(server);
+  const nextId = createIdSource(() => random.uuid());
+  let lastId = '';
+  const phone = await Phone.open({
+    session: await server.session(username),
+    now: server.clock.now,
+    api: createApiClient(network.http),
+    driver: battery.driver,
+    newId: () => (lastId = nextId()),
+  });
+  await phone.sync();
+  return { username, phone, battery, network, deeds: new Map(), lastId: () => lastId };
+}
+
+/** Three phones that share a kebele. Two of them belong to one officer. */
+export async function createWorld(seed: number): Promise<World> {
+  const server = await startTestServer();
+  const random = new Random(seed);
+  const { http } = new Network(server);
+  const supervisor = async (): Promise<SupervisorApi> =>
+    createSupervisorApi(http, await server.token('supervisor'));
+  await (await supervisor()).assign(server.userIds.officer2, server.kebeleIds);
+  const events: Record<string, number> = {};
+  let serial = 0;
+  return {
+    server,
+    random,
+    people: createSamplePeople(seed, addisDay(server.clock.now())),
+    officers: [
+      await hire(server, 'officer', random),
+      await hire(server, 'officer', random),
+      await hire(server, 'officer2', random),
+    ],
+    heads: [],
+    serial: () => ++serial,
+    supervisor,
+    note: (event) => void (events[event] = (events[event] ?? 0) + 1),
+    events,
+  };
+}
+
+export async function closeWorld({ server, officers }: World): Promise<void> {
+  for (const { phone } of officers) await phone.close();
+  await server.close();
+}
