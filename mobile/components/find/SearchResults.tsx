@@ -72,7 +72,7 @@ export function SearchResults({ typed, notRenewedIn }: SearchResultsProps): Reac
       ref={list}
       data={found.households}
       renderItem={renderRow}
-      drawDistance={120}
+      drawDistance={60}
       maintainVisibleContentPosition={FROM_THE_TOP}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
@@ -80,7 +80,7 @@ export function SearchResults({ typed, notRenewedIn }: SearchResultsProps): Reac
         scrolled.current = nativeEvent.contentOffset.y > 0;
       }}
       onEndReached={loadMore}
-      onEndReachedThreshold={1}
+      onEndReachedThreshold={0.5}
       ListHeaderComponent={
         <Column style={styles.header}>
           {incomplete && <IncompleteNotice />}

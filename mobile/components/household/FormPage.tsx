@@ -1,4 +1,4 @@
-import { headOf, type Household } from '@cbhi/domain';
+import { headOf, type Household, type Problem } from '@cbhi/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Hero, Page, TopRow } from '@/components/layout';
@@ -11,8 +11,8 @@ interface FormPageProps {
   eyebrow?: string;
   household: Household;
   action?: ButtonProps;
-  /** Why the last save failed. */
-  error?: Error | null;
+  /** Why the last save failed, or a problem whose field may be out of sight. */
+  error?: Error | Problem | null;
   children: ReactNode;
 }
 

@@ -41,18 +41,21 @@ function MemberRow({
       testID="member-row"
       title={member.fullName}
       subtitle={[facts.join(' · '), member.phone].filter(Boolean).join('\n')}
-      icon={member.sex === 'F' ? 'woman-outline' : 'man-outline'}
       leading={photo && photo.state !== 'missing' ? <MemberPhoto uri={photo.uri} /> : undefined}
-      onPress={
-        editable ? () => router.push({ pathname: '/household/[id]/member', params }) : undefined
-      }
       trailing={
         editable && (
-          <IconButton
-            icon="person-remove-outline"
-            label={t('household.removeNamed', { name: member.fullName })}
-            onPress={() => router.push({ pathname: '/household/[id]/remove-member', params })}
-          />
+          <>
+            <IconButton
+              icon="create-outline"
+              label={`${t('common.edit')} ${member.fullName}`}
+              onPress={() => router.push({ pathname: '/household/[id]/member', params })}
+            />
+            <IconButton
+              icon="person-remove-outline"
+              label={t('household.removeNamed', { name: member.fullName })}
+              onPress={() => router.push({ pathname: '/household/[id]/remove-member', params })}
+            />
+          </>
         )
       }
     >
@@ -74,7 +77,7 @@ interface MemberListProps {
   editable?: boolean;
 }
 
-/** The active members, head first, each opening Update member. */
+/** The active members, head first. */
 export function MemberList({ household, photos, editable = true }: MemberListProps): ReactElement {
   const { t } = useTranslation();
   const { today } = useWorkspace();

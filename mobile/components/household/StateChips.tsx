@@ -24,7 +24,7 @@ export function MembershipChip({ status }: { status: MembershipStatus }): ReactE
   return <StatusChip label={t(`status.${status}`)} {...STATUS_LOOKS[status]} />;
 }
 
-export function SyncChip({ state }: { state: SyncState }): ReactElement {
+export function SyncChip({ state, label }: { state: SyncState; label?: string }): ReactElement {
   const { t } = useTranslation();
-  return <StatusChip label={t(`syncState.${state}`)} {...SYNC_LOOKS[state]} />;
+  return <StatusChip label={label ?? t(`syncState.${state}`)} {...SYNC_LOOKS[state]} />;
 }

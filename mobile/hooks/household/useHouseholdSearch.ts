@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useDeviceQuery, useKebele, useWorkspace } from '@/hooks/useDevice';
 import { searchHouseholds } from '@/services/queries/search';
 
-const PAGE = 20;
+const FIRST_PAGE = 10;
 
 export interface HouseholdSearch {
   /** Undefined until the first answer. */
@@ -23,8 +23,9 @@ export function useHouseholdSearch(typed: string, notRenewedIn?: string): Househ
   const kebeleIds = searched.map((kebele) => kebele.id);
 
   const key = JSON.stringify([typed, kebeleIds, notRenewedIn]);
-  const [paging, setPaging] = useState({ key, limit: PAGE });
-  const limit = paging.key === key ? paging.limit : PAGE;
+  const [paging, setPaging] = useState({ key, limit: FIRST_PAGE });
+  if (paging.key !== key) setPaging({ key, limit: FIRST_PAGE });
+  const limit = paging.key === key ? paging.limit : FIRST_PAGE;
   const { data, error, refetch } = useDeviceQuery(
     'search',
     searchHouseholds,
@@ -32,13 +33,18 @@ export function useHouseholdSearch(typed: string, notRenewedIn?: string): Househ
     { keepPrevious: true },
   );
 
+  // It depends on the results alone, so that a keystroke does not redraw the list before they come.
+  const loadMore = (): void => {
+    const listed = data?.households.length ?? 0;
+    if (data && data.total > listed)
+      setPaging((now) => ({ ...now, limit: Math.max(now.limit, listed * 3) }));
+  };
+
   return {
     found: data,
     error,
     incomplete: !loaded || kebeleIds.some((id) => !pulls[id]?.complete),
     retry: () => void refetch(),
-    loadMore: () => {
-      if (data && data.total > limit) setPaging({ key, limit: limit * 2 });
-    },
+    loadMore,
   };
 }

@@ -1,4 +1,10 @@
-import { activeMembers, offeredChildSurname, tidyDetails } from '@cbhi/domain';
+import {
+  activeMembers,
+  firstProblem,
+  offeredChildSurname,
+  tidyDetails,
+  type IsoDate,
+} from '@cbhi/domain';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExtraPremiumCard } from '@/components/household/ExtraPremiumCard';
@@ -15,15 +21,14 @@ import {
   type MemberForm,
 } from '@/components/member';
 import { useCashWording } from '@/components/membership';
-import { Card, Notice, toast } from '@/components/ui';
+import { Card, Notice } from '@/components/ui';
 import { useExtraPremium } from '@/hooks/household/useExtraPremium';
 import { useSubmit } from '@/hooks/household/useSubmit';
 import { useDevice, useWorkspace } from '@/hooks/useDevice';
 import { useFormat } from '@/hooks/useFormat';
-import { useProblemText } from '@/hooks/useProblemText';
 import { addDependent } from '@/services/capture/addDependent';
 
-function startingForm({ corrected, photos }: Subject, today: string): MemberForm {
+function startingForm({ corrected, photos }: Subject, today: IsoDate): MemberForm {
   if (corrected?.action.kind !== 'addMember') return emptyMemberForm();
   const { recordId, payload } = corrected.action;
   return memberFormOf(
@@ -37,7 +42,6 @@ function DependentForm({ subject }: { subject: Subject }): ReactElement {
   const { household, corrected } = subject;
   const { t } = useTranslation();
   const format = useFormat();
-  const problemText = useProblemText();
   const device = useDevice();
   const { today } = useWorkspace();
   const { acceptAmount } = useCashWording();
@@ -64,12 +68,7 @@ function DependentForm({ subject }: { subject: Subject }): ReactElement {
       member: { ...details, id, photoUri: form.photoUri },
     };
     if (!paysNow) return submit(dependent);
-    // The cash fields are far down the page, so their problem is also said here.
-    if (!check.input)
-      return toast(
-        problemText(check.problems.receiptNumber ?? check.problems.amount) ?? '',
-        'danger',
-      );
+    if (!check.input) return;
     if (!(await acceptAmount(check.input.amount, check.due))) return;
     cash.claimReceipt();
     submit({ ...dependent, payment: { ...check.input, membershipId: charge.membership.id } });
@@ -78,6 +77,8 @@ function DependentForm({ subject }: { subject: Subject }): ReactElement {
     ({ sex, relationship }) =>
       sex === 'M' && (relationship === 'head' || relationship === 'spouse'),
   );
+  const cashProblem =
+    attempted && paysNow && memberDetailsOf(form, today) ? firstProblem(check.problems) : null;
   const label =
     paysNow && check.amount
       ? t('addMember.confirmCash', { amount: format.money(check.amount) })
@@ -87,7 +88,7 @@ function DependentForm({ subject }: { subject: Subject }): ReactElement {
     <FormPage
       title={t('household.addDependent')}
       household={household}
-      error={error}
+      error={cashProblem ?? error}
       action={{ label, busy, onPress: () => void add() }}
     >
       {charge && (
