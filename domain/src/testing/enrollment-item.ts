@@ -2,6 +2,7 @@ import type { Period } from '../period';
 import { toInstant } from '../values/dates';
 import { formatMoney } from '../values/money';
 import { makeItem, type SyncItem } from '../wire/items';
+import type { SamplePerson } from './sample-people';
 
 export interface EnrollmentTerms {
   newId(): string;
@@ -9,12 +10,20 @@ export interface EnrollmentTerms {
   period: Period;
   capturedAt: number;
   receiptNumber: string;
-  fullName?: string;
+  head?: SamplePerson;
 }
+
+const ALMAZ: SamplePerson = {
+  fullName: 'Almaz Tesfaye',
+  sex: 'F',
+  dateOfBirth: '1990-03-01',
+  relationship: 'head',
+  phone: null,
+};
 
 /** A household of one, paid in full, as a phone would send it. */
 export function paidEnrollmentItem(terms: EnrollmentTerms): SyncItem<'enroll'> {
-  const { newId, kebeleId, period, receiptNumber, fullName = 'Almaz Tesfaye' } = terms;
+  const { newId, kebeleId, period, receiptNumber, head = ALMAZ } = terms;
   const recordId = newId();
   return makeItem('enroll', {
     id: newId(),
@@ -24,9 +33,7 @@ export function paidEnrollmentItem(terms: EnrollmentTerms): SyncItem<'enroll'> {
       kebeleId,
       temporaryNumber: `T-${recordId}`,
       village: 'Gote 2',
-      members: [
-        { id: newId(), fullName, sex: 'F', dateOfBirth: '1990-03-01', relationship: 'head' },
-      ],
+      members: [{ id: newId(), ...head }],
       membership: {
         id: newId(),
         periodId: period.id,

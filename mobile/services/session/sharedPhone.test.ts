@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, expect, test, vi } from 'vitest';
+import { useSession } from '@/stores/session';
+import { requestSync } from '@/stores/sync';
+import { startField } from '@/testing/field';
+import { enrollmentInput } from '@/testing/phone';
+import { openSqliteDriver } from '@/testing/sqliteDriver';
+import { enrollHousehold } from '../capture/enrollHousehold';
+import { listQueue } from '../queries/queue';
+import { searchHouseholds } from '../queries/search';
+import { closeSession, signIn, signOut } from '.';
+import { loadCredentials } from './credentials';
+
+const folder = mkdtempSync(join(tmpdir(), 'cbhi-phone-'));
+const keychain = new Map();
+let serverUrl, authorization;
+
+vi.mock('expo-crypto', () => ({ randomUUID: () => randomUUID() }));
+vi.mock('@/platform/database', () => ({
+  DatabaseBusyError: class extends Error {},
+  openUserDatabase: async (userId) => openSqliteDriver(join(folder, userId)),
+  eraseUserDatabase: async (userId) => rmSync(join(folder, userId)),
+}));
+vi.mock('@/platform/secureStorage', () => ({
+  secureStorage: {
+    get: async (key) => keychain.get(key),
+    set: async (key, value) => keychain.set(key, value),
+    remove: async (key) => keychain.delete(key),
+  },
+}));
+vi.mock('@/platform/network', () => ({
+  isOnline: async () => true,
+  onConnectionRegained: () => () => {},
+  onForeground: () => () => {},
+}));
+vi.mock('@/platform/photos', () => ({ readPhoto: vi.fn(), deletePhoto: vi.fn() }));
+vi.mock('@/platform/serverAddress', () => ({ builtInServerUrl: null }));
+vi.mock('@/platform/signIn', () => ({ requestAuthorization: async () => authorization }));
+vi.mock('@/stores/settings', () => ({
+  adoptProfileLanguage: vi.fn(),
+  useSettings: { getState: () => ({ serverUrl, language: 'en' }) },
+}));
+
+afterAll(async () => {
+  await closeSession(null);
+  rmSync(folder, { recursive: true });
+});
+
+test("field case 12: the next user of a phone neither sees nor sends the last one's work", async () => {
+  const { server, kebeleId, colleague } = await startField();
+  await colleague();
+  serverUrl = server.url;
+  const enter = async (username) => {
+    authorization = await server.authorize(username);
+    await signIn();
+    await requestSync('manual');
+    return useSession.getState().user.device;
+  };
+  const authors = () => server.db.selectFrom('households').select('createdBy').execute();
+
+  const first = await enter('officer');
+  for (let n = 0; n < 2; n++) await enrollHousehold(first, enrollmentInput(kebeleId));
+  await server.call('POST', '/auth/revoke', { token: (await loadCredentials()).token });
+  await requestSync('manual');
+  expect(useSession.getState()).toMatchObject({
+    phase: 'signedOut',
+    notice: { reason: 'revoked' },
+  });
+
+  const second = await enter('officer2');
+  expect(await listQueue(second)).toEqual([]);
+  const search = { typed: '', kebeleIds: [kebeleId], limit: 10 };
+  expect(await searchHouseholds(second, search)).toMatchObject({ total: 0 });
+  expect(await authors()).toEqual([]);
+  await signOut();
+
+  expect(await listQueue(await enter('officer'))).toMatchObject(Array(2).fill({ state: 'synced' }));
+  expect(await authors()).toEqual(Array(2).fill({ createdBy: server.userIds.officer }));
+});

@@ -1,0 +1,154 @@
+import { ApiError } from '@cbhi/domain';
+import { expect, test } from 'vitest';
+import {
+  clientAnswered,
+  clientOf,
+  editHead,
+  enroll,
+  find,
+  losingTheReply,
+  startField,
+  syncThrough,
+  verdicts,
+} from '@/testing/field';
+import { memberInput } from '@/testing/phone';
+import { listNotices } from '../database/notices';
+import { viewHousehold } from '../queries/household';
+import { countQueue } from '../queries/queue';
+
+const rows = (server, table) => server.db.selectFrom(table).selectAll().execute();
+
+test('field case 1: a resend after a lost reply makes one household with the same number', async () => {
+  const { server, phone } = await startField();
+  await enroll(phone);
+  await syncThrough(phone, losingTheReply);
+  const [{ householdNumber }] = await rows(server, 'households');
+  expect(await phone.queue()).toMatchObject([{ state: 'pending' }]);
+
+  await phone.sync();
+  expect(await verdicts(phone)).toEqual(['synced']);
+  expect(await find(phone)).toMatchObject([{ householdNumber }]);
+  expect(await rows(server, 'households')).toMatchObject([{ householdNumber }]);
+  expect(await rows(server, 'payments')).toHaveLength(1);
+});
+
+test('field case 2: a name corrected after a lost reply arrives, with one change record', async () => {
+  const { server, phone } = await startField();
+  const household = await enroll(phone);
+  await syncThrough(phone, losingTheReply);
+  const fullName = 'Abebaw Kebede Tesfaye';
+  await editHead(phone, household, { fullName });
+  await syncThrough(phone, losingTheReply);
+  await phone.sync();
+
+  expect(await verdicts(phone)).toEqual(['synced', 'synced']);
+  expect(await find(phone)).toMatchObject([{ members: [{ fullName }] }]);
+  expect(await rows(server, 'members')).toMatchObject([{ fullName }]);
+  expect(await rows(server, 'changeLog')).toMatchObject([
+    { field: 'fullName', oldValue: 'Abebe Kebede Tesfaye', newValue: fullName },
+  ]);
+});
+
+test('field case 3: an edit made during a push stays pending and survives the pull', async () => {
+  const { server, phone } = await startField();
+  const household = await enroll(phone);
+  let requests = 0;
+  await syncThrough(phone, (real) => ({
+    sync: async (token, request) => {
+      if (++requests > 1) throw new ApiError('offline');
+      const reply = await real.sync(token, request);
+      await editHead(phone, household, { phone: '0911234567' });
+      return reply;
+    },
+  }));
+  expect(await viewHousehold(phone, household.id)).toMatchObject({
+    syncState: 'pending',
+    household: { householdNumber: 'H-000001', members: [{ phone: '0911234567' }] },
+  });
+
+  await phone.sync();
+  expect(await verdicts(phone)).toEqual(['synced', 'synced']);
+  expect(await rows(server, 'members')).toMatchObject([{ phone: '0911234567' }]);
+  expect(await listNotices(phone)).toEqual([]);
+});
+
+test('field case 5: a timeout marks nothing as synced and uses no attempt', async () => {
+  const { phone } = await startField();
+  await enroll(phone);
+  const silent = await clientOf(() => {}, 20);
+  expect(await syncThrough(phone, () => silent)).toMatchObject({ problem: 'offline' });
+  expect(await phone.queue()).toMatchObject([{ state: 'pending', attempts: 0 }]);
+});
+
+test('field case 5: an HTML page with status 200 marks nothing as synced', async () => {
+  const { phone } = await startField();
+  await enroll(phone);
+  const portal = await clientAnswered(200, { 'content-type': 'text/html' }, '<h1>Top up</h1>');
+  expect(await syncThrough(phone, () => portal)).toMatchObject({ problem: 'bad_reply' });
+  expect(await phone.queue()).toMatchObject([{ state: 'pending', error: 'bad_reply' }]);
+});
+
+test('field case 5: results for 8 of 10 items mark only those 8 as synced', async () => {
+  const { server, phone } = await startField();
+  for (let n = 0; n < 10; n++) await enroll(phone);
+  const outcome = await syncThrough(phone, (real) => ({
+    sync: async (token, request) => {
+      const reply = await real.sync(token, request);
+      return { ...reply, results: reply.results.slice(0, 8) };
+    },
+  }));
+  expect(outcome.problem).toBe('bad_reply');
+  expect(await verdicts(phone)).toEqual([...Array(8).fill('synced'), 'bad_reply', 'bad_reply']);
+  expect(await countQueue(phone)).toMatchObject({ unsynced: 2 });
+
+  await phone.sync();
+  expect(await countQueue(phone)).toMatchObject({ unsynced: 0 });
+  expect(await rows(server, 'households')).toHaveLength(10);
+});
+
+test('field case 7: a failing or missing photo never holds back the household', async () => {
+  const { server, phone } = await startField();
+  const [kept, lost] = [phone.takePhoto(), phone.takePhoto()];
+  await enroll(phone, { members: [memberInput({ photoUri: kept })] });
+  await enroll(phone, { members: [memberInput({ photoUri: lost })] });
+  phone.photos.delete(lost);
+  const { uploadPhoto } = await clientAnswered(500);
+  for (let n = 0; n < 6; n++) await syncThrough(phone, () => ({ uploadPhoto }));
+
+  const numbers = (await find(phone)).map((household) => household.householdNumber);
+  expect(numbers.sort()).toEqual(['H-000001', 'H-000002']);
+  expect(await countQueue(phone)).toMatchObject({
+    unsynced: 0,
+    photosWaiting: 1,
+    photosMissing: 1,
+  });
+
+  await phone.sync({ restart: true });
+  expect(await countQueue(phone)).toMatchObject({ photosWaiting: 0, photosMissing: 1 });
+  const [photo] = await rows(server, 'photos');
+  expect(new Uint8Array(photo.jpeg)).toEqual(phone.photos.get(kept));
+});
+
+test('a 413 halves the batch until it fits', async () => {
+  const { phone } = await startField();
+  for (let n = 0; n < 8; n++) await enroll(phone);
+  const strict = await clientAnswered(413);
+  const sizes = [];
+  await syncThrough(phone, (real) => ({
+    sync: (token, request) => {
+      sizes.push(request.items.length);
+      return (request.items.length > 2 ? strict : real).sync(token, request);
+    },
+  }));
+  expect(sizes).toEqual([8, 4, 2, 2, 2, 2]);
+  expect(await verdicts(phone)).toEqual(Array(8).fill('synced'));
+});
+
+test.each([408, 429])('a %i asks for a wait and uses no attempt', async (status) => {
+  const { phone } = await startField();
+  await enroll(phone);
+  const busy = await clientAnswered(status, { 'retry-after': '30' });
+  const outcome = await syncThrough(phone, () => busy);
+  expect(outcome).toEqual({ problem: 'rate_limited', retryAfterMs: 30_000 });
+  expect(await phone.queue()).toMatchObject([{ state: 'pending', attempts: 0 }]);
+});

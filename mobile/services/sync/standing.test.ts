@@ -1,0 +1,70 @@
+import { DAY_MS } from '@cbhi/domain';
+import { expect, test } from 'vitest';
+import { enroll, find, startField, verdicts } from '@/testing/field';
+import { memberInput, startPhone } from '@/testing/phone';
+import { eraseWork } from '../account';
+import { readWorkspace } from '../queries/workspace';
+
+test('field case 6: a moved officer delivers all unsent work before the old kebele leaves', async () => {
+  const { server, phone, kebeleId, supervisor } = await startField();
+  for (let n = 0; n < 6; n++) await enroll(phone);
+  server.clock.advance(DAY_MS);
+  await (await supervisor()).assign(phone.userId, [server.kebeleIds[1]]);
+  const uninformed = await phone.api.pull(phone.token, kebeleId, '').catch((error) => error);
+  expect(uninformed.problem).toBe('not_found');
+  expect(await find(phone, '', [kebeleId])).toHaveLength(6);
+  await phone.sync();
+
+  expect(await verdicts(phone)).toEqual(Array(6).fill('synced'));
+  expect(await find(phone, '', [kebeleId])).toEqual([]);
+  expect(await find(await startPhone(server, 'supervisor'))).toHaveLength(6);
+  await expect(enroll(phone, { kebeleId })).rejects.toThrow('kebele_not_assigned');
+});
+
+test('field case 6: the photos of that unsent work arrive too', async () => {
+  const { server, phone, supervisor } = await startField();
+  await enroll(phone, { members: [memberInput({ photoUri: phone.takePhoto() })] });
+  server.clock.advance(DAY_MS);
+  await (await supervisor()).assign(phone.userId, [server.kebeleIds[1]]);
+  await phone.sync();
+  expect(await server.db.selectFrom('photos').select('memberId').execute()).toHaveLength(1);
+});
+
+test("a deactivated officer's last queue is held, and the supervisor decides on it", async () => {
+  const { server, phone, kebeleId, supervisor } = await startField();
+  await enroll(phone);
+  await phone.sync();
+  await enroll(phone);
+  await enroll(phone);
+  const office = await supervisor();
+  await office.deactivateOfficer(phone.userId);
+  await phone.sync();
+  expect(await verdicts(phone)).toEqual(['synced', 'held_deactivated', 'held_deactivated']);
+  expect(await readWorkspace(phone)).toMatchObject({ deactivated: true, kebeles: [] });
+  expect(await find(phone, '', [kebeleId])).toHaveLength(2);
+
+  const { items } = await office.listHeldItems();
+  await office.decideHeldItem(items[0], { action: 'accept' });
+  await office.decideHeldItem(items[1], { action: 'reject', reason: 'No such family' });
+  await phone.sync();
+  expect(await phone.queue()).toMatchObject([
+    { state: 'synced' },
+    { state: 'synced', householdNumber: 'H-000002' },
+    { state: 'failed', error: 'rejected', note: 'No such family' },
+  ]);
+  expect(await find(await startPhone(server, 'supervisor'))).toHaveLength(2);
+});
+
+test('sign-out erases households, photos and unsynced work, and keeps acknowledgements', async () => {
+  const { server, phone } = await startField();
+  const accepted = await enroll(phone);
+  await phone.sync();
+  await enroll(phone, { members: [memberInput({ photoUri: phone.takePhoto() })] });
+
+  expect(await eraseWork(phone)).toBe(true);
+  expect([await find(phone), phone.photos.size]).toEqual([[], 0]);
+  expect(await verdicts(phone)).toEqual(['synced']);
+  await phone.signIn(await server.session('officer'));
+  await phone.sync();
+  expect(await find(phone)).toMatchObject([{ id: accepted.id }]);
+});
