@@ -53,6 +53,7 @@ test('check 9: a second renewal in the period is rejected', async ({ page, serve
   await expect(field(page, /reference/i)).toHaveValue('');
   await button(page, 'Still listed under this reference').click();
   await button(page, 'Confirm renewal').click();
+  await expect(page.getByTestId('membership')).toHaveCount(2);
   await expectSavedAndSynced(page);
 
   await button(page, 'Renew').click();
