@@ -3,10 +3,11 @@ import { cashOf, createdIdsOf, recordIdsOf, targetIdOf } from '../actions/subjec
 import { findById } from '../household/members';
 import { validPayments } from '../household/membership';
 import type { Household, Revision } from '../household/model';
-import { refuse, type Outcome } from '../problems';
+import { accept, refuse, type Outcome } from '../problems';
 import { referenceKey } from '../values/references';
 import type { HouseholdAction } from '../wire/items';
 import { admit, type Circumstances } from './admission';
+import { yieldToOtherEdits } from './heldEdits';
 
 export interface ReceiptUse {
   periodId: string;
@@ -79,13 +80,18 @@ export class Ledger {
     if (enrolls && this.temporaryNumbers.has(action.payload.temporaryNumber)) {
       return refuse('temporary_number_taken');
     }
-    const outcome = applyAction(household, action, context.value);
+    const held =
+      household && facts.vouched === 'supervisor'
+        ? yieldToOtherEdits(action, household)
+        : undefined;
+    const outcome = applyAction(household, held?.action ?? action, context.value);
     if (!outcome.ok) return outcome;
 
     const receipt = receiptAddedBy(action, outcome.value.household);
     if (receipt && this.receipts.has(receiptSlot(receipt))) return refuse('receipt_used');
     if (receipt) this.receipts.add(receiptSlot(receipt));
     this.put(outcome.value.household);
-    return outcome;
+    const changes = [...outcome.value.changes, ...(held?.overruled ?? [])];
+    return accept({ ...outcome.value, changes });
   }
 }
