@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { HOUR_MS, toInstant } from '@cbhi/domain';
 import { inTransaction, type CountersTable, type Database } from '../db';
+import { reopenHeldItems } from '../sync/reopenHeld';
 
 export type CounterValues = Partial<Record<CountersTable['name'], number>>;
 
@@ -26,6 +27,7 @@ export function beginEpoch(db: Database, now: number, issued: CounterValues = {}
     }
     await trx.deleteFrom('authorizationCodes').execute();
     await trx.deleteFrom('sessions').execute();
+    await reopenHeldItems(trx);
     const epoch = randomBytes(9).toString('base64url');
     await trx.updateTable('installation').set({ epoch }).execute();
     return epoch;
