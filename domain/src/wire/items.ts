@@ -78,6 +78,8 @@ function itemOf<
     after: idSchema.optional(),
     /** The server's earlier acknowledgement, sent back after a restore. */
     ack: z.string().max(200).optional(),
+    /** Rises with each resend, so that an overtaken copy cannot change the verdict. */
+    resend: versionSchema.optional(),
     payload: z.object({ ...capture, ...payload }),
   });
   return { kind, table, op, wire };

@@ -21,6 +21,8 @@ export interface Facts {
   pulls: Record<string, PullState>;
   lastSyncAt: number | null;
   deactivated: boolean;
+  /** How many batches have held an item that was sent before. */
+  resends: number;
 }
 
 const BEFORE_FIRST_SYNC: Omit<Facts, 'profile' | 'clock' | 'numbering'> = {
@@ -31,6 +33,7 @@ const BEFORE_FIRST_SYNC: Omit<Facts, 'profile' | 'clock' | 'numbering'> = {
   pulls: {},
   lastSyncAt: null,
   deactivated: false,
+  resends: 0,
 };
 
 export async function readFacts(sql: Sql): Promise<Facts> {

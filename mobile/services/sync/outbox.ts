@@ -6,8 +6,10 @@ import {
   type SyncItem,
 } from '@cbhi/domain';
 import { IN_LIST, type Sql } from '../database/connection';
+import { readFacts, writeFacts } from '../database/facts';
 import {
   isUndelivered,
+  isWithdrawable,
   MAX_ATTEMPTS,
   readQueue,
   UNSYNCED,
@@ -33,6 +35,12 @@ function isReady(
   return entry.error !== 'blocked' || !previous || (previous.state === 'pending' && previousGoes);
 }
 
+async function countResend(sql: Sql): Promise<number> {
+  const resends = (await readFacts(sql)).resends + 1;
+  await writeFacts(sql, { resends });
+  return resends;
+}
+
 /** Picks the next items in order and freezes them, before the request leaves. */
 export async function takeBatch(
   sql: Sql,
@@ -48,12 +56,23 @@ export async function takeBatch(
     if (entry.kind !== 'discard') latest.set(entry.householdId, { entry, goes });
   }
   const taken = ready.slice(0, size);
-  const freshIds = taken.filter(({ entry }) => !entry.sent).map(({ entry }) => entry.id);
-  if (freshIds.length > 0)
-    await sql.run(`UPDATE queue SET sent = 1 WHERE id ${IN_LIST}`, JSON.stringify(freshIds));
+  // A provisional refusal may turn into an acceptance, so it too is frozen until the new verdict comes.
+  const openIds = taken.filter(({ entry }) => isWithdrawable(entry)).map(({ entry }) => entry.id);
+  if (openIds.length > 0) {
+    await sql.run(
+      `UPDATE queue SET sent = 1, state = 'pending' WHERE id ${IN_LIST}`,
+      JSON.stringify(openIds),
+    );
+  }
+  const resend = taken.some(({ entry }) => entry.sent) ? await countResend(sql) : undefined;
   return {
     entries: taken.map(({ entry }) => entry),
-    items: taken.map(({ entry, after }) => ({ ...entry.item, after, ack: entry.ack ?? undefined })),
+    items: taken.map(({ entry, after }) => ({
+      ...entry.item,
+      after,
+      ack: entry.ack ?? undefined,
+      resend: entry.sent ? resend : undefined,
+    })),
     last: taken.length === ready.length,
   };
 }

@@ -42,6 +42,13 @@ function isOpenToJudgement(stored: SyncItemsTable | undefined, court: Court): bo
   );
 }
 
+/** A copy that was slow on the way. The officer may already have acted on a later copy's refusal. */
+function isOvertaken({ item }: Incoming, stored: SyncItemsTable | undefined): boolean {
+  if (!stored || !isProvisional(stored.error)) return false;
+  const latest: unknown = JSON.parse(stored.body ?? '{}').resend;
+  return typeof latest === 'number' && !(typeof item.resend === 'number' && item.resend > latest);
+}
+
 function isRefused(stored: SyncItemsTable | undefined): stored is SyncItemsTable {
   return stored?.state === 'failed' && !isHoldReason(stored.error);
 }
@@ -76,7 +83,7 @@ export function judge(incoming: Incoming, position: number, court: Court): Accep
   const { journal, now } = court;
   const { id, body } = incoming;
   const stored = journal.get(id);
-  if (!isOpenToJudgement(stored, court)) return undefined;
+  if (!isOpenToJudgement(stored, court) || isOvertaken(incoming, stored)) return undefined;
   const record = (error: string | null, receivedAt: number): void =>
     journal.record({
       id,
