@@ -33,6 +33,7 @@ import {
   type QueueEntry,
 } from '../database/queue';
 import type { Device } from '../device';
+import { discardOf } from './discards';
 
 export interface CaptureOptions {
   /** The unsent or refused item that this one takes the place of. */
@@ -54,7 +55,9 @@ export interface Scene {
   paymentId(): string;
 }
 
-type PayloadOf<Item> = Item extends { payload: infer Payload } ? Omit<Payload, 'capturedAt'> : never;
+type PayloadOf<Item> = Item extends { payload: infer Payload }
+  ? Omit<Payload, 'capturedAt'>
+  : never;
 
 export type Composed = {
   [Kind in HouseholdAction['kind']]: {
@@ -135,6 +138,10 @@ export function capture(
     });
     if (options.draft) await deleteDraft(sql, options.draft);
     if (!composed) return required(before, 'not_found');
+
+    // A correction names one item only, and a restore could bring back the one before that.
+    if (entry?.sent && entry.item.replaces)
+      await putEntries(sql, [discardOf(device, entry, entry.item.replaces, clock.now)]);
 
     const timeUncertain = kept ? kept.item.payload.timeUncertain : clock.uncertain || undefined;
     const item = makeItem(composed.kind, {

@@ -1,11 +1,12 @@
-import { makeItem, readClock, toInstant } from '@cbhi/domain';
+import { readClock } from '@cbhi/domain';
 import { IN_LIST } from '../database/connection';
 import { readFacts } from '../database/facts';
 import { rebuildHouseholds } from '../database/households';
 import { ORPHANED, removePhotos } from '../database/photos';
-import { putEntries, readQueue, UNSYNCED, UNTRIED, type NewEntry } from '../database/queue';
+import { putEntries, readQueue, UNSYNCED } from '../database/queue';
 import type { Device } from '../device';
 import { readWithdrawable } from './capture';
+import { discardOf } from './discards';
 
 /**
  * Deletes an unsent item or discards a refused one; an enrollment takes its household's later items
@@ -23,26 +24,12 @@ export async function withdrawItem(device: Device, itemId: string): Promise<void
           )
         : [entry];
     const { now } = readClock((await readFacts(sql)).clock, device.deviceTime());
-    const discards = entries.flatMap((withdrawn): NewEntry[] => {
-      const recordId = withdrawn.sent ? withdrawn.id : withdrawn.item.replaces;
-      if (!recordId) return [];
-      const item = makeItem('discard', {
-        id: device.newId(),
-        recordId,
-        payload: { capturedAt: toInstant(now) },
-      });
-      return [
-        {
-          ...withdrawn,
-          ...UNTRIED,
-          position: null,
-          id: item.id,
-          kind: 'discard',
-          item,
-          period: null,
-        },
-      ];
-    });
+    // The item that it corrected goes too, since a restore could bring that one back alone.
+    const discards = entries.flatMap((one) =>
+      [one.sent ? one.id : undefined, one.item.replaces].flatMap((recordId) =>
+        recordId ? discardOf(device, one, recordId, now) : [],
+      ),
+    );
     await sql.run(
       `DELETE FROM queue WHERE id ${IN_LIST}`,
       JSON.stringify(entries.map(({ id }) => id)),
