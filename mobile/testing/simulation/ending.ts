@@ -14,6 +14,14 @@ async function queueStates({ officers }: World): Promise<string> {
   return JSON.stringify([await Promise.all(states), officers.map(({ phone }) => phone.token)]);
 }
 
+/** An item that cannot be accepted stays held, and comes up again until it is rejected. */
+async function decideAllHeld(world: World): Promise<boolean> {
+  let decided = await supervise(world, decideHeldItem);
+  while ((await world.supervisor.listHeldItems()).items.length > 0)
+    decided = (await supervise(world, decideHeldItem)) ?? decided;
+  return decided !== undefined;
+}
+
 /** The faults stop, the supervisor decides what is held, and all sync until a round changes nothing. */
 export async function becomeQuiet(world: World): Promise<void> {
   for (const { phone, network } of world.officers) {
@@ -24,8 +32,7 @@ export async function becomeQuiet(world: World): Promise<void> {
   for (let round = 0; round < MOST_ROUNDS; round++) {
     world.server.clock.advance(MINUTE_MS);
     const before = await queueStates(world);
-    let decided = false;
-    while (await supervise(world, decideHeldItem)) decided = true;
+    const decided = await decideAllHeld(world);
     for (const officer of world.officers) await sync(world, officer, true);
     if (!decided && before === (await queueStates(world))) return;
   }

@@ -53,7 +53,7 @@ function* numbersKept(accepted: Tracked[], households: Household[]): Generator<s
 
 /** The supervisor's totals hold every accepted birr, and list every refused one exactly once. */
 async function* cashAddsUp(world: World, deeds: Tracked[]): AsyncGenerator<string> {
-  const api = await world.supervisor();
+  const api = world.supervisor;
   const listed = new Map<string, number>();
   let counted = 0;
   for (const { id } of await api.listPeriods()) {

@@ -97,7 +97,7 @@ export const HOUSEHOLD_PLANS = {
   updateMember({ random, serial }, phone, household) {
     const member = random.pick(activeMembers(household));
     if (!member) return undefined;
-    const details = { phone: `09${10_000_000 + serial()}` };
+    const details = { phone: `0900${String(serial()).padStart(6, '0')}` };
     return {
       facts: [`edit ${member.id} ${details.phone}`],
       perform: (_receipt, options) =>

@@ -1,4 +1,4 @@
-import type { Household } from '@cbhi/domain';
+import type { Change, Household } from '@cbhi/domain';
 import type { TestServer } from '@cbhi/server/testing';
 
 export interface ServerState {
@@ -13,6 +13,19 @@ function without<Row extends object, Key extends keyof Row>(
 ): Omit<Row, Key> {
   const kept = Object.entries(row).filter(([key]) => !keys.includes(key as Key));
   return Object.fromEntries(kept) as Omit<Row, Key>;
+}
+
+const SET_BY_AN_EDIT = /^(Village |0900)\d+$/;
+
+/** An edit is logged as a new value, or, when a later edit overruled it, as an old one that never stood. */
+function editFacts(changes: Change[]): string[] {
+  return changes.flatMap(({ field, entityId, oldValue, newValue }) => {
+    const overruled =
+      SET_BY_AN_EDIT.test(oldValue ?? '') && !changes.some((one) => one.newValue === oldValue);
+    const value = overruled ? oldValue : newValue;
+    if (field === 'phone') return `edit ${entityId} ${value}`;
+    return field === 'village' ? `village ${value}` : [];
+  });
 }
 
 /** Read straight from the tables, so that a fault in the server's own reading cannot hide itself. */
@@ -48,10 +61,7 @@ export async function readServerState({ db }: TestServer): Promise<ServerState> 
       ...members.map(({ id }) => `member ${id}`),
       ...memberships.map(({ id }) => `membership ${id}`),
       ...payments.map((one) => `payment ${one.amount} ${one.receiptNumber} ${one.receivedBy}`),
-      ...changes.flatMap(({ field, entityId, newValue }) => {
-        if (field === 'phone') return `edit ${entityId} ${newValue}`;
-        return field === 'village' ? `village ${newValue}` : [];
-      }),
+      ...editFacts(changes),
     ],
   };
 }

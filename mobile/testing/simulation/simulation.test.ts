@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { simulate } from './simulate';
 
-const SEEDS = [1, 2, 3, 4, 5, 6, 7, 8];
+// The last five each met a fault in the handling of a restore.
+const SEEDS = [1, 2, 7, 8, 148, 252, 400, 484];
 
 describe('several phones and a server, with faults', () => {
   it.each(SEEDS)('keep every confirmed record exactly once, with seed %i', async (seed) => {

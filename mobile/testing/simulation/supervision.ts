@@ -1,6 +1,6 @@
 import { addisDay, ApiError, DAY_MS, shiftDate, type Period } from '@cbhi/domain';
 import type { SupervisorApi } from '../../services/api/supervisor';
-import type { World } from './world';
+import { signInSupervisor, type World } from './world';
 
 /** Returns the name of what was done, or nothing if there was nothing to do. */
 type Duty = (world: World, api: SupervisorApi) => Promise<string | undefined>;
@@ -108,9 +108,13 @@ const WEIGHTS: Record<keyof typeof DUTIES, number> = {
 export async function supervise(world: World, duty?: Duty): Promise<string | undefined> {
   try {
     const chosen: Duty = duty ?? DUTIES[world.random.weighted(WEIGHTS)];
-    return await chosen(world, await world.supervisor());
+    return await chosen(world, world.supervisor);
   } catch (error) {
     if (!(error instanceof ApiError) || error.problem === 'bad_reply') throw error;
+    if (error.problem === 'unauthorized') {
+      world.supervisor = await signInSupervisor(world.server);
+      return supervise(world, duty);
+    }
     world.note(`supervisor refused: ${error.problem}`);
     return undefined;
   }

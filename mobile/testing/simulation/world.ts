@@ -46,7 +46,7 @@ export interface World {
   heads: SamplePerson[];
   /** A number that has not been used in this run. */
   serial(): number;
-  supervisor(): Promise<SupervisorApi>;
+  supervisor: SupervisorApi;
   /** Counts something that happened. */
   note(event: string): void;
   events: Record<string, number>;
@@ -68,14 +68,16 @@ async function hire(server: TestServer, username: string, random: Random): Promi
   return { username, phone, battery, network, deeds: new Map(), lastId: () => lastId };
 }
 
+export async function signInSupervisor(server: TestServer): Promise<SupervisorApi> {
+  return createSupervisorApi(new Network(server).http, await server.token('supervisor'));
+}
+
 /** Three phones that share a kebele. Two of them belong to one officer. */
 export async function createWorld(seed: number): Promise<World> {
   const server = await startTestServer();
   const random = new Random(seed);
-  const { http } = new Network(server);
-  const supervisor = async (): Promise<SupervisorApi> =>
-    createSupervisorApi(http, await server.token('supervisor'));
-  await (await supervisor()).assign(server.userIds.officer2, server.kebeleIds);
+  const supervisor = await signInSupervisor(server);
+  await supervisor.assign(server.userIds.officer2, server.kebeleIds);
   const events: Record<string, number> = {};
   let serial = 0;
   return {
