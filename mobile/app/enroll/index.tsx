@@ -1,0 +1,40 @@
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { useId, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openDraft } from '@/components/enroll/draftStore';
+import { WizardPage } from '@/components/enroll/WizardPage';
+import { Page, TopRow } from '@/components/layout';
+import { EmptyState, ErrorState, LoadingState } from '@/components/ui';
+import { useDevice, useKebele } from '@/hooks/useDevice';
+
+export default function EnrollScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { corrects } = useLocalSearchParams<{ corrects?: string }>();
+  const device = useDevice();
+  const kebele = useKebele();
+  const visit = useId();
+  // Read once a visit: from then on the store is ahead of the database.
+  const opening = useQuery({
+    queryKey: ['wizard', visit, corrects, !!kebele],
+    queryFn: () => openDraft(device, kebele?.id, corrects),
+    staleTime: 'static',
+  });
+
+  if (opening.data) return <WizardPage opened={opening.data} />;
+  return (
+    <Page top={<TopRow back />}>
+      {opening.isPending && <LoadingState />}
+      {opening.isError && (
+        <ErrorState message={t('problems.storage')} onRetry={() => void opening.refetch()} />
+      )}
+      {opening.isSuccess && (
+        <EmptyState
+          icon="lock-closed-outline"
+          title={t('enroll.cannotEnroll')}
+          message={t(corrects ? 'problems.already_decided' : 'problems.kebele_not_assigned')}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MemberPhoto, type MemberForm } from '@/components/member';
+import { ListRow } from '@/components/ui';
+import { useAgeText } from '@/hooks/useAgeText';
+
+type MemberSummaryProps = { member: MemberForm } & Omit<ComponentProps<typeof ListRow>, 'title'>;
+
+export function MemberSummary({ member, ...row }: MemberSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const ageText = useAgeText();
+  const { fullName, relationship, sex, dateOfBirth, dobEstimated, phone, photoUri } = member;
+  const facts = [
+    relationship && t(`relationship.${relationship}`),
+    sex && t(`sex.${sex}`),
+    dateOfBirth && ageText({ dateOfBirth, dobEstimated }),
+    phone,
+  ];
+  return (
+    <ListRow
+      icon="person-outline"
+      leading={photoUri ? <MemberPhoto uri={photoUri} /> : undefined}
+      title={fullName.trim() || t('enroll.newDependent')}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      {...row}
+    />
+  );
+}

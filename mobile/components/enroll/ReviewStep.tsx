@@ -1,0 +1,116 @@
+import type { Period } from '@cbhi/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DuplicateWarning } from '@/components/member';
+import { Balance } from '@/components/membership';
+import { Card, IconButton, Notice, SectionTitle, Text, ValueRow } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useProblemText } from '@/hooks/useProblemText';
+import { membersOf, type Step } from './draft';
+import { positionText } from './LocationField';
+import { MemberSummary } from './MemberSummary';
+import type { Wizard } from './useWizard';
+
+function Section({
+  step,
+  wizard,
+  children,
+}: {
+  step: Step;
+  wizard: Wizard;
+  children: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  const title = t(`enroll.steps.${step}`);
+  return (
+    <Card tight>
+      <SectionTitle
+        title={title}
+        trailing={
+          <IconButton
+            icon="create-outline"
+            label={t('enroll.editStep', { step: title })}
+            onPress={() => wizard.goTo(step)}
+          />
+        }
+      />
+      {children}
+    </Card>
+  );
+}
+
+export function ReviewStep({ wizard, period }: { wizard: Wizard; period: Period }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const problemText = useProblemText();
+  const { draft, due, problems, goTo } = wizard;
+  const { type, indigentRef, indigentNote } = draft.membership;
+  const amount = wizard.cash.amount ?? 0;
+  const optionalRow = (label: string, value: string | null): ReactNode =>
+    !!value?.trim() && <ValueRow label={label} value={value} />;
+  const premiumDue = (
+    <ValueRow testID="premium-due" label={t('membership.premiumDue')} value={format.money(due)} />
+  );
+
+  return (
+    <>
+      {problems.map(({ step, problem, member }) => (
+        <Notice
+          key={`${step} ${member?.id}`}
+          tone="danger"
+          title={member?.fullName.trim() || t(`enroll.steps.${step}`)}
+          message={problemText(problem)}
+          action={{
+            label: t('enroll.fix'),
+            onPress: () => goTo(step, { openId: member?.id, attempted: true }),
+          }}
+        />
+      ))}
+      {membersOf(draft).map((member) => (
+        <DuplicateWarning key={member.id} kebeleId={draft.kebeleId} member={member} />
+      ))}
+      {type === 'paying' && (
+        <Section step="premium" wizard={wizard}>
+          {premiumDue}
+          <ValueRow label={t('membership.received')} value={format.money(amount)} />
+          {optionalRow(t('membership.receipt'), draft.cash.receiptNumber)}
+          <Balance due={due} amount={amount} />
+          {amount < due && (
+            <Text variant="small" color="warning">
+              {t('enroll.pendingNote')}
+            </Text>
+          )}
+        </Section>
+      )}
+      <Section step="head" wizard={wizard}>
+        <MemberSummary member={draft.head} />
+        {optionalRow(t('enroll.village'), draft.village)}
+        {optionalRow(t('enroll.location'), draft.position && positionText(draft.position))}
+        {optionalRow(t('enroll.paperCard'), draft.cardNumber)}
+      </Section>
+      <Section step="dependents" wizard={wizard}>
+        {draft.dependents.map((member) => (
+          <MemberSummary key={member.id} member={member} />
+        ))}
+        {draft.dependents.length === 0 && <Text color="muted">{t('enroll.none')}</Text>}
+      </Section>
+      <Section step="type" wizard={wizard}>
+        {type && <Text variant="strong">{t(`membershipType.${type}`)}</Text>}
+        {type === 'indigent' && (
+          <>
+            {optionalRow(t('membership.indigentRef'), indigentRef)}
+            {!!indigentNote.trim() && <Text color="muted">{indigentNote}</Text>}
+            {premiumDue}
+          </>
+        )}
+        <ValueRow
+          label={t('membership.coverage')}
+          value={t('membership.dateRange', {
+            from: format.date(period.coverageStart),
+            to: format.date(period.coverageEnd),
+          })}
+        />
+      </Section>
+    </>
+  );
+}

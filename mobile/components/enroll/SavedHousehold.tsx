@@ -1,0 +1,80 @@
+import {
+  accountOf,
+  activeMembers,
+  currentMembership,
+  headOf,
+  membershipStatus,
+} from '@cbhi/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MembershipChip, SyncChip } from '@/components/household/StateChips';
+import { Hero } from '@/components/layout';
+import { Balance } from '@/components/membership';
+import { Card, Text, ValueRow } from '@/components/ui';
+import { useWorkspace } from '@/hooks/useDevice';
+import { useFormat } from '@/hooks/useFormat';
+import type { HouseholdView } from '@/services/queries/household';
+
+export function SavedHousehold({
+  view: { household, syncState },
+}: {
+  view: HouseholdView;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { today } = useWorkspace();
+  const membership = currentMembership(household, today);
+  const account = membership && accountOf(membership);
+  return (
+    <>
+      <Hero
+        eyebrow={t('enroll.saved')}
+        title={headOf(household)?.fullName ?? ''}
+        subtitle={`${household.village} · ${t('enroll.memberCount', { n: activeMembers(household).length })}`}
+      >
+        {membership && <MembershipChip status={membershipStatus(membership, today)} />}
+        <SyncChip state={syncState} />
+      </Hero>
+      <Card tight>
+        <Text center color="muted">
+          {t('slip.number')}
+        </Text>
+        <Text center variant="figure" testID="household-number">
+          {household.householdNumber}
+        </Text>
+        {household.householdNumber === household.temporaryNumber && (
+          <Text center variant="small" color="muted">
+            {t('enroll.temporaryNote')}
+          </Text>
+        )}
+      </Card>
+      {membership && account && (
+        <Card tight>
+          <ValueRow
+            testID="coverage"
+            label={t('membership.coverage')}
+            value={t('membership.dateRange', {
+              from: format.date(membership.coverageStart),
+              to: format.date(membership.coverageEnd),
+            })}
+          />
+          <ValueRow
+            testID="premium-due"
+            label={t('membership.premiumDue')}
+            value={format.money(account.premiumDue)}
+          />
+          {!!account.receiptNumber && (
+            <>
+              <ValueRow
+                label={t('membership.received')}
+                value={format.money(account.premiumPaid)}
+              />
+              <ValueRow label={t('membership.receipt')} value={account.receiptNumber} />
+            </>
+          )}
+          <Balance due={account.premiumDue} amount={account.premiumPaid} />
+        </Card>
+      )}
+    </>
+  );
+}

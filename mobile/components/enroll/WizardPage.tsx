@@ -1,0 +1,121 @@
+import { findById } from '@cbhi/domain';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Hero, Page, TopRow } from '@/components/layout';
+import type { MemberFieldsHandle } from '@/components/member';
+import { CashFields, PremiumCard, TypeFields, useCashWording } from '@/components/membership';
+import { Button, EmptyState, IconButton, Notice } from '@/components/ui';
+import { useWorkspace } from '@/hooks/useDevice';
+import { useProblemText } from '@/hooks/useProblemText';
+import { DependentsStep } from './DependentsStep';
+import { stepsOf } from './draft';
+import type { OpenedDraft } from './draftStore';
+import { HeadStep } from './HeadStep';
+import { ReviewStep } from './ReviewStep';
+import { useWizard } from './useWizard';
+
+export function WizardPage({ opened }: { opened: OpenedDraft }): ReactElement {
+  const { t } = useTranslation();
+  const problemText = useProblemText();
+  const { confirmLabel } = useCashWording();
+  const { kebeles } = useWorkspace();
+  const wizard = useWizard(opened);
+  const fields = useRef<MemberFieldsHandle>(null);
+  const { draft, period, cash, update } = wizard;
+  const { step } = draft;
+  const steps = stepsOf(draft);
+  const progress = { step: steps.indexOf(step) + 1, steps: steps.length };
+
+  const top = (
+    <TopRow back={wizard.back}>
+      <IconButton
+        icon="close"
+        label={t('common.close')}
+        disabled={wizard.saving}
+        onPress={() => void wizard.leave()}
+      />
+    </TopRow>
+  );
+  if (!period) {
+    return (
+      <Page top={top}>
+        <EmptyState
+          icon="lock-closed-outline"
+          title={t('enroll.cannotEnroll')}
+          message={t('problems.window_closed')}
+        />
+      </Page>
+    );
+  }
+
+  async function next(): Promise<void> {
+    if (!(await wizard.next())) fields.current?.focusProblem();
+  }
+
+  const footer = (
+    <>
+      {wizard.saveError && (
+        <Notice
+          tone="danger"
+          title={t('enroll.notSaved')}
+          message={problemText(wizard.saveError)}
+        />
+      )}
+      <Button
+        label={
+          step === 'review'
+            ? confirmLabel(draft.membership.type === 'paying' ? cash.amount : null)
+            : t('common.next')
+        }
+        disabled={wizard.blocked}
+        busy={wizard.saving}
+        onPress={() => void next()}
+      />
+    </>
+  );
+
+  return (
+    // The key starts each step at its top.
+    <Page key={step} top={top} footer={footer}>
+      <Hero
+        slim
+        eyebrow={[
+          t(draft.corrects ? 'enroll.correcting' : 'enroll.title'),
+          findById(kebeles, draft.kebeleId)?.name,
+        ]
+          .filter(Boolean)
+          .join(' · ')}
+        title={t(`enroll.steps.${step}`)}
+        subtitle={t('enroll.stepOf', progress)}
+        progress={progress}
+      />
+      {wizard.unsaved && <Notice tone="warning" title={t('enroll.draftNotSaved')} />}
+      {step === 'head' && <HeadStep ref={fields} wizard={wizard} />}
+      {step === 'dependents' && <DependentsStep fields={fields} wizard={wizard} />}
+      {step === 'type' && (
+        <TypeFields
+          form={draft.membership}
+          attempted={wizard.attempted}
+          periodId={period.id}
+          householdId={draft.householdId}
+          onChange={(change) => {
+            if (change.type) wizard.setAttempted(false);
+            void update({ membership: { ...draft.membership, ...change } });
+          }}
+        />
+      )}
+      {step === 'premium' && (
+        <>
+          <PremiumCard terms={period} memberCount={draft.dependents.length + 1} />
+          <CashFields
+            form={draft.cash}
+            check={cash}
+            autoFocus={draft.cash.receiptNumber === ''}
+            onChange={(change) => void update({ cash: { ...draft.cash, ...change } })}
+          />
+        </>
+      )}
+      {step === 'review' && <ReviewStep wizard={wizard} period={period} />}
+    </Page>
+  );
+}

@@ -1,0 +1,149 @@
+import { openPeriod, quotePremium, type IsoDate, type Period, type Santim } from '@cbhi/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useCashCheck, useCashWording, type CashCheck } from '@/components/membership';
+import { confirm, toast } from '@/components/ui';
+import { useSave, useWorkspace } from '@/hooks/useDevice';
+import { haptics } from '@/platform/haptics';
+import { keepsItsMoment } from '@/services/capture/capture';
+import type { EnrollmentInput } from '@/services/capture/enrollHousehold';
+import {
+  draftProblems,
+  enrollmentOf,
+  filledDependents,
+  isBlankDraft,
+  stepsOf,
+  type DraftProblem,
+  type Step,
+} from './draft';
+import type { DraftState, OpenedDraft } from './draftStore';
+import { useWizardExit } from './useWizardExit';
+
+export interface Wizard extends Omit<DraftState, 'discard' | 'submit'> {
+  today: IsoDate;
+  /** Undefined when the window has closed, which may happen halfway through a draft. */
+  period: Period | undefined;
+  due: Santim;
+  cash: CashCheck;
+  /** The officer has tried to go on from this step. */
+  attempted: boolean;
+  setAttempted: (attempted: boolean) => void;
+  problems: DraftProblem[];
+  /** An error is on screen, so the main button waits. */
+  blocked: boolean;
+  saving: boolean;
+  saveError: Error | null;
+  goTo: (step: Step, options?: { openId?: string; attempted?: boolean }) => void;
+  /** False when a problem on this step keeps it open. */
+  next: () => Promise<boolean>;
+  back: () => void;
+  leave: () => Promise<void>;
+}
+
+export function useWizard({ store, corrected }: OpenedDraft): Wizard {
+  const { t } = useTranslation();
+  const { draft, unsaved, update, updateMember, discard, submit } = useStore(store);
+  const workspace = useWorkspace();
+  const { acceptAmount } = useCashWording();
+  const [attempted, setAttempted] = useState(false);
+  const [opening] = useState(draft);
+  const save = useSave((_device, input: EnrollmentInput) => submit(input));
+  const exit = useWizardExit(draft.householdId, () => back());
+
+  const kept = corrected && keepsItsMoment(corrected, workspace) ? corrected : undefined;
+  const today = kept?.day ?? workspace.today;
+  const period = kept?.period ?? openPeriod(workspace.periods, today);
+  const due = period
+    ? quotePremium(period, draft.membership.type ?? 'paying', draft.dependents.length + 1).total
+    : 0;
+  const cash = useCashCheck(draft.cash, {
+    due,
+    attempted,
+    periodId: period?.id ?? '',
+    // The household is its own receipt's holder in a correction, and in the instant after saving.
+    own: { householdId: draft.householdId, receiptNumber: draft.cash.receiptNumber },
+  });
+  const problems = draftProblems(draft, cash.problems, today, true);
+  const shown = attempted ? problems : draftProblems(draft, cash.shown, today, false);
+  const steps = stepsOf(draft);
+  const place = steps.indexOf(draft.step);
+  const isHere = ({ step }: DraftProblem): boolean => step === draft.step;
+
+  const goTo: Wizard['goTo'] = (step, options = {}) => {
+    setAttempted(options.attempted ?? false);
+    save.reset();
+    void update({ step, openId: options.openId ?? null, dependents: filledDependents(draft) });
+  };
+
+  function confirmEnrollment(): boolean {
+    const input = enrollmentOf(draft, due, today);
+    if (!input) return false;
+    save.mutate(input, {
+      onSuccess: () => {
+        haptics.success();
+        exit('saved');
+      },
+      onError: haptics.error,
+    });
+    return true;
+  }
+
+  async function next(): Promise<boolean> {
+    const following = steps[place + 1];
+    if (!following) return confirmEnrollment();
+    const problem = problems.find(isHere);
+    if (problem) {
+      haptics.error();
+      setAttempted(true);
+      if (draft.step === 'dependents' && problem.member) void update({ openId: problem.member.id });
+      return false;
+    }
+    if (draft.step !== 'premium' || (await acceptAmount(cash.amount ?? 0, due))) goTo(following);
+    return true;
+  }
+
+  async function leave(): Promise<void> {
+    const nothingToLose = isBlankDraft(draft) || (!!corrected && draft === opening);
+    const agreed =
+      nothingToLose ||
+      (await confirm({
+        title: t('enroll.discardTitle'),
+        message: t('enroll.discardMessage'),
+        confirmLabel: t('enroll.discard'),
+        cancelLabel: t('enroll.keepEditing'),
+        danger: true,
+      }));
+    if (!agreed) return;
+    await discard().catch(() => toast(t('problems.storage'), 'danger'));
+    exit('left');
+  }
+
+  function back(): void {
+    if (save.isPending) return;
+    const previous = steps[place - 1];
+    if (previous && period) goTo(previous);
+    else void leave();
+  }
+
+  return {
+    draft,
+    unsaved,
+    update,
+    updateMember,
+    today,
+    period,
+    due,
+    cash,
+    attempted,
+    setAttempted,
+    problems,
+    blocked: draft.step === 'review' ? problems.length > 0 : shown.some(isHere),
+    saving: save.isPending || save.isSuccess,
+    saveError: save.error,
+    goTo,
+    next,
+    back,
+    leave,
+  };
+}
