@@ -75,6 +75,7 @@ export default defineConfig(
     files: ['**/*.{ts,tsx}'],
     rules: {
       eqeqeq: ['error', 'smart'],
+      'no-empty-pattern': 'error',
       '@typescript-eslint/no-unused-vars': [
         'error',
         { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
