@@ -13,7 +13,6 @@ const UNUSED_S3_CLIENT = '@aws-sdk/client-s3';
 
 await build({
   entryPoints: [join(repoRoot, 'server/src/cli/main.ts')],
-  // As deep in the package as its source, so that both find dist/web by the same path.
   outfile: join(repoRoot, manifest.bin.cbhi),
   bundle: true,
   platform: 'node',
