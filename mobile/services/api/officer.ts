@@ -6,8 +6,8 @@ import {
   tokenReplySchema,
   type ApiClient,
 } from '@cbhi/domain';
-import { gzipSync, strToU8 } from 'fflate';
 import { ENDPOINTS } from './endpoints';
+import { gzipBody } from './gzipBody';
 import type { Http, Request } from './http';
 
 // Below this, gzip's own header and ours outweigh what it saves.
@@ -23,7 +23,7 @@ function jsonBody(body: object): Pick<Request, 'data' | 'headers'> {
   const headers = { 'Content-Type': 'application/json' };
   if (json.length < WORTH_COMPRESSING) return { data: json, headers };
   return {
-    data: bytesOf(gzipSync(strToU8(json), { mtime: 0 })),
+    data: gzipBody(json),
     headers: { ...headers, 'Content-Encoding': 'gzip' },
   };
 }
