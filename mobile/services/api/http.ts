@@ -39,6 +39,7 @@ export function createHttp(
   return async (reply, { token, headers, ...config }) => {
     if (!address.ok) throw new ApiError(address.problem);
     const authorization = token ? { Authorization: `Bearer ${token}` } : {};
+    const started = Date.now();
     let data: unknown;
     try {
       ({ data } = await instance.request({
@@ -49,9 +50,9 @@ export function createHttp(
     } catch (error) {
       if (!isAxiosError(error)) throw error;
       if (error.response && error.response.status >= 400) throw errorFrom(error.response);
-      throw new ApiError(
-        error.code === 'ETIMEDOUT' || !(await isOnline()) ? 'offline' : 'network_error',
-      );
+      // Android reports its own time limit as an ordinary network error.
+      const timedOut = error.code === 'ETIMEDOUT' || Date.now() - started >= timeout;
+      throw new ApiError(timedOut || !(await isOnline()) ? 'offline' : 'network_error');
     }
     // A carrier's or captive portal's page comes with status 200 too.
     const parsed = reply.safeParse(data);
