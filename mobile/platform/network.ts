@@ -1,6 +1,9 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { AppState } from 'react-native';
 
+// iOS cancels its monitor for good when the last listener leaves, as at a sign-out. This one stays.
+addNetworkStateListener(() => {});
+
 /** Whether there is any network. A woreda office's server may be reachable with no internet. */
 export async function isOnline(): Promise<boolean> {
   return (await getNetworkStateAsync()).isConnected !== false;
@@ -10,7 +13,7 @@ export async function isOnline(): Promise<boolean> {
 export function onConnectionRegained(listener: () => void): () => void {
   let last: string | undefined;
   const subscription = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
-    // Android repeats the event whenever the signal strength changes.
+    // Android repeats the event for each network that comes or goes, in use or not.
     const state = `${type} ${isConnected} ${isInternetReachable}`;
     if (isConnected && state !== last) listener();
     last = state;
