@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '@/constants/theme';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { createStyles, SurfacePalette } from '@/hooks/useTheme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -37,8 +38,13 @@ function Panel({ title, onClose, children }: Omit<SheetProps, 'visible'>): React
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const keyboardOpen = useKeyboardOpen();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + space.xl }]}>
+    <KeyboardAvoidingView
+      enabled={keyboardOpen}
+      behavior="padding"
+      style={[styles.scrim, { paddingTop: top + space.xl }]}
+    >
       <View
         style={StyleSheet.absoluteFill}
         onStartShouldSetResponder={() => true}
