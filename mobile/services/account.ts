@@ -1,6 +1,5 @@
 import { clockAtContact, type TokenReply } from '@cbhi/domain';
 import { writeFacts } from './database/facts';
-import { removePhotos } from './database/photos';
 import type { Device } from './device';
 
 /** Caches what a sign-in told the phone. Work already on it is untouched. */
@@ -14,20 +13,34 @@ export function recordSignIn(device: Device, reply: TokenReply): Promise<void> {
   );
 }
 
-const ERASED_AT_SIGN_OUT = ['households', 'listings', 'people', 'lookups', 'notices', 'drafts'];
+const ERASED_AT_SIGN_OUT = [
+  'households',
+  'listings',
+  'people',
+  'lookups',
+  'notices',
+  'drafts',
+  'photos',
+];
+
+const PHOTO_FILES = `SELECT uri FROM photos UNION
+  SELECT node.atom FROM drafts, json_tree(drafts.value) AS node
+  WHERE node.key = 'photoUri' AND node.type = 'text'`;
 
 /**
  * Erases households and unsynced work. Acknowledged items stay, encrypted, because after a restore
- * they may be the only copy. Returns whether any are left.
+ * they may be the only copy. Returns whether any are left. Its one transaction is in line as soon
+ * as it is called, so the database can be closed right behind it.
  */
 export async function eraseWork(device: Device): Promise<boolean> {
-  const kept = await device.db.writeQuietly(async (sql) => {
+  const { photos, kept } = await device.db.writeQuietly(async (sql) => {
+    const photos = await sql.all<{ uri: string }>(PHOTO_FILES);
     for (const table of ERASED_AT_SIGN_OUT) await sql.run(`DELETE FROM ${table}`);
     await sql.run("DELETE FROM queue WHERE state <> 'synced'");
     await sql.run('UPDATE queue SET settled = 1');
     await writeFacts(sql, { pulls: {}, revision: 0, lastSyncAt: null });
-    return sql.all('SELECT 1 FROM queue LIMIT 1');
+    return { photos, kept: await sql.all('SELECT 1 FROM queue LIMIT 1') };
   });
-  await removePhotos(device, 'TRUE');
+  await Promise.allSettled(photos.map(({ uri }) => device.files.remove(uri)));
   return kept.length > 0;
 }

@@ -22,6 +22,15 @@ import { startWork } from './startWork';
 
 let current: { device: Device; credentials: Credentials; stop(): void } | null = null;
 
+let line: Promise<unknown> = Promise.resolve();
+
+/** Sessions begin and end one at a time: a second copy would go on syncing with nothing to stop it. */
+function inTurn(change: () => Promise<void>): Promise<void> {
+  const turn = line.then(change);
+  line = turn.catch(() => undefined);
+  return turn;
+}
+
 function showSignIn(notice: SignInNotice | null): void {
   useSession.setState({ phase: 'signedOut', notice });
 }
@@ -39,8 +48,11 @@ export async function closeSession(notice: SignInNotice | null): Promise<void> {
   await closing?.device.db.close();
 }
 
-async function lapse(reason: 'expired' | 'revoked'): Promise<void> {
-  await Promise.all([closeSession({ reason }), reason === 'revoked' && forgetCredentials()]);
+function lapse(device: Device, reason: 'expired' | 'revoked'): Promise<void> {
+  return inTurn(async () => {
+    if (current?.device !== device) return;
+    await Promise.all([closeSession({ reason }), reason === 'revoked' && forgetCredentials()]);
+  });
 }
 
 async function enter(
@@ -53,7 +65,7 @@ async function enter(
     await prepare?.(device);
     const workspace = await readWorkspace(device);
     if (workspace.clock.sessionExpired) return showSignIn({ reason: 'expired' });
-    const stop = startWork(device, credentials, workspace, (reason) => void lapse(reason));
+    const stop = startWork(device, credentials, workspace, (reason) => void lapse(device, reason));
     current = { device, credentials, stop };
     entered = true;
   } finally {
@@ -61,8 +73,7 @@ async function enter(
   }
 }
 
-/** At launch, and to try again after a storage notice. It needs no network. */
-export async function resumeSession(): Promise<void> {
+async function resume(): Promise<void> {
   if (current) return;
   try {
     const credentials = await loadCredentials();
@@ -71,6 +82,11 @@ export async function resumeSession(): Promise<void> {
   } catch (error) {
     showSignIn(noticeOfStorage(error));
   }
+}
+
+/** At launch, and to try again after a storage notice. It needs no network. */
+export function resumeSession(): Promise<void> {
+  return inTurn(resume);
 }
 
 /** Call it straight from the tap, or a browser blocks the page. Any failure becomes the session's notice. */
@@ -87,9 +103,12 @@ export async function signIn(): Promise<void> {
     const reply = await createApiClient(createHttp(serverUrl, isOnline)).signIn(authorization);
     const credentials = { userId: reply.user.id, token: reply.accessToken, serverUrl };
     adoptProfileLanguage(reply.user.language);
-    await enter(credentials, async (device) => {
-      await recordSignIn(device, reply);
-      await saveCredentials(credentials);
+    await inTurn(async () => {
+      if (current) await closeSession(null);
+      await enter(credentials, async (device) => {
+        await recordSignIn(device, reply);
+        await saveCredentials(credentials);
+      });
     });
   } catch (error) {
     if (!(error instanceof ApiError)) return showSignIn(noticeOfStorage(error));
@@ -99,16 +118,29 @@ export async function signIn(): Promise<void> {
 }
 
 /** Erases unsynced work too: the caller must have had that confirmed. */
-export async function signOut(): Promise<void> {
-  if (!current) return;
-  const { device, credentials, stop } = current;
-  const keepsItems = await eraseWork(device);
-  stop();
-  await forgetCredentials();
-  // Offline, the token cannot be revoked; it is gone from the phone and expires by itself.
-  createApiClient(createHttp(credentials.serverUrl, isOnline))
-    .signOut(credentials.token)
-    .catch(() => undefined);
-  await closeSession(null);
-  if (!keepsItems) await eraseUserDatabase(device.userId);
+export function signOut(): Promise<void> {
+  return inTurn(async () => {
+    if (!current) return;
+    const { device, credentials, stop } = current;
+    current = null;
+    stop();
+    // Closed right behind the erasure. A reply stored after it would move the cursors past the
+    // erased households, and the next sign-in would never pull them.
+    const erased = eraseWork(device);
+    await Promise.allSettled([erased, device.db.close()]);
+    let keepsItems: boolean;
+    try {
+      keepsItems = await erased;
+      await forgetCredentials();
+    } catch (error) {
+      await resume();
+      throw error;
+    }
+    // Offline, the token cannot be revoked; it is gone from the phone and expires by itself.
+    createApiClient(createHttp(credentials.serverUrl, isOnline))
+      .signOut(credentials.token)
+      .catch(() => undefined);
+    showSignIn(null);
+    if (!keepsItems) await eraseUserDatabase(device.userId);
+  });
 }

@@ -3,15 +3,18 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, test, vi } from 'vitest';
+import { deletePhoto } from '@/platform/photos';
 import { useSession } from '@/stores/session';
 import { requestSync } from '@/stores/sync';
 import { startField } from '@/testing/field';
 import { enrollmentInput } from '@/testing/phone';
 import { openSqliteDriver } from '@/testing/sqliteDriver';
 import { enrollHousehold } from '../capture/enrollHousehold';
+import { saveDraft } from '../database/drafts';
+import { readFacts, writeFacts } from '../database/facts';
 import { listQueue } from '../queries/queue';
 import { searchHouseholds } from '../queries/search';
-import { closeSession, signIn, signOut } from '.';
+import { closeSession, resumeSession, signIn, signOut } from '.';
 import { loadCredentials } from './credentials';
 
 const folder = mkdtempSync(join(tmpdir(), 'cbhi-phone-'));
@@ -79,4 +82,43 @@ test("field case 12: the next user of a phone neither sees nor sends the last on
 
   expect(await listQueue(await enter('officer'))).toMatchObject(Array(2).fill({ state: 'synced' }));
   expect(await authors()).toEqual(Array(2).fill({ createdBy: server.userIds.officer }));
+});
+
+async function signedInOfficer() {
+  const { server, kebeleId } = await startField();
+  serverUrl = server.url;
+  authorization = await server.authorize('officer');
+  await signIn();
+  await requestSync('manual');
+  return { device: useSession.getState().user.device, kebeleId };
+}
+
+test("signing out removes a draft's photos, and nothing that arrives meanwhile is stored", async () => {
+  const { device, kebeleId } = await signedInOfficer();
+  await enrollHousehold(device, enrollmentInput(kebeleId));
+  await requestSync('manual');
+  await saveDraft(device, 'enrollment', {
+    dependents: [{ photoUri: 'a.jpg' }, { photoUri: null }],
+  });
+  const { pulls } = await device.db.read(readFacts);
+  let lateReply;
+  vi.mocked(deletePhoto).mockImplementation(async () => {
+    lateReply = device.db.write((sql) => writeFacts(sql, { pulls }));
+    await lateReply;
+  });
+
+  await signOut();
+
+  expect(vi.mocked(deletePhoto).mock.calls).toEqual([['a.jpg']]);
+  await expect(lateReply).rejects.toThrow();
+});
+
+test('a double tap on Try again opens one session', async () => {
+  await signedInOfficer();
+  await closeSession(null);
+  const devices = new Set();
+  const stop = useSession.subscribe(({ user }) => devices.add(user.device));
+  await Promise.all([resumeSession(), resumeSession()]);
+  stop();
+  expect(devices.size).toBe(1);
 });
