@@ -29,6 +29,10 @@ export function confirm(question: Question): Promise<boolean> {
   );
 }
 
+export function dismissQuestions(): void {
+  for (const question of useQuestions.getState().waiting) answerQuestion(question, false);
+}
+
 export function answerQuestion(question: WaitingQuestion, confirmed: boolean): void {
   useQuestions.setState(({ waiting }) => ({
     waiting: waiting.filter((other) => other !== question),

@@ -1,6 +1,7 @@
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { resumeSession } from '@/services/session';
+import { dismissQuestions } from '@/stores/dialog';
 import { useSession } from '@/stores/session';
 
 const SIGNED_IN_ROUTES = ['(tabs)', 'enroll', 'household', 'supervise', 'sync-item/[id]', 'cash'];
@@ -11,6 +12,10 @@ export function SessionGate(): ReactElement | null {
   useEffect(() => {
     void resumeSession().then(() => SplashScreen.hideAsync());
   }, []);
+  // An open question may name a household, and must not wait there for the next user.
+  useEffect(() => {
+    if (phase === 'signedOut') dismissQuestions();
+  }, [phase]);
 
   if (phase === 'starting') return null;
   return (
