@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm, toast } from '@/components/ui';
 import { useDevice } from '@/hooks/useDevice';
+import { ENROLLMENT_DRAFT } from '@/hooks/useHasDraft';
+import { loadDraft } from '@/services/database/drafts';
 import { countQueue, listQueue } from '@/services/queries/queue';
 import { signOut } from '@/services/session';
 
@@ -16,8 +18,9 @@ export function SignOutButton(): ReactElement {
   async function ask(): Promise<boolean> {
     const { photosWaiting } = await countQueue(device);
     const records = (await listQueue(device)).filter((entry) => entry.state !== 'synced');
+    const draft = await loadDraft(device, ENROLLMENT_DRAFT);
     const cancelLabel = t('settings.stay');
-    if (records.length === 0 && photosWaiting === 0) {
+    if (records.length === 0 && photosWaiting === 0 && !draft) {
       return confirm({
         title: t('settings.signOutTitle'),
         message: t('settings.signOutHelp'),
@@ -31,6 +34,7 @@ export function SignOutButton(): ReactElement {
     if (records.length > MOST_NAMED)
       losses.push(t('settings.more', { n: records.length - MOST_NAMED }));
     if (photosWaiting > 0) losses.push(t('sync.photosWaiting', { n: photosWaiting }));
+    if (draft) losses.push(t('home.draft'));
     return confirm({
       danger: true,
       title:
