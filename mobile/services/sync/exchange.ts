@@ -1,4 +1,4 @@
-import { clockAtContact, type SyncReply } from '@cbhi/domain';
+import { clockAtContact, type KebelePage, type SyncReply } from '@cbhi/domain';
 import type { Sql } from '../database/connection';
 import { readFacts, writeFacts, type Facts } from '../database/facts';
 import { receive, releaseFormerKebeles, startEpoch } from './inbox';
@@ -9,8 +9,8 @@ export interface Exchange {
   /** The server was restored, took nothing, and everything is pending again. */
   restored: boolean;
   unanswered: number;
-  /** Kebeles with more to pull. */
-  behind: string[];
+  /** The first page, not stored yet, of each kebele that has more to pull. */
+  behind: KebelePage[];
 }
 
 function factsIn(reply: SyncReply, known: Facts): Partial<Facts> {
@@ -41,11 +41,11 @@ async function takeReply(
 
   const unanswered = await recordResults(sql, batch.entries, reply.results, serverTime);
   await recordAttempt(sql, unanswered, 'bad_reply');
-  const behind = (reply.pages ?? []).filter((page) => page.more).map((page) => page.kebeleId);
+  const behind = (reply.pages ?? []).filter((page) => page.more);
   await receive(sql, device.userId, facts, {
-    pages: reply.pages ?? [],
+    pages: (reply.pages ?? []).filter((page) => !page.more),
     currentKebeleIds: reply.pages
-      ? facts.profile.kebeleIds.filter((id) => !behind.includes(id))
+      ? facts.profile.kebeleIds.filter((id) => !behind.some((page) => page.kebeleId === id))
       : [],
     changedIds: batch.entries.map((entry) => entry.householdId),
   });

@@ -1,28 +1,35 @@
-import { ApiError, type PageReply } from '@cbhi/domain';
+import { ApiError, type KebelePage } from '@cbhi/domain';
 import { readFacts } from '../database/facts';
 import { receive } from './inbox';
 import type { Link } from './link';
 
-/** Pulls a kebele's remaining pages. Each travels while the one before it is being stored. */
-export async function pullKebele({ device, api, token }: Link, kebeleId: string): Promise<void> {
-  const { pulls, epoch } = await device.db.read(readFacts);
-  let page: PageReply | undefined = await api.pull(token, kebeleId, pulls[kebeleId]?.cursor ?? '');
-  while (page) {
-    if (page.epoch !== epoch) throw new ApiError('bad_reply');
-    const arrival = {
-      pages: [{ ...page, kebeleId }],
-      currentKebeleIds: page.more ? [] : [kebeleId],
+async function store({ device }: Link, page: KebelePage): Promise<void> {
+  // Lets the request for the next page leave before this thread gets busy.
+  await new Promise((resolve) => setTimeout(resolve));
+  const currentKebeleIds = page.more ? [] : [page.kebeleId];
+  await device.db.write(async (sql) =>
+    receive(sql, device.userId, await readFacts(sql), {
+      pages: [page],
+      currentKebeleIds,
       changedIds: [],
-    };
-    const next: Promise<PageReply> | undefined = page.more
-      ? api.pull(token, kebeleId, page.cursor)
-      : undefined;
-    const stored = device.db.write(async (sql) =>
-      receive(sql, device.userId, await readFacts(sql), arrival),
-    );
+    }),
+  );
+}
+
+/** Stores a kebele's first page and pulls the rest. Each travels while the one before it is being stored. */
+export async function pullKebele(link: Link, firstPage: KebelePage): Promise<void> {
+  const { device, api, token } = link;
+  const { epoch } = await device.db.read(readFacts);
+  let page = firstPage;
+  while (page.more) {
+    const fetched = api.pull(token, page.kebeleId, page.cursor);
+    const stored = store(link, page);
     // Neither may be left running, or its failure unheard, when the other fails.
-    await Promise.allSettled([next, stored]);
+    await Promise.allSettled([fetched, stored]);
     await stored;
-    page = await next;
+    const next = await fetched;
+    if (next.epoch !== epoch) throw new ApiError('bad_reply');
+    page = { ...next, kebeleId: page.kebeleId };
   }
+  await store(link, page);
 }

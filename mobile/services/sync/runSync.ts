@@ -1,4 +1,4 @@
-import { ApiError, LIMITS, type Problem } from '@cbhi/domain';
+import { ApiError, LIMITS, type KebelePage, type Problem } from '@cbhi/domain';
 import { readFacts, writeFacts } from '../database/facts';
 import { ORPHANED, removePhotos } from '../database/photos';
 import { exchange } from './exchange';
@@ -34,11 +34,11 @@ async function chargeAttempt({ device }: Link, batch: Batch, { problem }: ApiErr
 }
 
 /** Sends every item that is ready, at most once each. */
-async function push(link: Link): Promise<{ behind: string[]; unanswered: number }> {
+async function push(link: Link): Promise<{ behind: KebelePage[]; unanswered: number }> {
   const tried = new Set<string>();
   let size: number = LIMITS.batchItems;
   let unanswered = 0;
-  let behind: string[] | undefined;
+  let behind: KebelePage[] | undefined;
   for (;;) {
     const batch = await link.device.db.writeQuietly((sql) => takeBatch(sql, size, tried));
     if (behind && batch.entries.length === 0) return { behind, unanswered };
@@ -70,7 +70,7 @@ export async function runSync(link: Link, options: SyncOptions = {}): Promise<Sy
     options.onPhase?.('sending');
     const { behind, unanswered } = await push(link);
     options.onPhase?.('receiving');
-    for (const kebeleId of behind) await pullKebele(link, kebeleId);
+    for (const firstPage of behind) await pullKebele(link, firstPage);
     if (unanswered > 0) return { problem: 'bad_reply' };
 
     const { deactivated } = await device.db.write(async (sql) => {

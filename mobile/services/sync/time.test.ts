@@ -1,4 +1,4 @@
-import { addisDay, DAY_MS, MINUTE_MS, startOfAddisDay } from '@cbhi/domain';
+import { addisDay, DAY_MS, MINUTE_MS, startOfAddisDay, readClock } from '@cbhi/domain';
 import { paidEnrollmentItem } from '@cbhi/domain/testing';
 import { afterEach, expect, test, vi } from 'vitest';
 import { editHead, enroll, find, startField, verdicts } from '@/testing/field';
@@ -22,7 +22,7 @@ test.each(WRONG_CLOCKS)(
     await editHead(phone, household, { phone: '0911000000' });
     await phone.sync();
     expect((await verdicts(phone))[0]).toBe('held_clock');
-    expect((await readWorkspace(phone)).clock).toMatchObject({
+    expect(readClock((await phone.facts()).clock, phone.deviceTime())).toMatchObject({
       uncertain: false,
       now: server.clock.now(),
     });

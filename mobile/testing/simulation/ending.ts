@@ -7,11 +7,13 @@ import type { World } from './world';
 
 const MOST_ROUNDS = 60;
 
+/** The epoch counts too: a phone that resends all after a restore ends with the queue that it began with. */
 async function queueStates({ officers }: World): Promise<string> {
   const states = officers.map(({ phone }) =>
     phone.db.read((sql) => sql.all('SELECT id, state, error, settled FROM queue')),
   );
-  return JSON.stringify([await Promise.all(states), officers.map(({ phone }) => phone.token)]);
+  const standings = officers.map(async ({ phone }) => [phone.token, (await phone.facts()).epoch]);
+  return JSON.stringify(await Promise.all([...states, ...standings]));
 }
 
 /** An item that cannot be accepted stays held, and comes up again until it is rejected. */

@@ -2,7 +2,7 @@ import { packHouseholds, type KebelePage } from '@cbhi/domain';
 import type { Database } from '../db';
 import { HOUSEHOLD_COLUMNS, withChildren } from './load';
 
-export const PAGE_SIZE = 1000;
+export const PAGE_SIZE = 800;
 
 export interface PageScope {
   schemeId: string;

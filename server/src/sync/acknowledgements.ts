@@ -1,7 +1,8 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { SyncItem } from '@cbhi/domain';
 
-const MAC_LENGTH = 20;
+// 96 bits.
+const MAC_LENGTH = 16;
 
 export interface Acknowledged {
   /** The permanent number, when the item enrolled a household. */

@@ -1,13 +1,13 @@
 import { MINUTE_MS, syncReplySchema, syncRequestSchema } from '@cbhi/domain';
 import { readSnapshot, type Database } from '../db';
-import { PAGE_SIZE, readFirstPages } from '../households/pages';
+import { readFirstPages } from '../households/pages';
 import type { Feature } from '../http/feature';
 import { loadReference, recordDelivery } from '../reference';
 import { readInstallation } from './installation';
 import { receiveItems } from './receiveItems';
 
 // Results must not wait behind a long download on a weak link.
-const PAGE_SIZE_WITH_RESULTS = 300;
+const FIRST_PAGES_SIZE = 400;
 // The phone may be capturing while a reply is still on its way to it.
 const REPLY_TRANSIT_MS = 2 * MINUTE_MS;
 
@@ -55,11 +55,10 @@ export const syncRoutes: Feature = (app, { db, now }) => {
           revision,
           now() + REPLY_TRANSIT_MS,
         );
-      const budget = items.length > 0 ? PAGE_SIZE_WITH_RESULTS : PAGE_SIZE;
       const pages =
         cursors &&
         (await readSnapshot(db, (trx) =>
-          readFirstPages(trx, { schemeId, epoch }, kebeleIds, cursors, budget),
+          readFirstPages(trx, { schemeId, epoch }, kebeleIds, cursors, FIRST_PAGES_SIZE),
         ));
       return { results, epoch, revision, reference, pages };
     },

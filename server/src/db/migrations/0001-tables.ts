@@ -71,7 +71,8 @@ function statements(engine: Engine): string[] {
       relationship text not null, phone text, removed_reason text, merged_into ${key},
       ${householdKeys})`,
     `create index members_by_household on members (scheme_id, household_id)`,
-    `create index members_by_birth on members (scheme_id, kebele_id, sex, date_of_birth)`,
+    `create index members_by_birth on members
+      (scheme_id, kebele_id, sex, date_of_birth, removed_reason, full_name, id)`,
 
     `create table memberships (${inHousehold}, period_id ${key} not null, kind text not null,
       type text not null, indigent_ref text, indigent_note text, ${terms},
