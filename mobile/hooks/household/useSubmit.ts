@@ -1,9 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { router, useLocalSearchParams, type Href } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { confirm, toast } from '@/components/ui';
+import { toast } from '@/components/ui';
 import { useSave } from '@/hooks/useDevice';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { haptics } from '@/platform/haptics';
 import type { CaptureOptions } from '@/services/capture/capture';
 import type { Device } from '@/services/device';
@@ -26,23 +25,12 @@ export function useSubmit<Input>(
   save: (device: Device, input: Input, options: CaptureOptions) => Promise<unknown>,
   { dirty, doneMessage }: { dirty: boolean; doneMessage: string },
 ): Submission<Input> {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const { id, corrects } = useLocalSearchParams<{ id: string; corrects?: string }>();
   const { mutate, isPending, isSuccess, error } = useSave((device, input: Input) =>
     save(device, input, { corrects }),
   );
 
-  usePreventRemove(dirty && !isSuccess, async ({ data }) => {
-    const discard = await confirm({
-      title: t('household.discardTitle'),
-      message: t('household.discardMessage'),
-      confirmLabel: t('household.discard'),
-      cancelLabel: t('household.keepEditing'),
-      danger: true,
-    });
-    if (discard) navigation.dispatch(data.action);
-  });
+  useDiscardGuard(dirty && !isSuccess);
 
   // After the render that lifts the guard above.
   useEffect(() => {
