@@ -80,10 +80,9 @@ export class Ledger {
     if (enrolls && this.temporaryNumbers.has(action.payload.temporaryNumber)) {
       return refuse('temporary_number_taken');
     }
-    const held =
-      household && facts.vouched === 'supervisor'
-        ? yieldToOtherEdits(action, household)
-        : undefined;
+    // Work with an uncertain time was held once, even if it now comes back after a restore.
+    const wasHeld = facts.vouched === 'supervisor' || action.payload.timeUncertain;
+    const held = household && wasHeld ? yieldToOtherEdits(action, household) : undefined;
     const outcome = applyAction(household, held?.action ?? action, context.value);
     if (!outcome.ok) return outcome;
 
