@@ -1,4 +1,5 @@
 import { findById, type Kebele } from '@cbhi/domain';
+import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useMutation,
@@ -36,8 +37,9 @@ export function useKebele(): Kebele | undefined {
 }
 
 /**
- * Reads the device database, and reads again whenever it changes. With `keepPrevious`, the last
- * result stays on screen while one for new arguments is on its way.
+ * Reads the device database, and reads again whenever it changes. A hidden screen waits until it
+ * shows again, so that it never holds up the one in front. With `keepPrevious`, the last result
+ * stays on screen while one for new arguments is on its way.
  */
 export function useDeviceQuery<Args extends unknown[], Result>(
   name: string,
@@ -46,11 +48,12 @@ export function useDeviceQuery<Args extends unknown[], Result>(
   { keepPrevious = false, enabled = true } = {},
 ): UseQueryResult<Result> {
   const device = useDevice();
+  const focused = useIsFocused();
   return useQuery({
     queryKey: [DEVICE_QUERIES, device.userId, name, args],
     queryFn: () => query(device, ...args),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
-    enabled,
+    enabled: enabled && focused,
   });
 }
 

@@ -1,7 +1,10 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 
 /** The first part of the key of every query that reads the device database. */
 export const DEVICE_QUERIES = 'device';
+
+// By default a result waits for a timer, and so for a whole frame to be drawn without it.
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 // Queries read the phone, or say for themselves that they are offline, so none waits for a network.
 export const queryClient = new QueryClient({

@@ -67,7 +67,12 @@ export function ReviewStep({ wizard, period }: { wizard: Wizard; period: Period 
         />
       ))}
       {membersOf(draft).map((member) => (
-        <DuplicateWarning key={member.id} kebeleId={draft.kebeleId} member={member} />
+        <DuplicateWarning
+          key={member.id}
+          kebeleId={draft.kebeleId}
+          member={member}
+          paused={wizard.saving}
+        />
       ))}
       {type === 'paying' && (
         <Section step="premium" wizard={wizard}>

@@ -14,10 +14,16 @@ interface DuplicateWarningProps {
   kebeleId: string;
   /** A saved member's id keeps them from matching their own record. */
   member: Pick<MemberForm, 'fullName' | 'sex' | 'dateOfBirth'> & { id: string };
+  /** While the person is being saved, another check would only hold up the next screen. */
+  paused?: boolean;
 }
 
 /** Shows who in the kebele may be this person. It never blocks: namesakes are common. */
-export function DuplicateWarning({ kebeleId, member }: DuplicateWarningProps): ReactElement {
+export function DuplicateWarning({
+  kebeleId,
+  member,
+  paused,
+}: DuplicateWarningProps): ReactElement {
   const { t } = useTranslation();
   const ageText = useAgeText();
   const { id, sex, dateOfBirth } = member;
@@ -27,7 +33,7 @@ export function DuplicateWarning({ kebeleId, member }: DuplicateWarningProps): R
     'duplicates',
     findPossibleDuplicates,
     [kebeleId, people],
-    { keepPrevious: true },
+    { keepPrevious: true, enabled: !paused },
   );
   return (
     <>

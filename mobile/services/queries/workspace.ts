@@ -16,7 +16,8 @@ export interface Workspace extends Pick<
 > {
   /** False between the first sign-in and the first reply: kebeles and periods are not known yet. */
   loaded: boolean;
-  clock: ClockReading;
+  /** Without the time itself, so that the workspace stays the same from one minute to the next. */
+  clock: Omit<ClockReading, 'now'>;
   today: IsoDate;
   openPeriod: Period | undefined;
 }
@@ -25,12 +26,12 @@ export interface Workspace extends Pick<
 export async function readWorkspace(device: Device): Promise<Workspace> {
   return device.db.read(async (sql) => {
     const facts = await readFacts(sql);
-    const clock = readClock(facts.clock, device.deviceTime());
-    if (clock.now > facts.clock.latestSeen + MINUTE_MS) {
-      await writeFacts(sql, { clock: { ...facts.clock, latestSeen: clock.now } });
+    const { now, ...clock } = readClock(facts.clock, device.deviceTime());
+    if (now > facts.clock.latestSeen + MINUTE_MS) {
+      await writeFacts(sql, { clock: { ...facts.clock, latestSeen: now } });
     }
     const { profile, periods, pulls, lastSyncAt, deactivated } = facts;
-    const today = addisDay(clock.now);
+    const today = addisDay(now);
     return {
       profile,
       kebeles: facts.kebeles.filter((kebele) => profile.kebeleIds.includes(kebele.id)),

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@cbhi/domain';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { isOnline, onConnectionRegained, onForeground } from '@/platform/network';
 import { useSession } from '@/stores/session';
 import { IDLE_SYNC, useSync } from '@/stores/sync';
@@ -23,13 +24,16 @@ export function startWork(
   const link = { device, api: createApiClient(http), token, isOnline };
   const supervisor = createSupervisorApi(http, token);
   let working = true;
+  let shown = workspace;
 
   const refreshWorkspace = async (): Promise<void> => {
     // A read that fails leaves the last workspace on screen, and the screens' own queries report it.
     const next = await readWorkspace(device).catch(() => null);
     if (!working || !next) return;
-    if (next.clock.sessionExpired) onLapse('expired');
-    else useSession.setState({ user: { device, supervisor, workspace: next } });
+    if (next.clock.sessionExpired) return onLapse('expired');
+    // Nearly every screen reads it, so one that has not changed keeps its identity and redraws none.
+    shown = replaceEqualDeep(shown, next);
+    useSession.setState({ user: { device, supervisor, workspace: shown } });
   };
 
   const sync = async (options: SyncOptions): Promise<SyncOutcome> => {
