@@ -12,6 +12,7 @@ export interface Search {
 }
 
 const MAX_WORDS = 6;
+const ORDER = 'whole DESC, headName, householdId';
 
 /** Households whose terms match whole come first, so that H-000012 is above H-000120. */
 export function searchHouseholds(
@@ -32,20 +33,20 @@ export function searchHouseholds(
     conditions.push('instr(periodIds, ?) = 0');
     params.push(search.notRenewedIn);
   }
-  const order = words.length > 0 ? `${words.map(anyOf).join(' + ')} DESC, headName` : 'headName';
+  const wholeMatches = words.map(anyOf).join(' + ') || '0';
 
   return device.db.read(async (sql) => {
-    const rows = await sql.all<{ id: string; total: number }>(
-      `SELECT householdId AS id, count(*) OVER () AS total FROM listings
-       WHERE ${conditions.join(' AND ')} ORDER BY ${order}, householdId LIMIT ?`,
-      ...params,
+    // The households come with the matches, since a second call would cost more than the search.
+    const rows = await sql.all<{ json: string; total: number }>(
+      `SELECT (SELECT coalesce(view, base) FROM households WHERE id = householdId) AS json, total
+       FROM (SELECT householdId, headName, ${wholeMatches} AS whole, count(*) OVER () AS total
+         FROM listings WHERE ${conditions.join(' AND ')} ORDER BY ${ORDER} LIMIT ?)
+       ORDER BY ${ORDER}`,
       ...words.flat().map((prefix) => ` ${prefix} `),
+      ...params,
       search.limit,
     );
-    let households = await readHouseholds(
-      sql,
-      rows.map((row) => row.id),
-    );
+    let households = rows.map((row): Household => JSON.parse(row.json));
     while (households.some((household) => household.mergedInto)) {
       households = await readHouseholds(sql, [
         ...new Set(households.map((one) => one.mergedInto ?? one.id)),

@@ -6,9 +6,13 @@ import { DeviceDatabase } from '../database/connection';
 import { migrate } from '../database/migrations';
 import type { Device } from '../device';
 
+// A search reads every listing, and those of a large town outgrow SQLite's usual 2 MB.
+const PAGE_CACHE_KIB = 16_384;
+
 export async function openDevice(userId: string): Promise<Device> {
   const db = new DeviceDatabase(await openUserDatabase(userId));
   try {
+    await db.read((sql) => sql.script(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`));
     await migrate(db);
   } catch (error) {
     await db.close();
