@@ -40,7 +40,7 @@ export function FormPage({
         slim
         title={title}
         eyebrow={eyebrow}
-        subtitle={`${headOf(household)?.fullName} · ${household.householdNumber}`}
+        subtitle={`${household.householdNumber} · ${headOf(household)?.fullName}`}
       />
       {children}
     </Page>

@@ -25,7 +25,7 @@ function Figures({ title, rows }: { title: string; rows: TotalsRow[] }): ReactEl
   );
   return (
     <Card tight testID="figures">
-      <Text variant="heading">{title}</Text>
+      <SectionTitle title={title} />
       {COUNTS.map((name) => figure(name, String))}
       <Divider />
       {AMOUNTS.map((name) => figure(name, money))}

@@ -87,6 +87,9 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: 88,
     flexDirection: 'row',
     alignItems: 'center',
+    // On Daylight every card is white, so the outline is what marks the main one.
+    borderWidth: 2,
+    borderColor: colors.main,
     backgroundColor: colors.paper,
   },
   head: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

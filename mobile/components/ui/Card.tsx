@@ -18,5 +18,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  tight: { gap: 0, paddingVertical: space.xs },
+  tight: { gap: 0, paddingVertical: space.sm },
 }));

@@ -132,13 +132,12 @@ export function DateField({
 const styles = StyleSheet.create({
   head: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space.sm,
     marginTop: -space.sm,
   },
-  calendar: { flexDirection: 'row', alignItems: 'center', gap: space.xxs, maxWidth: '100%' },
+  calendar: { flexDirection: 'row', alignItems: 'center', gap: space.xxs, maxWidth: '50%' },
   boxes: { flexDirection: 'row', gap: space.xs, marginBottom: space.xs },
   narrow: { flex: 4 },
   wide: { flex: 5 },

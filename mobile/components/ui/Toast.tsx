@@ -4,13 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space, themes } from '@/constants/theme';
 import { createStyles, SurfacePalette } from '@/hooks/useTheme';
 import { useToast } from '@/stores/toast';
-import { IconBadge } from './Icon';
+import { Icon } from './Icon';
 import { TONE_ICONS } from './Notice';
 import { Text } from './Text';
 
 const SHOWN_MS = 4000;
 
-/** At the top, clear of the keyboard and the main button. Taps pass through it. */
+/** In the top corner, clear of the keyboard, the main button and Back. Taps pass through it. */
 export function ToastHost(): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -27,8 +27,8 @@ export function ToastHost(): ReactElement {
       {shown && (
         <View style={styles.toast}>
           <SurfacePalette value="daylight">
-            <IconBadge name={TONE_ICONS[shown.tone]} tone={shown.tone} />
-            <Text variant="strong">{shown.message}</Text>
+            <Icon name={TONE_ICONS[shown.tone]} color={themes.daylight.tones[shown.tone].text} />
+            <Text variant="label">{shown.message}</Text>
           </SurfacePalette>
         </View>
       )}
@@ -41,15 +41,15 @@ const useStyles = createStyles(({ colors }) => ({
     position: 'absolute',
     left: space.md,
     right: space.md,
-    alignItems: 'center',
+    alignItems: 'flex-end',
     pointerEvents: 'none',
   },
   toast: {
-    width: '100%',
-    maxWidth: size.dialogWidth,
+    maxWidth: '58%',
+    minHeight: size.touch,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    gap: space.xs,
     padding: space.sm,
     borderRadius: radius.notice,
     backgroundColor: themes.daylight.colors.sheet,

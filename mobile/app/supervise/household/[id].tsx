@@ -15,7 +15,7 @@ export default function SuperviseHousehold(): ReactElement {
   const query = useDeviceQuery('household', viewHousehold, [id]);
   const household = query.data?.household;
   const subtitle =
-    household && [headOf(household)?.fullName, household.householdNumber].join(' · ');
+    household && [household.householdNumber, headOf(household)?.fullName].join(' · ');
   return (
     <SupervisePage title={t('supervise.household.title')} subtitle={subtitle}>
       <Loaded query={query}>
