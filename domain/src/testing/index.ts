@@ -1,3 +1,4 @@
+export * from './factories';
 export * from './sample-people';
 export * from './enrollment-item';
 export * from './fake-api';

@@ -1,0 +1,167 @@
+import { randomUUID } from 'node:crypto';
+import { aPeriod, FakeApi, NOW } from '@cbhi/domain/testing';
+import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
+import { act, screen, within } from 'expo-router/testing-library';
+import { requestAuthorization } from '@/platform/signIn';
+import { createApiClient } from '@/services/api/officer';
+import { searchHouseholds } from '@/services/queries/search';
+import { killApp, launchApp, press, pressSystemBack, settle, type } from './jest/app';
+import { setOnline, wipeDevice } from './jest/device';
+import { Phone } from './phone';
+
+jest.mock('@/services/api/officer', () => ({ createApiClient: jest.fn() }));
+jest.mock('@/platform/signIn', () => ({ requestAuthorization: jest.fn() }));
+
+const PERIOD = aPeriod({ id: randomUUID(), schemeId: randomUUID() });
+const KEBELE = {
+  id: randomUUID(),
+  schemeId: PERIOD.schemeId,
+  code: 'W01',
+  name: 'Woreta 01',
+  woreda: 'Fogera',
+  zone: 'South Gondar',
+  region: 'Amhara',
+};
+const HEAD = { name: 'Abebe Kebede Alemu', year: '1975' };
+const SPOUSE = { name: 'Almaz Tesfaye Bekele', year: '1980', as: 'Spouse' };
+const SON = { name: 'Dawit Abebe Kebede', year: '2005', as: 'Son' };
+const DAUGHTER = { name: 'Hana Abebe Kebede', year: '2010', as: 'Daughter' };
+
+const anOfficer = () => ({
+  id: randomUUID(),
+  displayName: 'Tigist Haile',
+  role: 'officer',
+  language: 'en',
+  kebeleIds: [KEBELE.id],
+});
+
+let api;
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: NOW });
+  wipeDevice();
+  api = new FakeApi({
+    kebeles: [KEBELE],
+    periods: [PERIOD],
+    now: () => Date.now(),
+    wait: async () => {},
+  });
+  createApiClient.mockReturnValue(api);
+  requestAuthorization.mockImplementation(async () => api.authorize(anOfficer()));
+  await launchApp();
+  await press('Sign in');
+  expect(screen.getByText(KEBELE.name)).toBeOnTheScreen();
+});
+
+afterEach(killApp);
+
+async function connect(online) {
+  act(() => setOnline(online));
+  await settle();
+}
+
+async function enterPerson({ name, year }) {
+  await type('Full name', name);
+  await type('Day', '12');
+  await type('Month', '03');
+  await type('Year', year);
+}
+
+async function enterFamily() {
+  await press(/New household/);
+  await enterPerson(HEAD);
+  await press('Male', 'radio');
+  await type('Village or gote', 'Gote 1');
+  await press('Next');
+  for (const dependent of [SPOUSE, SON, DAUGHTER]) {
+    await press(`Add: ${dependent.as}`);
+    await enterPerson(dependent);
+  }
+}
+
+async function payAndConfirm() {
+  await press('Next');
+  await press('Paying', 'radio');
+  await press('Next');
+  await type('Receipt number', 'R-1001');
+  await press('Next');
+  await press(/^Confirm .*250/);
+  expect(screen.getByText('Household saved')).toBeOnTheScreen();
+}
+
+const syncTile = () => within(screen.getByTestId('sync-tile'));
+
+test('a family enrolled offline outlives a restart, gets its number and reaches a second phone', async () => {
+  await connect(false);
+  await enterFamily();
+  await payAndConfirm();
+  const temporaryNumber = screen.getByTestId('household-number').props.children;
+  expect(temporaryNumber).toMatch(/^T-/);
+
+  await killApp();
+  await launchApp();
+  expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+  expect(syncTile().getByText('1')).toBeOnTheScreen();
+  await press(/Find/, 'tab');
+  expect(screen.getByText(new RegExp(temporaryNumber))).toBeOnTheScreen();
+  expect(api.households).toEqual([]);
+
+  await connect(true);
+  expect(screen.getByText(/H-000123/)).toBeOnTheScreen();
+  await press(/Home/, 'tab');
+  expect(syncTile().getByText('0')).toBeOnTheScreen();
+  expect(syncTile().getByText('All sent')).toBeOnTheScreen();
+
+  const session = await api.signIn(api.authorize(anOfficer()));
+  const second = await Phone.open({ session, api, now: () => Date.now() });
+  await second.sync();
+  const query = { typed: temporaryNumber, kebeleIds: [KEBELE.id], limit: 10 };
+  const { households } = await searchHouseholds(second, query);
+  await second.close();
+  expect(households).toMatchObject([
+    {
+      householdNumber: 'H-000123',
+      members: [HEAD, SPOUSE, SON, DAUGHTER].map(({ name }) => ({ fullName: name })),
+      memberships: [{ type: 'paying', payments: [{ receiptNumber: 'R-1001', amount: 250_00 }] }],
+    },
+  ]);
+});
+
+test('the system back button goes back one step at a time and keeps what was typed', async () => {
+  await enterFamily();
+  await press('Next');
+  expect(screen.getByText('Step 3 of 5')).toBeOnTheScreen();
+
+  await pressSystemBack();
+  expect(screen.getByText('Step 2 of 5')).toBeOnTheScreen();
+  for (const { name } of [SPOUSE, SON, DAUGHTER]) expect(screen.getByText(name)).toBeOnTheScreen();
+
+  await pressSystemBack();
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue(HEAD.name);
+  expect(screen.getByLabelText('Year')).toHaveDisplayValue(HEAD.year);
+
+  await pressSystemBack();
+  await press('Keep editing');
+  expect(screen.getByLabelText('Village or gote')).toHaveDisplayValue('Gote 1');
+});
+
+test('a photo taken while the system killed the app lands on the member it was taken of', async () => {
+  await enterFamily();
+  await press(new RegExp(`^${SON.name}`));
+  const shot = await launchCameraAsync();
+  launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
+  await press('Take photo (optional)');
+
+  await killApp();
+  getPendingResultAsync.mockResolvedValueOnce(shot);
+  await launchApp();
+  await press('Continue');
+  expect(screen.getByText('Step 2 of 5')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue(SON.name);
+  expect(screen.getByLabelText('Member’s photo')).toBeOnTheScreen();
+
+  await payAndConfirm();
+  expect(screen.getByText('H-000123')).toBeOnTheScreen();
+  const photographed = api.households[0].members.filter(({ id }) => api.photos.has(id));
+  expect(photographed).toMatchObject([{ fullName: SON.name }]);
+});
