@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { button } from './app';
+import { button, signIn } from './app';
 
 interface Person {
   name: string;
@@ -17,11 +17,31 @@ export interface Enrollment {
   indigentRef?: string;
 }
 
+export const FAMILY: NonNullable<Enrollment['dependents']> = [
+  { add: 'Spouse', name: 'Tigist Haile', born: '1985-08-20' },
+  { add: 'Son', name: 'Dawit Abebe', born: '2010-01-15' },
+  { add: 'Daughter', name: 'Meron Abebe', born: '2014-11-03' },
+];
+
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 export const chip = (page: Page, name: string) => page.getByRole('radio', { name });
 
 export async function expectStep(page: Page, name: string): Promise<void> {
   await expect(page.getByRole('heading', { level: 1, name })).toBeVisible();
+}
+
+export async function startWizard(page: Page): Promise<void> {
+  await signIn(page);
+  await button(page, /New household/).click();
+}
+
+/** For the member whose fields are open. */
+export async function takePhoto(page: Page): Promise<void> {
+  const buffer = await page.screenshot();
+  const camera = page.waitForEvent('filechooser');
+  await button(page, 'Take photo (optional)').click();
+  await (await camera).setFiles({ name: 'face.png', mimeType: 'image/png', buffer });
+  await expect(button(page, 'Retake photo')).toBeVisible();
 }
 
 export async function fillBirth(page: Page, born: string): Promise<void> {
