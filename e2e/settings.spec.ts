@@ -32,7 +32,7 @@ test('check 12: signing out with 2 unsynced records is blocked by a question tha
   await openTab(page, 'Settings');
   await button(page, 'Sign out').click();
   await expect(page.getByRole('dialog')).toContainText(
-    /Unsynced records: 2.*Almaz Tesfaye · Renewal\s+ፀሐይ ገብረማርያም · Renewal/,
+    /Unsynced records: 2.*Almaz Tesfaye · Renewal\s+– ፀሐይ ገብረማርያም · Renewal/,
   );
   await button(page, 'Stay signed in').click();
   await expect(page.getByRole('tab', { name: 'Sync' })).toContainText('2');

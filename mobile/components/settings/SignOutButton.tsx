@@ -41,7 +41,7 @@ export function SignOutButton(): ReactElement {
         records.length > 0
           ? t('settings.unsyncedTitle', { n: records.length })
           : t('settings.signOutTitle'),
-      message: `${losses.join('\n')}\n\n${t('settings.unsyncedHelp')}`,
+      message: `${losses.map((loss) => `– ${loss}`).join('\n')}\n\n${t('settings.unsyncedHelp')}`,
       confirmLabel: t('settings.eraseAndSignOut'),
       cancelLabel,
     });
