@@ -96,7 +96,7 @@ export function correctionDraft(action: Action<'enroll'>, photos: Photo[], day: 
     position: typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null,
     membership: { type, indigentRef, indigentNote },
     cash: type === 'paying' ? cashFormOf(cash) : EMPTY_CASH,
-    corrects: { itemId: action.id, photoUris: photos.map((photo) => photo.uri) },
+    corrects: { itemId: action.id, photoUris: members.flatMap((member) => member.photoUri ?? []) },
   };
 }
 

@@ -1,6 +1,7 @@
-import { temporaryNumber, type Household, type HouseholdDetails } from '@cbhi/domain';
+import { findById, temporaryNumber, type Household, type HouseholdDetails } from '@cbhi/domain';
 import { writeFacts } from '../database/facts';
 import { readHousehold } from '../database/households';
+import { forgetPhotos } from '../database/photos';
 import type { Device } from '../device';
 import { capture, type CaptureOptions, type Scene } from './capture';
 import { wireMembership, type MembershipInput, type NewMemberInput } from './inputs';
@@ -32,6 +33,12 @@ export function enrollHousehold(
   return capture(device, householdId, options, async (scene) => {
     const earlier = scene.corrected?.action;
     if (!earlier && (await readHousehold(scene.sql, householdId))) return null;
+    if (earlier?.kind === 'enroll') {
+      const withoutPhoto = earlier.payload.members
+        .map(({ id }) => id)
+        .filter((id) => !findById(members, id)?.photoUri);
+      await forgetPhotos(scene.sql, withoutPhoto);
+    }
     const period = scene.period();
     const membershipId =
       earlier?.kind === 'enroll' ? earlier.payload.membership.id : device.newId();

@@ -1,5 +1,5 @@
 import type { Device } from '../device';
-import { putRows, type Sql } from './connection';
+import { IN_LIST, putRows, type Sql } from './connection';
 
 export interface Photo {
   memberId: string;
@@ -23,6 +23,11 @@ export async function putPhotos(
     .filter(({ id, photoUri }) => photoUri && known.get(id) !== photoUri)
     .map(({ id, photoUri }) => [id, householdId, photoUri, 'waiting', 0]);
   await putRows(sql, 'photos', ['memberId', 'householdId', 'uri', 'state', 'attempts'], rows);
+}
+
+/** The files stay, for the caller to remove once the transaction has succeeded. */
+export async function forgetPhotos(sql: Sql, memberIds: string[]): Promise<void> {
+  await sql.run(`DELETE FROM photos WHERE memberId ${IN_LIST}`, JSON.stringify(memberIds));
 }
 
 export function readPhotos(sql: Sql, householdId: string): Promise<Photo[]> {
