@@ -30,6 +30,9 @@ function createDraftStore(device: Device, name: string, initial: Draft): DraftSt
   const queuedPhotos = initial.corrects?.photoUris ?? [];
   // A late GPS fix must not write back a draft that has been confirmed or discarded.
   let ended = false;
+  let onDisk = initial;
+  // Each turn writes the newest draft, so that slow storage never trails fast typing by more than one write.
+  let writing: Promise<unknown> = Promise.resolve();
 
   async function removeFiles(uris: string[], kept: string[]): Promise<void> {
     await Promise.allSettled(
@@ -37,8 +40,23 @@ function createDraftStore(device: Device, name: string, initial: Draft): DraftSt
     );
   }
 
+  /** False when the database refuses. */
+  async function write(draft: Draft): Promise<boolean> {
+    if (draft === onDisk) return true;
+    try {
+      if (isBlankDraft(draft) && !draft.cameraFor) await discardDraft(device, name);
+      else await saveDraft(device, name, draft);
+    } catch {
+      return false;
+    }
+    await removeFiles(photosOf(onDisk), [...photosOf(draft), ...queuedPhotos]);
+    onDisk = draft;
+    return true;
+  }
+
   async function end(finish: () => Promise<unknown>): Promise<void> {
     ended = true;
+    await writing;
     await finish().catch((error: unknown) => {
       ended = false;
       throw error;
@@ -51,19 +69,11 @@ function createDraftStore(device: Device, name: string, initial: Draft): DraftSt
 
     async update(change) {
       if (ended) return;
-      const before = get().draft;
-      const draft = { ...before, ...change };
-      set({ draft });
-      const written =
-        isBlankDraft(draft) && !draft.cameraFor
-          ? discardDraft(device, name)
-          : saveDraft(device, name, draft);
-      const unsaved = await written.then(
-        () => false,
-        () => true,
-      );
+      set({ draft: { ...get().draft, ...change } });
+      const written = writing.then(() => write(get().draft));
+      writing = written;
+      const unsaved = !(await written);
       if (unsaved !== get().unsaved) set({ unsaved });
-      if (!unsaved) await removeFiles(photosOf(before), [...photosOf(draft), ...queuedPhotos]);
     },
 
     updateMember(id, change) {
