@@ -1,0 +1,100 @@
+import type { Page } from '@playwright/test';
+import { button, expect, shown, test } from './support';
+import { inspect } from './support/inspect';
+import {
+  addDependents,
+  chip,
+  expectStep,
+  FAMILY,
+  field,
+  fillBirth,
+  fillHead,
+  startWizard,
+} from './support/wizard';
+
+test('Ethiopian dates are right at New Year and in Pagume', async ({ page }) => {
+  await startWizard(page);
+  await fillHead(page, { head: { born: '2022-09-11' } });
+  await button(page, /Switch calendar/).click();
+  await expect(shown(page, '1 Meskerem 2015 E.C.')).toBeVisible();
+  await fillBirth(page, '2016-13-06');
+  await expect(shown(page, 'The Ethiopian calendar has no such day')).toBeVisible();
+  await button(page, 'Next').click();
+  await expect(button(page, 'Next')).toBeDisabled();
+  await fillBirth(page, '2015-13-06');
+  await button(page, /Switch calendar/).click();
+  await expect(shown(page, '11 Sep 2023')).toBeVisible();
+});
+
+test('a baby’s age can be estimated in months', async ({ page }) => {
+  await startWizard(page);
+  await fillHead(page);
+  await button(page, 'Next').click();
+  await button(page, 'Add: Daughter').click();
+  await field(page, 'Full name').fill('Hana Abebe');
+  await button(page, 'Date not known? Enter age').click();
+  await field(page, 'Estimated age').fill('7');
+  await chip(page, 'Months').click();
+  await button(page, 'Next').click();
+  await expectStep(page, 'Membership type');
+  await button(page, 'Back').click();
+  await expect(shown(page, 'about 7 mo')).toBeVisible();
+});
+
+test('a denied location is explained and does not stop the enrollment', async ({ page }) => {
+  await startWizard(page);
+  await page.context().grantPermissions([]);
+  await fillHead(page);
+  await button(page, 'Add GPS location (optional)').click();
+  await expect(shown(page, 'Location is not allowed')).toBeVisible();
+  await button(page, 'Next').click();
+  await expectStep(page, 'Dependents');
+});
+
+/** Enlarges text as a phone's setting does, which leaves icons and spacing alone. */
+async function doubleText(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const texts = [...document.querySelectorAll<HTMLElement>('[dir], input, textarea')]
+      .filter((text) => !text.dataset.doubled && !/\p{Private_Use}/u.test(text.textContent))
+      .filter((text) => text.matches('input, textarea') || text.firstChild instanceof Text)
+      .map((text) => {
+        const { fontSize, lineHeight } = getComputedStyle(text);
+        return { text, fontSize, lineHeight };
+      });
+    for (const { text, fontSize, lineHeight } of texts) {
+      text.dataset.doubled = 'true';
+      text.style.fontSize = `${parseFloat(fontSize) * 2}px`;
+      text.style.lineHeight = `${parseFloat(lineHeight) * 2}px`;
+    }
+  });
+}
+
+for (const size of [100, 200]) {
+  test(`each step is accessible and fits 360 px with text at ${size}%`, async ({ page }) => {
+    test.slow();
+    async function see(name: string): Promise<void> {
+      if (size === 200) await doubleText(page);
+      await inspect(page, `wizard-${name}-${size}`);
+    }
+    await startWizard(page);
+    await fillHead(page);
+    await see('head');
+    await button(page, 'Next').click();
+    await addDependents(page, FAMILY.slice(0, 2));
+    await see('dependents');
+    await button(page, 'Next').click();
+    await chip(page, 'Indigent').click();
+    await see('type');
+    await chip(page, 'Paying').click();
+    await button(page, 'Next').click();
+    await field(page, 'Receipt number').fill('R-0012');
+    await field(page, 'Amount received (ETB)').fill('100');
+    await see('premium');
+    await button(page, 'Next').click();
+    await expectStep(page, 'Review and confirm');
+    await see('review');
+    await button(page, /^Confirm/).click();
+    await expect(page.getByTestId('household-number')).toBeVisible();
+    await see('saved');
+  });
+}
