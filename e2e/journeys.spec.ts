@@ -1,5 +1,5 @@
 import type { TestServer } from '@cbhi/server/testing';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import {
   button,
   expect,
@@ -59,13 +59,13 @@ async function enrollNamesake(page: Page): Promise<string> {
   return number;
 }
 
-async function search(page: Page, text: string) {
+async function search(page: Page, text: string): Promise<Locator> {
   await openTab(page, 'Find');
   await field(page, 'Search').fill(text);
   return page.getByTestId('household-row');
 }
 
-async function receipts(server: TestServer) {
+async function receipts(server: TestServer): Promise<string[]> {
   const payments = await server.db.selectFrom('payments').select('receiptNumber').execute();
   return payments.map(({ receiptNumber }) => receiptNumber).sort();
 }
@@ -132,6 +132,7 @@ test('check 11: a possible duplicate is warned of, flagged after sync, and merge
   await (await search(page, later)).click();
   await expect(householdHero(page)).toContainText(earlier);
   await expect(shown(page, 'Members (1)')).toBeVisible();
+  await expect(shown(page, 'Owed back to the family')).toBeVisible();
   expect(await receipts(server)).toHaveLength(2);
 });
 
