@@ -37,15 +37,15 @@ export function useKebele(): Kebele | undefined {
 }
 
 /**
- * Reads the device database, and reads again whenever it changes. A hidden screen waits until it
- * shows again, so that it never holds up the one in front. With `keepPrevious`, the last result
+ * Reads the device database, and reads again whenever it changes. A hidden screen waits for a lull
+ * or until it shows, so as not to hold up the one in front. With `keepPrevious`, the last result
  * stays on screen while one for new arguments is on its way.
  */
 export function useDeviceQuery<Args extends unknown[], Result>(
   name: string,
   query: (device: Device, ...args: Args) => Promise<Result>,
   args: Args,
-  { keepPrevious = false, enabled = true } = {},
+  { keepPrevious = false, enabled = true, whileHidden = false } = {},
 ): UseQueryResult<Result> {
   const device = useDevice();
   const focused = useIsFocused();
@@ -53,7 +53,7 @@ export function useDeviceQuery<Args extends unknown[], Result>(
     queryKey: [DEVICE_QUERIES, device.userId, name, args],
     queryFn: () => query(device, ...args),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
-    enabled: enabled && focused,
+    enabled: enabled && (focused || whileHidden),
   });
 }
 

@@ -13,3 +13,19 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
+
+const CATCH_UP_MS = 1000;
+let catchUp: ReturnType<typeof setTimeout> | undefined;
+
+/** The screen in front reads at once. Hidden ones follow after a lull, so that none shows old news. */
+export function rereadDevice(): void {
+  const queryKey = [DEVICE_QUERIES];
+  void queryClient.invalidateQueries({ queryKey });
+  clearTimeout(catchUp);
+  catchUp = setTimeout(() => {
+    for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+      // A failure stays on the query, for its screen to report.
+      if (query.state.isInvalidated && query.isFetched()) query.fetch().catch(() => undefined);
+    }
+  }, CATCH_UP_MS);
+}

@@ -8,7 +8,7 @@ import { createApiClient } from '../api/officer';
 import { createSupervisorApi } from '../api/supervisor';
 import type { Device } from '../device';
 import { readWorkspace, type Workspace } from '../queries/workspace';
-import { DEVICE_QUERIES, queryClient } from '../queryClient';
+import { queryClient, rereadDevice } from '../queryClient';
 import { runSync, type SyncOptions, type SyncOutcome } from '../sync/runSync';
 import { SyncScheduler } from '../sync/scheduler';
 import type { Credentials } from './credentials';
@@ -54,7 +54,7 @@ export function startWork(
   const subscriptions = [
     device.db.onChange(() => {
       void refreshWorkspace();
-      void queryClient.invalidateQueries({ queryKey: [DEVICE_QUERIES] });
+      rereadDevice();
     }),
     onConnectionRegained(() => void scheduler.request('reconnected')),
     onForeground(() => void refreshWorkspace().then(() => scheduler.request('foreground'))),
