@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { act, cleanup, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, cleanupAsync, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 import { closeSession } from '@/services/session';
 import { useSession } from '@/stores/session';
@@ -31,7 +31,7 @@ export async function launchApp(): Promise<void> {
 
 /** Only the database, the files and the keychain are left. */
 export async function killApp(): Promise<void> {
-  cleanup();
+  await cleanupAsync();
   await closeSession(null);
   useSession.setState(useSession.getInitialState());
 }
