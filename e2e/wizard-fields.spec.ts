@@ -63,8 +63,10 @@ async function doubleText(page: Page): Promise<void> {
       });
     for (const { text, fontSize, lineHeight } of texts) {
       text.dataset.doubled = 'true';
-      text.style.fontSize = `${parseFloat(fontSize) * 2}px`;
-      text.style.lineHeight = `${parseFloat(lineHeight) * 2}px`;
+      // On a phone the date boxes stop growing at 140%.
+      const scale = text.matches('[role="group"] input') ? 1.4 : 2;
+      text.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+      text.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
     }
   });
 }

@@ -137,7 +137,7 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     marginTop: -space.sm,
   },
-  calendar: { flexDirection: 'row', alignItems: 'center', gap: space.xxs, maxWidth: '50%' },
+  calendar: { flexDirection: 'row', alignItems: 'center', gap: space.xxs, maxWidth: '60%' },
   boxes: { flexDirection: 'row', gap: space.xs, marginBottom: space.xs },
   narrow: { flex: 4 },
   wide: { flex: 5 },
