@@ -42,6 +42,11 @@ function findMisfits(): string[] {
 
 /** Saves the screen as a phone shows it, and again at the full length of what scrolls. */
 async function photograph(page: Page, path: string): Promise<void> {
+  await page.evaluate(() =>
+    document.querySelectorAll('div, main').forEach((box) => {
+      box.scrollTop = 0;
+    }),
+  );
   // A toast belongs to the screen before.
   const style = '[role="status"] { visibility: hidden }';
   await page.screenshot({ path: `${path}.png`, style });
