@@ -7,7 +7,7 @@ import {
 } from '@cbhi/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MembershipChip, SyncChip } from '@/components/household/StateChips';
+import { MembershipChip, HouseholdSyncChip } from '@/components/household/StateChips';
 import { Hero } from '@/components/layout';
 import { Balance } from '@/components/membership';
 import { Card, Text, ValueRow } from '@/components/ui';
@@ -33,7 +33,7 @@ export function SavedHousehold({
         subtitle={`${household.village} · ${t('enroll.memberCount', { n: activeMembers(household).length })}`}
       >
         {membership && <MembershipChip status={membershipStatus(membership, today)} />}
-        <SyncChip state={syncState} />
+        <HouseholdSyncChip state={syncState} />
       </Hero>
       <Card tight>
         <Text center color="muted">

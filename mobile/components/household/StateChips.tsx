@@ -28,3 +28,11 @@ export function SyncChip({ state, label }: { state: SyncState; label?: string })
   const { t } = useTranslation();
   return <StatusChip label={label ?? t(`syncState.${state}`)} {...SYNC_LOOKS[state]} />;
 }
+
+/** Beside a membership's status, "Pending" would read as money owed. */
+export function HouseholdSyncChip({ state }: { state: SyncState }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SyncChip state={state} label={state === 'pending' ? t('household.unsynced') : undefined} />
+  );
+}
