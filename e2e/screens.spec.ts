@@ -45,6 +45,9 @@ async function enroll(tour: Tour) {
 
 async function serveMembers(tour: Tour) {
   const { page, t, names } = tour;
+  // The rows move when the new household joins them, and a press at that moment lands on another.
+  await tour.tab('find');
+  await expect(page.getByTestId('household-row')).toHaveCount(5);
   await tour.openHousehold(names.due[0]);
   await tour.see('10-household');
   for (const [screen, label] of [
