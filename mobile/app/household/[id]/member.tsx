@@ -1,15 +1,9 @@
-import {
-  editedValues,
-  editsBetween,
-  findById,
-  type Member,
-  type MemberDetails,
-} from '@cbhi/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { editedValues, editsBetween, type Member, type MemberDetails } from '@cbhi/domain';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormPage } from '@/components/household/FormPage';
-import { HouseholdLoader, NoHousehold, type Subject } from '@/components/household/HouseholdLoader';
+import type { Subject } from '@/components/household/HouseholdLoader';
+import { MemberLoader } from '@/components/household/MemberLoader';
 import {
   DuplicateWarning,
   memberDetailsOf,
@@ -83,16 +77,5 @@ function UpdateForm({
 }
 
 export default function UpdateMemberScreen(): ReactElement {
-  const { memberId } = useLocalSearchParams<{ memberId?: string }>();
-  return (
-    <HouseholdLoader>
-      {(subject) => {
-        const member = findById(
-          subject.household.members,
-          subject.corrected?.action.recordId ?? memberId,
-        );
-        return member ? <UpdateForm {...subject} member={member} /> : <NoHousehold />;
-      }}
-    </HouseholdLoader>
-  );
+  return <MemberLoader form={UpdateForm} />;
 }

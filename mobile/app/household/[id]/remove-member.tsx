@@ -1,9 +1,9 @@
 import { activeMembers, findById, REMOVAL_REASONS, type Member } from '@cbhi/domain';
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormPage } from '@/components/household/FormPage';
-import { HouseholdLoader, NoHousehold, type Subject } from '@/components/household/HouseholdLoader';
+import type { Subject } from '@/components/household/HouseholdLoader';
+import { MemberLoader } from '@/components/household/MemberLoader';
 import { Card, ChoiceChips, ListRow, Notice } from '@/components/ui';
 import { useSubmit } from '@/hooks/household/useSubmit';
 import { useAgeText } from '@/hooks/useAgeText';
@@ -79,16 +79,5 @@ function RemovalForm({ household, corrected, member }: Subject & { member: Membe
 }
 
 export default function RemoveMemberScreen(): ReactElement {
-  const { memberId } = useLocalSearchParams<{ memberId?: string }>();
-  return (
-    <HouseholdLoader>
-      {(subject) => {
-        const member = findById(
-          subject.household.members,
-          subject.corrected?.action.recordId ?? memberId,
-        );
-        return member ? <RemovalForm {...subject} member={member} /> : <NoHousehold />;
-      }}
-    </HouseholdLoader>
-  );
+  return <MemberLoader form={RemovalForm} />;
 }
