@@ -12,7 +12,7 @@ import {
   syncNow,
   test,
 } from './support';
-import { householdHero, openHousehold } from './support/household';
+import { householdHero, openHousehold, openOnlyMatch } from './support/household';
 import { decide, supervise } from './support/supervisor';
 import { enrollHousehold, expectStep, field, reachReview, type Enrollment } from './support/wizard';
 
@@ -129,7 +129,8 @@ test('check 11: a possible duplicate is warned of, flagged after sync, and merge
 
   await syncNow(page);
   await expect(await search(page, 'Almaz')).toHaveCount(1);
-  await (await search(page, later)).click();
+  await search(page, later);
+  await openOnlyMatch(page);
   await expect(householdHero(page)).toContainText(earlier);
   await expect(shown(page, 'Members (1)')).toBeVisible();
   await expect(shown(page, 'Owed back to the family')).toBeVisible();
@@ -196,7 +197,8 @@ test('a refused enrollment is corrected and resent with its whole family', async
   await button(page, 'Done').click();
   await expect(page.getByTestId('sync-tile')).toContainText('All sent');
 
-  await (await search(page, number)).click();
+  await search(page, number);
+  await openOnlyMatch(page);
   await expect(shown(page, 'Members (4)')).toBeVisible();
   expect(await receipts(server)).toEqual(['R-0012', 'R-0013']);
 });

@@ -15,6 +15,7 @@ import {
   field,
   householdHero,
   openHousehold,
+  openOnlyMatch,
   typeDaughter,
 } from './support/household';
 
@@ -33,7 +34,7 @@ test('a renewal found by number takes 4 taps from Home to saved', async ({ page,
   await button(page, /Find household/).click();
   await expect(field(page, 'Search')).toBeFocused();
   await page.keyboard.type(householdNumber);
-  await page.getByTestId('household-row').click();
+  await openOnlyMatch(page);
   await button(page, /^Renew/).click();
   await expect(field(page, /Receipt/)).toBeFocused();
   await page.keyboard.type('R-0100');

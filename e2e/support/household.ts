@@ -10,6 +10,13 @@ export function householdHero(page: Page): Locator {
   return page.getByTestId('household-hero');
 }
 
+/** Find keeps the earlier rows on screen until the new ones come, so this waits for those. */
+export async function openOnlyMatch(page: Page): Promise<void> {
+  const rows = page.getByTestId('household-row');
+  await expect(rows).toHaveCount(1);
+  await rows.click();
+}
+
 /** From any tab, through Find. */
 export async function openHousehold(page: Page, householdNumber: string): Promise<void> {
   await openTab(page, 'Find');
