@@ -1,12 +1,6 @@
 import type { Kebele } from '@cbhi/domain';
 import type { Database } from '../db';
-
-function selectKebeles(db: Database) {
-  return db
-    .selectFrom('kebeles')
-    .innerJoin('schemes', 'schemes.id', 'kebeles.schemeId')
-    .select(['kebeles.id', 'schemeId', 'code', 'name', 'woreda', 'zone', 'region']);
-}
+import { selectKebeles } from '../reference';
 
 export function allKebeles(db: Database): Promise<Kebele[]> {
   return selectKebeles(db).orderBy('code').execute();

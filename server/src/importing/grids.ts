@@ -3,9 +3,14 @@ import { extname } from 'node:path';
 import { parse } from 'csv-parse/sync';
 import readXlsxFile, { readSheetNames } from 'read-excel-file/node';
 
-/** Rows of cells, blank rows included, so that a row's place is its number in a spreadsheet. */
-export type Grid = string[][];
-export type HeaderTest = (row: string[]) => boolean;
+/** One way to read a file as rows of cells: a workbook's sheet, or text split at one delimiter. */
+export interface Grid {
+  name: string;
+  /** The rows among which a header is looked for. */
+  top: string[][];
+  /** Blank rows are included, so that `line` is the row's number in a spreadsheet. */
+  forEachRow(visit: (cells: string[], line: number) => void): void;
+}
 
 const MAX_FILE_MB = 50;
 /** Room for titles and notes above the header. */
@@ -19,45 +24,43 @@ const CSV = {
   relax_quotes: true,
 };
 
-function readCsv(bytes: Buffer, isHeader: HeaderTest): Grid | undefined {
-  const delimiter = DELIMITERS.find((delimiter) => {
-    const top = { ...CSV, delimiter, to: HEADER_WITHIN_ROWS, skip_records_with_error: true };
-    return parse(bytes, top).some(isHeader);
-  });
-  if (!delimiter) return undefined;
-  const grid = parse(bytes, { ...CSV, delimiter });
-  const garbled = grid.findIndex((row) => row.some((cell) => cell.includes('\uFFFD')));
-  if (garbled >= 0) {
-    throw new Error(`line ${garbled + 1} is not UTF-8 text. Save it as "CSV UTF-8" or as XLSX`);
-  }
-  return grid;
+function textGrid(bytes: Buffer, delimiter: string): Grid {
+  return {
+    name: delimiter,
+    top: parse(bytes, { ...CSV, delimiter, to: HEADER_WITHIN_ROWS, skip_records_with_error: true }),
+    forEachRow(visit) {
+      let line = 0;
+      // The parser keeps no row for which this returns nothing.
+      const take = (cells: string[]): undefined => {
+        line++;
+        if (cells.some((cell) => cell.includes('\uFFFD'))) {
+          throw new Error(`line ${line} is not UTF-8 text. Save it as "CSV UTF-8" or as XLSX`);
+        }
+        visit(cells, line);
+      };
+      parse(bytes, { ...CSV, delimiter, on_record: take });
+    },
+  };
 }
 
-async function readWorkbook(bytes: Buffer, isHeader: HeaderTest): Promise<Grid | undefined> {
-  const tables = new Map<string, Grid>();
-  for (const sheet of await readSheetNames(bytes)) {
-    const rows = await readXlsxFile(bytes, { sheet });
-    const grid = rows.map((row) => row.map((cell) => String(cell ?? '')));
-    if (grid.slice(0, HEADER_WITHIN_ROWS).some(isHeader)) tables.set(sheet, grid);
-  }
-  if (tables.size > 1) {
-    const names = [...tables.keys()].join(', ');
-    throw new Error(`several sheets hold a list (${names}). Save each as its own file`);
-  }
-  return [...tables.values()][0];
+async function sheetGrid(bytes: Buffer, sheet: string): Promise<Grid> {
+  const rows = (await readXlsxFile(bytes, { sheet })).map((row) =>
+    row.map((cell) => String(cell ?? '')),
+  );
+  return {
+    name: sheet,
+    top: rows.slice(0, HEADER_WITHIN_ROWS),
+    forEachRow: (visit) => rows.forEach((cells, index) => visit(cells, index + 1)),
+  };
 }
 
-/** The file's one table that has such a header, if any. */
-export async function readGrid(file: string, isHeader: HeaderTest): Promise<Grid | undefined> {
-  try {
-    if ((await stat(file)).size > MAX_FILE_MB * 1e6) {
-      throw new Error(`it is larger than ${MAX_FILE_MB} MB. Split it`);
-    }
-    const read = extname(file).toLowerCase() === '.xlsx' ? readWorkbook : readCsv;
-    return await read(await readFile(file), isHeader);
-  } catch (cause) {
-    const { code, message } = cause as NodeJS.ErrnoException;
-    const reason = code === 'ENOENT' ? 'there is no such file' : message;
-    throw new Error(`Cannot read ${file}: ${reason}.`, { cause });
+export async function readGrids(file: string): Promise<Grid[]> {
+  if ((await stat(file)).size > MAX_FILE_MB * 1e6) {
+    throw new Error(`it is larger than ${MAX_FILE_MB} MB. Split it`);
   }
+  const bytes = await readFile(file);
+  if (extname(file).toLowerCase() !== '.xlsx') {
+    return DELIMITERS.map((delimiter) => textGrid(bytes, delimiter));
+  }
+  return Promise.all((await readSheetNames(bytes)).map((sheet) => sheetGrid(bytes, sheet)));
 }

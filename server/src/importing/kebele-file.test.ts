@@ -18,6 +18,7 @@ test.each([
   ['a byte order mark and CRLF', `\uFEFF${PLAIN.replaceAll('\n', '\r\n')}`],
   ['semicolons and a sep line', `sep=;\n${PLAIN.replaceAll(',', ';')}`],
   ['Unicode text', Buffer.from(`\uFEFF${PLAIN.replaceAll(',', '\t')}`, 'utf16le')],
+  ['a title that names two of the columns', `Region,Amhara,Zone,West Gojjam\n${PLAIN}`],
   ['a title, blank rows and a repeated header', `Kebeles\n\n${PLAIN},,,,\n${HEADER}\n`],
   [
     'other headings in another order',
@@ -57,8 +58,14 @@ test('rows that cannot be trusted are skipped by line, with the reason', async (
 });
 
 test.each([
-  ['lacks a column', 'code,name,woreda\nK1,A,W', /headings code, name, woreda, zone, region/],
-  ['has a column twice', `${HEADER},name\n`, /Two columns are headed "name"/],
+  ['lacks a column', 'code,name,woreda\nK1,A,W', /no column headed "zone" or "region"/],
+  [
+    'misspells a heading below a title',
+    'Region:;Amhara\ncode;name;wareda;zone;region',
+    /line 2 has no column headed "woreda"\./,
+  ],
+  ['is empty', '', /headings code, name, woreda, zone, region/],
+  ['has a column twice', `${HEADER},name\n`, /two columns are headed "name"/],
   [
     'is in a legacy encoding',
     Buffer.from(`${HEADER}\nK1,Bé,W,Z,R`, 'latin1'),

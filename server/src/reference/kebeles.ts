@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { referenceKey, type Kebele } from '@cbhi/domain';
+import { createIdSource, referenceKey, type Kebele } from '@cbhi/domain';
 import { chunksOf, inTransaction, insertRows } from '../db';
 import type { Database, KebelesTable, SchemesTable } from '../db';
 
@@ -20,16 +20,21 @@ export function schemeNameKey({ region, zone, woreda }: Woreda): string {
   return JSON.stringify([region, zone, woreda].map(referenceKey));
 }
 
+/** Every scheme's kebeles, each with its woreda, zone and region. */
+export function selectKebeles(db: Database) {
+  return db
+    .selectFrom('kebeles')
+    .innerJoin('schemes', 'schemes.id', 'kebeles.schemeId')
+    .select(['kebeles.id', 'schemeId', 'code', 'name', 'woreda', 'zone', 'region']);
+}
+
 /** By name. */
 export async function loadKebeles(
   db: Database,
   { schemeId, kebeleIds }: { schemeId: string; kebeleIds: readonly string[] },
 ): Promise<Kebele[]> {
   if (kebeleIds.length === 0) return [];
-  const kebeles = await db
-    .selectFrom('kebeles')
-    .innerJoin('schemes', 'schemes.id', 'kebeles.schemeId')
-    .select(['kebeles.id', 'schemeId', 'code', 'name', 'woreda', 'zone', 'region'])
+  const kebeles = await selectKebeles(db)
     .where('schemeId', '=', schemeId)
     .where('kebeles.id', 'in', kebeleIds)
     .orderBy('code')
@@ -59,7 +64,7 @@ async function storeKebeles(trx: Database, kebeles: readonly KebelesTable[]): Pr
   }
 }
 
-/** Adds or renames by code, all or nothing, with a scheme for each new woreda. A code's first row stands. */
+/** Adds or renames by code, all or nothing, with a scheme for each new woreda. No code may come twice. */
 export function addKebeles<Row extends KebeleRow>(
   db: Database,
   rows: readonly Row[],
@@ -86,7 +91,7 @@ export function addKebeles<Row extends KebeleRow>(
     const report = { added: 0, renamed: 0, unchanged: 0 };
     const conflicts: KebeleImport<Row>['conflicts'] = [];
     const changed: KebelesTable[] = [];
-    const seen = new Set<string>();
+    const newId = createIdSource(randomUUID);
     for (const row of rows) {
       const { code, name } = row;
       const nameKey = schemeNameKey(row);
@@ -97,17 +102,14 @@ export function addKebeles<Row extends KebeleRow>(
         continue;
       }
       if (!kebele) {
-        const added = { schemeId: schemeFor(row, nameKey).id, id: randomUUID(), code, name };
-        byCode.set(code, added);
-        changed.push(added);
+        changed.push({ schemeId: schemeFor(row, nameKey).id, id: newId(), code, name });
         report.added++;
-      } else if (kebele.name === name || seen.has(code)) {
+      } else if (kebele.name === name) {
         report.unchanged++;
       } else {
         changed.push({ ...kebele, name });
         report.renamed++;
       }
-      seen.add(code);
     }
 
     await insertRows(trx, 'schemes', newSchemes);
