@@ -60,7 +60,7 @@ test('an import lists what it skips, is safe to repeat, and its codes can be fou
   );
 });
 
-test('a user is added, listed, given a new password and deactivated', async () => {
+test('a user is added, listed, given a new password, deactivated and brought back', async () => {
   const { cbhi, hasPassword } = await setUp();
   await cbhi('users add almaz --name Almaz --kebele K1 K2', 'piped password\r\n');
   expect(await hasPassword('almaz', 'piped password')).toBe(true);
@@ -70,6 +70,8 @@ test('a user is added, listed, given a new password and deactivated', async () =
   const listed = (await cbhi('users list --kebele K1')).out;
   expect(listed).toMatch(/almaz +Almaz +officer +deactivated +Mecha +K\d K\d/);
   expect(listed).not.toContain('Bure');
+  await cbhi('users reactivate almaz');
+  expect((await cbhi('users list')).out).toMatch(/almaz +Almaz +officer +active/);
 });
 
 test('a password typed at a terminal is asked for twice and never shown', async () => {

@@ -1,7 +1,14 @@
 import { LANGUAGES, type Language, type Role } from '@cbhi/domain';
 import { Option, type Command } from 'commander';
 import type { Database, UsersTable } from '../db';
-import { addUser, deactivateUser, findUser, listUsers, resetPassword } from '../users';
+import {
+  addUser,
+  deactivateUser,
+  findUser,
+  listUsers,
+  reactivateUser,
+  resetPassword,
+} from '../users';
 import { generatePassword, readPassword } from './password';
 import { allKebeles, kebeleByCode, woredaName } from './places';
 import { print, printTable, withDatabase, type Shell } from './shell';
@@ -74,10 +81,20 @@ async function list(shell: Shell, db: Database, code?: string): Promise<void> {
   );
 }
 
+async function reactivate(shell: Shell, db: Database, username: string): Promise<void> {
+  const changed = await reactivateUser(db, (await userNamed(db, username)).id);
+  print(
+    shell,
+    changed
+      ? `Reactivated ${username}, who must sign in again, with the same password as before.`
+      : `${username} is already active.`,
+  );
+}
+
 export function addUserCommands(program: Command, shell: Shell): void {
   const users = program
     .command('users')
-    .description('add, list and deactivate users; reset passwords');
+    .description('add, list, deactivate and reactivate users; reset passwords');
 
   users
     .command('add')
@@ -113,6 +130,12 @@ export function addUserCommands(program: Command, shell: Shell): void {
         );
       }),
     );
+
+  users
+    .command('reactivate')
+    .description('let a deactivated user sign in again')
+    .argument('<username>')
+    .action((username: string) => withDatabase(shell, (db) => reactivate(shell, db, username)));
 
   users
     .command('reset-password')

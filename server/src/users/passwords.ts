@@ -1,7 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 import { newSecret } from './secrets';
 
-export const PASSWORD_LENGTH = { min: 8, max: 200 } as const;
+const PASSWORD_LENGTH = { min: 8, max: 200 } as const;
 
 /** OWASP's settings for Argon2id, which is the library's default algorithm. */
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };

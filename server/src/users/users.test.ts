@@ -1,6 +1,14 @@
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer, type TestServer } from '../testing';
-import { addUser, deactivateUser, findCaller, findUser, listUsers, resetPassword } from '.';
+import {
+  addUser,
+  deactivateUser,
+  findCaller,
+  findUser,
+  listUsers,
+  reactivateUser,
+  resetPassword,
+} from '.';
 
 let server: TestServer;
 beforeEach(async () => void (server = await startTestServer()));
@@ -44,6 +52,18 @@ describe('users', () => {
       deactivated: true,
     });
     await expect(server.authorize('officer')).rejects.toThrow('403');
+  });
+
+  it('can sign in again once reactivated, but their earlier tokens stay dead', async () => {
+    const token = await server.token('officer');
+    const caller = () => findCaller(server.db, token, server.clock.now());
+    expect(await reactivateUser(server.db, server.userIds.officer)).toBe(false);
+    expect(await caller()).toBeDefined();
+
+    await deactivateUser(server.db, server.userIds.officer, 0);
+    expect(await reactivateUser(server.db, server.userIds.officer)).toBe(true);
+    expect(await caller()).toBeUndefined();
+    expect((await server.signIn('officer')).user.kebeleIds).toEqual([server.kebeleIds[0]]);
   });
 
   it('lose their tokens and old password at a reset', async () => {

@@ -112,14 +112,39 @@ export async function deactivateUser(db: Database, userId: string, now: number):
   });
 }
 
+async function signOutEverywhere(trx: Database, userId: string): Promise<void> {
+  await trx.deleteFrom('authorizationCodes').where('userId', '=', userId).execute();
+  await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
+}
+
+/**
+ * Returns whether the user was deactivated. The tokens that deactivation left are revoked, or a lost
+ * phone would get its access back too.
+ */
+export async function reactivateUser(db: Database, userId: string): Promise<boolean> {
+  const { schemeId } = await userOrRefusal(db, userId);
+  return inScheme(db, schemeId, async (trx) => {
+    const changed = await trx
+      .updateTable('users')
+      .set({ deactivatedAt: null })
+      .where('id', '=', userId)
+      .where('deactivatedAt', 'is not', null)
+      .returning('id')
+      .executeTakeFirst();
+    if (!changed) return false;
+    await signOutEverywhere(trx, userId);
+    await bumpRevision(trx, schemeId);
+    return true;
+  });
+}
+
 /** Signs the user out everywhere, and lifts a lock-out. */
 export async function resetPassword(db: Database, userId: string, password: string): Promise<void> {
   const { username } = await userOrRefusal(db, userId);
   const passwordHash = await hashPassword(password);
   await inTransaction(db, async (trx) => {
     await trx.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
-    await trx.deleteFrom('authorizationCodes').where('userId', '=', userId).execute();
-    await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
+    await signOutEverywhere(trx, userId);
     await forgetGuesses(trx, username);
   });
 }
