@@ -4,11 +4,11 @@ import { join } from 'node:path';
 import { addisDay, householdRecord, type Period } from '@cbhi/domain';
 import { stringify, type Options } from 'csv-stringify/sync';
 import { readSnapshot, type Database } from '../db';
-import { loadHouseholds } from '../households';
+import { householdsInPeriod } from '../households';
 import { listUsers } from '../users';
 import { SHEETS, type Entry } from './sheets';
 
-const PAGE_SIZE = 200;
+const HOUSEHOLDS_PER_WRITE = 200;
 const CSV: Options = {
   record_delimiter: 'windows',
   escape_formulas: true,
@@ -21,21 +21,6 @@ type PeriodKey = Pick<Period, 'id' | 'schemeId'>;
 export interface ExportedFile {
   file: string;
   rows: number;
-}
-
-async function* idPages(db: Database, schemeId: string): AsyncGenerator<string[]> {
-  for (let after: string | undefined = ''; after !== undefined;) {
-    const page: { id: string }[] = await db
-      .selectFrom('households')
-      .select('id')
-      .where('schemeId', '=', schemeId)
-      .where('id', '>', after)
-      .orderBy('id')
-      .limit(PAGE_SIZE)
-      .execute();
-    if (page.length > 0) yield page.map(({ id }) => id);
-    after = page.at(-1)?.id;
-  }
 }
 
 async function* entryPages(db: Database, period: PeriodKey, now: number): AsyncGenerator<Entry[]> {
@@ -51,14 +36,16 @@ async function* entryPages(db: Database, period: PeriodKey, now: number): AsyncG
     .execute();
   const kebeles = new Map(places.map((kebele) => [kebele.id, kebele]));
 
-  for await (const ids of idPages(db, schemeId)) {
-    yield (await loadHouseholds(db, schemeId, ids)).flatMap((whole) => {
-      const memberships = whole.memberships.filter(({ periodId }) => periodId === period.id);
-      if (memberships.length === 0) return [];
-      const household = householdRecord({ ...whole, memberships }, today, () => null);
-      return { household, kebele: kebeles.get(whole.kebeleId), usernames };
-    });
+  let page: Entry[] = [];
+  for await (const whole of householdsInPeriod(db, schemeId, period.id)) {
+    const memberships = whole.memberships.filter(({ periodId }) => periodId === period.id);
+    const household = householdRecord({ ...whole, memberships }, today, () => null);
+    page.push({ household, kebele: kebeles.get(whole.kebeleId), usernames });
+    if (page.length < HOUSEHOLDS_PER_WRITE) continue;
+    yield page;
+    page = [];
   }
+  yield page;
 }
 
 /** Writes a CSV file for each sheet, a page at a time, all from one moment of the database. */
