@@ -72,6 +72,18 @@ test('a member entered in error is refunded; one who died is not, but their plac
   expect(accountOf(membershipOf(grown(bereaved))).outstanding).toBe(0);
 });
 
+test('whoever fills the place of a later dependent who left is covered only if it was paid for', () => {
+  const refill = (household: Household) =>
+    grown(after(household, aRemoval(household.members[5]!.id, { reason: 'moved' })));
+  const unpaid = refill(grown(family(5)));
+  expect(accountOf(membershipOf(unpaid))).toMatchObject({
+    outstanding: 50_00,
+    uncoveredMemberIds: [unpaid.members[6]!.id],
+  });
+  const paid = refill(grown(family(5, aMembershipPaid(300_00))));
+  expect(accountOf(membershipOf(paid))).toMatchObject({ outstanding: 0, uncoveredMemberIds: [] });
+});
+
 test('through any additions and corrections the premium follows the formula, and cover is never lost', () => {
   const steps = fc.array(fc.option(fc.nat(), { freq: 2 }), { maxLength: 12 });
   const premiumOf = (size: number) => quotePremium(aPeriod(), 'paying', size).total;

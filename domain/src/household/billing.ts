@@ -26,10 +26,26 @@ function rebill(
   return { ...household, memberships };
 }
 
+/**
+ * The later dependent who has left, and whose place one more member would fill, paid for or not.
+ * There is none while the base premium still has room. `memberIds` are the active members before that.
+ */
+function vacatedBy(membership: Membership, memberIds: string[]): string | undefined {
+  const { addedMemberIds, type, basePremium } = membership;
+  const original = memberIds.filter((id) => !addedMemberIds.includes(id));
+  if (quotePremium(membership, type, original.length + 1).total <= basePremium) return undefined;
+  return addedMemberIds.find((id) => !memberIds.includes(id));
+}
+
 /** Charges for a member who has just joined, where the formula asks more for them. */
 export function billAddedMember(household: Household, memberId: string, day: IsoDate): Household {
+  const others = activeMembers(household).flatMap(({ id }) => (id === memberId ? [] : id));
   return rebill(household, day, (membership, memberCount) => {
-    if (unbilled(membership, memberCount) <= 0) return membership;
+    if (unbilled(membership, memberCount) <= 0) {
+      const leaver = vacatedBy(membership, others);
+      const addedMemberIds = membership.addedMemberIds.map((id) => (id === leaver ? memberId : id));
+      return { ...membership, addedMemberIds };
+    }
     // A family that is not covered yet has no cover to protect, so it simply owes more.
     return isSettled(membership)
       ? { ...membership, addedMemberIds: [...membership.addedMemberIds, memberId] }
