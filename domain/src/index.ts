@@ -33,6 +33,5 @@ export * from './wire/packing';
 export * from './wire/record';
 export * from './wire/supervision';
 export { tidyDetails } from './actions/members';
-export type { Cash } from './actions/memberships';
 export * from './household/differences';
 export * from './household/search';

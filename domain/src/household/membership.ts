@@ -74,7 +74,7 @@ export function membershipHistory(household: Household): Membership[] {
   );
 }
 
-/** The membership that the status chip speaks of: the latest, unless an earlier one still covers. */
+/** The membership that the status chip speaks of: the latest that is still running, or else the latest. */
 export function currentMembership(household: Household, today: IsoDate): Membership | undefined {
   const history = membershipHistory(household);
   return history.find((one) => isLive(one) && one.coverageEnd >= today) ?? history[0];

@@ -7,8 +7,8 @@ import { parsePhone } from '../values/phone';
 import { referenceKey } from '../values/references';
 import type { MemberDetails, MembershipType, Relationship } from './model';
 
-export const MAX_AGE = 120;
-export const MIN_SPOUSE_AGE = 15;
+const MAX_AGE = 120;
+const MIN_SPOUSE_AGE = 15;
 
 // Control characters other than tabs and line ends, and halves of surrogate pairs: no database keeps them.
 const UNSTORABLE = /[^\P{Cc}\t\r\n]|\p{Cs}/u;

@@ -1,6 +1,7 @@
 import type { Database } from '../db';
 import { buildApp, type AppOptions } from '../http/app';
-import { listen, type Settings } from '../settings';
+import type { Settings } from '../settings';
+import { listen } from './listen';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
 /** A phone on a weak signal must not hold up a stop. It sends again what was cut off. */
