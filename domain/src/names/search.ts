@@ -1,6 +1,6 @@
 import { remember } from './remember';
 import { foldSpelling, isGeez, romanize, SOFT_K } from './romanize';
-import { lowerCaseWords } from './typed';
+import { foldCase, wordsOf } from './typed';
 
 /** Keeps a script that we cannot sound out searchable, letter by letter. */
 function standInLetter(letter: string): string {
@@ -44,19 +44,19 @@ function distinct(keys: string[]): string[] {
 const MIN_BORROWED_LETTERS = 7;
 
 const termsOfWord = remember((word) => {
-  const roman = romanize(word);
+  const roman = romanize(foldCase(word));
   const mayBeBorrowed = !isGeez(word) && roman.length >= MIN_BORROWED_LETTERS;
   return distinct([roman, ...(mayBeBorrowed ? borrowedReadings(roman) : [])].flatMap(keysOf));
 });
 
 /** What a name is found by: lower-case ASCII terms, to be stored joined by spaces. */
 export function searchTerms(name: string): string[] {
-  return distinct(lowerCaseWords(name).flatMap(termsOfWord));
+  return distinct(wordsOf(name).flatMap(termsOfWord));
 }
 
 /** How a word that is still being typed may be meant. */
 function readingsOf(word: string): string[] {
-  const roman = romanize(word);
+  const roman = romanize(foldCase(word));
   // Ge'ez keyboards show a letter in its first or sixth order until its vowel is chosen.
   if (isGeez(word)) return [roman, roman.replace(/(.)e$|(h)a$/, '$1$2')];
   // A last t or g may be half of ts or gn.
@@ -69,7 +69,7 @@ function readingsOf(word: string): string[] {
  * its stored terms.
  */
 export function searchPrefixes(typed: string): string[][] {
-  return lowerCaseWords(typed)
+  return wordsOf(typed)
     .map((word) => distinct(readingsOf(word).flatMap(keysOf)))
     .filter((prefixes) => prefixes.length > 0);
 }

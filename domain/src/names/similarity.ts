@@ -1,11 +1,10 @@
 import { UNRELATED } from './spelling-cost';
-import { lowerCaseWords } from './typed';
+import { wordsOf } from './typed';
 import { endInOtherVowels, nearlyCovers, readWord, wordCost, type Word } from './word';
 
 export interface Name {
-  /** Without case and spaces. */
-  compact: string;
   words: Word[];
+  letterCount: number;
   /** The first word's, kept here for dismissing most pairs at once. */
   opening: number;
 }
@@ -18,9 +17,13 @@ const BEST_INEXACT_SCORE = 0.98;
 const SCORE_PER_COST = 0.02;
 
 export function readName(fullName: string): Name {
-  const typed = lowerCaseWords(fullName);
-  const words = typed.map(readWord);
-  return { compact: typed.join(''), words, opening: words[0]?.opening ?? 0 };
+  const words = wordsOf(fullName).map(readWord);
+  const letterCount = words.reduce((count, word) => count + word.typed.length, 0);
+  return { words, letterCount, opening: words[0]?.opening ?? 0 };
+}
+
+function withoutSpaces({ words }: Name): string {
+  return words.map((word) => word.typed).join('');
 }
 
 /** The cost of reading two words as one compound name (Gebre Mariam, Gebremariam). */
@@ -68,7 +71,7 @@ function areSiblings([ownA, ...restA]: Word[], [ownB, ...restB]: Word[]): boolea
 
 export function compareNames(a: Name, b: Name): number {
   if ((a.opening & b.opening) === 0) return 0;
-  if (a.compact === b.compact) return 1;
+  if (a.letterCount === b.letterCount && withoutSpaces(a) === withoutSpaces(b)) return 1;
   const cost = remainingCost(a.words, b.words, 0, 0, 0);
   if (cost > MAX_NAME_COST || areSiblings(a.words, b.words)) return 0;
   return Math.round((BEST_INEXACT_SCORE - cost * SCORE_PER_COST) * 100) / 100;

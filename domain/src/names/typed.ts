@@ -2,6 +2,7 @@ export type NameProblem = 'name_length' | 'name_letters' | 'name_abbreviated';
 
 const MIN_LENGTH = 2;
 const MAX_LENGTH = 80;
+const SPACING = /[\s፡\u200b]+/g;
 /** Afaan Oromo writes its glottal stop with an apostrophe (Ka'o), which keyboards type variously. */
 const WORD = /^\p{L}[\p{L}\p{M}]*(?:['‘’`´′]\p{L}[\p{L}\p{M}]*)*$/u;
 /** G/Mariam, ገ/ማርያም, W/ro and G. Mariam. */
@@ -9,10 +10,7 @@ const ABBREVIATION = /[\p{L}\p{M}] ?[/\\]|(?:^| )\p{L}{1,3}\./u;
 
 /** The name as it is stored: what was typed, with its spacing put in order. */
 export function tidyName(typed: string): string {
-  return typed
-    .replace(/[\s፡\u200b]+/g, ' ')
-    .trim()
-    .normalize('NFC');
+  return typed.replace(SPACING, ' ').trim().normalize('NFC');
 }
 
 export function nameProblem(typed: string): NameProblem | null {
@@ -28,7 +26,11 @@ export function offeredChildSurname(father: string): string {
   return tidyName(father).split(' ').slice(0, 2).join(' ');
 }
 
-export function lowerCaseWords(name: string): string[] {
-  const tidy = tidyName(name).toLowerCase();
-  return tidy === '' ? [] : tidy.split(' ');
+export function wordsOf(name: string): string[] {
+  return name.split(SPACING).filter((word) => word !== '');
+}
+
+/** One spelling for a word however its case and accents were typed. */
+export function foldCase(word: string): string {
+  return word.normalize('NFC').toLowerCase();
 }

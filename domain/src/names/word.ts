@@ -2,6 +2,7 @@ import { remember } from './remember';
 import { foldSpelling, isGeez, romanize } from './romanize';
 import { isOneSlipApart } from './slip';
 import { numberLetters, spellingCost, startingLetters, UNRELATED } from './spelling-cost';
+import { foldCase } from './typed';
 
 /** One part of a name, prepared for comparing. */
 export interface Word {
@@ -32,7 +33,8 @@ function readQubee(roman: string): string {
   return /([aeiou])\1/.test(roman) ? roman.replace(/([^a])a(?=[^a])/g, '$1e') : roman;
 }
 
-export const readWord = remember((typed): Word => {
+export const readWord = remember((word): Word => {
+  const typed = foldCase(word);
   const geez = isGeez(typed);
   const sound = foldSpelling(geez ? romanize(typed) : readQubee(romanize(typed)));
   const consonants = letterBits(sound.replace(/[aeiouəyhχ]/g, ''));

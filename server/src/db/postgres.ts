@@ -1,10 +1,17 @@
-import { PostgresDialect, type Dialect } from 'kysely';
+import { PostgresDialect, type Dialect, type QueryCompiler } from 'kysely';
 import pg from 'pg';
+import { PostgresListCompiler } from './lists';
 
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 20_000;
 /** A process that hangs inside a transaction would otherwise hold its scheme's lock for ever. */
 const IDLE_IN_TRANSACTION_MS = 60_000;
+
+class ServerDialect extends PostgresDialect {
+  override createQueryCompiler(): QueryCompiler {
+    return new PostgresListCompiler();
+  }
+}
 
 export function postgresDialect(url: string): Dialect {
   // Counts and sums of santim are far below 2^53.
@@ -23,5 +30,5 @@ export function postgresDialect(url: string): Dialect {
   const ignore = (): void => {};
   pool.on('error', ignore);
   pool.on('connect', (client) => client.on('error', ignore));
-  return new PostgresDialect({ pool });
+  return new ServerDialect({ pool });
 }

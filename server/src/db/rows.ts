@@ -1,11 +1,11 @@
-import type { InsertObject } from 'kysely';
-import type { Database } from './database';
+import type { CompiledQuery, InsertObject } from 'kysely';
+import { isPostgres, type Database } from './database';
 import type { Tables } from './tables';
 
-/** Well under SQLite's 32,766 and PostgreSQL's 65,535. */
-export const MAX_PARAMETERS = 10_000;
+/** Well under PostgreSQL's 65,535. */
+const MAX_PARAMETERS = 10_000;
 
-export function chunksOf<T>(items: readonly T[], size: number = MAX_PARAMETERS): T[][] {
+export function chunksOf<T>(items: readonly T[], size: number): T[][] {
   const chunks: T[][] = [];
   for (let start = 0; start < items.length; start += size) {
     chunks.push(items.slice(start, start + size));
@@ -13,19 +13,33 @@ export function chunksOf<T>(items: readonly T[], size: number = MAX_PARAMETERS):
   return chunks;
 }
 
-/** Any number of rows, none included. It is atomic only inside a transaction. */
+/**
+ * Any number of rows, none included. It is atomic only inside a transaction. With `skipExisting`, a
+ * row that would break a unique index is left out.
+ */
 export async function insertRows<Table extends keyof Tables>(
   db: Database,
   table: Table,
   rows: readonly Tables[Table][],
+  { skipExisting = false } = {},
 ): Promise<void> {
   const [first] = rows;
   if (!first) return;
-  const rowsPerStatement = Math.floor(MAX_PARAMETERS / Object.keys(first).length);
-  for (const chunk of chunksOf(rows, rowsPerStatement)) {
-    await db
+  const columns = Object.keys(first) as (keyof Tables[Table])[];
+  const compile = (rowCount: number): CompiledQuery =>
+    db
       .insertInto(table)
-      .values(chunk as unknown as InsertObject<Tables, Table>[])
-      .execute();
+      .values(Array<InsertObject<Tables, Table>>(rowCount).fill(first as never))
+      .$if(skipExisting, (insert) => insert.onConflict((conflict) => conflict.doNothing()))
+      .compile();
+
+  // PostgreSQL's cost is in round trips, and SQLite's in preparing long statements.
+  const rowsPerStatement = isPostgres(db) ? Math.floor(MAX_PARAMETERS / columns.length) : 1;
+  let query: CompiledQuery | undefined;
+  for (const chunk of chunksOf(rows, rowsPerStatement)) {
+    const parameters: unknown[] = [];
+    for (const row of chunk) for (const column of columns) parameters.push(row[column]);
+    if (query?.parameters.length !== parameters.length) query = compile(chunk.length);
+    await db.executeQuery({ ...query, parameters });
   }
 }

@@ -3,11 +3,23 @@ import { dirname } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
-import type { DatabaseConnection, Dialect, Driver, TransactionSettings } from 'kysely';
+import type {
+  DatabaseConnection,
+  Dialect,
+  Driver,
+  QueryCompiler,
+  SqliteDatabase,
+  SqliteStatement,
+  TransactionSettings,
+} from 'kysely';
+import { LruMap } from 'toad-cache';
+import { SqliteListCompiler } from './lists';
+import { nameCells } from './results';
 
 const BUSY_TIMEOUT_MS = 15_000;
 const WAL_ATTEMPTS = 50;
 const WAL_RETRY_MS = 100;
+const KEPT_STATEMENTS = 200;
 
 /** A deferred transaction that later writes fails at once if another process wrote first. */
 class ImmediateDriver extends SqliteDriver {
@@ -20,14 +32,48 @@ class ImmediateDriver extends SqliteDriver {
   }
 }
 
-class ImmediateDialect extends SqliteDialect {
-  constructor(private readonly database: Sqlite.Database) {
+class FileDialect extends SqliteDialect {
+  constructor(private readonly database: SqliteDatabase) {
     super({ database });
   }
 
   override createDriver(): Driver {
     return new ImmediateDriver({ database: this.database });
   }
+
+  override createQueryCompiler(): QueryCompiler {
+    return new SqliteListCompiler();
+  }
+}
+
+/** better-sqlite3 makes arrays in half the time that it takes to make objects. */
+function prepare(database: Sqlite.Database, source: string): SqliteStatement {
+  const statement = database.prepare<unknown[], unknown[]>(source);
+  return {
+    reader: statement.reader,
+    run: (parameters) => statement.run(parameters),
+    iterate: (parameters) => statement.raw(false).iterate(parameters),
+    all(parameters) {
+      const rows = statement.raw().all(parameters);
+      return nameCells(
+        statement.columns().map((column) => column.name),
+        rows,
+      );
+    },
+  };
+}
+
+/** A statement that is not kept holds memory that the garbage collector cannot see, and is slow to free. */
+function keepingStatements(database: Sqlite.Database): SqliteDatabase {
+  const kept = new LruMap<SqliteStatement>(KEPT_STATEMENTS);
+  return {
+    close: () => database.close(),
+    prepare(source) {
+      const statement = kept.get(source) ?? prepare(database, source);
+      kept.set(source, statement);
+      return statement;
+    },
+  };
 }
 
 /** SQLite skips the busy timeout when two processes switch a new file to WAL at once. */
@@ -54,5 +100,5 @@ export async function sqliteDialect(file: string): Promise<Dialect> {
   // WAL alone does not flush each commit, and an acknowledged item must survive a power cut.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
-  return new ImmediateDialect(database);
+  return new FileDialect(keepingStatements(database));
 }

@@ -9,10 +9,9 @@ import {
   type Member,
   type Person,
 } from '@cbhi/domain';
-import { chunksOf, type Database, type DuplicateFlagsTable } from '../db';
+import { insertRows, type Database, type DuplicateFlagsTable } from '../db';
 
 const MAX_FLAGS_PER_MEMBER = 5;
-const FLAGS_PER_STATEMENT = 500;
 
 type Candidate = Person & { id: string };
 
@@ -104,11 +103,5 @@ export async function flagDuplicates(
       index.add(member);
     }
   }
-  for (const chunk of chunksOf(flags, FLAGS_PER_STATEMENT)) {
-    await trx
-      .insertInto('duplicateFlags')
-      .values(chunk)
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  }
+  await insertRows(trx, 'duplicateFlags', flags, { skipExisting: true });
 }

@@ -26,46 +26,54 @@ export async function withChildren(
   schemeId: string,
   rows: HouseholdRow[],
 ): Promise<Household[]> {
+  if (rows.length === 0) return [];
   const households = new Map(
     rows.map((row): [string, Household] => [row.id, { ...row, members: [], memberships: [] }]),
   );
-  for (const ids of chunksOf([...households.keys()])) {
-    const members = await db
-      .selectFrom('members')
-      .select(MEMBER_COLUMNS)
-      .where('schemeId', '=', schemeId)
-      .where('householdId', 'in', ids)
-      .execute();
-    for (const { householdId, position, ...member } of members) {
-      (households.get(householdId) as Household).members[position] = {
-        ...member,
-        dobEstimated: member.dobEstimated === 1,
-      };
-    }
+  const ids = [...households.keys()];
+  const members = await db
+    .selectFrom('members')
+    .select(MEMBER_COLUMNS)
+    .where('schemeId', '=', schemeId)
+    .where('householdId', 'in', ids)
+    .execute();
+  for (const row of members) {
+    // Spelt out, since a rest pattern would take as long as the query.
+    (households.get(row.householdId) as Household).members[row.position] = {
+      id: row.id,
+      fullName: row.fullName,
+      sex: row.sex,
+      dateOfBirth: row.dateOfBirth,
+      dobEstimated: row.dobEstimated === 1,
+      relationship: row.relationship,
+      phone: row.phone,
+      removedReason: row.removedReason,
+      mergedInto: row.mergedInto,
+    };
+  }
 
-    const memberships = new Map<string, Membership>();
-    const membershipRows = await db
-      .selectFrom('memberships')
-      .selectAll()
-      .where('schemeId', '=', schemeId)
-      .where('householdId', 'in', ids)
-      .execute();
-    for (const { schemeId: _schemeId, householdId, position, ...row } of membershipRows) {
-      const addedMemberIds = row.addedMemberIds === '' ? [] : row.addedMemberIds.split(' ');
-      const membership = { ...row, addedMemberIds, late: row.late === 1, payments: [] };
-      memberships.set(row.id, membership);
-      (households.get(householdId) as Household).memberships[position] = membership;
-    }
+  const memberships = new Map<string, Membership>();
+  const membershipRows = await db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('schemeId', '=', schemeId)
+    .where('householdId', 'in', ids)
+    .execute();
+  for (const { schemeId: _schemeId, householdId, position, ...row } of membershipRows) {
+    const addedMemberIds = row.addedMemberIds === '' ? [] : row.addedMemberIds.split(' ');
+    const membership = { ...row, addedMemberIds, late: row.late === 1, payments: [] };
+    memberships.set(row.id, membership);
+    (households.get(householdId) as Household).memberships[position] = membership;
+  }
 
-    const payments = await db
-      .selectFrom('payments')
-      .select(PAYMENT_COLUMNS)
-      .where('schemeId', '=', schemeId)
-      .where('householdId', 'in', ids)
-      .execute();
-    for (const { membershipId, position, ...payment } of payments) {
-      (memberships.get(membershipId) as Membership).payments[position] = payment;
-    }
+  const payments = await db
+    .selectFrom('payments')
+    .select(PAYMENT_COLUMNS)
+    .where('schemeId', '=', schemeId)
+    .where('householdId', 'in', ids)
+    .execute();
+  for (const { membershipId, position, ...payment } of payments) {
+    (memberships.get(membershipId) as Membership).payments[position] = payment;
   }
   return [...households.values()];
 }
@@ -76,17 +84,12 @@ export async function loadHouseholds(
   schemeId: string,
   ids: readonly string[],
 ): Promise<Household[]> {
-  const rows: HouseholdRow[] = [];
-  for (const chunk of chunksOf([...new Set(ids)])) {
-    rows.push(
-      ...(await db
-        .selectFrom('households')
-        .select(HOUSEHOLD_COLUMNS)
-        .where('schemeId', '=', schemeId)
-        .where('id', 'in', chunk)
-        .execute()),
-    );
-  }
+  const rows = await db
+    .selectFrom('households')
+    .select(HOUSEHOLD_COLUMNS)
+    .where('schemeId', '=', schemeId)
+    .where('id', 'in', ids)
+    .execute();
   return withChildren(db, schemeId, rows);
 }
 
@@ -98,15 +101,13 @@ export async function loadOwners(
 ): Promise<Household[]> {
   let wanted = [...recordIds];
   for (const table of ['members', 'memberships', 'payments'] as const) {
-    for (const ids of chunksOf(recordIds)) {
-      const rows = await db
-        .selectFrom(table)
-        .select('householdId')
-        .where('schemeId', '=', schemeId)
-        .where('id', 'in', ids)
-        .execute();
-      wanted.push(...rows.map((row) => row.householdId));
-    }
+    const rows = await db
+      .selectFrom(table)
+      .select('householdId')
+      .where('schemeId', '=', schemeId)
+      .where('id', 'in', recordIds)
+      .execute();
+    wanted = wanted.concat(rows.map((row) => row.householdId));
   }
   const owners = new Map<string, Household>();
   while (wanted.length > 0) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { referenceKey, toInstant, type Change, type Household } from '@cbhi/domain';
-import { chunksOf, insertRows, type Database, type SchemesTable, type Tables } from '../db';
+import { insertRows, type Database, type SchemesTable, type Tables } from '../db';
 
 const CHILD_TABLES = ['members', 'memberships', 'payments'] as const;
 type Children = { [Table in (typeof CHILD_TABLES)[number]]: Tables[Table][] };
@@ -81,8 +81,13 @@ export async function saveHouseholds(
       (row) => !stored.has(row.id) || stored.get(row.id) !== JSON.stringify(row),
     );
     // Rewritten all at once, since a row-by-row update could trip a unique index half way.
-    for (const ids of chunksOf(differing.map((row) => row.id).filter((id) => stored.has(id)))) {
-      await trx.deleteFrom(table).where('schemeId', '=', schemeId).where('id', 'in', ids).execute();
+    const outdatedIds = differing.map((row) => row.id).filter((id) => stored.has(id));
+    if (outdatedIds.length > 0) {
+      await trx
+        .deleteFrom(table)
+        .where('schemeId', '=', schemeId)
+        .where('id', 'in', outdatedIds)
+        .execute();
     }
     await insertRows(trx, table, differing);
   }

@@ -44,7 +44,7 @@ export async function loadKebeles(
 
 async function storeKebeles(trx: Database, kebeles: readonly KebelesTable[]): Promise<void> {
   // Sorted, so that two imports take the schemes' locks in one order.
-  for (const schemeIds of chunksOf([...new Set(kebeles.map((one) => one.schemeId))].sort())) {
+  for (const schemeIds of chunksOf([...new Set(kebeles.map((one) => one.schemeId))].sort(), 2000)) {
     await trx
       .updateTable('schemes')
       .set((eb) => ({ sequence: eb('sequence', '+', 1), revision: eb('revision', '+', 1) }))

@@ -19,12 +19,13 @@ export class Journal {
   }
 
   static async open(db: Database, owner: ItemOwner, ids: string[]): Promise<Journal> {
-    const query = db
+    const rows = await db
       .selectFrom('syncItems')
       .selectAll()
       .where('schemeId', '=', owner.schemeId)
-      .where('userId', '=', owner.userId);
-    const rows = ids.length === 0 ? [] : await query.where('id', 'in', ids).execute();
+      .where('userId', '=', owner.userId)
+      .where('id', 'in', ids)
+      .execute();
     return new Journal(owner, new Map(rows.map((row) => [row.id, row])));
   }
 

@@ -26,29 +26,23 @@ export async function openLedger(
   const receiptKeys = actions
     .map((action) => referenceKey(cashOf(action)?.receiptNumber ?? ''))
     .filter((key) => key !== '' && textProblem(key, Infinity) === null);
-  const receipts =
-    receiptKeys.length === 0
-      ? []
-      : await trx
-          .selectFrom('payments')
-          .select(['periodId', 'receiptKey'])
-          .where('schemeId', '=', schemeId)
-          .where('receiptKey', 'in', receiptKeys)
-          .where('voidReason', 'is', null)
-          .execute();
+  const receipts = await trx
+    .selectFrom('payments')
+    .select(['periodId', 'receiptKey'])
+    .where('schemeId', '=', schemeId)
+    .where('receiptKey', 'in', receiptKeys)
+    .where('voidReason', 'is', null)
+    .execute();
 
   const numbers = actions.flatMap((action) =>
     action.kind === 'enroll' ? [action.payload.temporaryNumber] : [],
   );
-  const taken =
-    numbers.length === 0
-      ? []
-      : await trx
-          .selectFrom('households')
-          .select('temporaryNumber')
-          .where('schemeId', '=', schemeId)
-          .where('temporaryNumber', 'in', numbers)
-          .execute();
+  const taken = await trx
+    .selectFrom('households')
+    .select('temporaryNumber')
+    .where('schemeId', '=', schemeId)
+    .where('temporaryNumber', 'in', numbers)
+    .execute();
 
   return {
     ledger: new Ledger(
