@@ -42,3 +42,27 @@ test('a table whose columns differ in length is refused', () => {
   packed.members.fullName.pop();
   expect(packedHouseholdsSchema.safeParse(packed).success).toBe(false);
 });
+
+test('members that the request sent are left out only if the server holds them just so', () => {
+  const sentAs = fc.oneof(
+    fc.constant((held) => held),
+    fc.constant((held) => held.slice(1)),
+    fc.constant((held) => [...held].reverse()),
+    members.map((other) => (held) => held.map((member) => ({ ...other, id: member.id }))),
+  );
+  fc.assert(
+    fc.property(fc.array(fc.tuple(households, sentAs), { maxLength: 5 }), (pairs) => {
+      const held = pairs.map(([household]) => household);
+      const sent = new Map(pairs.map(([{ id, members }, as]) => [id, as(members)]));
+      expect(unpackHouseholds(packHouseholds(held, sent), sent)).toEqual(held);
+    }),
+    { seed: 1, numRuns: 100 },
+  );
+});
+
+test('a page that leaves out members which were not sent is a bad reply', () => {
+  const household = aHousehold();
+  const packed = packHouseholds([household], new Map([[household.id, household.members]]));
+  expect(packed.members.id).toEqual([]);
+  expect(() => unpackHouseholds(packed)).toThrow('bad_reply');
+});

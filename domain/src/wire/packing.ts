@@ -6,7 +6,10 @@ import {
   REMOVAL_REASONS,
   SEXES,
   type Household,
+  type Member,
 } from '../household/model';
+import { ApiError } from './client';
+import { NONE_SENT, type SentMembers } from './sentMembers';
 
 const text = z.array(z.string());
 const optionalText = z.array(z.string().nullable());
@@ -38,6 +41,8 @@ const tables = {
     updatedAt: text,
     version: whole,
     mergedInto: optionalText,
+    /** The members are left out, being just as the request enrolled them. */
+    membersAsSent: flag,
     members: whole,
     memberships: whole,
   }),
@@ -100,7 +105,21 @@ function columnsOf(table: TableName): string[] {
   return Object.keys(tables[table].shape);
 }
 
-export function packHouseholds(households: readonly Household[]): PackedHouseholds {
+const MEMBER_FIELDS = columnsOf('members') as (keyof Member)[];
+
+function areSame(members: Member[], others: Member[] | undefined): boolean {
+  return (
+    members.length === others?.length &&
+    members.every((member, at) =>
+      MEMBER_FIELDS.every((field) => member[field] === others[at]?.[field]),
+    )
+  );
+}
+
+export function packHouseholds(
+  households: readonly Household[],
+  sent: SentMembers = NONE_SENT,
+): PackedHouseholds {
   const packed: Partial<Record<TableName, Record<string, unknown[]>>> = {};
   const pack = (table: TableName, rows: Row[]): void => {
     const columns: Record<string, unknown[]> = (packed[table] = {});
@@ -110,15 +129,26 @@ export function packHouseholds(households: readonly Household[]): PackedHousehol
       if (isTable(column)) pack(column, (cells as Row[][]).flat());
     }
   };
-  pack('households', households as unknown as Row[]);
+  pack(
+    'households',
+    households.map((household) => {
+      const membersAsSent = areSame(household.members, sent.get(household.id));
+      return { ...household, membersAsSent, members: membersAsSent ? [] : household.members };
+    }),
+  );
   return packed as PackedHouseholds;
 }
 
-export function unpackHouseholds(packed: PackedHouseholds): Household[] {
+export function unpackHouseholds(
+  packed: PackedHouseholds,
+  sent: SentMembers = NONE_SENT,
+): Household[] {
   const unpack = (table: TableName): Row[] => {
     const columns = packed[table] as Record<string, unknown[]>;
-    const rows = packed[table].id.map((): Row => ({}));
-    for (const column of columnsOf(table)) {
+    const fields = columnsOf(table).filter((column) => column !== 'membersAsSent');
+    const blank: Row = Object.fromEntries(fields.map((field) => [field, null]));
+    const rows = packed[table].id.map((): Row => ({ ...blank }));
+    for (const column of fields) {
       const cells = columns[column] as unknown[];
       const children = isTable(column) ? unpack(column) : null;
       let next = 0;
@@ -130,5 +160,10 @@ export function unpackHouseholds(packed: PackedHouseholds): Household[] {
     }
     return rows;
   };
-  return unpack('households') as unknown as Household[];
+  return (unpack('households') as unknown as Household[]).map((household, at) => {
+    if (!packed.households.membersAsSent[at]) return household;
+    const members = sent.get(household.id);
+    if (!members) throw new ApiError('bad_reply');
+    return { ...household, members };
+  });
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, LIMITS, makeItem, toInstant, unpackHouseholds } from '@cbhi/domain';
+import { DAY_MS, LIMITS, makeItem, toInstant, membersSentIn, unpackHouseholds } from '@cbhi/domain';
 import { FakeApi, paidEnrollmentItem } from '@cbhi/domain/testing';
 import { startTestServer, TEST_START } from '@cbhi/server/testing';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
@@ -103,10 +103,13 @@ describe.each([
   });
 
   test('sends reference data and pages once, and then nothing while idle', async () => {
-    const first = await api.sync(token, { items: [enrollment('R-1')], revision: 0, cursors: {} });
+    const items = [enrollment('R-1')];
+    const first = await api.sync(token, { items, revision: 0, cursors: {} });
     expect(first.reference.kebeles.map(({ id }) => id)).toEqual([kebeleId]);
     expect(first.reference.periods).toContainEqual(subject.period);
-    expect(unpackHouseholds(first.pages[0].households)).toHaveLength(1);
+    expect(unpackHouseholds(first.pages[0].households, membersSentIn(items))).toEqual(
+      await pullAll(),
+    );
     const { epoch, revision } = first;
     const cursors = { [kebeleId]: first.pages[0].cursor };
     const idle = await api.sync(token, { items: [], epoch, revision, cursors });

@@ -1,7 +1,7 @@
-import { clockAtContact, type KebelePage, type SyncReply } from '@cbhi/domain';
+import { clockAtContact, membersSentIn, type SyncReply } from '@cbhi/domain';
 import type { Sql } from '../database/connection';
 import { readFacts, writeFacts, type Facts } from '../database/facts';
-import { receive, releaseFormerKebeles, startEpoch } from './inbox';
+import { openPage, receive, releaseFormerKebeles, startEpoch, type Page } from './inbox';
 import type { Link } from './link';
 import { recordAttempt, recordResults, type Batch } from './outbox';
 
@@ -10,7 +10,7 @@ export interface Exchange {
   restored: boolean;
   unanswered: number;
   /** The first page, not stored yet, of each kebele that has more to pull. */
-  behind: KebelePage[];
+  behind: Page[];
 }
 
 function factsIn(reply: SyncReply, known: Facts): Partial<Facts> {
@@ -41,9 +41,11 @@ async function takeReply(
 
   const unanswered = await recordResults(sql, batch.entries, reply.results, serverTime);
   await recordAttempt(sql, unanswered, 'bad_reply');
-  const behind = (reply.pages ?? []).filter((page) => page.more);
+  const sent = membersSentIn(batch.items);
+  const pages = (reply.pages ?? []).map((page) => openPage(page, sent));
+  const behind = pages.filter((page) => page.more);
   await receive(sql, device.userId, facts, {
-    pages: (reply.pages ?? []).filter((page) => !page.more),
+    pages: pages.filter((page) => !page.more),
     currentKebeleIds: reply.pages
       ? facts.profile.kebeleIds.filter((id) => !behind.some((page) => page.kebeleId === id))
       : [],

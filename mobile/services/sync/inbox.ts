@@ -1,4 +1,10 @@
-import { DAY_MS, unpackHouseholds, type Household, type KebelePage } from '@cbhi/domain';
+import {
+  DAY_MS,
+  unpackHouseholds,
+  type Household,
+  type KebelePage,
+  type SentMembers,
+} from '@cbhi/domain';
 import { IN_LIST, type Sql } from '../database/connection';
 import { writeFacts, type Facts } from '../database/facts';
 import { forgetServerCopies, rebuildHouseholds } from '../database/households';
@@ -8,8 +14,14 @@ import { UNSYNCED } from '../database/queue';
 /** Acknowledged items are kept this long, to be sent again if a restore loses them. */
 const RETENTION_MS = 90 * DAY_MS;
 
+export type Page = Omit<KebelePage, 'households'> & { households: Household[] };
+
+export function openPage(page: KebelePage, sent?: SentMembers): Page {
+  return { ...page, households: unpackHouseholds(page.households, sent) };
+}
+
 export interface Arrival {
-  pages: KebelePage[];
+  pages: Page[];
   /** Kebeles of which the phone now has everything, its own accepted work included. */
   currentKebeleIds: string[];
   /** Households whose queue entries changed. */
@@ -63,7 +75,7 @@ export async function receive(
   }
   if (pages.length > 0) await writeFacts(sql, { pulls });
 
-  const pulled = pages.flatMap((page) => unpackHouseholds(page.households));
+  const pulled = pages.flatMap((page) => page.households);
   const changedIds = [
     ...arrival.changedIds,
     ...(await settle(sql, 'kebeleId', currentKebeleIds)),

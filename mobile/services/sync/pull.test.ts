@@ -47,6 +47,22 @@ test('field case 10: a broken first pull of 2,000 households resumes, and each a
   expect((await readWorkspace(phone)).pulls[kebeleId]).toMatchObject({ complete: true });
 });
 
+test('the reply to an enrollment carries back only the members that the server changed', async () => {
+  const { phone, colleague } = await startField();
+  await enroll(phone, { members: [memberInput({ fullName: 'Almaz Tesfaye' })] });
+  await enroll(phone, { members: [memberInput({ fullName: 'Hirut  Bekele' })] });
+  const pages = [];
+  await syncThrough(phone, (real) => ({
+    sync: async (...request) => {
+      const reply = await real.sync(...request);
+      pages.push(...reply.pages);
+      return reply;
+    },
+  }));
+  expect(pages.flatMap((page) => page.households.members.fullName)).toEqual(['Hirut Bekele']);
+  expect(await find(phone)).toEqual(await find(await colleague()));
+});
+
 test.each(['ጸሀይ', 'Tsehay', '+251 91 123 4567'])(
   'field case 16: a search for %s finds ፀሐይ on another phone',
   async (typed) => {

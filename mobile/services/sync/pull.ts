@@ -1,9 +1,9 @@
-import { ApiError, type KebelePage } from '@cbhi/domain';
+import { ApiError } from '@cbhi/domain';
 import { readFacts } from '../database/facts';
-import { receive } from './inbox';
+import { openPage, receive, type Page } from './inbox';
 import type { Link } from './link';
 
-async function store({ device }: Link, page: KebelePage): Promise<void> {
+async function store({ device }: Link, page: Page): Promise<void> {
   // Lets the request for the next page leave before this thread gets busy.
   await new Promise((resolve) => setTimeout(resolve));
   const currentKebeleIds = page.more ? [] : [page.kebeleId];
@@ -17,7 +17,7 @@ async function store({ device }: Link, page: KebelePage): Promise<void> {
 }
 
 /** Stores a kebele's first page and pulls the rest. Each travels while the one before it is being stored. */
-export async function pullKebele(link: Link, firstPage: KebelePage): Promise<void> {
+export async function pullKebele(link: Link, firstPage: Page): Promise<void> {
   const { device, api, token } = link;
   const { epoch } = await device.db.read(readFacts);
   let page = firstPage;
@@ -29,7 +29,7 @@ export async function pullKebele(link: Link, firstPage: KebelePage): Promise<voi
     await stored;
     const next = await fetched;
     if (next.epoch !== epoch) throw new ApiError('bad_reply');
-    page = { ...next, kebeleId: page.kebeleId };
+    page = openPage({ ...next, kebeleId: page.kebeleId });
   }
   await store(link, page);
 }

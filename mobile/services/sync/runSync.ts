@@ -1,8 +1,8 @@
-import { ApiError, LIMITS, type KebelePage, type Problem } from '@cbhi/domain';
+import { ApiError, LIMITS, type Problem } from '@cbhi/domain';
 import { readFacts, writeFacts } from '../database/facts';
 import { ORPHANED, removePhotos } from '../database/photos';
 import { exchange } from './exchange';
-import { pruneAcknowledged } from './inbox';
+import { pruneAcknowledged, type Page } from './inbox';
 import type { Link } from './link';
 import { recordAttempt, restartAttempts, takeBatch, type Batch } from './outbox';
 import { pullKebele } from './pull';
@@ -34,11 +34,11 @@ async function chargeAttempt({ device }: Link, batch: Batch, { problem }: ApiErr
 }
 
 /** Sends every item that is ready, at most once each. */
-async function push(link: Link): Promise<{ behind: KebelePage[]; unanswered: number }> {
+async function push(link: Link): Promise<{ behind: Page[]; unanswered: number }> {
   const tried = new Set<string>();
   let size: number = LIMITS.batchItems;
   let unanswered = 0;
-  let behind: KebelePage[] | undefined;
+  let behind: Page[] | undefined;
   for (;;) {
     const batch = await link.device.db.writeQuietly((sql) => takeBatch(sql, size, tried));
     if (behind && batch.entries.length === 0) return { behind, unanswered };

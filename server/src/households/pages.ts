@@ -1,4 +1,4 @@
-import { packHouseholds, type KebelePage } from '@cbhi/domain';
+import { packHouseholds, type KebelePage, type SentMembers } from '@cbhi/domain';
 import type { Database } from '../db';
 import { HOUSEHOLD_COLUMNS, withChildren } from './load';
 
@@ -7,6 +7,7 @@ export const PAGE_SIZE = 800;
 export interface PageScope {
   schemeId: string;
   epoch: string;
+  sent?: SentMembers;
 }
 
 /** `epoch.sequence`, and `.id` too when the page ends inside one commit. Any other starts over. */
@@ -20,7 +21,7 @@ function readCursor(cursor: string, epoch: string): { sequence: number; id?: str
 /** A kebele's households that changed after the cursor, in commit order. Call it inside a snapshot. */
 export async function readPage(
   db: Database,
-  { schemeId, epoch }: PageScope,
+  { schemeId, epoch, sent }: PageScope,
   kebeleId: string,
   since: string,
   size: number,
@@ -51,7 +52,7 @@ export async function readPage(
   const end = rows.at(-1) ?? start;
   return {
     kebeleId,
-    households: packHouseholds(await withChildren(db, schemeId, rows)),
+    households: packHouseholds(await withChildren(db, schemeId, rows), sent),
     cursor: [epoch, end.sequence, ...(more && end.id ? [end.id] : [])].join('.'),
     more,
     remaining: total - rows.length,

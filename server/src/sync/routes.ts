@@ -1,4 +1,4 @@
-import { MINUTE_MS, syncReplySchema, syncRequestSchema } from '@cbhi/domain';
+import { membersSentIn, MINUTE_MS, syncReplySchema, syncRequestSchema } from '@cbhi/domain';
 import { readSnapshot, type Database } from '../db';
 import { readFirstPages } from '../households/pages';
 import type { Feature } from '../http/feature';
@@ -58,7 +58,13 @@ export const syncRoutes: Feature = (app, { db, now }) => {
       const pages =
         cursors &&
         (await readSnapshot(db, (trx) =>
-          readFirstPages(trx, { schemeId, epoch }, kebeleIds, cursors, FIRST_PAGES_SIZE),
+          readFirstPages(
+            trx,
+            { schemeId, epoch, sent: membersSentIn(items) },
+            kebeleIds,
+            cursors,
+            FIRST_PAGES_SIZE,
+          ),
         ));
       return { results, epoch, revision, reference, pages };
     },
