@@ -1,10 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/constants/theme';
-import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { createStyles, useTheme } from '@/hooks/useTheme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Disc } from './Disc';
 import { ScrollBody } from './ScrollBody';
 
@@ -23,7 +23,6 @@ export function Page({ top, children, footer, scroll = true, testID }: PageProps
   const styles = useStyles();
   const [teal, blue, green] = useTheme().colors.pageDiscs;
   const insets = useSafeAreaInsets();
-  const keyboardOpen = useKeyboardOpen();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottom = aboveTabBar ? 0 : insets.bottom;
   const safe = {
@@ -34,15 +33,7 @@ export function Page({ top, children, footer, scroll = true, testID }: PageProps
   };
 
   return (
-    // Android draws edge to edge and does not resize for the keyboard, so both systems need padding.
-    // The keyboard covers the bottom inset, which the offset gives back.
-    // Android misreports where a closed keyboard is, which would leave a gap as tall as the status bar.
-    <KeyboardAvoidingView
-      enabled={keyboardOpen}
-      behavior="padding"
-      keyboardVerticalOffset={-bottom}
-      style={styles.page}
-    >
+    <AboveKeyboard inset={bottom} style={styles.page}>
       <View style={styles.backdrop}>
         <Disc color={teal} diameter={220} top={-70} right={-50} />
         <Disc color={blue} diameter={220} top={280} left={-110} />
@@ -66,7 +57,7 @@ export function Page({ top, children, footer, scroll = true, testID }: PageProps
           </View>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
