@@ -2,14 +2,20 @@ import { ApiError, errorReplySchema, isProblem, MINUTE_MS, type Problem } from '
 import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { ZodType } from 'zod';
 import { parseServerAddress } from './address';
+import { watchForSilence } from './silence';
 
-// Long enough for a full page or batch on a GPRS link.
-const TIMEOUT_MS = 2 * MINUTE_MS;
+// For the request to go up and the reply to begin, and then between the reply's pieces.
+const SILENCE_MS = 2 * MINUTE_MS;
+// Android's own limit covers the whole call, so it is only a backstop: timers stop in the background.
+const LONGEST_CALL_MS = 30 * MINUTE_MS;
 const LONGEST_WAIT_MS = 10 * MINUTE_MS;
+
+/** The status of a call that ran out of time, whichever end gave up. */
+export const TIMED_OUT = 408;
 
 const PROBLEM_BY_STATUS: Record<number, Problem> = {
   401: 'unauthorized',
-  408: 'rate_limited',
+  [TIMED_OUT]: 'rate_limited',
   413: 'too_large',
   429: 'rate_limited',
 };
@@ -31,28 +37,35 @@ function errorFrom({ status, data, headers }: AxiosResponse): ApiError {
 export function createHttp(
   serverUrl: string,
   isOnline: () => Promise<boolean>,
-  timeout = TIMEOUT_MS,
+  silenceMs = SILENCE_MS,
 ): Http {
   const address = parseServerAddress(serverUrl);
-  const instance = create({ timeout, transitional: { clarifyTimeoutError: true } });
+  const instance = create({
+    timeout: LONGEST_CALL_MS,
+    transitional: { clarifyTimeoutError: true },
+  });
 
   return async (reply, { token, headers, ...config }) => {
     if (!address.ok) throw new ApiError(address.problem);
     const authorization = token ? { Authorization: `Bearer ${token}` } : {};
-    const started = Date.now();
+    const silence = watchForSilence(silenceMs);
     let data: unknown;
     try {
       ({ data } = await instance.request({
         ...config,
         baseURL: address.value,
         headers: { ...headers, ...authorization },
+        signal: silence.signal,
+        onDownloadProgress: silence.restart,
       }));
     } catch (error) {
       if (!isAxiosError(error)) throw error;
       if (error.response && error.response.status >= 400) throw errorFrom(error.response);
-      // Android reports its own time limit as an ordinary network error.
-      const timedOut = error.code === 'ETIMEDOUT' || Date.now() - started >= timeout;
-      throw new ApiError(timedOut || !(await isOnline()) ? 'offline' : 'network_error');
+      if (silence.signal.aborted || error.code === 'ETIMEDOUT')
+        throw new ApiError('offline', { status: TIMED_OUT });
+      throw new ApiError((await isOnline()) ? 'network_error' : 'offline');
+    } finally {
+      silence.stop();
     }
     // A carrier's or captive portal's page comes with status 200 too.
     const parsed = reply.safeParse(data);
