@@ -1,5 +1,10 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { device, wipeDevice } from '@/testing/jest/device';
-import { DatabaseKeyMissingError, eraseUserDatabase, openUserDatabase } from './database';
+import { eraseUserDatabase, openUserDatabase, setAsideUserDatabase } from './database';
+import { DatabaseKeyLostError } from './storageErrors';
+
+const FOLDER = join(device.documents, 'SQLite');
 
 beforeEach(wipeDevice);
 
@@ -29,9 +34,28 @@ test('each user has their own database and key, and erasing one leaves the other
   await Promise.all([erased.closeAsync(), kept.closeAsync()]);
 });
 
-test('a database whose key cannot be read is never given a new one', async () => {
+test('a database whose key is lost is never given a new one', async () => {
   await saveNote('a');
   device.keychain.clear();
-  await expect(openUserDatabase('a')).rejects.toThrow(DatabaseKeyMissingError);
+  await expect(openUserDatabase('a')).rejects.toThrow(DatabaseKeyLostError);
   expect(device.keychain.size).toBe(0);
+});
+
+test('a database without a key is set aside whole, and outlasts the one that follows it', async () => {
+  await saveNote('a');
+  writeFileSync(join(FOLDER, 'a.db-wal'), 'log');
+  const contents = () => readdirSync(FOLDER).map((name) => readFileSync(join(FOLDER, name)));
+  const before = contents();
+  device.keychain.clear();
+
+  await setAsideUserDatabase('a');
+  await saveNote('a');
+  await eraseUserDatabase('a');
+  expect(contents()).toEqual(before);
+});
+
+test('a database that has its key is never set aside', async () => {
+  await saveNote('a');
+  await setAsideUserDatabase('a');
+  expect(readdirSync(FOLDER)).toEqual(['a.db']);
 });

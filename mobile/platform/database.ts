@@ -1,12 +1,12 @@
 import { getRandomBytes } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { DatabaseKeyMissingError } from './databaseErrors';
 import { secureStorage } from './secureStorage';
-
-export * from './databaseErrors';
+import { DatabaseKeyLostError } from './storageErrors';
 
 const KEY_BYTES = 32;
+// The main file is last: SQLite deletes a log that it finds without one.
+const FILE_SUFFIXES = ['-wal', '-shm', ''];
 
 const databaseName = (userId: string): string => `${userId}.db`;
 const keyName = (userId: string): string => `cbhi.databaseKey.${userId}`;
@@ -19,8 +19,7 @@ function databaseFile(userId: string, suffix = ''): File {
 async function databaseKey(userId: string): Promise<string> {
   const stored = await secureStorage.get(keyName(userId));
   if (stored) return stored;
-  // The keystore can fail for a while. A new key would make that loss of unsent work permanent.
-  if (databaseFile(userId).exists) throw new DatabaseKeyMissingError();
+  if (databaseFile(userId).exists) throw new DatabaseKeyLostError(userId);
 
   const key = Array.from(getRandomBytes(KEY_BYTES), (byte) =>
     byte.toString(16).padStart(2, '0'),
@@ -47,9 +46,19 @@ export async function openUserDatabase(userId: string): Promise<SQLiteDatabase> 
 
 /** Close the database first. The key goes last, so an interruption leaves no file without one. */
 export async function eraseUserDatabase(userId: string): Promise<void> {
-  for (const suffix of ['-wal', '-shm', '']) {
+  for (const suffix of FILE_SUFFIXES) {
     const file = databaseFile(userId, suffix);
     if (file.exists) file.delete();
   }
   await secureStorage.remove(keyName(userId));
+}
+
+/** Renames a database whose key is lost, so that a new one can begin. One that has a key stays. */
+export async function setAsideUserDatabase(userId: string): Promise<void> {
+  if (await secureStorage.get(keyName(userId))) return;
+  const aside = `.unreadable-${Date.now()}`;
+  for (const suffix of FILE_SUFFIXES) {
+    const file = databaseFile(userId, suffix);
+    if (file.exists) file.move(databaseFile(userId, aside + suffix));
+  }
 }

@@ -1,7 +1,5 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { DatabaseBusyError } from './databaseErrors';
-
-export * from './databaseErrors';
+import { DatabaseBusyError } from './storageErrors';
 
 // Long enough for the page before a reload to let go.
 const LOCK_WAIT_MS = 1500;

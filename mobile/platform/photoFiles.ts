@@ -2,20 +2,52 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
-const FOLDER = 'photos';
+// Where expo-image-picker and expo-image-manipulator write, in the cache, on both systems.
+const CAMERA_FOLDERS = ['ImagePicker', 'ImageManipulator'];
+
+let photographer: string | undefined;
 
 // Stored addresses are relative, because iOS moves the app's folder at each update.
+const folderOf = (userId: string): string => `photos/${userId}`;
 const photoFile = (uri: string): File => new File(Paths.document, uri);
 
-/** Saves the image in app storage and removes the camera's full-size original. */
-export async function keepPhoto(image: ImageRef, originalUri: string): Promise<string> {
+const filesIn = (folder: Directory): (File | Directory)[] => (folder.exists ? folder.list() : []);
+
+/** New photos go to this user's folder, so that one user's can be swept without another's database. */
+export function keepPhotosFor(userId: string): void {
+  photographer = userId;
+}
+
+export async function keepPhoto(image: ImageRef, _originalUri: string): Promise<string> {
+  if (!photographer) throw new Error('Nobody is signed in to keep the photo');
+  const folder = folderOf(photographer);
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.7 });
-  const uri = `${FOLDER}/${randomUUID()}.jpg`;
-  new Directory(Paths.document, FOLDER).create({ idempotent: true });
+  const uri = `${folder}/${randomUUID()}.jpg`;
+  new Directory(Paths.document, folder).create({ idempotent: true, intermediates: true });
   new File(saved.uri).move(photoFile(uri));
-  const original = new File(originalUri);
-  if (original.exists) original.delete();
   return uri;
+}
+
+/** Full-size shots, whose EXIF may hold a home's position. */
+export function clearCameraFiles(): void {
+  try {
+    for (const name of CAMERA_FOLDERS) {
+      for (const file of filesIn(new Directory(Paths.cache, name))) file.delete();
+    }
+  } catch {
+    // The system may be emptying the cache too, which must cost nobody a photo or a sign-in.
+  }
+}
+
+/** The files are listed first, so that a photo taken meanwhile is safe. */
+export async function erasePhotosExcept(
+  userId: string,
+  readKept: () => Promise<string[]>,
+): Promise<void> {
+  const folder = folderOf(userId);
+  const files = filesIn(new Directory(Paths.document, folder));
+  const kept = new Set(await readKept());
+  for (const file of files) if (!kept.has(`${folder}/${file.name}`)) file.delete();
 }
 
 export function displayUri(uri: string): string {

@@ -21,3 +21,8 @@ export async function readPhoto(uri: string): Promise<Uint8Array | null> {
 
 /** The picture goes with the record that holds it. */
 export async function deletePhoto(_uri: string): Promise<void> {}
+
+// With no files, a browser has no folders to keep apart and nothing to sweep.
+export function keepPhotosFor(): void {}
+export function clearCameraFiles(): void {}
+export async function erasePhotosExcept(): Promise<void> {}

@@ -1,8 +1,15 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { keepPhoto } from './photoFiles';
+import { clearCameraFiles, keepPhoto } from './photoFiles';
 
-export { deletePhoto, displayUri, readPhoto } from './photoFiles';
+export {
+  clearCameraFiles,
+  deletePhoto,
+  displayUri,
+  erasePhotosExcept,
+  keepPhotosFor,
+  readPhoto,
+} from './photoFiles';
 
 export interface Photo {
   /** What to store. Pass it through `displayUri` to show it. */
@@ -13,10 +20,14 @@ const LONGEST_SIDE = 400;
 
 /** Drawing the picture anew leaves its EXIF, and so the home's position, behind. */
 async function shrinkAndKeep({ uri, width, height }: ImagePicker.ImagePickerAsset): Promise<Photo> {
-  const small = await ImageManipulator.manipulate(uri)
-    .resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE })
-    .renderAsync();
-  return { uri: await keepPhoto(small, uri) };
+  try {
+    const small = await ImageManipulator.manipulate(uri)
+      .resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE })
+      .renderAsync();
+    return { uri: await keepPhoto(small, uri) };
+  } finally {
+    clearCameraFiles();
+  }
 }
 
 /** Null when the user backs out. Throws when there is no camera or the picture cannot be read. */

@@ -1,7 +1,11 @@
 import { createHash } from 'node:crypto';
+import { getLinkingURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { device } from '@/testing/jest/device';
+import { takeInterruptedSignIn } from './interruptedSignIn';
 import { requestAuthorization } from './signIn';
 
+jest.mock('expo-linking', () => ({ getLinkingURL: jest.fn() }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
 const signIn = () => requestAuthorization('https://cbhi.example', 'am');
@@ -24,10 +28,32 @@ test('a reply to another request is refused', async () => {
     type: 'success',
     url: 'cbhi://signed-in?code=abc&state=other',
   });
-  await expect(signIn()).rejects.toThrow('state_mismatch');
+  await expect(signIn()).rejects.toThrow('invalid_grant');
 });
 
 test('leaving the page is not an error', async () => {
   openAuthSessionAsync.mockResolvedValueOnce({ type: 'cancel' });
   expect(await signIn()).toBeNull();
+});
+
+test('a sign-in that the system cut short is taken up once, and only by its own link', async () => {
+  let link, keychainAtKill, takenTooSoon;
+  openAuthSessionAsync.mockImplementationOnce(async (url) => {
+    link = `cbhi://signed-in?code=abc&state=${new URL(url).searchParams.get('state')}`;
+    keychainAtKill = new Map(device.keychain);
+    getLinkingURL.mockReturnValue(link);
+    takenTooSoon = await takeInterruptedSignIn();
+    return { type: 'success', url: link };
+  });
+  const authorization = await signIn();
+  expect([takenTooSoon, device.keychain.size]).toEqual([null, 0]);
+
+  device.keychain = keychainAtKill;
+  getLinkingURL.mockReturnValueOnce('cbhi://signed-in?code=abc&state=other');
+  expect(await takeInterruptedSignIn()).toBeNull();
+  expect(await takeInterruptedSignIn()).toEqual({
+    serverUrl: 'https://cbhi.example',
+    authorization,
+  });
+  expect(await takeInterruptedSignIn()).toBeNull();
 });

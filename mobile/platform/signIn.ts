@@ -1,34 +1,33 @@
-import type { Language } from '@cbhi/domain';
+import { ApiError, CLIENT_ID, type Authorization, type Language } from '@cbhi/domain';
 import { AuthRequest, CodeChallengeMethod } from 'expo-auth-session';
+import { rememberDuring } from './interruptedSignIn';
 import { signInRedirectUri } from './signInReturn';
 
-export interface Authorization {
-  code: string;
-  codeVerifier: string;
-  redirectUri: string;
+function refuse(): never {
+  throw new ApiError('invalid_grant');
 }
 
-/** Opens the server's sign-in page. Null when the user leaves it; throws when it answers an error. */
+/** Opens the server's sign-in page. Null when the user leaves it; throws when it gives no code. */
 export async function requestAuthorization(
   serverUrl: string,
   language: Language,
 ): Promise<Authorization | null> {
   const redirectUri = signInRedirectUri();
   const request = new AuthRequest({
-    clientId: 'cbhi-app',
+    clientId: CLIENT_ID,
     redirectUri,
     codeChallengeMethod: CodeChallengeMethod.S256,
     extraParams: { ui_locales: language },
   });
-  const result = await request.promptAsync(
-    { authorizationEndpoint: `${serverUrl}/auth/authorize` },
+  const endpoints = { authorizationEndpoint: `${serverUrl}/auth/authorize` };
+  // Making the address also makes the verifier.
+  await request.makeAuthUrlAsync(endpoints).catch(refuse);
+  const { state, codeVerifier = refuse() } = request;
+  const result = await rememberDuring({ serverUrl, state, codeVerifier }, () =>
     // Phones are shared between officers, so the page must not remember the last one.
-    { preferEphemeralSession: true },
+    request.promptAsync(endpoints, { preferEphemeralSession: true }).catch(refuse),
   );
-  if (result.type === 'error') throw new Error(`Sign-in failed: ${result.error?.code}`);
+  if (result.type === 'error') refuse();
   if (result.type !== 'success') return null;
-
-  const { code } = result.params;
-  if (!code || !request.codeVerifier) throw new Error('Sign-in returned no code');
-  return { code, codeVerifier: request.codeVerifier, redirectUri };
+  return { code: result.params.code ?? refuse(), codeVerifier, redirectUri };
 }

@@ -13,6 +13,12 @@ export function recordSignIn(device: Device, reply: TokenReply): Promise<void> {
   );
 }
 
+/** False of a new database. iOS keeps the token when the app is removed, so one can meet the other. */
+export async function hasRecordedSignIn(device: Device): Promise<boolean> {
+  const rows = await device.db.read((sql) => sql.all("SELECT 1 FROM facts WHERE name = 'profile'"));
+  return rows.length > 0;
+}
+
 const ERASED_AT_SIGN_OUT = [
   'households',
   'listings',
@@ -26,6 +32,12 @@ const ERASED_AT_SIGN_OUT = [
 const PHOTO_FILES = `SELECT uri FROM photos UNION
   SELECT node.atom FROM drafts, json_tree(drafts.value) AS node
   WHERE node.key = 'photoUri' AND node.type = 'text'`;
+
+/** Every photo that a member or a draft still has. */
+export async function listPhotoFiles(device: Device): Promise<string[]> {
+  const photos = await device.db.read((sql) => sql.all<{ uri: string }>(PHOTO_FILES));
+  return photos.map(({ uri }) => uri);
+}
 
 /**
  * Erases households and unsynced work. Acknowledged items stay, encrypted, because after a restore

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Hero, Page, TopRow } from '@/components/layout';
 import { ServerAddressSheet } from '@/components/session/ServerAddressSheet';
@@ -6,13 +6,17 @@ import { SignInNotices } from '@/components/session/SignInNotices';
 import { AppVersion } from '@/components/settings/AppVersion';
 import { Button, Card, IconButton, LanguagePicker } from '@/components/ui';
 import { useOnline } from '@/hooks/useOnline';
-import { signIn } from '@/services/session';
+import { finishInterruptedSignIn, signIn } from '@/services/session';
 
 export default function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const [busy, setBusy] = useState(false);
   const [choosingServer, setChoosingServer] = useState(false);
+
+  useEffect(() => {
+    void finishInterruptedSignIn(() => setBusy(true)).then(() => setBusy(false));
+  }, []);
 
   function start(): void {
     setBusy(true);

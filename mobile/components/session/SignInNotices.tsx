@@ -1,9 +1,33 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/components/ui';
+import { confirm, Notice } from '@/components/ui';
 import { useProblemText } from '@/hooks/useProblemText';
-import { resumeSession } from '@/services/session';
+import { resumeSession, startOver } from '@/services/session';
 import { useSession, type SignInNotice } from '@/stores/session';
+
+function LostKey({ userId }: { userId: string }): ReactElement {
+  const { t } = useTranslation();
+
+  async function offer(): Promise<void> {
+    const agreed = await confirm({
+      title: t('signIn.startOverTitle'),
+      message: t('signIn.startOverHelp'),
+      confirmLabel: t('signIn.startOver'),
+      danger: true,
+    });
+    if (agreed) await startOver(userId);
+  }
+
+  return (
+    <Notice
+      tone="danger"
+      icon="key-outline"
+      title={t('signIn.keyLost')}
+      message={t('signIn.keyLostHelp')}
+      action={{ label: t('signIn.startOver'), onPress: () => void offer() }}
+    />
+  );
+}
 
 function Reason({ notice }: { notice: SignInNotice }): ReactElement {
   const { t } = useTranslation();
@@ -37,6 +61,17 @@ function Reason({ notice }: { notice: SignInNotice }): ReactElement {
           action={retry}
         />
       );
+    case 'key_store':
+      return (
+        <Notice
+          tone="danger"
+          title={t('signIn.keyStore')}
+          message={t('signIn.keyStoreHelp')}
+          action={retry}
+        />
+      );
+    case 'key_lost':
+      return <LostKey userId={notice.userId} />;
     case 'refused':
       return (
         <Notice

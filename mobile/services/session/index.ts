@@ -1,11 +1,13 @@
-import { ApiError } from '@cbhi/domain';
-import { DatabaseBusyError, eraseUserDatabase } from '@/platform/database';
+import type { Authorization } from '@cbhi/domain';
+import { eraseUserDatabase, setAsideUserDatabase } from '@/platform/database';
+import { takeInterruptedSignIn } from '@/platform/interruptedSignIn';
 import { isOnline } from '@/platform/network';
+import { clearCameraFiles, erasePhotosExcept } from '@/platform/photos';
 import { builtInServerUrl } from '@/platform/serverAddress';
 import { requestAuthorization } from '@/platform/signIn';
 import { useSession, type SignInNotice } from '@/stores/session';
 import { adoptProfileLanguage, useSettings } from '@/stores/settings';
-import { eraseWork, recordSignIn } from '../account';
+import { eraseWork, hasRecordedSignIn, listPhotoFiles, recordSignIn } from '../account';
 import { parseServerAddress } from '../api/address';
 import { createHttp } from '../api/http';
 import { createApiClient } from '../api/officer';
@@ -17,6 +19,7 @@ import {
   saveCredentials,
   type Credentials,
 } from './credentials';
+import { noticeOf } from './notices';
 import { openDevice } from './openDevice';
 import { startWork } from './startWork';
 
@@ -35,8 +38,8 @@ function showSignIn(notice: SignInNotice | null): void {
   useSession.setState({ phase: 'signedOut', notice });
 }
 
-function noticeOfStorage(error: unknown): SignInNotice {
-  return { reason: error instanceof DatabaseBusyError ? 'open_elsewhere' : 'storage' };
+function showFailure(error: unknown): void {
+  showSignIn(noticeOf(error));
 }
 
 /** Stops work and closes the database. Nothing in it is erased. */
@@ -63,11 +66,14 @@ async function enter(
   let entered = false;
   try {
     await prepare?.(device);
+    if (!(await hasRecordedSignIn(device))) return showSignIn(null);
     const workspace = await readWorkspace(device);
     if (workspace.clock.sessionExpired) return showSignIn({ reason: 'expired' });
     const stop = startWork(device, credentials, workspace, (reason) => void lapse(device, reason));
     current = { device, credentials, stop };
     entered = true;
+    // Retaken photos and those of abandoned forms. What cannot go now goes at the next launch.
+    erasePhotosExcept(device.userId, () => listPhotoFiles(device)).catch(() => undefined);
   } finally {
     if (!entered) await device.db.close();
   }
@@ -80,7 +86,7 @@ async function resume(): Promise<void> {
     if (credentials) await enter(credentials);
     else showSignIn(null);
   } catch (error) {
-    showSignIn(noticeOfStorage(error));
+    showFailure(error);
   }
 }
 
@@ -89,32 +95,49 @@ export function resumeSession(): Promise<void> {
   return inTurn(resume);
 }
 
+async function redeem(serverUrl: string, authorization: Authorization): Promise<void> {
+  const reply = await createApiClient(createHttp(serverUrl, isOnline)).signIn(authorization);
+  const credentials = { userId: reply.user.id, token: reply.accessToken, serverUrl };
+  adoptProfileLanguage(reply.user.language);
+  await inTurn(async () => {
+    if (current) await closeSession(null);
+    // A shot that the camera left may be the last user's.
+    clearCameraFiles();
+    await enter(credentials, async (device) => {
+      await recordSignIn(device, reply);
+      await saveCredentials(credentials);
+    });
+  });
+}
+
 /** Call it straight from the tap, or a browser blocks the page. Any failure becomes the session's notice. */
 export async function signIn(): Promise<void> {
   const { serverUrl: chosen, language } = useSettings.getState();
   const address = parseServerAddress(chosen ?? builtInServerUrl);
   if (!address.ok) return showSignIn({ reason: 'refused', problem: address.problem });
-  const serverUrl = address.value;
   try {
-    const authorization = await requestAuthorization(serverUrl, language).catch(() => {
-      throw new ApiError('invalid_grant');
-    });
-    if (!authorization) return;
-    const reply = await createApiClient(createHttp(serverUrl, isOnline)).signIn(authorization);
-    const credentials = { userId: reply.user.id, token: reply.accessToken, serverUrl };
-    adoptProfileLanguage(reply.user.language);
-    await inTurn(async () => {
-      if (current) await closeSession(null);
-      await enter(credentials, async (device) => {
-        await recordSignIn(device, reply);
-        await saveCredentials(credentials);
-      });
-    });
+    const authorization = await requestAuthorization(address.value, language);
+    if (authorization) await redeem(address.value, authorization);
   } catch (error) {
-    if (!(error instanceof ApiError)) return showSignIn(noticeOfStorage(error));
-    const problem = error.problem === 'network_error' ? 'offline' : error.problem;
-    showSignIn({ reason: 'refused', problem, serverMessage: error.details.serverMessage });
+    showFailure(error);
   }
+}
+
+/** Ends a sign-in during which the system ended the app. `onFound` is called only if there is one. */
+export async function finishInterruptedSignIn(onFound: () => void): Promise<void> {
+  try {
+    const interrupted = await takeInterruptedSignIn();
+    if (!interrupted) return;
+    onFound();
+    await redeem(interrupted.serverUrl, interrupted.authorization);
+  } catch (error) {
+    showFailure(error);
+  }
+}
+
+/** For a user whose key is lost, once they have confirmed it. Their next sign-in begins a new database. */
+export function startOver(userId: string): Promise<void> {
+  return inTurn(() => setAsideUserDatabase(userId).then(() => showSignIn(null), showFailure));
 }
 
 /** Erases unsynced work too: the caller must have had that confirmed. */
@@ -141,6 +164,8 @@ export function signOut(): Promise<void> {
       .signOut(credentials.token)
       .catch(() => undefined);
     showSignIn(null);
+    clearCameraFiles();
+    await erasePhotosExcept(device.userId, async () => []);
     if (!keepsItems) await eraseUserDatabase(device.userId);
   });
 }

@@ -1,7 +1,7 @@
 import { createIdSource } from '@cbhi/domain';
 import { randomUUID } from 'expo-crypto';
 import { openUserDatabase } from '@/platform/database';
-import { deletePhoto, readPhoto } from '@/platform/photos';
+import { deletePhoto, keepPhotosFor, readPhoto } from '@/platform/photos';
 import { DeviceDatabase } from '../database/connection';
 import { migrate } from '../database/migrations';
 import type { Device } from '../device';
@@ -18,6 +18,7 @@ export async function openDevice(userId: string): Promise<Device> {
     await db.close();
     throw error;
   }
+  keepPhotosFor(userId);
   return {
     db,
     userId,

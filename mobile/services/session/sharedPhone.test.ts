@@ -23,7 +23,6 @@ let serverUrl, authorization;
 
 vi.mock('expo-crypto', () => ({ randomUUID: () => randomUUID() }));
 vi.mock('@/platform/database', () => ({
-  DatabaseBusyError: class extends Error {},
   openUserDatabase: async (userId) => openSqliteDriver(join(folder, userId)),
   eraseUserDatabase: async (userId) => rmSync(join(folder, userId)),
 }));
@@ -39,7 +38,14 @@ vi.mock('@/platform/network', () => ({
   onConnectionRegained: () => () => {},
   onForeground: () => () => {},
 }));
-vi.mock('@/platform/photos', () => ({ readPhoto: vi.fn(), deletePhoto: vi.fn() }));
+vi.mock('@/platform/photos', () => ({
+  readPhoto: vi.fn(),
+  deletePhoto: vi.fn(),
+  keepPhotosFor: vi.fn(),
+  clearCameraFiles: vi.fn(),
+  erasePhotosExcept: async () => {},
+}));
+vi.mock('@/platform/interruptedSignIn', () => ({}));
 vi.mock('@/platform/serverAddress', () => ({ builtInServerUrl: null }));
 vi.mock('@/platform/signIn', () => ({ requestAuthorization: async () => authorization }));
 vi.mock('@/stores/settings', () => ({

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { device } from './device';
 
 const EMPTY_JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
 
-function newPicture(): string {
-  const uri = join(device.documents, `${randomUUID()}.jpg`);
+function newPicture(folder: string): string {
+  mkdirSync(join(device.cache, folder), { recursive: true });
+  const uri = join(device.cache, folder, `${randomUUID()}.jpg`);
   writeFileSync(uri, EMPTY_JPEG);
   return uri;
 }
@@ -15,12 +16,12 @@ export const imagePicker = {
   CameraType: { back: 'back' },
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
   launchCameraAsync: jest.fn(async () => ({
-    assets: [{ uri: newPicture(), width: 3000, height: 4000 }],
+    assets: [{ uri: newPicture('ImagePicker'), width: 3000, height: 4000 }],
   })),
   getPendingResultAsync: jest.fn(async () => null),
 };
 
-const image = { saveAsync: async () => ({ uri: newPicture() }) };
+const image = { saveAsync: async () => ({ uri: newPicture('ImageManipulator') }) };
 
 export const imageManipulator = {
   SaveFormat: { JPEG: 'jpeg' },

@@ -7,9 +7,12 @@ interface NetworkState {
   isConnected: boolean;
 }
 
+const documents = mkdtempSync(join(tmpdir(), 'cbhi-device-'));
+
 /** What the stand-ins for native modules hold. Tests may read and change it. */
 export const device = {
-  documents: mkdtempSync(join(tmpdir(), 'cbhi-device-')),
+  documents,
+  cache: join(documents, 'cache'),
   keychain: new Map<string, string>(),
   network: { type: 'CELLULAR', isConnected: true } as NetworkState,
   networkListeners: new Set<(state: NetworkState) => void>(),

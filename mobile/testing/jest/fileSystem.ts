@@ -1,16 +1,20 @@
 import * as fs from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { device } from './device';
 
 // The part of expo-file-system that the app uses, on a temporary folder.
 
-export const Paths = { document: device.documents };
+export const Paths = { document: device.documents, cache: device.cache };
 
 export class File {
   uri: string;
 
   constructor(...parts: string[]) {
     this.uri = join(...parts);
+  }
+
+  get name(): string {
+    return basename(this.uri);
   }
 
   get exists(): boolean {
@@ -24,4 +28,5 @@ export class File {
 
 export class Directory extends File {
   create = (): void => void fs.mkdirSync(this.uri, { recursive: true });
+  list = (): File[] => fs.readdirSync(this.uri).map((name) => new File(this.uri, name));
 }

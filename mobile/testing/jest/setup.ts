@@ -32,6 +32,7 @@ jest.mock('expo-haptics', () => ({
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  hasServicesEnabledAsync: jest.fn(async () => true),
   getCurrentPositionAsync: jest.fn(async () => ({ coords: { latitude: 11.7, longitude: 37.6 } })),
 }));
 
