@@ -22,7 +22,6 @@ export async function hasRecordedSignIn(device: Device): Promise<boolean> {
 const ERASED_AT_SIGN_OUT = [
   'households',
   'listings',
-  'people',
   'lookups',
   'notices',
   'drafts',

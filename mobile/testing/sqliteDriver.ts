@@ -1,20 +1,25 @@
 import Sqlite from 'better-sqlite3';
-import type { SqlDriver } from '../services/database/connection';
+import type { SqlDriver, SqlValue } from '../services/database/connection';
+import { reuseStatements, type Connection } from '../services/database/reuseStatements';
 
 /** The phone's SQLite in Node. The default is a database in memory. */
-export function openSqliteDriver(file = ':memory:'): SqlDriver {
+export function openSqliteDriver(file = ':memory:'): Connection & SqlDriver {
   const database = new Sqlite(file);
   database.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON');
-  const statements = new Map<string, Sqlite.Statement>();
-  const prepare = (source: string): Sqlite.Statement => {
-    const statement = statements.get(source) ?? database.prepare(source);
-    statements.set(source, statement);
-    return statement;
-  };
-  return {
+  const connection: Connection = {
     execAsync: async (source) => void database.exec(source),
-    getAllAsync: async (source, params) => prepare(source).all(params) as never[],
-    runAsync: async (source, params) => prepare(source).run(params),
     closeAsync: async () => void database.close(),
+    async prepareAsync(source) {
+      const statement = database.prepare(source);
+      return {
+        async executeAsync<Row>(params: SqlValue[]) {
+          if (!statement.reader) statement.run(params);
+          const rows = statement.reader ? (statement.all(params) as Row[]) : [];
+          return { getAllAsync: async () => rows };
+        },
+        finalizeAsync: async () => {},
+      };
+    },
   };
+  return { ...connection, ...reuseStatements(connection) };
 }

@@ -46,6 +46,8 @@ export interface CaptureOptions {
 export interface Scene {
   sql: Sql;
   facts: Facts;
+  /** Whether the phone holds the household already. */
+  known: boolean;
   corrected: { entry: QueueEntry; action: Action } | undefined;
   /** The household before this action. */
   household(): Household;
@@ -130,6 +132,7 @@ export function capture(
     const composed = await compose({
       sql,
       facts,
+      known: before !== undefined,
       corrected,
       household: () => required(before, 'not_found'),
       period: () =>

@@ -1,6 +1,5 @@
 import { findById, temporaryNumber, type Household, type HouseholdDetails } from '@cbhi/domain';
 import { writeFacts } from '../database/facts';
-import { readHousehold } from '../database/households';
 import { forgetPhotos } from '../database/photos';
 import type { Device } from '../device';
 import { capture, type CaptureOptions, type Scene } from './capture';
@@ -32,7 +31,7 @@ export function enrollHousehold(
   const { householdId, kebeleId, village, cardNumber, lat, lng, members, membership } = input;
   return capture(device, householdId, options, async (scene) => {
     const earlier = scene.corrected?.action;
-    if (!earlier && (await readHousehold(scene.sql, householdId))) return null;
+    if (!earlier && scene.known) return null;
     if (earlier?.kind === 'enroll') {
       const withoutPhoto = earlier.payload.members
         .map(({ id }) => id)

@@ -17,19 +17,30 @@ export interface Sql {
 /** Matches any value of a list bound as one JSON parameter. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
-/** One statement for any number of rows: a call for each row is forty times slower on a phone's bridge. */
+const ROWS_PER_STATEMENT = 250;
+
+function stored(value: unknown): SqlValue {
+  return value && typeof value === 'object' ? JSON.stringify(value) : ((value ?? null) as SqlValue);
+}
+
+/**
+ * Many rows to a statement: a call for each row is forty times slower on a phone's bridge.
+ * Objects are stored as JSON.
+ */
 export async function putRows(
   sql: Sql,
   table: string,
   columns: string[],
   rows: unknown[][],
 ): Promise<void> {
-  if (rows.length === 0) return;
-  const values = columns.map((_, index) => `value ->> ${index}`).join(', ');
-  await sql.run(
-    `INSERT OR REPLACE INTO ${table} (${columns.join(', ')}) SELECT ${values} FROM json_each(?)`,
-    JSON.stringify(rows),
-  );
+  const slots = `(${columns.map(() => '?').join(', ')})`;
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    const some = rows.slice(start, start + ROWS_PER_STATEMENT);
+    await sql.run(
+      `INSERT OR REPLACE INTO ${table} (${columns.join(', ')}) VALUES ${some.map(() => slots).join(', ')}`,
+      ...some.flat().map(stored),
+    );
+  }
 }
 
 /** All work waits in one line: expo-sqlite lets overlapping transactions see and undo each other. */

@@ -1,5 +1,5 @@
 import type { ClockMemory, Kebele, Period, Profile } from '@cbhi/domain';
-import type { Sql } from './connection';
+import { putRows, type Sql } from './connection';
 
 export interface PullState {
   cursor: string;
@@ -44,8 +44,5 @@ export async function readFacts(sql: Sql): Promise<Facts> {
 
 export async function writeFacts(sql: Sql, facts: Partial<Facts>): Promise<void> {
   const values = Object.entries(facts).map(([name, value]) => [name, JSON.stringify(value)]);
-  await sql.run(
-    'INSERT OR REPLACE INTO facts SELECT key, value FROM json_each(?)',
-    JSON.stringify(Object.fromEntries(values)),
-  );
+  await putRows(sql, 'facts', ['name', 'value'], values);
 }

@@ -1,5 +1,6 @@
 import {
   addisDayOf,
+  birthRange,
   headOf,
   isActive,
   isLive,
@@ -7,11 +8,18 @@ import {
   searchTextOf,
   type Household,
   type IsoDate,
-  type Sex,
+  type Person,
 } from '@cbhi/domain';
 import { IN_LIST, putRows, type Sql } from './connection';
 
-const INDEX_TABLES = ['listings', 'people', 'lookups'];
+const INDEX_TABLES = ['listings', 'lookups'];
+
+/** A member of a household on this phone. */
+export interface ListedPerson extends Person {
+  householdId: string;
+  /** Among the household's members. */
+  place: number;
+}
 
 export const lookupKeys = {
   receipt: (periodId: string, receipt: string): string =>
@@ -22,9 +30,25 @@ export const lookupKeys = {
   workday: (day: IsoDate): string => `workday ${day}`,
 };
 
-/** Sorts by sex and then birth, so that possible duplicates are one range. */
-export function cohortOf(sex: Sex, dateOfBirth: IsoDate): string {
-  return sex + dateOfBirth;
+/** Names by sex, birth and place, as in `F1990-03-01 0`, so that possible duplicates are a range of keys. */
+function peopleOf({ members }: Household): Record<string, string> {
+  const names = members.flatMap((member, place) =>
+    isActive(member) ? [[`${member.sex}${member.dateOfBirth} ${place}`, member.fullName]] : [],
+  );
+  return Object.fromEntries(names);
+}
+
+/** The kebele's people of this one's sex and about their age. */
+export function readPeers(sql: Sql, kebeleId: string, person: Person): Promise<ListedPerson[]> {
+  const { from, to } = birthRange(person.dateOfBirth);
+  return sql.all<ListedPerson>(
+    `SELECT householdId, value AS fullName, substr(key, 1, 1) AS sex, substr(key, 2, 10) AS dateOfBirth,
+       CAST(substr(key, 13) AS INTEGER) AS place
+     FROM listings, json_each(people) WHERE kebeleId = ? AND key BETWEEN ? AND ?`,
+    kebeleId,
+    person.sex + from,
+    `${person.sex}${to}~`,
+  );
 }
 
 function lookupsOf(household: Household, userId: string): string[] {
@@ -55,7 +79,16 @@ export async function indexHouseholds(
   await putRows(
     sql,
     'listings',
-    ['householdId', 'kebeleId', 'mergedInto', 'headName', 'village', 'searchText', 'periodIds'],
+    [
+      'householdId',
+      'kebeleId',
+      'mergedInto',
+      'headName',
+      'village',
+      'searchText',
+      'periodIds',
+      'people',
+    ],
     households.map((household) => [
       household.id,
       household.kebeleId,
@@ -67,19 +100,8 @@ export async function indexHouseholds(
         .filter(isLive)
         .map((membership) => membership.periodId)
         .join(' '),
+      peopleOf(household),
     ]),
-  );
-  await putRows(
-    sql,
-    'people',
-    ['householdId', 'place', 'cohort', 'fullName'],
-    households.flatMap(({ id, members }) =>
-      members.flatMap((member, place) =>
-        isActive(member)
-          ? [[id, place, cohortOf(member.sex, member.dateOfBirth), member.fullName]]
-          : [],
-      ),
-    ),
   );
   await putRows(
     sql,

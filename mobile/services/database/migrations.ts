@@ -28,16 +28,11 @@ export const MIGRATIONS: readonly string[] = [
 
   CREATE TABLE notices (id INTEGER PRIMARY KEY, householdId TEXT NOT NULL, notice TEXT NOT NULL);
 
-  -- These three are derived from households, and rewritten with them.
+  -- These two are derived from households, and rewritten with them.
   CREATE TABLE listings (
     householdId TEXT PRIMARY KEY, kebeleId TEXT NOT NULL, mergedInto TEXT, headName TEXT NOT NULL,
-    village TEXT NOT NULL, searchText TEXT NOT NULL, periodIds TEXT NOT NULL
+    village TEXT NOT NULL, searchText TEXT NOT NULL, periodIds TEXT NOT NULL, people TEXT NOT NULL
   );
-  CREATE TABLE people (
-    householdId TEXT NOT NULL, place INTEGER NOT NULL, cohort TEXT NOT NULL, fullName TEXT NOT NULL,
-    PRIMARY KEY (householdId, place)
-  ) WITHOUT ROWID;
-  CREATE INDEX people_cohort ON people (cohort, fullName);
   CREATE TABLE lookups (
     householdId TEXT NOT NULL, key TEXT NOT NULL, PRIMARY KEY (householdId, key)
   ) WITHOUT ROWID;

@@ -1,13 +1,6 @@
-import {
-  birthRange,
-  findDuplicates,
-  type Household,
-  type Member,
-  type Person,
-  type Sex,
-} from '@cbhi/domain';
+import { findDuplicates, type Household, type Member, type Person } from '@cbhi/domain';
 import { readHouseholds } from '../database/households';
-import { cohortOf, lookUp, lookupKeys } from '../database/indexes';
+import { lookUp, lookupKeys, readPeers } from '../database/indexes';
 import type { Device } from '../device';
 
 export interface PossibleDuplicate<P extends Person> {
@@ -25,18 +18,11 @@ export function findPossibleDuplicates<P extends Person & { id: string }>(
   return device.db.read(async (sql) => {
     const found: PossibleDuplicate<P>[] = [];
     for (const person of people) {
-      const { from, to } = birthRange(person.dateOfBirth);
-      const candidates = await sql.all<{ householdId: string; place: number; sex: Sex } & Person>(
-        `SELECT householdId, place, fullName, substr(cohort, 1, 1) AS sex, substr(cohort, 2) AS dateOfBirth
-         FROM people WHERE cohort BETWEEN ? AND ?`,
-        cohortOf(person.sex, from),
-        cohortOf(person.sex, to),
-      );
+      const candidates = await readPeers(sql, kebeleId, person);
       for (const { match: candidate } of findDuplicates(person, candidates)) {
         const [household] = await readHouseholds(sql, [candidate.householdId]);
         const match = household?.members[candidate.place];
-        if (household?.kebeleId === kebeleId && match && match.id !== person.id)
-          found.push({ person, match, household });
+        if (household && match && match.id !== person.id) found.push({ person, match, household });
       }
     }
     return found;

@@ -4,13 +4,14 @@ import { openUserDatabase } from '@/platform/database';
 import { deletePhoto, keepPhotosFor, readPhoto } from '@/platform/photos';
 import { DeviceDatabase } from '../database/connection';
 import { migrate } from '../database/migrations';
+import { reuseStatements } from '../database/reuseStatements';
 import type { Device } from '../device';
 
 // A search reads every listing, and those of a large town outgrow SQLite's usual 2 MB.
 const PAGE_CACHE_KIB = 16_384;
 
 export async function openDevice(userId: string): Promise<Device> {
-  const db = new DeviceDatabase(await openUserDatabase(userId));
+  const db = new DeviceDatabase(reuseStatements(await openUserDatabase(userId)));
   try {
     await db.read((sql) => sql.script(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`));
     await migrate(db);
