@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { RELATIONSHIPS, SEXES } from '../household/model';
 import { reasonProblem } from '../household/validation';
 import { formatMoney, parseMoney } from '../values/money';
 
@@ -9,6 +10,15 @@ export const versionSchema = z.int().min(0).max(2_000_000_000);
 
 /** Only a bound on size. What a field may hold is the rules' to say, with a code of its own. */
 export const textSchema = z.string().max(2000, 'text_too_long');
+
+export const memberFields = {
+  fullName: textSchema,
+  sex: z.enum(SEXES),
+  dateOfBirth: dateSchema,
+  dobEstimated: z.boolean(),
+  relationship: z.enum(RELATIONSHIPS),
+  phone: textSchema.nullable(),
+};
 
 /** A decimal string on the wire, whole santim inside. */
 export const moneySchema = z.codec(z.string().max(20, 'amount_too_large'), z.int().min(0), {

@@ -1,11 +1,11 @@
 import * as z from 'zod';
-import { MEMBERSHIP_TYPES, RELATIONSHIPS, REMOVAL_REASONS, SEXES } from '../household/model';
+import { MEMBERSHIP_TYPES, REMOVAL_REASONS } from '../household/model';
 import { LIMITS } from '../limits';
 import { accept, isProblem, refuse, type Outcome, type Problem } from '../problems';
 import {
-  dateSchema,
   idSchema,
   instantSchema,
+  memberFields,
   moneySchema,
   textSchema,
   versionSchema,
@@ -17,14 +17,7 @@ const capture = {
   timeUncertain: z.boolean().optional(),
 };
 
-const memberDetails = {
-  fullName: textSchema,
-  sex: z.enum(SEXES),
-  dateOfBirth: dateSchema,
-  dobEstimated: z.boolean(),
-  relationship: z.enum(RELATIONSHIPS),
-  phone: textSchema.nullish(),
-};
+const memberDetails = { ...memberFields, phone: textSchema.nullish() };
 const newMember = { ...memberDetails, dobEstimated: z.boolean().optional() };
 
 const householdDetails = {

@@ -5,24 +5,24 @@ import {
   MEMBERSHIP_KINDS,
   MEMBERSHIP_STATUSES,
   MEMBERSHIP_TYPES,
-  RELATIONSHIPS,
   REMOVAL_REASONS,
-  SEXES,
   type Household,
 } from '../household/model';
 import type { IsoDate } from '../values/dates';
 import { replyOf } from './api';
-import { dateSchema, idSchema, instantSchema, moneySchema, versionSchema } from './fields';
+import {
+  dateSchema,
+  idSchema,
+  instantSchema,
+  memberFields,
+  moneySchema,
+  versionSchema,
+} from './fields';
 
 const memberRecordSchema = z.object({
   id: idSchema,
   householdId: idSchema,
-  fullName: z.string(),
-  sex: z.enum(SEXES),
-  dateOfBirth: dateSchema,
-  dobEstimated: z.boolean(),
-  relationship: z.enum(RELATIONSHIPS),
-  phone: z.string().nullable(),
+  ...memberFields,
   photoUri: z.string().nullable(),
   active: z.boolean(),
   removedReason: z.enum(REMOVAL_REASONS).nullable(),

@@ -1,8 +1,7 @@
 import * as z from 'zod';
-import { RELATIONSHIPS, SEXES } from '../household/model';
 import { LIMITS } from '../limits';
 import { periodSchema, periodSettingsSchema, replyOf } from './api';
-import { dateSchema, idSchema, instantSchema, reasonSchema, versionSchema } from './fields';
+import { idSchema, instantSchema, memberFields, reasonSchema, versionSchema } from './fields';
 import { formatMoney } from '../values/money';
 
 /** Like an amount, but a woreda's sum may pass the limit on one. */
@@ -36,12 +35,7 @@ export const assignmentSchema = z.object({
 
 const flaggedMemberSchema = z.object({
   id: idSchema,
-  fullName: z.string(),
-  sex: z.enum(SEXES),
-  dateOfBirth: dateSchema,
-  dobEstimated: z.boolean(),
-  relationship: z.enum(RELATIONSHIPS),
-  phone: z.string().nullable(),
+  ...memberFields,
   householdId: idSchema,
   householdNumber: z.string(),
   village: z.string(),
