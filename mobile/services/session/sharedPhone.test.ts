@@ -119,6 +119,15 @@ test("signing out removes a draft's photos, and nothing that arrives meanwhile i
   await expect(lateReply).rejects.toThrow();
 });
 
+test('work for one server never goes to another that has a user of the same name', async () => {
+  const { device, kebeleId } = await signedInOfficer();
+  await enrollHousehold(device, enrollmentInput(kebeleId));
+  await closeSession(null);
+
+  const elsewhere = await signedInOfficer();
+  expect(await listQueue(elsewhere.device)).toEqual([]);
+});
+
 test('a double tap on Try again opens one session', async () => {
   await signedInOfficer();
   await closeSession(null);
