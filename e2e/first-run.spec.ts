@@ -73,6 +73,7 @@ test('an office follows the manual from an empty database to a restore', async (
     await desk.getByRole('textbox', { name: 'Premium per household' }).fill('400');
     await button(desk, 'Save').click();
     await decide(desk.getByTestId('period'), 'Open period');
+    await expect(button(desk, 'Close period')).toBeVisible();
     await button(desk, 'Back').click();
   });
 

@@ -14,6 +14,7 @@ import {
   field,
   householdHero,
   openHousehold,
+  search,
   typeDaughter,
 } from './support/household';
 
@@ -104,17 +105,13 @@ test('a paper card number added later finds the household', async ({ page, serve
   await button(page, 'Save').click();
   await expect(shown(page, 'AM/4471')).toBeVisible();
   await button(page, 'Back').click();
-  await field(page, 'Search').fill('am 4471');
-  await expect(page.getByTestId('household-row')).toHaveText([/Almaz Tesfaye/]);
+  await expect(await search(page, 'am 4471')).toHaveText([/Almaz Tesfaye/]);
 });
 
 test.describe('on a phone in Addis Ababa', () => {
   test.use({ timezoneId: 'Africa/Addis_Ababa' });
 
-  test('field case 14: 1 January 1990 is the same day after three syncs', async ({
-    page,
-    server,
-  }) => {
+  test('1 January 1990 is the same day after three syncs', async ({ page, server }) => {
     const { householdNumber } = await seedHousehold(server);
     await signIn(page);
     await openHousehold(page, householdNumber);

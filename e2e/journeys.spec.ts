@@ -1,5 +1,5 @@
 import type { TestServer } from '@cbhi/server/testing';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import {
   button,
   expect,
@@ -12,7 +12,7 @@ import {
   syncNow,
   test,
 } from './support';
-import { householdHero, openHousehold, openOnlyMatch } from './support/household';
+import { householdHero, openHousehold, search } from './support/household';
 import { decide, supervise } from './support/supervisor';
 import { enrollHousehold, expectStep, field, reachReview, type Enrollment } from './support/wizard';
 
@@ -57,12 +57,6 @@ async function enrollNamesake(page: Page): Promise<string> {
   const number = await page.getByTestId('household-number').innerText();
   await button(page, 'Done').click();
   return number;
-}
-
-async function search(page: Page, text: string): Promise<Locator> {
-  await openTab(page, 'Find');
-  await field(page, 'Search').fill(text);
-  return page.getByTestId('household-row');
 }
 
 async function receipts(server: TestServer): Promise<string[]> {
@@ -129,8 +123,7 @@ test('check 11: a possible duplicate is warned of, flagged after sync, and merge
 
   await syncNow(page);
   await expect(await search(page, 'Almaz')).toHaveCount(1);
-  await search(page, later);
-  await openOnlyMatch(page);
+  await (await search(page, later)).click();
   await expect(householdHero(page)).toContainText(earlier);
   await expect(shown(page, 'Members (1)')).toBeVisible();
   await expect(shown(page, 'Owed back to the family')).toBeVisible();
@@ -197,8 +190,7 @@ test('a refused enrollment is corrected and resent with its whole family', async
   await button(page, 'Done').click();
   await expect(page.getByTestId('sync-tile')).toContainText('All sent');
 
-  await search(page, number);
-  await openOnlyMatch(page);
+  await (await search(page, number)).click();
   await expect(shown(page, 'Members (4)')).toBeVisible();
   expect(await receipts(server)).toEqual(['R-0012', 'R-0013']);
 });
@@ -214,7 +206,8 @@ test('a refused enrollment is discarded after a warning about its cash', async (
   await syncNow(page);
   await expect(shown(page, 'Everything is sent')).toBeVisible();
 
-  await search(page, number);
+  await expect(await search(page, 'Almaz')).toHaveCount(1);
+  await field(page, 'Search').fill(number);
   await expect(shown(page, 'No household found')).toBeVisible();
   expect(await receipts(server)).toEqual(['R-0012']);
 });

@@ -107,7 +107,7 @@ test('check 6: with the window closed, New household and Renew are disabled and 
 test.describe('on a phone set to another time zone', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });
 
-  test('field case 14: at 01:00 in Addis Ababa after the last day, the window is closed', async ({
+  test('at 01:00 in Addis Ababa after the last day, the window is closed', async ({
     page,
     server,
   }) => {

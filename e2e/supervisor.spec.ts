@@ -48,7 +48,8 @@ test('a scheme’s first period is created, opened, edited and closed', async ({
   await field(page, 'Premium per household').fill('1,250.50');
   await button(page, 'Save').click();
 
-  const period = page.getByTestId('period');
+  // The list under the form is refreshed before the form closes.
+  const period = page.getByTestId('period').filter({ visible: true });
   await expect(period).toContainText(/Draft.*1,250.50 ETB/);
   await decide(period, 'Open period');
   await expect(period.getByText('Open', { exact: true })).toBeVisible();
@@ -149,8 +150,12 @@ test('offline, the supervisor is told that a connection is needed, and can try a
   await signIn(page, 'supervisor');
   await goOffline(page);
   await openTab(page, 'Supervisor');
+  // The tab's own notice moves its rows down as it appears.
+  const notice = shown(page, 'Supervisor work needs a connection');
+  await expect(notice).toBeVisible();
   await button(page, /Officers/).click();
-  await expect(shown(page, 'Supervisor work needs a connection')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Officers' })).toBeVisible();
+  await expect(notice).toBeVisible();
   await goOnline(page);
   await button(page, 'Try again').click();
   await expect(button(page, /Hirut Bekele/)).toBeVisible();

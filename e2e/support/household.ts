@@ -1,6 +1,6 @@
 import type { TestServer } from '@cbhi/server/testing';
 import { expect, type Locator, type Page } from '@playwright/test';
-import { openTab } from './app';
+import { openTab, shown } from './app';
 
 export function field(page: Page, name: string | RegExp): Locator {
   return page.getByRole('textbox', { name });
@@ -17,11 +17,18 @@ export async function openOnlyMatch(page: Page): Promise<void> {
   await rows.click();
 }
 
+/** From any tab. The list is emptied first, so that no earlier row can pass for a result. */
+export async function search(page: Page, text: string): Promise<Locator> {
+  await openTab(page, 'Find');
+  await field(page, 'Search').fill('H-999999');
+  await expect(shown(page, 'No household found')).toBeVisible();
+  await field(page, 'Search').fill(text);
+  return page.getByTestId('household-row');
+}
+
 /** From any tab, through Find. */
 export async function openHousehold(page: Page, householdNumber: string): Promise<void> {
-  await openTab(page, 'Find');
-  await field(page, 'Search').fill(householdNumber);
-  await page.getByTestId('household-row').filter({ hasText: householdNumber }).click();
+  await (await search(page, householdNumber)).filter({ hasText: householdNumber }).click();
   await expect(householdHero(page)).toContainText(householdNumber);
 }
 

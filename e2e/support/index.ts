@@ -1,3 +1,4 @@
+import { addisDay, DAY_MS, MINUTE_MS, startOfAddisDay } from '@cbhi/domain';
 import { startTestServer, type TestServer } from '@cbhi/server/testing';
 import { test as base, type BrowserContext, type Page } from '@playwright/test';
 
@@ -12,11 +13,17 @@ interface Fixtures {
   newPhone: () => Promise<Page>;
 }
 
+/** Now, but never so near midnight in Addis Ababa that the day changes during a test. */
+function startTime(): number {
+  const now = Date.now();
+  return Math.min(now, startOfAddisDay(addisDay(now)) + DAY_MS - 10 * MINUTE_MS);
+}
+
 export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   server: async ({}, provide) => {
     const webDir = process.env.CBHI_WEB_DIR ?? 'dist/web';
-    const server = await startTestServer({ startAt: Date.now(), webDir });
+    const server = await startTestServer({ startAt: startTime(), webDir });
     await provide(server);
     await server.close();
   },
