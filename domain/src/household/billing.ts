@@ -1,13 +1,9 @@
 import type { IsoDate } from '../values/dates';
 import type { Santim } from '../values/money';
 import { activeMembers } from './members';
-import { fullPremium, isLive, isSettled } from './membership';
+import { fullPremium, isRunning, isSettled } from './membership';
 import type { Household, Membership } from './model';
 import { quotePremium } from './premium';
-
-function isRunning(membership: Membership, day: IsoDate): boolean {
-  return isLive(membership) && day <= membership.coverageEnd;
-}
 
 /** How far the formula for this many members lies above what the membership has been charged. */
 function unbilled(membership: Membership, memberCount: number): Santim {

@@ -23,6 +23,11 @@ export function isLive(membership: Membership): boolean {
   return membership.cancelReason === null;
 }
 
+/** Neither cancelled nor expired, whether or not it is paid for. */
+export function isRunning(membership: Membership, day: IsoDate): boolean {
+  return isLive(membership) && day <= membership.coverageEnd;
+}
+
 /** The premium once every later dependent is paid for. */
 export function fullPremium(membership: Membership): Santim {
   return (
@@ -77,5 +82,5 @@ export function membershipHistory(household: Household): Membership[] {
 /** The membership that the status chip speaks of: the latest that is still running, or else the latest. */
 export function currentMembership(household: Household, today: IsoDate): Membership | undefined {
   const history = membershipHistory(household);
-  return history.find((one) => isLive(one) && one.coverageEnd >= today) ?? history[0];
+  return history.find((one) => isRunning(one, today)) ?? history[0];
 }
