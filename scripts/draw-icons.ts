@@ -4,6 +4,7 @@ import { themes } from '../mobile/constants/theme';
 import { mobileRoot } from './expo';
 
 // Redraws the committed icons: a round thatched house with a health cross for its door.
+// Run it with `npx tsx scripts/draw-icons.ts CHROMIUM`, naming the browser's executable.
 const { tabBar: teal, accent: mint, text: white } = themes.navy.colors;
 const HOUSE = `
   <path d="M50 22 79 48Q50 54 21 48Z" fill="${mint}" stroke="${mint}" stroke-width="4" stroke-linejoin="round"/>

@@ -35,4 +35,9 @@ describe('settings', () => {
   ])('name %s when it is "%s"', (name, value) => {
     expect(() => readSettings({ [name]: value })).toThrow(name);
   });
+
+  it('name the TLS file that cannot be read', () => {
+    const files = { CBHI_TLS_CERT: import.meta.filename, CBHI_TLS_KEY: 'absent.pem' };
+    expect(() => readSettings(files)).toThrow(/CBHI_TLS_KEY.*absent\.pem/);
+  });
 });

@@ -50,11 +50,19 @@ const environmentSchema = z.object({
   CBHI_RATE_LIMIT: wholeNumber(1, 100_000_000).optional(),
 });
 
+function readFileIn(variable: string, file: string): Buffer {
+  try {
+    return readFileSync(file);
+  } catch (cause) {
+    throw new Error(`Cannot read ${variable}: ${(cause as Error).message}.`, { cause });
+  }
+}
+
 function readTls(certFile?: string, keyFile?: string): Settings['tls'] {
   if (!certFile && !keyFile) return undefined;
   if (!certFile || !keyFile)
     throw new Error('Set both CBHI_TLS_CERT and CBHI_TLS_KEY, or neither.');
-  return { cert: readFileSync(certFile), key: readFileSync(keyFile) };
+  return { cert: readFileIn('CBHI_TLS_CERT', certFile), key: readFileIn('CBHI_TLS_KEY', keyFile) };
 }
 
 /** An empty variable counts as unset. Errors are worded for the operator. */
