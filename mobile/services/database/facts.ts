@@ -1,4 +1,4 @@
-import type { ClockMemory, Kebele, Period, Profile } from '@cbhi/domain';
+import { LIMITS, type ClockMemory, type Kebele, type Period, type Profile } from '@cbhi/domain';
 import { putRows, type Sql } from './connection';
 
 export interface PullState {
@@ -23,6 +23,8 @@ export interface Facts {
   deactivated: boolean;
   /** How many batches have held an item that was sent before. */
   resends: number;
+  /** Lowered by a timeout, until a whole sync gets through. */
+  batchSize: number;
 }
 
 const BEFORE_FIRST_SYNC: Omit<Facts, 'profile' | 'clock' | 'numbering'> = {
@@ -34,6 +36,7 @@ const BEFORE_FIRST_SYNC: Omit<Facts, 'profile' | 'clock' | 'numbering'> = {
   lastSyncAt: null,
   deactivated: false,
   resends: 0,
+  batchSize: LIMITS.batchItems,
 };
 
 export async function readFacts(sql: Sql): Promise<Facts> {

@@ -144,6 +144,23 @@ test('a 413 halves the batch until it fits', async () => {
   expect(await verdicts(phone)).toEqual(Array(8).fill('synced'));
 });
 
+test('a batch that timed out is halved at the next sync, until all is through', async () => {
+  const { phone } = await startField();
+  for (let n = 0; n < 8; n++) await enroll(phone);
+  const silent = await clientOf(() => {}, 20);
+  const sizes = [];
+  const weakLink = (real) => ({
+    sync: (token, request) => {
+      sizes.push(request.items.length);
+      return (request.items.length > 2 ? silent : real).sync(token, request);
+    },
+  });
+  for (let n = 0; n < 3; n++) await syncThrough(phone, weakLink);
+  expect(sizes).toEqual([8, 4, 2, 2, 2, 2]);
+  expect(await verdicts(phone)).toEqual(Array(8).fill('synced'));
+  expect(await phone.facts()).toMatchObject({ batchSize: 200 });
+});
+
 test.each([408, 429])('a %i asks for a wait and uses no attempt', async (status) => {
   const { phone } = await startField();
   await enroll(phone);

@@ -1,4 +1,5 @@
 import { ApiError, LIMITS, type Problem } from '@cbhi/domain';
+import { TIMED_OUT } from '../api/http';
 import { readFacts, writeFacts } from '../database/facts';
 import { ORPHANED, removePhotos } from '../database/photos';
 import { exchange } from './exchange';
@@ -36,7 +37,7 @@ async function chargeAttempt({ device }: Link, batch: Batch, { problem }: ApiErr
 /** Sends every item that is ready, at most once each. */
 async function push(link: Link): Promise<{ behind: Page[]; unanswered: number }> {
   const tried = new Set<string>();
-  let size: number = LIMITS.batchItems;
+  let size = (await link.device.db.read(readFacts)).batchSize;
   let unanswered = 0;
   let behind: Page[] | undefined;
   for (;;) {
@@ -50,9 +51,11 @@ async function push(link: Link): Promise<{ behind: Page[]; unanswered: number }>
       behind = batch.last && !done.restored ? done.behind : undefined;
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      if (error.problem === 'too_large' && batch.entries.length > 1) {
+      if (batch.entries.length > 1) {
         size = Math.ceil(batch.entries.length / 2);
-        continue;
+        if (error.problem === 'too_large') continue;
+        if (error.details.status === TIMED_OUT)
+          await link.device.db.writeQuietly((sql) => writeFacts(sql, { batchSize: size }));
       }
       await chargeAttempt(link, batch, error);
       throw error;
@@ -75,7 +78,7 @@ export async function runSync(link: Link, options: SyncOptions = {}): Promise<Sy
 
     const { deactivated } = await device.db.write(async (sql) => {
       const facts = await readFacts(sql);
-      await writeFacts(sql, { lastSyncAt: facts.clock.lastContact });
+      await writeFacts(sql, { lastSyncAt: facts.clock.lastContact, batchSize: LIMITS.batchItems });
       await pruneAcknowledged(sql, facts.clock.lastContact);
       return facts;
     });
