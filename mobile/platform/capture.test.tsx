@@ -8,7 +8,14 @@ import {
 } from 'expo-location';
 import { device, wipeDevice } from '@/testing/jest/device';
 import { captureLocation } from './location';
-import { deletePhoto, erasePhotosExcept, keepPhotosFor, readPhoto, takePhoto } from './photos';
+import {
+  deletePhoto,
+  erasePhotosExcept,
+  keepPhotosFor,
+  readPhoto,
+  recoverPendingPhoto,
+  takePhoto,
+} from './photos';
 
 beforeEach(() => {
   wipeDevice();
@@ -47,6 +54,17 @@ test("a sweep spares photos in use, one taken meanwhile, and other users'", asyn
   });
   expect(await readPhoto(retaken.uri)).toBeNull();
   for (const { uri } of [used, meanwhile, others]) expect(await readPhoto(uri)).not.toBeNull();
+});
+
+test('a shot that the app was ended behind goes to its own member only, and once', async () => {
+  launchCameraAsync.mockResolvedValueOnce({ assets: null });
+  await takePhoto('almaz');
+  expect(await recoverPendingPhoto('almaz')).toBeNull();
+
+  await launchCameraAsync();
+  expect(await recoverPendingPhoto('dawit')).toBeNull();
+  expect(await readPhoto((await recoverPendingPhoto('almaz')).uri)).not.toBeNull();
+  expect(await recoverPendingPhoto('almaz')).toBeNull();
 });
 
 test('a refused camera is an answer, whichever permission was refused', async () => {

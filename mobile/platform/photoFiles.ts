@@ -3,7 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
 // Where expo-image-picker and expo-image-manipulator write, in the cache, on both systems.
-const CAMERA_FOLDERS = ['ImagePicker', 'ImageManipulator'];
+const SHOTS = 'ImagePicker';
+const CAMERA_FOLDERS = [SHOTS, 'ImageManipulator'];
 
 let photographer: string | undefined;
 
@@ -37,6 +38,18 @@ export function clearCameraFiles(): void {
   } catch {
     // The system may be emptying the cache too, which must cost nobody a photo or a sign-in.
   }
+}
+
+/** An empty file, named for the member, says whose the next shot is. */
+export function expectShotOf(memberId: string | undefined): void {
+  clearCameraFiles();
+  if (memberId) new File(Paths.cache, SHOTS, memberId).create({ intermediates: true });
+}
+
+/** The camera writes its shot even when the app has been ended behind it. */
+export function findShotOf(memberId: string): string | undefined {
+  if (!new File(Paths.cache, SHOTS, memberId).exists) return undefined;
+  return filesIn(new Directory(Paths.cache, SHOTS)).find((file) => file.size)?.uri;
 }
 
 /** The files are listed first, so that a photo taken meanwhile is safe. */

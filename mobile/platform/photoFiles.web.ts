@@ -26,3 +26,5 @@ export async function deletePhoto(_uri: string): Promise<void> {}
 export function keepPhotosFor(): void {}
 export function clearCameraFiles(): void {}
 export async function erasePhotosExcept(): Promise<void> {}
+export function expectShotOf(): void {}
+export function findShotOf(): undefined {}

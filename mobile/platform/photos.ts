@@ -1,6 +1,6 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { clearCameraFiles, keepPhoto } from './photoFiles';
+import { clearCameraFiles, expectShotOf, findShotOf, keepPhoto } from './photoFiles';
 
 export {
   clearCameraFiles,
@@ -19,10 +19,10 @@ export interface Photo {
 const LONGEST_SIDE = 400;
 
 /** Drawing the picture anew leaves its EXIF, and so the home's position, behind. */
-async function shrinkAndKeep({ uri, width, height }: ImagePicker.ImagePickerAsset): Promise<Photo> {
+async function shrinkAndKeep(uri: string, wide = false): Promise<Photo> {
   try {
     const small = await ImageManipulator.manipulate(uri)
-      .resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE })
+      .resize(wide ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE })
       .renderAsync();
     return { uri: await keepPhoto(small, uri) };
   } finally {
@@ -30,15 +30,20 @@ async function shrinkAndKeep({ uri, width, height }: ImagePicker.ImagePickerAsse
   }
 }
 
-/** Null when the user backs out. Throws when there is no camera or the picture cannot be read. */
-export async function takePhoto(): Promise<Photo | 'denied' | null> {
+/**
+ * Null when the user backs out. Throws when there is no camera or the picture cannot be read.
+ * Only a photo taken with a `memberId` can be recovered.
+ */
+export async function takePhoto(memberId?: string): Promise<Photo | 'denied' | null> {
   if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'denied';
+  expectShotOf(memberId);
   try {
     const { assets } = await ImagePicker.launchCameraAsync({
       mediaTypes: 'images',
       cameraType: ImagePicker.CameraType.back,
     });
-    return assets?.[0] ? await shrinkAndKeep(assets[0]) : null;
+    const shot = assets?.[0];
+    return shot ? await shrinkAndKeep(shot.uri, shot.width > shot.height) : null;
   } catch (error) {
     // Android 9 and older also ask for storage, as the camera opens.
     if ((error as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS') return 'denied';
@@ -46,9 +51,11 @@ export async function takePhoto(): Promise<Photo | 'denied' | null> {
   }
 }
 
-/** The photo that was being taken when Android ended the app to free memory for the camera. */
-export async function recoverPendingPhoto(): Promise<Photo | null> {
-  const pending = await ImagePicker.getPendingResultAsync();
-  const asset = pending && 'assets' in pending ? pending.assets?.[0] : undefined;
-  return asset ? shrinkAndKeep(asset) : null;
+/**
+ * The photo that was being taken when Android ended the app to free memory for the camera.
+ * `getPendingResultAsync` cannot give it: Expo saves what it needs in onDestroy, which a kill skips.
+ */
+export async function recoverPendingPhoto(memberId: string): Promise<Photo | null> {
+  const shot = findShotOf(memberId);
+  return shot ? shrinkAndKeep(shot) : null;
 }

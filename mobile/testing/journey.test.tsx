@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { aPeriod, FakeApi, NOW } from '@cbhi/domain/testing';
-import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
+import { launchCameraAsync } from 'expo-image-picker';
 import { act, screen, within } from 'expo-router/testing-library';
 import { requestAuthorization } from '@/platform/signIn';
 import { createApiClient } from '@/services/api/officer';
@@ -148,12 +148,11 @@ test('the system back button goes back one step at a time and keeps what was typ
 test('a photo taken while the system killed the app lands on the member it was taken of', async () => {
   await enterFamily();
   await press(new RegExp(`^${SON.name}`));
-  const shot = await launchCameraAsync();
   launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
   await press('Take photo (optional)');
 
   await killApp();
-  getPendingResultAsync.mockResolvedValueOnce(shot);
+  await launchCameraAsync();
   await launchApp();
   await press('Continue');
   expect(screen.getByText('Step 2 of 5')).toBeOnTheScreen();

@@ -93,6 +93,7 @@ export function DependentsStep({ wizard, fields }: DependentsStepProps): ReactEl
                 autoFocus={member.fullName === ''}
                 surname={childSurname(draft)}
                 onChange={(change) => updateMember(member.id, change)}
+                memberId={member.id}
                 beforeCamera={() => update({ cameraFor: member.id })}
               >
                 <DuplicateWarning kebeleId={draft.kebeleId} member={member} />

@@ -49,6 +49,7 @@ export function HeadStep({
         attempted={attempted}
         autoFocus={head.fullName === ''}
         onChange={(change) => updateMember(head.id, change)}
+        memberId={head.id}
         beforeCamera={() => update({ cameraFor: head.id })}
         onBirthDone={() => village.current?.focus()}
       >

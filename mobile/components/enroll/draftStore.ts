@@ -123,7 +123,7 @@ export async function openDraft(
   const photographed = findById(membersOf(draft), draft.cameraFor);
   if (photographed) {
     // An unreadable photo can be taken again; it must not keep the draft from opening.
-    const photo = await recoverPendingPhoto().catch(() => null);
+    const photo = await recoverPendingPhoto(photographed.id).catch(() => null);
     if (photo) store.getState().updateMember(photographed.id, { photoUri: photo.uri });
   }
   return { store, corrected: view?.entry };

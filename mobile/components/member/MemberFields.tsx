@@ -26,6 +26,7 @@ interface MemberFieldsProps {
   /** The father's names, offered for a child. */
   surname?: string;
   withoutPhoto?: boolean;
+  memberId?: string;
   beforeCamera?: () => Promise<void>;
   /** Fields that follow the date of birth. `onBirthDone` moves the focus to them. */
   children?: ReactNode;
@@ -41,6 +42,7 @@ export function MemberFields({
   autoFocus,
   surname,
   withoutPhoto,
+  memberId,
   beforeCamera,
   children,
   onBirthDone,
@@ -139,6 +141,7 @@ export function MemberFields({
         <PhotoField
           uri={form.photoUri}
           onChange={(photoUri) => onChange({ photoUri })}
+          memberId={memberId}
           beforeCamera={beforeCamera}
         />
       )}

@@ -9,18 +9,25 @@ import { MemberPhoto } from './MemberPhoto';
 interface PhotoFieldProps {
   uri: string | null;
   onChange: (uri: string | null) => void;
+  /** Given by a form with a draft, which can take the photo up again after a kill. */
+  memberId?: string;
   /** Awaited before the camera opens, since Android may then end the app. */
   beforeCamera?: () => Promise<void>;
 }
 
-export function PhotoField({ uri, onChange, beforeCamera }: PhotoFieldProps): ReactElement {
+export function PhotoField({
+  uri,
+  onChange,
+  memberId,
+  beforeCamera,
+}: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
   const [trouble, setTrouble] = useState<'cameraDenied' | 'cameraFailed' | null>(null);
 
   async function take(): Promise<void> {
     setTrouble(null);
     if (beforeCamera) await beforeCamera();
-    const photo = await takePhoto();
+    const photo = await takePhoto(memberId);
     if (photo === 'denied') setTrouble('cameraDenied');
     else if (photo) onChange(photo.uri);
   }

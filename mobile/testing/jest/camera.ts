@@ -18,7 +18,6 @@ export const imagePicker = {
   launchCameraAsync: jest.fn(async () => ({
     assets: [{ uri: newPicture('ImagePicker'), width: 3000, height: 4000 }],
   })),
-  getPendingResultAsync: jest.fn(async () => null),
 };
 
 const image = { saveAsync: async () => ({ uri: newPicture('ImageManipulator') }) };

@@ -1,5 +1,5 @@
 import * as fs from 'node:fs';
-import { basename, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { device } from './device';
 
 // The part of expo-file-system that the app uses, on a temporary folder.
@@ -21,12 +21,21 @@ export class File {
     return fs.existsSync(this.uri);
   }
 
+  get size(): number {
+    return fs.statSync(this.uri).size;
+  }
+
+  create = (): void => {
+    fs.mkdirSync(dirname(this.uri), { recursive: true });
+    fs.writeFileSync(this.uri, '');
+  };
+
   bytes = async (): Promise<Uint8Array> => new Uint8Array(fs.readFileSync(this.uri));
   delete = (): void => fs.rmSync(this.uri);
   move = (target: File): void => fs.renameSync(this.uri, target.uri);
 }
 
 export class Directory extends File {
-  create = (): void => void fs.mkdirSync(this.uri, { recursive: true });
+  override create = (): void => void fs.mkdirSync(this.uri, { recursive: true });
   list = (): File[] => fs.readdirSync(this.uri).map((name) => new File(this.uri, name));
 }
