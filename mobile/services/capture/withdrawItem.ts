@@ -2,7 +2,7 @@ import { readClock } from '@cbhi/domain';
 import { IN_LIST } from '../database/connection';
 import { readFacts } from '../database/facts';
 import { rebuildHouseholds } from '../database/households';
-import { ORPHANED, removePhotos } from '../database/photos';
+import { forgetPhotos, ORPHANED, removePhotos } from '../database/photos';
 import { putEntries, readQueue, UNSYNCED } from '../database/queue';
 import type { Device } from '../device';
 import { readWithdrawable } from './capture';
@@ -35,6 +35,8 @@ export async function withdrawItem(device: Device, itemId: string): Promise<void
       JSON.stringify(entries.map(({ id }) => id)),
     );
     await putEntries(sql, discards);
+    // Its file goes with the next launch's sweep.
+    if (entry.kind === 'addMember') await forgetPhotos(sql, [entry.item.recordId]);
     await rebuildHouseholds(sql, device.userId, [entry.householdId]);
   });
   await removePhotos(device, ORPHANED);
