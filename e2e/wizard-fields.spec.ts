@@ -19,7 +19,6 @@ test('Ethiopian dates are right at New Year and in Pagume', async ({ page }) => 
   await expect(shown(page, '1 Meskerem 2015 E.C.')).toBeVisible();
   await fillBirth(page, '2016-13-06');
   await expect(shown(page, 'The Ethiopian calendar has no such day')).toBeVisible();
-  await button(page, 'Next').click();
   await expect(button(page, 'Next')).toBeDisabled();
   await fillBirth(page, '2015-13-06');
   await button(page, /Switch calendar/).click();

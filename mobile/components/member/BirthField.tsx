@@ -79,7 +79,7 @@ export function BirthField({
           value={dateOfBirth}
           error={error}
           hint={dateOfBirth && !error ? ageText({ dateOfBirth, dobEstimated }) : undefined}
-          onChange={(typed, problem) => onChange({ dateOfBirth: typed, dateInvalid: !!problem })}
+          onChange={(typed, dateFault) => onChange({ dateOfBirth: typed, dateFault })}
           onDone={onDone}
         />
       )}

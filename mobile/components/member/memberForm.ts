@@ -17,6 +17,7 @@ import {
   type Relationship,
   type Sex,
 } from '@cbhi/domain';
+import type { DateFault } from '@/components/ui/dateEntry';
 
 const INFANT_YEARS = 2;
 const PHONE_DIGITS = 10;
@@ -30,7 +31,7 @@ export interface MemberForm {
   dateOfBirth: IsoDate | null;
   dobEstimated: boolean;
   /** The date boxes hold digits that make no day. */
-  dateInvalid: boolean;
+  dateFault: DateFault | null;
   age: string;
   ageUnit: AgeUnit;
   phone: string;
@@ -46,7 +47,7 @@ export function emptyMemberForm(preset: Partial<MemberForm> = {}): MemberForm {
     relationship: null,
     dateOfBirth: null,
     dobEstimated: false,
-    dateInvalid: false,
+    dateFault: null,
     age: '',
     ageUnit: 'years',
     phone: '',
@@ -83,12 +84,12 @@ export function estimatedBirth(age: string, ageUnit: AgeUnit, today: IsoDate): P
   const dateOfBirth = /^\d{1,3}$/.test(age.trim())
     ? estimateDateOfBirth(Number(age), ageUnit, today)
     : null;
-  return { age, ageUnit, dateOfBirth, dobEstimated: true, dateInvalid: false };
+  return { age, ageUnit, dateOfBirth, dobEstimated: true, dateFault: null };
 }
 
 export function memberFormProblems(form: MemberForm, today: IsoDate): MemberProblems {
   const problems = memberProblems(form, today);
-  return form.dateInvalid ? { ...problems, dateOfBirth: 'date_invalid' } : problems;
+  return form.dateFault ? { ...problems, dateOfBirth: 'date_invalid' } : problems;
 }
 
 /** Until the officer tries to go on, what is merely missing or half typed is not pointed out. */
@@ -102,7 +103,7 @@ export function shownMemberProblems(
   const nameCanBeFinished = nameProblem(`${form.fullName}aa`) === null;
   return fieldProblems({
     fullName: nameCanBeFinished ? null : problems.fullName,
-    dateOfBirth: form.dateOfBirth ? problems.dateOfBirth : null,
+    dateOfBirth: form.dateOfBirth || form.dateFault === 'impossible' ? problems.dateOfBirth : null,
     phone: nationalDigits(form.phone).length < PHONE_DIGITS ? null : problems.phone,
   });
 }
@@ -127,7 +128,7 @@ export function isBlankMember(form: MemberForm): boolean {
   return !(
     form.fullName.trim() ||
     form.dateOfBirth ||
-    form.dateInvalid ||
+    form.dateFault ||
     form.age ||
     form.phone ||
     form.photoUri

@@ -33,7 +33,7 @@ test('a date typed in the Ethiopian calendar reaches the form as Gregorian', () 
 test('Pagume 6 of a common year is refused, and the focus stays', () => {
   const { onChange, onDone } = showField('ethiopian');
   typeDate('6', '13', '2016');
-  expect(onChange).toHaveBeenLastCalledWith(null, 'date_invalid');
+  expect(onChange).toHaveBeenLastCalledWith(null, 'impossible');
   expect(screen.getByText('The Ethiopian calendar has no such day')).toBeOnTheScreen();
   expect(onDone).not.toHaveBeenCalled();
 });
@@ -51,7 +51,7 @@ test('correcting one box keeps the others, and emptying all is no problem', () =
   typeDate('1', '3', '1990');
   fireEvent.changeText(screen.getByLabelText('Year'), '199');
   expect(screen.getByLabelText('Month')).toHaveDisplayValue('3');
-  expect(onChange).toHaveBeenLastCalledWith(null, 'date_invalid');
+  expect(onChange).toHaveBeenLastCalledWith(null, 'unfinished');
   typeDate('', '', '');
   expect(onChange).toHaveBeenLastCalledWith(null, null);
 });

@@ -3,6 +3,8 @@ import { fromCalendar, toCalendar, type Calendar } from '@cbhi/domain';
 export const DATE_BOXES = ['day', 'month', 'year'] as const;
 export type DateBox = (typeof DATE_BOXES)[number];
 export type DateDigits = Record<DateBox, string>;
+/** Why digits make no day. */
+export type DateFault = 'unfinished' | 'impossible';
 
 export const BOX_LENGTH: Record<DateBox, number> = { day: 2, month: 2, year: 4 };
 // Past these, a second digit could only make a day or month that no calendar has.
@@ -18,12 +20,17 @@ export function dateOf({ day, month, year }: DateDigits, calendar: Calendar): st
   return fromCalendar({ day: Number(day), month: Number(month), year: Number(year) }, calendar);
 }
 
-export function isBlank(digits: DateDigits): boolean {
+function isBlank(digits: DateDigits): boolean {
   return DATE_BOXES.every((box) => digits[box] === '');
 }
 
 export function isFilled({ day, month, year }: DateDigits): boolean {
   return Number(day) > 0 && Number(month) > 0 && year.length === BOX_LENGTH.year;
+}
+
+export function faultOf(digits: DateDigits, calendar: Calendar): DateFault | null {
+  if (isBlank(digits) || dateOf(digits, calendar)) return null;
+  return isFilled(digits) ? 'impossible' : 'unfinished';
 }
 
 /** The digits in what was typed, and whether the box is finished so that typing can move on. */

@@ -1,10 +1,10 @@
 import type { Calendar } from '@cbhi/domain';
 import { useState } from 'react';
 import { useCalendar } from '@/stores/settings';
-import { dateOf, digitsOf, isBlank, type DateDigits } from './dateEntry';
+import { dateOf, digitsOf, faultOf, type DateDigits, type DateFault } from './dateEntry';
 
-/** Empty boxes give (null, null); unfinished or impossible ones give (null, 'date_invalid'). */
-export type DateChange = (date: string | null, problem: 'date_invalid' | null) => void;
+/** Empty boxes give neither a date nor a fault. */
+export type DateChange = (date: string | null, fault: DateFault | null) => void;
 
 interface DateEntry {
   calendar: Calendar;
@@ -33,7 +33,7 @@ export function useDateEntry(value: string | null, onChange: DateChange): DateEn
   function enter(typed: DateDigits, typedIn = calendar): string | null {
     const entered = dateOf(typed, typedIn);
     setEntry({ calendar: typedIn, digits: typed });
-    onChange(entered, entered || isBlank(typed) ? null : 'date_invalid');
+    onChange(entered, faultOf(typed, typedIn));
     return entered;
   }
 
