@@ -30,7 +30,8 @@ export function useHouseholdSearch(typed: string, notRenewedIn?: string): Househ
     'search',
     searchHouseholds,
     [{ typed, kebeleIds, notRenewedIn, limit }],
-    { keepPrevious: true },
+    // Rows that caught up only once the tab showed would move under the officer's finger.
+    { keepPrevious: true, whileHidden: true },
   );
 
   // It depends on the results alone, so that a keystroke does not redraw the list before they come.
