@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { typography } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { createStyles } from '@/hooks/useTheme';
 
 export type TextColor = 'text' | 'muted' | 'link' | 'success' | 'warning' | 'danger';
 
@@ -29,18 +29,25 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={LARGEST_SCALE[variant]}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
-      style={[
-        typography[variant],
-        { color: colors[color], flexShrink: 1 },
-        center && { textAlign: 'center' },
-        style,
-      ]}
+      style={[styles[variant], styles[color], styles.fitting, center && styles.center, style]}
     />
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  ...typography,
+  text: { color: colors.text },
+  muted: { color: colors.muted },
+  link: { color: colors.link },
+  success: { color: colors.success },
+  warning: { color: colors.warning },
+  danger: { color: colors.danger },
+  fitting: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+}));
