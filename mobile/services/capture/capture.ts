@@ -21,7 +21,12 @@ import {
 import type { Sql } from '../database/connection';
 import { deleteDraft } from '../database/drafts';
 import { readFacts, writeFacts, type Facts } from '../database/facts';
-import { readHousehold, readHouseholdBefore, rebuildHouseholds } from '../database/households';
+import {
+  readHousehold,
+  readHouseholdBefore,
+  rebuildHouseholds,
+  showHousehold,
+} from '../database/households';
 import { lookUp, lookupKeys } from '../database/indexes';
 import { putPhotos } from '../database/photos';
 import {
@@ -179,7 +184,9 @@ export function capture(
     ]);
     await putPhotos(sql, household.id, composed.photos ?? []);
     await writeFacts(sql, { clock: { ...facts.clock, latestSeen: clock.now } });
-    await rebuildHouseholds(sql, device.userId, [household.id]);
+    // A correction may have later entries on top of it.
+    if (entry) await rebuildHouseholds(sql, device.userId, [household.id]);
+    else await showHousehold(sql, device.userId, household, before);
     return household;
   });
 }

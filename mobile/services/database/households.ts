@@ -76,8 +76,8 @@ export interface Rebuilt {
 }
 
 /**
- * The only writer of households. It takes in any server copies, then works out anew what the officer
- * sees of those and of `changedIds`, so a pull can never overwrite unsent work.
+ * Takes in any server copies, then works out anew what the officer sees of those and of
+ * `changedIds`, so a pull can never overwrite unsent work.
  */
 export async function rebuildHouseholds(
   sql: Sql,
@@ -125,6 +125,24 @@ export async function rebuildHouseholds(
     userId,
   );
   return rebuilt;
+}
+
+/** Spares a rebuild when the newest entry has just been applied to what the officer saw. */
+export async function showHousehold(
+  sql: Sql,
+  userId: string,
+  household: Household,
+  before: Household | undefined,
+): Promise<void> {
+  if (before) await unindexHouseholds(sql, [household.id]);
+  await sql.run(
+    `INSERT INTO households (id, kebeleId, stale, view) VALUES (?, ?, 0, ?)
+     ON CONFLICT (id) DO UPDATE SET view = excluded.view`,
+    household.id,
+    household.kebeleId,
+    JSON.stringify(household),
+  );
+  await indexHouseholds(sql, [household], userId);
 }
 
 /** Drops the server's copy of the households that match. Those with unsent work keep that work. */
