@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, expect, shown, test } from './support';
+import { button, expect, seedHousehold, shown, test } from './support';
 import { inspect } from './support/inspect';
 import {
   addDependents,
@@ -9,6 +9,7 @@ import {
   field,
   fillBirth,
   fillHead,
+  reachReview,
   startWizard,
 } from './support/wizard';
 
@@ -23,6 +24,39 @@ test('Ethiopian dates are right at New Year and in Pagume', async ({ page }) => 
   await fillBirth(page, '2015-13-06');
   await button(page, /Switch calendar/).click();
   await expect(shown(page, '11 Sep 2023')).toBeVisible();
+});
+
+test('a day that does not exist disables Next at once, and a half-typed one does not', async ({
+  page,
+}) => {
+  await startWizard(page);
+  await fillHead(page, { head: { born: '198-02-31' } });
+  await expect(button(page, 'Next')).toBeEnabled();
+  await field(page, 'Year').fill('1980');
+  await expect(button(page, 'Next')).toBeDisabled();
+  await field(page, 'Day').fill('28');
+  await expect(button(page, 'Next')).toBeEnabled();
+});
+
+test('Review warns of a dependent as last typed, not as first checked', async ({
+  page,
+  server,
+}) => {
+  const born = '1990-03-01';
+  await seedHousehold(server, { head: { fullName: 'Almaz Tesfaye', sex: 'F', dateOfBirth: born } });
+  await startWizard(page);
+  await reachReview(page, { dependents: [{ add: 'Spouse', name: 'Tigist Haile', born }] });
+  await expect(button(page, /^Confirm/)).toBeEnabled();
+  await expect(page.getByTestId('duplicate-warning')).toBeHidden();
+
+  await button(page, /Edit.*Dependents/).click();
+  await button(page, /^Tigist Haile/).click();
+  await field(page, 'Full name').fill('Almaz Tesfaye');
+  for (const step of ['Membership type', 'Premium', 'Review and confirm']) {
+    await button(page, 'Next').click();
+    await expectStep(page, step);
+  }
+  await expect(page.getByTestId('duplicate-warning')).toContainText('Almaz Tesfaye');
 });
 
 test('a baby’s age can be estimated in months', async ({ page }) => {

@@ -5,6 +5,7 @@ import {
   useMutation,
   useQuery,
   type UseMutationResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Device } from '@/services/device';
@@ -36,6 +37,21 @@ export function useKebele(): Kebele | undefined {
   return findById(kebeles, chosenId) ?? kebeles[0];
 }
 
+export type DeviceQuery<Result> = UseQueryOptions<Result>;
+
+/** A read of the device database, keyed so that every change to it is heard. */
+export function deviceQuery<Args extends unknown[], Result>(
+  device: Device,
+  name: string,
+  query: (device: Device, ...args: Args) => Promise<Result>,
+  args: Args,
+): DeviceQuery<Result> {
+  return {
+    queryKey: [DEVICE_QUERIES, device.userId, name, args],
+    queryFn: () => query(device, ...args),
+  };
+}
+
 /**
  * Reads the device database, and reads again whenever it changes. A hidden screen waits for a lull
  * or until it shows, so as not to hold up the one in front. With `keepPrevious`, the last result
@@ -50,8 +66,7 @@ export function useDeviceQuery<Args extends unknown[], Result>(
   const device = useDevice();
   const focused = useIsFocused();
   return useQuery({
-    queryKey: [DEVICE_QUERIES, device.userId, name, args],
-    queryFn: () => query(device, ...args),
+    ...deviceQuery(device, name, query, args),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     enabled: enabled && (focused || whileHidden),
   });

@@ -2,11 +2,19 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openDraft } from '@/components/enroll/draftStore';
+import { useStore } from 'zustand';
+import { openDraft, type OpenedDraft } from '@/components/enroll/draftStore';
+import { EnrolledPage } from '@/components/enroll/EnrolledPage';
 import { WizardPage } from '@/components/enroll/WizardPage';
 import { Page, TopRow } from '@/components/layout';
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui';
 import { useDevice, useKebele } from '@/hooks/useDevice';
+
+/** Success is drawn in the wizard's route, since a change of route costs more than the save. */
+function Enrollment({ opened }: { opened: OpenedDraft }): ReactElement {
+  const saved = useStore(opened.store, (state) => state.saved);
+  return saved ? <EnrolledPage saved={saved} /> : <WizardPage opened={opened} />;
+}
 
 export default function EnrollScreen(): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +29,7 @@ export default function EnrollScreen(): ReactElement {
     staleTime: 'static',
   });
 
-  if (opening.data) return <WizardPage opened={opening.data} />;
+  if (opening.data) return <Enrollment opened={opening.data} />;
   return (
     <Page top={<TopRow back />}>
       {opening.isPending && <LoadingState />}

@@ -1,12 +1,12 @@
 import type { Period } from '@cbhi/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DuplicateWarning } from '@/components/member';
+import { DuplicateNotices } from '@/components/member';
 import { Balance } from '@/components/membership';
 import { Card, IconButton, Notice, SectionTitle, Text, ValueRow } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useProblemText } from '@/hooks/useProblemText';
-import { membersOf, type Step } from './draft';
+import type { Step } from './draft';
 import { positionText } from './LocationField';
 import { MemberSummary } from './MemberSummary';
 import type { Wizard } from './useWizard';
@@ -66,14 +66,7 @@ export function ReviewStep({ wizard, period }: { wizard: Wizard; period: Period 
           }}
         />
       ))}
-      {membersOf(draft).map((member) => (
-        <DuplicateWarning
-          key={member.id}
-          kebeleId={draft.kebeleId}
-          member={member}
-          paused={wizard.saving}
-        />
-      ))}
+      <DuplicateNotices found={wizard.duplicates} />
       {type === 'paying' && (
         <Section step="premium" wizard={wizard}>
           {premiumDue}

@@ -16,10 +16,9 @@ import { useFormat } from '@/hooks/useFormat';
 import type { HouseholdView } from '@/services/queries/household';
 
 export function SavedHousehold({
-  view: { household, syncState },
-}: {
-  view: HouseholdView;
-}): ReactElement {
+  household,
+  syncState,
+}: Pick<HouseholdView, 'household' | 'syncState'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { today } = useWorkspace();

@@ -3,10 +3,10 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Hero, Page, TopRow } from '@/components/layout';
 import type { MemberFieldsHandle } from '@/components/member';
-import { CashFields, PremiumCard, TypeFields, useCashWording } from '@/components/membership';
+import { CashFields, PremiumCard, TypeFields } from '@/components/membership';
 import { Button, EmptyState, IconButton, Notice } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
-import { useProblemText } from '@/hooks/useProblemText';
+import { ConfirmButton } from './ConfirmButton';
 import { DependentsStep } from './DependentsStep';
 import { stepsOf } from './draft';
 import type { OpenedDraft } from './draftStore';
@@ -16,8 +16,6 @@ import { useWizard } from './useWizard';
 
 export function WizardPage({ opened }: { opened: OpenedDraft }): ReactElement {
   const { t } = useTranslation();
-  const problemText = useProblemText();
-  const { confirmLabel } = useCashWording();
   const { kebeles } = useWorkspace();
   const wizard = useWizard(opened);
   const fields = useRef<MemberFieldsHandle>(null);
@@ -28,12 +26,7 @@ export function WizardPage({ opened }: { opened: OpenedDraft }): ReactElement {
 
   const top = (
     <TopRow back={wizard.back}>
-      <IconButton
-        icon="close"
-        label={t('common.close')}
-        disabled={wizard.saving}
-        onPress={() => void wizard.leave()}
-      />
+      <IconButton icon="close" label={t('common.close')} onPress={() => void wizard.leave()} />
     </TopRow>
   );
   if (!period) {
@@ -52,27 +45,12 @@ export function WizardPage({ opened }: { opened: OpenedDraft }): ReactElement {
     if (!(await wizard.next())) fields.current?.focusProblem();
   }
 
-  const footer = (
-    <>
-      {wizard.saveError && (
-        <Notice
-          tone="danger"
-          title={t('enroll.notSaved')}
-          message={problemText(wizard.saveError)}
-        />
-      )}
-      <Button
-        label={
-          step === 'review'
-            ? confirmLabel(draft.membership.type === 'paying' ? cash.amount : null)
-            : t('common.next')
-        }
-        disabled={wizard.blocked}
-        busy={wizard.saving}
-        onPress={() => void next()}
-      />
-    </>
-  );
+  const footer =
+    step === 'review' ? (
+      <ConfirmButton wizard={wizard} />
+    ) : (
+      <Button label={t('common.next')} disabled={wizard.blocked} onPress={() => void next()} />
+    );
 
   return (
     // The key starts each step at its top.

@@ -1,4 +1,4 @@
-import { findById } from '@cbhi/domain';
+import { findById, type Household } from '@cbhi/domain';
 import { createStore, type StoreApi } from 'zustand';
 import type { MemberForm } from '@/components/member/memberForm';
 import { ENROLLMENT_DRAFT } from '@/hooks/useHasDraft';
@@ -16,6 +16,10 @@ export interface DraftState {
   draft: Draft;
   /** The last change did not reach the database. */
   unsaved: boolean;
+  /** Set once the enrollment is committed. */
+  saved: Household | null;
+  /** The draft is being confirmed or discarded, or has been. */
+  hasEnded: () => boolean;
   /** Resolves once the change is on disk. */
   update: (change: Partial<Draft>) => Promise<void>;
   updateMember: (id: string, change: Partial<MemberForm>) => void;
@@ -54,10 +58,10 @@ function createDraftStore(device: Device, name: string, initial: Draft): DraftSt
     return true;
   }
 
-  async function end(finish: () => Promise<unknown>): Promise<void> {
+  async function end<T>(finish: () => Promise<T>): Promise<T> {
     ended = true;
     await writing;
-    await finish().catch((error: unknown) => {
+    return finish().catch((error: unknown) => {
       ended = false;
       throw error;
     });
@@ -66,6 +70,8 @@ function createDraftStore(device: Device, name: string, initial: Draft): DraftSt
   return createStore<DraftState>((set, get) => ({
     draft: initial,
     unsaved: false,
+    saved: null,
+    hasEnded: () => ended,
 
     async update(change) {
       if (ended) return;
@@ -90,9 +96,10 @@ function createDraftStore(device: Device, name: string, initial: Draft): DraftSt
     },
 
     async submit(input) {
-      await end(() =>
+      const saved = await end(() =>
         enrollHousehold(device, input, { draft: name, corrects: initial.corrects?.itemId }),
       );
+      set({ saved });
       await removeFiles(queuedPhotos, photosOf(get().draft));
     },
   }));

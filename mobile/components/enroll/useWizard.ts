@@ -2,17 +2,17 @@ import { openPeriod, quotePremium, type IsoDate, type Period, type Santim } from
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useFamilyDuplicates, type Duplicate } from '@/components/member';
 import { useCashCheck, useCashWording, type CashCheck } from '@/components/membership';
 import { confirm, toast } from '@/components/ui';
-import { useSave, useWorkspace } from '@/hooks/useDevice';
+import { useWorkspace } from '@/hooks/useDevice';
 import { haptics } from '@/platform/haptics';
 import { keepsItsMoment } from '@/services/capture/capture';
-import type { EnrollmentInput } from '@/services/capture/enrollHousehold';
 import {
   draftProblems,
-  enrollmentOf,
   filledDependents,
   isBlankDraft,
+  membersOf,
   stepsOf,
   type DraftProblem,
   type Step,
@@ -20,7 +20,7 @@ import {
 import type { DraftState, OpenedDraft } from './draftStore';
 import { useWizardExit } from './useWizardExit';
 
-export interface Wizard extends Omit<DraftState, 'discard' | 'submit'> {
+export interface Wizard extends Omit<DraftState, 'discard' | 'saved' | 'hasEnded'> {
   today: IsoDate;
   /** Undefined when the window has closed, which may happen halfway through a draft. */
   period: Period | undefined;
@@ -30,10 +30,9 @@ export interface Wizard extends Omit<DraftState, 'discard' | 'submit'> {
   attempted: boolean;
   setAttempted: (attempted: boolean) => void;
   problems: DraftProblem[];
-  /** An error is on screen, so the main button waits. */
+  duplicates: Duplicate[];
+  /** The main button waits: an error is on screen, or the review still lacks a duplicate check. */
   blocked: boolean;
-  saving: boolean;
-  saveError: Error | null;
   goTo: (step: Step, options?: { openId?: string; attempted?: boolean }) => void;
   /** False when a problem on this step keeps it open. */
   next: () => Promise<boolean>;
@@ -43,13 +42,13 @@ export interface Wizard extends Omit<DraftState, 'discard' | 'submit'> {
 
 export function useWizard({ store, corrected }: OpenedDraft): Wizard {
   const { t } = useTranslation();
-  const { draft, unsaved, update, updateMember, discard, submit } = useStore(store);
+  const { draft, unsaved, update, updateMember, discard, submit, hasEnded } = useStore(store);
   const workspace = useWorkspace();
   const { acceptAmount } = useCashWording();
   const [attempted, setAttempted] = useState(false);
   const [opening] = useState(draft);
-  const save = useSave((_device, input: EnrollmentInput) => submit(input));
-  const exit = useWizardExit(draft.householdId, () => back());
+  const exit = useWizardExit(() => back());
+  const duplicates = useFamilyDuplicates(draft.kebeleId, membersOf(draft));
 
   const kept = corrected && keepsItsMoment(corrected, workspace) ? corrected : undefined;
   const today = kept?.day ?? workspace.today;
@@ -61,7 +60,7 @@ export function useWizard({ store, corrected }: OpenedDraft): Wizard {
     due,
     attempted,
     periodId: period?.id ?? '',
-    // The household is its own receipt's holder in a correction, and in the instant after saving.
+    // The household is its own receipt's holder in a correction.
     own: { householdId: draft.householdId, receiptNumber: draft.cash.receiptNumber },
   });
   const problems = draftProblems(draft, cash.problems, today, true);
@@ -72,26 +71,12 @@ export function useWizard({ store, corrected }: OpenedDraft): Wizard {
 
   const goTo: Wizard['goTo'] = (step, options = {}) => {
     setAttempted(options.attempted ?? false);
-    save.reset();
     void update({ step, openId: options.openId ?? null, dependents: filledDependents(draft) });
   };
 
-  function confirmEnrollment(): boolean {
-    const input = enrollmentOf(draft, due, today);
-    if (!input) return false;
-    save.mutate(input, {
-      onSuccess: () => {
-        haptics.success();
-        exit('saved');
-      },
-      onError: haptics.error,
-    });
-    return true;
-  }
-
   async function next(): Promise<boolean> {
     const following = steps[place + 1];
-    if (!following) return confirmEnrollment();
+    if (!following) return true;
     const problem = problems.find(isHere);
     if (problem) {
       haptics.error();
@@ -104,6 +89,7 @@ export function useWizard({ store, corrected }: OpenedDraft): Wizard {
   }
 
   async function leave(): Promise<void> {
+    if (hasEnded()) return;
     const nothingToLose = isBlankDraft(draft) || (!!corrected && draft === opening);
     const agreed =
       nothingToLose ||
@@ -116,11 +102,10 @@ export function useWizard({ store, corrected }: OpenedDraft): Wizard {
       }));
     if (!agreed) return;
     await discard().catch(() => toast(t('problems.storage'), 'danger'));
-    exit('left');
+    exit();
   }
 
   function back(): void {
-    if (save.isPending) return;
     const previous = steps[place - 1];
     if (previous && period) goTo(previous);
     else void leave();
@@ -131,6 +116,7 @@ export function useWizard({ store, corrected }: OpenedDraft): Wizard {
     unsaved,
     update,
     updateMember,
+    submit,
     today,
     period,
     due,
@@ -138,9 +124,9 @@ export function useWizard({ store, corrected }: OpenedDraft): Wizard {
     attempted,
     setAttempted,
     problems,
-    blocked: draft.step === 'review' ? problems.length > 0 : shown.some(isHere),
-    saving: save.isPending || save.isSuccess,
-    saveError: save.error,
+    duplicates: duplicates.found,
+    blocked:
+      draft.step === 'review' ? problems.length > 0 || duplicates.checking : shown.some(isHere),
     goTo,
     next,
     back,

@@ -4,14 +4,12 @@ import { useEffect, useState } from 'react';
 import { undoBrowserBack } from '@/platform/history';
 import { DEVICE_QUERIES, queryClient } from '@/services/queryClient';
 
-type Exit = 'saved' | 'left';
-
 /** Turns the system's back into `onBack`, and returns the way to really leave. */
-export function useWizardExit(householdId: string, onBack: () => void): (exit: Exit) => void {
+export function useWizardExit(onBack: () => void): () => void {
   const navigation = useNavigation();
-  const [exit, setExit] = useState<Exit | null>(null);
+  const [leaving, setLeaving] = useState(false);
 
-  usePreventRemove(exit === null, ({ data: { action } }) => {
+  usePreventRemove(!leaving, ({ data: { action } }) => {
     // A jump to another screen may pass: the draft is saved, and Home offers to resume it.
     if (!['GO_BACK', 'POP', 'RESET'].includes(action.type)) return navigation.dispatch(action);
     if (action.type === 'RESET') undoBrowserBack();
@@ -19,10 +17,10 @@ export function useWizardExit(householdId: string, onBack: () => void): (exit: E
   });
 
   useEffect(() => {
-    if (exit === 'saved') router.replace(`/enroll/done?id=${householdId}`);
-    else if (exit && router.canGoBack()) router.back();
-    else if (exit) router.replace('/');
-  }, [exit, householdId]);
+    if (!leaving) return;
+    if (router.canGoBack()) router.back();
+    else router.replace('/');
+  }, [leaving]);
 
   // Drafts are written without waking other screens, so they learn of this one now.
   useEffect(
@@ -34,5 +32,5 @@ export function useWizardExit(householdId: string, onBack: () => void): (exit: E
     [],
   );
 
-  return setExit;
+  return () => setLeaving(true);
 }

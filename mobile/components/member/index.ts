@@ -1,4 +1,5 @@
-export { DuplicateWarning } from './DuplicateWarning';
+export { DuplicateNotices, DuplicateWarning } from './DuplicateWarning';
 export { MemberFields, type MemberFieldsHandle } from './MemberFields';
 export * from './memberForm';
 export { MemberPhoto } from './MemberPhoto';
+export { useFamilyDuplicates, type Duplicate } from './useDuplicates';

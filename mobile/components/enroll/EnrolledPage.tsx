@@ -1,23 +1,20 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import type { Household } from '@cbhi/domain';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SavedHousehold } from '@/components/enroll/SavedHousehold';
 import { Page, TopRow } from '@/components/layout';
 import { PrintSlipButton } from '@/components/slip';
-import { Button, EmptyState, ErrorState, LoadingState } from '@/components/ui';
+import { Button, EmptyState } from '@/components/ui';
 import { useDeviceQuery, useWorkspace } from '@/hooks/useDevice';
 import { viewHousehold } from '@/services/queries/household';
+import { SavedHousehold } from './SavedHousehold';
 
-export default function EnrolledScreen(): ReactElement {
+/** Shows the household as it was committed, and then follows it to its permanent number. */
+export function EnrolledPage({ saved }: { saved: Household }): ReactElement {
   const { t } = useTranslation();
-  const { id = '' } = useLocalSearchParams<{ id?: string }>();
   const { openPeriod } = useWorkspace();
-  const {
-    data: view,
-    isPending,
-    isError,
-    refetch,
-  } = useDeviceQuery('household', viewHousehold, [id]);
+  const { data: view } = useDeviceQuery('household', viewHousehold, [saved.id]);
+  const household = view?.household ?? saved;
   return (
     <Page
       top={<TopRow back={() => router.dismissTo('/')} backLabel={t('common.done')} />}
@@ -31,17 +28,16 @@ export default function EnrolledScreen(): ReactElement {
         )
       }
     >
-      {isPending && <LoadingState />}
-      {isError && <ErrorState message={t('problems.storage')} onRetry={() => void refetch()} />}
-      {view === null && <EmptyState icon="home-outline" title={t('enroll.gone')} />}
-      {view && (
+      {view === null ? (
+        <EmptyState icon="home-outline" title={t('enroll.gone')} />
+      ) : (
         <>
-          <SavedHousehold view={view} />
-          <PrintSlipButton household={view.household} />
+          <SavedHousehold household={household} syncState={view?.syncState ?? 'pending'} />
+          <PrintSlipButton household={household} />
           <Button
             kind="link"
             label={t('enroll.openHousehold')}
-            onPress={() => router.push(`/household/${id}`)}
+            onPress={() => router.push(`/household/${household.id}`)}
           />
         </>
       )}
