@@ -8,10 +8,10 @@ const FOLDER = join(device.documents, 'SQLite');
 
 beforeEach(wipeDevice);
 
-async function saveNote(userId) {
-  const database = await openUserDatabase(userId);
+async function saveNote(storeId) {
+  const database = await openUserDatabase(storeId);
   await database.execAsync('CREATE TABLE notes (text)');
-  await database.runAsync('INSERT INTO notes VALUES (?)', userId);
+  await database.runAsync('INSERT INTO notes VALUES (?)', storeId);
   await database.closeAsync();
 }
 

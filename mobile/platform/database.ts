@@ -8,29 +8,29 @@ const KEY_BYTES = 32;
 // The main file is last: SQLite deletes a log that it finds without one.
 const FILE_SUFFIXES = ['-wal', '-shm', ''];
 
-const databaseName = (userId: string): string => `${userId}.db`;
-const keyName = (userId: string): string => `cbhi.databaseKey.${userId}`;
+const databaseName = (storeId: string): string => `${storeId}.db`;
+const keyName = (storeId: string): string => `cbhi.databaseKey.${storeId}`;
 
 // expo-sqlite's default folder on both systems.
-function databaseFile(userId: string, suffix = ''): File {
-  return new File(Paths.document, 'SQLite', databaseName(userId) + suffix);
+function databaseFile(storeId: string, suffix = ''): File {
+  return new File(Paths.document, 'SQLite', databaseName(storeId) + suffix);
 }
 
-async function databaseKey(userId: string): Promise<string> {
-  const stored = await secureStorage.get(keyName(userId));
+async function databaseKey(storeId: string): Promise<string> {
+  const stored = await secureStorage.get(keyName(storeId));
   if (stored) return stored;
-  if (databaseFile(userId).exists) throw new DatabaseKeyLostError(userId);
+  if (databaseFile(storeId).exists) throw new DatabaseKeyLostError(storeId);
 
   const key = Array.from(getRandomBytes(KEY_BYTES), (byte) =>
     byte.toString(16).padStart(2, '0'),
   ).join('');
-  await secureStorage.set(keyName(userId), key);
+  await secureStorage.set(keyName(storeId), key);
   return key;
 }
 
-export async function openUserDatabase(userId: string): Promise<SQLiteDatabase> {
-  const key = await databaseKey(userId);
-  const database = await openDatabaseAsync(databaseName(userId), { useNewConnection: true });
+export async function openUserDatabase(storeId: string): Promise<SQLiteDatabase> {
+  const key = await databaseKey(storeId);
+  const database = await openDatabaseAsync(databaseName(storeId), { useNewConnection: true });
   try {
     // The x'' form is a raw key, which spares a slow phone SQLCipher's key stretching at each start.
     await database.execAsync(`PRAGMA key = "x'${key}'"`);
@@ -45,20 +45,20 @@ export async function openUserDatabase(userId: string): Promise<SQLiteDatabase> 
 }
 
 /** Close the database first. The key goes last, so an interruption leaves no file without one. */
-export async function eraseUserDatabase(userId: string): Promise<void> {
+export async function eraseUserDatabase(storeId: string): Promise<void> {
   for (const suffix of FILE_SUFFIXES) {
-    const file = databaseFile(userId, suffix);
+    const file = databaseFile(storeId, suffix);
     if (file.exists) file.delete();
   }
-  await secureStorage.remove(keyName(userId));
+  await secureStorage.remove(keyName(storeId));
 }
 
 /** Renames a database whose key is lost, so that a new one can begin. One that has a key stays. */
-export async function setAsideUserDatabase(userId: string): Promise<void> {
-  if (await secureStorage.get(keyName(userId))) return;
+export async function setAsideUserDatabase(storeId: string): Promise<void> {
+  if (await secureStorage.get(keyName(storeId))) return;
   const aside = `.unreadable-${Date.now()}`;
   for (const suffix of FILE_SUFFIXES) {
-    const file = databaseFile(userId, suffix);
-    if (file.exists) file.move(databaseFile(userId, aside + suffix));
+    const file = databaseFile(storeId, suffix);
+    if (file.exists) file.move(databaseFile(storeId, aside + suffix));
   }
 }

@@ -22,17 +22,17 @@ function lockToThisTab(): Promise<void> {
   return tabLock;
 }
 
-export async function openUserDatabase(userId: string): Promise<SQLiteDatabase> {
+export async function openUserDatabase(storeId: string): Promise<SQLiteDatabase> {
   await lockToThisTab();
   // Asks the browser not to evict unsent work when the disk runs low.
   void navigator.storage.persist();
-  const database = await openDatabaseAsync(`${userId}.db`);
+  const database = await openDatabaseAsync(`${storeId}.db`);
   await database.execAsync('PRAGMA foreign_keys = ON');
   return database;
 }
 
 /** Close the database first. */
-export async function eraseUserDatabase(userId: string): Promise<void> {
+export async function eraseUserDatabase(storeId: string): Promise<void> {
   await lockToThisTab();
-  await deleteDatabaseAsync(`${userId}.db`);
+  await deleteDatabaseAsync(`${storeId}.db`);
 }

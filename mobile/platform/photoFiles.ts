@@ -9,14 +9,14 @@ const CAMERA_FOLDERS = [SHOTS, 'ImageManipulator'];
 let photographer: string | undefined;
 
 // Stored addresses are relative, because iOS moves the app's folder at each update.
-const folderOf = (userId: string): string => `photos/${userId}`;
+const folderOf = (storeId: string): string => `photos/${storeId}`;
 const photoFile = (uri: string): File => new File(Paths.document, uri);
 
 const filesIn = (folder: Directory): (File | Directory)[] => (folder.exists ? folder.list() : []);
 
 /** New photos go to this user's folder, so that one user's can be swept without another's database. */
-export function keepPhotosFor(userId: string): void {
-  photographer = userId;
+export function keepPhotosFor(storeId: string): void {
+  photographer = storeId;
 }
 
 export async function keepPhoto(image: ImageRef, _originalUri: string): Promise<string> {
@@ -54,10 +54,10 @@ export function findShotOf(memberId: string): string | undefined {
 
 /** The files are listed first, so that a photo taken meanwhile is safe. */
 export async function erasePhotosExcept(
-  userId: string,
+  storeId: string,
   readKept: () => Promise<string[]>,
 ): Promise<void> {
-  const folder = folderOf(userId);
+  const folder = folderOf(storeId);
   const files = filesIn(new Directory(Paths.document, folder));
   const kept = new Set(await readKept());
   for (const file of files) if (!kept.has(`${folder}/${file.name}`)) file.delete();

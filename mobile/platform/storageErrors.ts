@@ -12,7 +12,7 @@ export class KeyStoreError extends Error {
 export class DatabaseKeyLostError extends Error {
   override name = 'DatabaseKeyLostError';
 
-  constructor(readonly userId: string) {
+  constructor(readonly storeId: string) {
     super('The key of the database is lost');
   }
 }

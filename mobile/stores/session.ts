@@ -14,7 +14,7 @@ export interface SignedInUser {
 /** Why the officer is at the sign-in screen, when it is not simply that nobody has signed in. */
 export type SignInNotice =
   | { reason: 'expired' | 'revoked' | 'open_elsewhere' | 'storage' | 'key_store' }
-  | { reason: 'key_lost'; userId: string }
+  | { reason: 'key_lost'; storeId: string }
   | { reason: 'refused'; problem: Problem; serverMessage?: string };
 
 interface SessionState {

@@ -71,7 +71,13 @@ export class FakeApi implements ApiClient {
     const accessToken = `token-${deviceNumber}`;
     const expiresAt = this.options.now() + TOKEN_LIFE_MS;
     this.sessions.set(accessToken, { user, expiresAt });
-    return this.stamp({ accessToken, expiresAt: toInstant(expiresAt), user, deviceNumber });
+    return this.stamp({
+      accessToken,
+      expiresAt: toInstant(expiresAt),
+      user,
+      deviceNumber,
+      storeId: user.id,
+    });
   }
 
   async signOut(token: string): Promise<void> {

@@ -34,6 +34,11 @@ export const tokenReplySchema = replyOf({
   user: profileSchema,
   /** Unique to this sign-in. It starts the phone's temporary household numbers. */
   deviceNumber: z.int(),
+  /**
+   * Names the user's database on a phone. Colleagues know a user's id but not this, so they cannot
+   * open that database by pointing the phone at a server of their own.
+   */
+  storeId: idSchema,
 });
 export type TokenReply = z.output<typeof tokenReplySchema>;
 

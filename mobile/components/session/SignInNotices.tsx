@@ -5,7 +5,7 @@ import { useProblemText } from '@/hooks/useProblemText';
 import { resumeSession, startOver } from '@/services/session';
 import { useSession, type SignInNotice } from '@/stores/session';
 
-function LostKey({ userId }: { userId: string }): ReactElement {
+function LostKey({ storeId }: { storeId: string }): ReactElement {
   const { t } = useTranslation();
 
   async function offer(): Promise<void> {
@@ -15,7 +15,7 @@ function LostKey({ userId }: { userId: string }): ReactElement {
       confirmLabel: t('signIn.startOver'),
       danger: true,
     });
-    if (agreed) await startOver(userId);
+    if (agreed) await startOver(storeId);
   }
 
   return (
@@ -71,7 +71,7 @@ function Reason({ notice }: { notice: SignInNotice }): ReactElement {
         />
       );
     case 'key_lost':
-      return <LostKey userId={notice.userId} />;
+      return <LostKey storeId={notice.storeId} />;
     case 'refused':
       return (
         <Notice

@@ -5,6 +5,7 @@ const KEY = 'credentials';
 /** One value, so that a token can never be paired with another user's database or another server. */
 export interface Credentials {
   userId: string;
+  storeId: string;
   token: string;
   serverUrl: string;
 }

@@ -62,7 +62,7 @@ async function enter(
   credentials: Credentials,
   prepare?: (device: Device) => Promise<void>,
 ): Promise<void> {
-  const device = await openDevice(credentials.userId);
+  const device = await openDevice(credentials);
   let entered = false;
   try {
     await prepare?.(device);
@@ -73,7 +73,7 @@ async function enter(
     current = { device, credentials, stop };
     entered = true;
     // Retaken photos and those of abandoned forms. What cannot go now goes at the next launch.
-    erasePhotosExcept(device.userId, () => listPhotoFiles(device)).catch(() => undefined);
+    erasePhotosExcept(credentials.storeId, () => listPhotoFiles(device)).catch(() => undefined);
   } finally {
     if (!entered) await device.db.close();
   }
@@ -97,8 +97,9 @@ export function resumeSession(): Promise<void> {
 
 async function redeem(serverUrl: string, authorization: Authorization): Promise<void> {
   const reply = await createApiClient(createHttp(serverUrl, isOnline)).signIn(authorization);
-  const credentials = { userId: reply.user.id, token: reply.accessToken, serverUrl };
-  adoptProfileLanguage(reply.user.language);
+  const { user, storeId, accessToken } = reply;
+  const credentials = { userId: user.id, storeId, token: accessToken, serverUrl };
+  adoptProfileLanguage(user.language);
   await inTurn(async () => {
     if (current) await closeSession(null);
     // A shot that the camera left may be the last user's.
@@ -136,8 +137,8 @@ export async function finishInterruptedSignIn(onFound: () => void): Promise<void
 }
 
 /** For a user whose key is lost, once they have confirmed it. Their next sign-in begins a new database. */
-export function startOver(userId: string): Promise<void> {
-  return inTurn(() => setAsideUserDatabase(userId).then(() => showSignIn(null), showFailure));
+export function startOver(storeId: string): Promise<void> {
+  return inTurn(() => setAsideUserDatabase(storeId).then(() => showSignIn(null), showFailure));
 }
 
 /** Erases unsynced work too: the caller must have had that confirmed. */
@@ -165,7 +166,7 @@ export function signOut(): Promise<void> {
       .catch(() => undefined);
     showSignIn(null);
     clearCameraFiles();
-    await erasePhotosExcept(device.userId, async () => []);
-    if (!keepsItems) await eraseUserDatabase(device.userId);
+    await erasePhotosExcept(credentials.storeId, async () => []);
+    if (!keepsItems) await eraseUserDatabase(credentials.storeId);
   });
 }

@@ -8,7 +8,7 @@ export function noticeOf(error: unknown): SignInNotice {
     const problem = error.problem === 'network_error' ? 'offline' : error.problem;
     return { reason: 'refused', problem, serverMessage: error.details.serverMessage };
   }
-  if (error instanceof DatabaseKeyLostError) return { reason: 'key_lost', userId: error.userId };
+  if (error instanceof DatabaseKeyLostError) return { reason: 'key_lost', storeId: error.storeId };
   if (error instanceof KeyStoreError) return { reason: 'key_store' };
   return { reason: error instanceof DatabaseBusyError ? 'open_elsewhere' : 'storage' };
 }

@@ -6,12 +6,13 @@ import { DeviceDatabase } from '../database/connection';
 import { migrate } from '../database/migrations';
 import { reuseStatements } from '../database/reuseStatements';
 import type { Device } from '../device';
+import type { Credentials } from './credentials';
 
 // A search reads every listing, and those of a large town outgrow SQLite's usual 2 MB.
 const PAGE_CACHE_KIB = 16_384;
 
-export async function openDevice(userId: string): Promise<Device> {
-  const db = new DeviceDatabase(reuseStatements(await openUserDatabase(userId)));
+export async function openDevice({ userId, storeId }: Credentials): Promise<Device> {
+  const db = new DeviceDatabase(reuseStatements(await openUserDatabase(storeId)));
   try {
     await db.read((sql) => sql.script(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`));
     await migrate(db);
@@ -19,7 +20,7 @@ export async function openDevice(userId: string): Promise<Device> {
     await db.close();
     throw error;
   }
-  keepPhotosFor(userId);
+  keepPhotosFor(storeId);
   return {
     db,
     userId,

@@ -137,3 +137,27 @@ test('a double tap on Try again opens one session', async () => {
   stop();
   expect(devices.size).toBe(1);
 });
+
+test("a server that claims a user's id cannot open that user's database", async () => {
+  const { device, kebeleId } = await signedInOfficer();
+  await enrollHousehold(device, enrollmentInput(kebeleId));
+  await closeSession(null);
+  const { server: other } = await startField();
+  const { id: _id, ...account } = await other.db
+    .selectFrom('users')
+    .selectAll()
+    .where('username', '=', 'officer')
+    .executeTakeFirstOrThrow();
+  await other.db
+    .insertInto('users')
+    .values({ ...account, id: device.userId, username: 'impostor' })
+    .execute();
+  serverUrl = other.url;
+  authorization = await other.authorize('impostor');
+
+  await signIn();
+
+  const opened = useSession.getState().user.device;
+  expect(opened.userId).toBe(device.userId);
+  expect(await listQueue(opened)).toEqual([]);
+});

@@ -58,6 +58,8 @@ export interface UsersTable extends InScheme {
   /** Lower case. Unique. */
   username: string;
   passwordHash: string;
+  /** Told to this user alone, at sign-in. */
+  storeId: string;
   displayName: string;
   role: Role;
   language: Language;

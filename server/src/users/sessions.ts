@@ -66,7 +66,12 @@ export function openSession(
     const caller = (await findCaller(trx, accessToken, now)) as Caller;
     await recordDelivery(trx, caller.sessionId, ['kebeles'], caller.revision, now);
     const deviceNumber = await takeSerials(trx, 'device', 1, now);
-    return { accessToken, expiresAt, user: profileOf(caller), deviceNumber };
+    const { storeId } = await trx
+      .selectFrom('users')
+      .select('storeId')
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow();
+    return { accessToken, expiresAt, user: profileOf(caller), deviceNumber, storeId };
   });
 }
 

@@ -52,7 +52,16 @@ export async function addUser(db: Database, user: NewUser, now: number): Promise
     const id = randomUUID();
     const added = await trx
       .insertInto('users')
-      .values({ schemeId, id, username, passwordHash, displayName, role, language })
+      .values({
+        schemeId,
+        id,
+        username,
+        passwordHash,
+        storeId: randomUUID(),
+        displayName,
+        role,
+        language,
+      })
       .onConflict((conflict) => conflict.column('username').doNothing())
       .returning('id')
       .executeTakeFirst();

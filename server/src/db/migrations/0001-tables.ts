@@ -29,8 +29,8 @@ function statements(engine: Engine): string[] {
       primary key (scheme_id, id), foreign key (scheme_id) references schemes (id))`,
 
     `create table users (${inScheme} unique, username ${key} not null unique,
-      password_hash text not null, display_name text not null, role text not null,
-      language text not null, deactivated_at ${key},
+      password_hash text not null, store_id text not null, display_name text not null,
+      role text not null, language text not null, deactivated_at ${key},
       primary key (scheme_id, id), foreign key (scheme_id) references schemes (id))`,
     `create table assignments (${inScheme}, user_id ${key} not null, kebele_id ${key} not null,
       ended_at ${key}, ended_revision integer, primary key (scheme_id, id),
