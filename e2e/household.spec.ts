@@ -63,7 +63,7 @@ test('a head who has died is replaced by the member that the officer chooses', a
   await button(page, 'Remove Almaz Tesfaye').click();
   await page.getByRole('radio', { name: 'Died' }).click();
   await button(page, 'Remove member').click();
-  await expect(shown(page, 'Choose which member becomes the new head.').last()).toBeVisible();
+  await expect(shown(page, 'Choose which member becomes the new head.')).toBeInViewport();
   await page.getByRole('radio', { name: /ከበደ አለሙ/ }).click();
   await button(page, 'Remove member').click();
 

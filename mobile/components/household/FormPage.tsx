@@ -1,25 +1,43 @@
-import { headOf, type Household, type Problem } from '@cbhi/domain';
+import { headOf, type Household } from '@cbhi/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Hero, Page, TopRow } from '@/components/layout';
+import { Hero, Page, TopRow, useRevealProblem } from '@/components/layout';
+import { EntryProblem } from '@/components/sync/EntryProblem';
 import { Button, Notice } from '@/components/ui';
 import type { ButtonProps } from '@/components/ui/Button';
 import { useProblemText } from '@/hooks/useProblemText';
+import type { Subject } from './HouseholdLoader';
 
 interface FormPageProps {
   title: string;
   eyebrow?: string;
   household: Household;
   action?: ButtonProps;
-  /** Why the last save failed, or a problem whose field may be out of sight. */
-  error?: Error | Problem | null;
+  corrected?: Subject['corrected'];
+  /** Why the last save failed. */
+  error?: Error | null;
   children: ReactNode;
+}
+
+/** A field that stops the save may be out of sight, and the button would seem dead. */
+function SubmitButton({ onPress, ...button }: ButtonProps): ReactElement {
+  const revealProblem = useRevealProblem();
+  return (
+    <Button
+      {...button}
+      onPress={() => {
+        onPress();
+        revealProblem();
+      }}
+    />
+  );
 }
 
 export function FormPage({
   title,
   eyebrow,
   household,
+  corrected,
   action,
   error,
   children,
@@ -31,7 +49,7 @@ export function FormPage({
       {error && (
         <Notice tone="danger" title={t('household.notSaved')} message={problemText(error)} />
       )}
-      <Button {...action} />
+      <SubmitButton {...action} />
     </>
   );
   return (
@@ -42,6 +60,7 @@ export function FormPage({
         eyebrow={eyebrow}
         subtitle={`${household.householdNumber} · ${headOf(household)?.fullName}`}
       />
+      {corrected?.entry.state === 'failed' && <EntryProblem entry={corrected.entry} />}
       {children}
     </Page>
   );

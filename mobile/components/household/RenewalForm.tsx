@@ -73,6 +73,7 @@ export function RenewalForm({
       title={t('renew.title')}
       eyebrow={t('household.renewFor', { date: format.date(period.coverageEnd) })}
       household={household}
+      corrected={corrected}
       error={error}
       action={{ label, busy, onPress: () => void renew() }}
     >

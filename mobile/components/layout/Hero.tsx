@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { radius, space, themes } from '@/constants/theme';
@@ -48,7 +48,7 @@ export function Hero({
             {subtitle}
           </Text>
         )}
-        {!!children && (
+        {Children.toArray(children).length > 0 && (
           <Row gap="xs" style={styles.below}>
             {children}
           </Row>

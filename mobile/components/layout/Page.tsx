@@ -31,6 +31,11 @@ export function Page({ top, children, footer, scroll = true, testID }: PageProps
     paddingRight: insets.right,
     paddingBottom: bottom,
   };
+  const foot = !!footer && (
+    <View style={styles.footer}>
+      <View style={[styles.column, styles.footerContent]}>{footer}</View>
+    </View>
+  );
 
   return (
     <AboveKeyboard inset={bottom} style={styles.page}>
@@ -41,20 +46,18 @@ export function Page({ top, children, footer, scroll = true, testID }: PageProps
       </View>
       <View role="main" testID={testID} style={[styles.fill, safe]}>
         {scroll ? (
-          <ScrollBody style={[styles.column, styles.body, styles.end]}>
+          <ScrollBody style={[styles.column, styles.body, styles.end]} footer={foot}>
             {top}
             {children}
           </ScrollBody>
         ) : (
-          <View style={[styles.fill, styles.column, styles.body]}>
-            {top}
-            {children}
-          </View>
-        )}
-        {!!footer && (
-          <View style={styles.footer}>
-            <View style={[styles.column, styles.footerContent]}>{footer}</View>
-          </View>
+          <>
+            <View style={[styles.fill, styles.column, styles.body]}>
+              {top}
+              {children}
+            </View>
+            {foot}
+          </>
         )}
       </View>
     </AboveKeyboard>

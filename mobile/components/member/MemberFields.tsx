@@ -2,7 +2,7 @@ import { RELATIONSHIPS, SEXES, tidyName, type IsoDate } from '@cbhi/domain';
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
-import { Column, Row } from '@/components/layout';
+import { Column, Row, useRevealProblem } from '@/components/layout';
 import { ChoiceChips, Pill, TextField, type DateFieldHandle } from '@/components/ui';
 import { useProblemText } from '@/hooks/useProblemText';
 import { BirthField } from './BirthField';
@@ -53,6 +53,7 @@ export function MemberFields({
   const name = useRef<TextInput>(null);
   const birth = useRef<DateFieldHandle>(null);
   const phone = useRef<TextInput>(null);
+  const revealProblem = useRevealProblem();
   const shown = shownMemberProblems(form, today, attempted);
   const typedName = tidyName(form.fullName);
   const offersSurname = !!surname && form.relationship === 'child' && /^\S+$/.test(typedName);
@@ -60,9 +61,10 @@ export function MemberFields({
   useImperativeHandle(ref, () => ({
     focusProblem: () => {
       const problems = memberFormProblems(form, today);
-      // Chips take no focus, so the field just above them stands in.
-      if (problems.fullName || problems.sex) name.current?.focus();
-      else if (problems.dateOfBirth || problems.relationship) birth.current?.focus();
+      if (problems.fullName) name.current?.focus();
+      else if (problems.sex) revealProblem();
+      else if (problems.dateOfBirth) birth.current?.focus();
+      else if (problems.relationship) revealProblem();
       else if (problems.phone) phone.current?.focus();
       else return false;
       return true;

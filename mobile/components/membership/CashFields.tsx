@@ -31,7 +31,7 @@ export function CashFields({ form, check, onChange, autoFocus }: CashFieldsProps
     <Column gap="md">
       <TextField
         label={t('membership.receipt')}
-        error={[problemText(shown.receiptNumber), usedBy].filter(Boolean).join(' ')}
+        error={[problemText(shown.receiptNumber), usedBy].filter(Boolean).join('\n')}
         value={form.receiptNumber}
         autoFocus={autoFocus}
         autoCapitalize="characters"

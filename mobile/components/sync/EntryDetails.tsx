@@ -1,19 +1,17 @@
-import { cashOf, isHoldReason } from '@cbhi/domain';
+import { cashOf } from '@cbhi/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncChip } from '@/components/household/StateChips';
 import { Hero } from '@/components/layout';
-import { Card, Notice, ValueRow } from '@/components/ui';
+import { Card, ValueRow } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { useProblemText } from '@/hooks/useProblemText';
 import type { EntryView } from '@/services/queries/queue';
+import { EntryProblem } from './EntryProblem';
 
 export function EntryDetails({ view: { entry, action } }: { view: EntryView }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const reason = useProblemText()(entry.error);
   const cash = cashOf(action);
-  const needsOfficer = entry.state === 'failed' && !isHoldReason(entry.error);
   return (
     <>
       <Hero
@@ -23,13 +21,7 @@ export function EntryDetails({ view: { entry, action } }: { view: EntryView }): 
       >
         <SyncChip state={entry.state} />
       </Hero>
-      {!!reason && (
-        <Notice
-          tone={needsOfficer ? 'danger' : 'warning'}
-          title={reason}
-          message={entry.note ? t('syncItem.note', { note: entry.note }) : undefined}
-        />
-      )}
+      <EntryProblem entry={entry} />
       <Card tight>
         <ValueRow label={t('syncItem.saved')} value={format.dateTime(action.payload.capturedAt)} />
         {!!cash?.receiptNumber && (

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { SyncChip } from '@/components/household/StateChips';
 import { Column, Row } from '@/components/layout';
 import { ListRow, Text } from '@/components/ui';
@@ -18,7 +19,7 @@ export function QueueRow({ entry }: { entry: QueueEntry }): ReactElement {
       subtitle={`${t(`actionKind.${entry.kind}`)} · ${entry.householdNumber}`}
       onPress={() => router.push(`/sync-item/${entry.id}`)}
     >
-      <Column gap="xs">
+      <Column gap="xs" style={styles.fill}>
         <Row>
           <SyncChip state={entry.state} />
         </Row>
@@ -31,3 +32,5 @@ export function QueueRow({ entry }: { entry: QueueEntry }): ReactElement {
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useField } from '@/components/layout/useField';
 import { radius, space } from '@/constants/theme';
 import { createStyles, useTheme } from '@/hooks/useTheme';
 import { haptics } from '@/platform/haptics';
@@ -33,8 +34,9 @@ export function ChoiceChips<Value extends string>(props: ChoiceChipsProps<Value>
     props;
   const styles = useStyles();
   const { colors } = useTheme();
+  const { field } = useField(error);
   return (
-    <View testID={testID} style={styles.field}>
+    <View ref={field} collapsable={false} testID={testID} style={styles.field}>
       {!labelHidden && <Text variant="strong">{label}</Text>}
       <View role="radiogroup" aria-label={label} style={styles.chips}>
         {options.map((option) => {

@@ -1,7 +1,7 @@
 import { useId, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { useRevealField } from '@/components/layout/ScrollBody';
+import { useField } from '@/components/layout/useField';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/hooks/useTheme';
@@ -48,9 +48,7 @@ export function DateField({
   const { calendar, digits, date, enter, switchCalendar } = useDateEntry(value, onChange);
   const [typing, setTyping] = useState(false);
   const noteId = useId();
-  const field = useRef<View>(null);
   const inputs = useRef<(TextInput | null)[]>([]);
-  const reveal = useRevealField();
   useImperativeHandle(ref, () => ({ focus: () => inputs.current[0]?.focus() }), []);
 
   function moveOn(index: number): void {
@@ -69,6 +67,7 @@ export function DateField({
   const impossible = filled && !date ? t(`date.noSuchDay.${calendar}`) : null;
   // A date that is still being typed is not wrong yet.
   const shownError = impossible ?? (typing && !filled ? null : error);
+  const { field, reveal } = useField(shownError);
   const note = [date && format.date(date, calendar), hint].filter(Boolean).join(' · ');
   const calendarName = t(`date.calendar.${calendar}`);
 
@@ -113,7 +112,7 @@ export function DateField({
               }}
               onFocus={() => {
                 setTyping(true);
-                reveal(field);
+                reveal();
               }}
               onBlur={() => setTyping(false)}
               style={styles.digits}

@@ -1,6 +1,6 @@
-import { useId, useRef, type ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRevealField } from '@/components/layout/ScrollBody';
+import { useField } from '@/components/layout/useField';
 import { space } from '@/constants/theme';
 import { FieldNote } from './FieldNote';
 import { InputBox, type InputBoxProps } from './InputBox';
@@ -23,8 +23,7 @@ export function TextField({
   ...input
 }: TextFieldProps): ReactElement {
   const noteId = useId();
-  const field = useRef<View>(null);
-  const reveal = useRevealField();
+  const { field, reveal } = useField(error);
   return (
     <View ref={field} collapsable={false} style={styles.field}>
       {!labelHidden && (
@@ -39,7 +38,7 @@ export function TextField({
         noteId={error || hint ? noteId : undefined}
         invalid={!!error}
         onFocus={(event) => {
-          reveal(field);
+          reveal();
           onFocus?.(event);
         }}
       />

@@ -23,7 +23,7 @@ export function ToastHost(): ReactElement {
   }, [shown]);
 
   return (
-    <View role="status" style={[styles.host, { top: top + space.xs }]}>
+    <View role="status" style={[styles.host, { top: top + space.sm }]}>
       {shown && (
         <View style={styles.toast}>
           <SurfacePalette value="daylight">

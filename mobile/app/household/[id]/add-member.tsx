@@ -1,10 +1,4 @@
-import {
-  activeMembers,
-  firstProblem,
-  offeredChildSurname,
-  tidyDetails,
-  type IsoDate,
-} from '@cbhi/domain';
+import { activeMembers, offeredChildSurname, tidyDetails, type IsoDate } from '@cbhi/domain';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExtraPremiumCard } from '@/components/household/ExtraPremiumCard';
@@ -77,8 +71,6 @@ function DependentForm({ subject }: { subject: Subject }): ReactElement {
     ({ sex, relationship }) =>
       sex === 'M' && (relationship === 'head' || relationship === 'spouse'),
   );
-  const cashProblem =
-    attempted && paysNow && memberDetailsOf(form, today) ? firstProblem(check.problems) : null;
   const label =
     paysNow && check.amount
       ? t('addMember.confirmCash', { amount: format.money(check.amount) })
@@ -88,7 +80,8 @@ function DependentForm({ subject }: { subject: Subject }): ReactElement {
     <FormPage
       title={t('household.addDependent')}
       household={household}
-      error={cashProblem ?? error}
+      corrected={corrected}
+      error={error}
       action={{ label, busy, onPress: () => void add() }}
     >
       {charge && (

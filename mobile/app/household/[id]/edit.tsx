@@ -30,6 +30,7 @@ function DetailsForm({ household, corrected }: Subject): ReactElement {
     <FormPage
       title={t('household.updateDetails')}
       household={household}
+      corrected={corrected}
       error={error}
       action={{
         label: t('common.save'),

@@ -56,6 +56,7 @@ function UpdateForm({
     <FormPage
       title={t('household.updateMember')}
       household={household}
+      corrected={corrected}
       error={error}
       action={{ label: t('common.save'), busy, onPress: save }}
     >

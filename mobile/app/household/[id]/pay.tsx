@@ -44,6 +44,7 @@ function PaymentForm({
       title={t('household.recordPayment')}
       eyebrow={t('household.renewFor', { date: format.date(membership.coverageEnd) })}
       household={subject.household}
+      corrected={subject.corrected}
       error={error}
       action={{
         label: amount

@@ -37,7 +37,8 @@ function RemovalForm({ household, corrected, member }: Subject & { member: Membe
     <FormPage
       title={t('household.removeMember')}
       household={household}
-      error={tried && reason && headMissing ? 'new_head_required' : error}
+      corrected={corrected}
+      error={error}
       action={{ kind: 'danger', label: t('household.removeMember'), busy, onPress: remove }}
     >
       <ListRow

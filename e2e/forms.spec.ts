@@ -1,0 +1,69 @@
+import { button, expect, goOffline, goOnline, seedHousehold, shown, signIn, test } from './support';
+import { field, openHousehold } from './support/household';
+import { renewWithCash } from './support/renewal';
+
+// About what a small phone has left above its keyboard.
+test.use({ viewport: { width: 360, height: 420 } });
+
+const WHOLE = { ratio: 1 };
+
+test('Renew, pressed at the foot of the members, goes back to the missing receipt', async ({
+  page,
+  server,
+}) => {
+  const { id } = await seedHousehold(server, { lastYear: true, dependents: [{}] });
+  await signIn(page);
+  await page.goto(`/app/household/${id}/renew`);
+  await expect(field(page, /Receipt/)).toBeFocused();
+  await expect(field(page, /Receipt/)).toBeInViewport(WHOLE);
+
+  // The second press finds the error already showing.
+  for (let press = 1; press <= 2; press++) {
+    await button(page, 'Add dependent').scrollIntoViewIfNeeded();
+    await expect(field(page, /Receipt/)).not.toBeInViewport();
+    await button(page, 'Renew and record 250 ETB').click();
+    await expect(shown(page, 'Enter the receipt number')).toBeInViewport(WHOLE);
+  }
+});
+
+test('a dependent with no relationship is stopped at that choice', async ({ page, server }) => {
+  const { householdNumber } = await seedHousehold(server);
+  await signIn(page);
+  await openHousehold(page, householdNumber);
+  await button(page, 'Add dependent').click();
+  await field(page, 'Full name').fill('Meron Kebede');
+  await page.getByRole('radio', { name: 'Female' }).click();
+  await page.keyboard.type('05062020');
+  await button(page, 'Add dependent').click();
+  await expect(shown(page, 'Choose how this person is related')).toBeInViewport(WHOLE);
+});
+
+test('an error that appears while typing is not hidden by the button', async ({ page, server }) => {
+  const { householdNumber } = await seedHousehold(server);
+  await signIn(page);
+  await openHousehold(page, householdNumber);
+  await button(page, 'Edit Almaz Tesfaye').click();
+  await field(page, 'Year').fill('2999');
+  await expect(shown(page, 'The date of birth is in the future')).toBeInViewport(WHOLE);
+});
+
+test('the form that corrects a refused record says why it was refused', async ({
+  page,
+  server,
+}) => {
+  const { id } = await seedHousehold(server, {
+    lastYear: true,
+    head: { fullName: 'Lemlem Haile' },
+  });
+  await signIn(page);
+  await goOffline(page);
+  await renewWithCash(page, id, 'R-0012');
+  await seedHousehold(server, { receiptNumber: 'R-0012', by: 'officer2' });
+  await goOnline(page);
+  await button(page, 'Open Sync').click();
+  await expect(button(page, 'Sync now')).toBeEnabled();
+  await page.getByTestId('queue-row').filter({ hasText: 'already used' }).click();
+  await button(page, 'Correct and resend').click();
+  await expect(field(page, /Receipt/)).toHaveValue('R-0012');
+  await expect(shown(page, 'This receipt number is already used')).toBeVisible();
+});
