@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@cbhi/domain';
-import { button, expect, goOffline, goOnline, seedHousehold, test } from './support';
+import { button, expect, goOffline, goOnline, seedHousehold, shown, test } from './support';
 import { Tour } from './support/tour';
 
 // CBHI_ALL_LOOKS=1 tours all eight pairs. CBHI_SCREENSHOTS=<folder> saves each screen there.
@@ -16,62 +16,78 @@ async function enroll(tour: Tour) {
   const { page, t, names } = tour;
   const next = () => button(page, t('common.next')).click();
   await tour.press('home.newHousehold');
+  await next();
+  await expect(shown(page, t('problems.sex_required'))).toBeVisible();
+  await tour.see('mistakes');
   await tour.fillPerson(names.enrolled[0], '1980');
   await tour.choose('sex.M');
   await tour.fill('enroll.village', names.village);
   await page.getByRole('heading', { level: 1 }).click();
-  await tour.see('04-head');
+  await tour.see('head');
   await next();
   await tour.press('enroll.addSpoken', { who: t('enroll.add.spouse') });
   await tour.fillPerson(names.enrolled[1], '1985');
   await tour.press('enroll.addSpoken', { who: t('enroll.add.daughter') });
   await expect(page.getByRole('textbox', { name: t('member.fullName') })).toHaveValue('');
   await tour.fillPerson(names.enrolled[2], '2012');
-  await tour.see('05-dependents');
+  await tour.see('dependents');
   await next();
   await tour.choose('membershipType.indigent');
-  await tour.see('06-type');
+  await tour.see('type');
   await tour.choose('membershipType.paying');
   await next();
   await tour.fill('membership.receipt', '004512');
-  await tour.see('07-premium');
+  await tour.see('premium');
   await next();
-  await tour.see('08-review');
+  await tour.see('review');
   await tour.press('membership.confirmCash', { amount: t('common.money', { amount: '250' }) });
   await expect(page.getByTestId('household-number')).toBeVisible();
-  await tour.see('09-saved');
+  await tour.see('saved');
   await button(page, t('common.done')).click();
 }
 
 async function serveMembers(tour: Tour) {
-  const { page, t, names } = tour;
+  const { page, t, names, language } = tour;
   // The rows move when the new household joins them, and a press at that moment lands on another.
   await tour.tab('find');
   await expect(page.getByTestId('household-row')).toHaveCount(5);
   await tour.openHousehold(names.due[0]);
-  await tour.see('10-household');
+  await tour.see('household');
   for (const [screen, label] of [
-    ['11-update-member', `${t('common.edit')} ${names.due[1]}`],
-    ['12-remove-member', t('household.removeNamed', { name: names.due[0] })],
-    ['13-add-dependent', t('household.addDependent')],
-    ['14-update-details', t('household.updateDetails')],
+    ['update-member', `${t('common.edit')} ${names.due[1]}`],
+    ['remove-member', t('household.removeNamed', { name: names.due[0] })],
+    ['add-dependent', t('household.addDependent')],
+    ['update-details', t('household.updateDetails')],
   ] as const) {
     await button(page, label).click();
     await expect(page.getByTestId('household-hero')).toBeHidden();
     await tour.see(screen);
     await tour.back();
   }
+  await tour.press('household.addDependent');
+  await tour.choose('sex.F');
+  await tour.fillPerson(names.indigent, language === 'en' ? '1971' : '1963');
+  await expect(page.getByTestId('duplicate-warning')).toHaveCount(2);
+  await tour.see('possible-duplicate');
+  await tour.back();
+  await tour.seeDialog('discard', 'household.discard');
+
   await tour.press('household.renew');
   await tour.fill('membership.receipt', '004513');
-  await tour.see('15-renew');
+  await tour.see('renew');
   await tour.press('renew.confirmCash', { amount: t('common.money', { amount: '250' }) });
   await expect(page.getByTestId('household-hero')).toContainText(t('status.active'));
+  await tour.press('household.renew');
+  await expect(shown(page, t('problems.already_enrolled'))).toBeVisible();
+  await tour.see('already-enrolled');
+  await tour.back();
+  await expect(page.getByTestId('household-hero')).toBeVisible();
   await tour.back();
 
   await tour.openHousehold(names.owing);
   await tour.press('household.recordPayment');
   await tour.fill('membership.receipt', '004514');
-  await tour.see('16-payment');
+  await tour.see('payment');
   await tour.press('pay.confirm', { amount: t('common.money', { amount: '150' }) });
   await expect(page.getByTestId('household-hero')).toContainText(t('status.active'));
   await tour.back();
@@ -82,83 +98,99 @@ for (const { language, palette } of LOOKS) {
     page,
     server,
   }) => {
-    const tour = new Tour(page, language, palette);
+    const tour = new Tour(page, language, palette, 'officer');
     await tour.seedKebele(server);
     await tour.launch();
-    await tour.see('01-sign-in');
-    await tour.signIn('officer');
+    await tour.see('sign-in');
+    await tour.press('signIn.server');
+    await tour.seeDialog('server-address', 'common.close');
+    await tour.signIn('password');
     await goOffline(page);
     await tour.tab('find');
     await expect(page.getByTestId('household-row')).toHaveCount(4);
-    await tour.see('03-find');
+    await tour.see('find');
+    await tour.fill('common.search', 'H-999');
+    await expect(shown(page, tour.t('find.empty'))).toBeVisible();
+    await tour.see('nothing-found');
+    await tour.press('find.clear');
     await tour.tab('home');
     await enroll(tour);
     await serveMembers(tour);
 
     await tour.tab('home');
     await expect(page.getByTestId('sync-tile')).toContainText('3');
-    await tour.see('02-home');
+    await tour.see('home');
     await tour.press('cash.title');
     await expect(page.getByTestId('cash-unsynced')).toContainText('650');
-    await tour.see('17-cash');
+    await tour.see('cash');
     await tour.back();
     await tour.tab('settings');
-    await tour.see('18-settings');
+    await tour.see('settings');
+    await tour.press('home.changeKebele');
+    await tour.seeDialog('kebele', 'common.close');
     await tour.press('settings.signOut');
-    await expect(page.getByRole('dialog')).toBeVisible();
-    await tour.see('19-sign-out');
-    await tour.press('settings.stay');
+    await tour.seeDialog('sign-out', 'settings.stay');
     await tour.tab('sync');
-    await tour.see('20-sync');
+    await tour.see('sync');
 
     await seedHousehold(server, { head: { fullName: 'Lemlem Haile' }, receiptNumber: '004513' });
     await goOnline(page);
-    await page
+    const refused = page
       .getByTestId('queue-row')
-      .filter({ hasText: tour.t('problems.receipt_used') })
-      .click();
+      .filter({ hasText: tour.t('problems.receipt_used') });
+    await expect(refused).toBeVisible();
+    await expect(button(page, tour.t('sync.now'))).toBeEnabled();
+    await tour.see('sync-failed');
+    await refused.click();
     await expect(button(page, tour.t('syncItem.correct'))).toBeVisible();
-    await tour.see('21-failed-record');
+    await tour.see('failed-record');
+    await tour.press('syncItem.correct');
+    await expect(page.getByRole('heading', { name: tour.t('renew.title') })).toBeVisible();
+    await tour.see('correction');
+
+    await page.goto('/app/nowhere');
+    await expect(shown(page, tour.t('notFound.title'))).toBeVisible();
+    await tour.see('not-found');
   });
 
   test(`a supervisor’s screens are accessible and fit, in ${language} on ${palette}`, async ({
     page,
     server,
   }) => {
-    const tour = new Tour(page, language, palette);
+    const tour = new Tour(page, language, palette, 'supervisor');
     await tour.seedKebele(server);
     await tour.launch();
-    await tour.signIn('supervisor');
+    await tour.signIn();
     await tour.tab('supervisor');
     await expect(page.getByText(tour.t('supervise.waiting', { n: '1' }))).toHaveCount(2);
-    await tour.see('22-supervisor');
+    await tour.see('supervisor');
 
     await tour.press('supervise.periods.title');
-    await tour.see('23-periods');
+    await tour.see('periods');
     await tour.press('common.edit');
     await expect(button(page, tour.t('common.save'))).toBeVisible();
-    await tour.see('24-period');
+    await tour.see('period');
     await tour.back();
     await tour.back();
     await tour.press('supervise.officers.title');
-    await tour.see('25-officers');
+    await tour.see('officers');
     await button(page, /Hirut Bekele/).click();
     await expect(page.getByRole('checkbox').first()).toBeVisible();
-    await tour.see('26-officer');
+    await tour.see('officer');
     await tour.back();
     await tour.back();
-    for (const [index, section] of ['duplicates', 'held', 'totals'].entries()) {
+    for (const section of ['duplicates', 'held', 'totals']) {
       await tour.press(`supervise.${section}.title`);
-      await tour.see(`${27 + index}-${section}`);
+      await tour.see(section);
       await tour.back();
     }
 
     await tour.openHousehold(tour.names.owing);
     await tour.press('household.supervise');
     await expect(button(page, tour.t('supervise.household.void'))).toBeVisible();
-    await tour.see('30-cancel-or-void');
+    await tour.see('cancel-or-void');
     await tour.press('supervise.household.void');
     await expect(page.getByRole('dialog')).toBeVisible();
-    await tour.see('31-reason');
+    await tour.see('reason');
   });
 }

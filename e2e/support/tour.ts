@@ -29,18 +29,32 @@ const LANGUAGE_NAMES = { am: 'አማርኛ', om: 'Afaan Oromo', ti: 'ትግር�
 export class Tour {
   readonly t;
   readonly names;
+  private seen = 0;
 
   constructor(
     readonly page: Page,
     readonly language: Language,
     readonly palette: Palette,
+    readonly role: TestUser,
   ) {
     this.t = labelsOf(language);
     this.names = language === 'am' || language === 'ti' ? GEEZ : LATIN;
   }
 
-  async see(screen: string): Promise<void> {
-    await inspect(this.page, `${this.language}-${this.palette}/${screen}`);
+  /** Pictures are numbered in the order of the tour. */
+  async see(screen: string, page = this.page): Promise<void> {
+    const number = String(++this.seen).padStart(2, '0');
+    const name = `${this.role}-${number}-${screen}`;
+    await inspect(page, `${this.language}-${this.palette}/${name}`);
+  }
+
+  /** Inspects the sheet or question that has just opened, and dismisses it. */
+  async seeDialog(screen: string, dismiss: string): Promise<void> {
+    const dialog = this.page.getByRole('dialog');
+    await expect(dialog).toBeVisible();
+    await this.see(screen);
+    await dialog.getByRole('button', { name: this.t(dismiss), exact: true }).click();
+    await expect(dialog).toBeHidden();
   }
 
   /** Presses the first button whose name holds the label. */
@@ -88,14 +102,23 @@ export class Tour {
     await this.page.getByRole('radio', { name: LANGUAGE_NAMES[this.language] }).click();
   }
 
-  async signIn(username: TestUser): Promise<void> {
+  /** With `screen`, the server's page is inspected after a mistyped password. */
+  async signIn(screen?: string): Promise<void> {
     const { page, t } = this;
     const [popup] = await Promise.all([
       page.waitForEvent('popup'),
       button(page, t('signIn.submit')).click(),
     ]);
-    await popup.locator('[autocomplete="username"]').fill(username);
-    await popup.locator('[type="password"]').fill(TEST_PASSWORD);
+    const password = popup.locator('[type="password"]');
+    await popup.locator('[autocomplete="username"]').fill(this.role);
+    if (screen) {
+      await password.fill('mistyped');
+      await password.press('Enter');
+      await expect(popup.getByRole('alert')).toBeVisible();
+      await popup.setViewportSize(page.viewportSize()!);
+      await this.see(screen, popup);
+    }
+    await password.fill(TEST_PASSWORD);
     await popup.keyboard.press('Enter');
     await expect(page.getByTestId('sync-tile')).toBeVisible();
     await expect(page.getByText(t('home.incomplete'))).toBeHidden();
