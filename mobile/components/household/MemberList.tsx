@@ -16,7 +16,7 @@ import { useAgeText } from '@/hooks/useAgeText';
 import { useWorkspace } from '@/hooks/useDevice';
 import type { Photo } from '@/services/database/photos';
 
-interface MemberRowProps {
+interface ListedMemberProps {
   householdId: string;
   member: Member;
   photo: Photo | undefined;
@@ -24,13 +24,13 @@ interface MemberRowProps {
   editable: boolean;
 }
 
-function MemberRow({
+function ListedMember({
   householdId,
   member,
   photo,
   uncovered,
   editable,
-}: MemberRowProps): ReactElement {
+}: ListedMemberProps): ReactElement {
   const { t } = useTranslation();
   const ageText = useAgeText();
   const params = { id: householdId, memberId: member.id };
@@ -97,7 +97,7 @@ export function MemberList({ household, photos, editable = true }: MemberListPro
           {members.map((member, index) => (
             <Fragment key={member.id}>
               {index > 0 && <Divider />}
-              <MemberRow
+              <ListedMember
                 householdId={household.id}
                 member={member}
                 photo={photos.find((photo) => photo.memberId === member.id)}

@@ -14,7 +14,7 @@ import { useWorkspace } from '@/hooks/useDevice';
 import { useFormat } from '@/hooks/useFormat';
 import { MembershipChip } from './StateChips';
 
-function PaymentRow({ payment }: { payment: Payment }): ReactElement {
+function PaymentLine({ payment }: { payment: Payment }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { receiptNumber, receivedAt, amount, voidReason } = payment;
@@ -95,7 +95,7 @@ export function MembershipCard({ membership, onPay }: MembershipCardProps): Reac
         {payments.map((payment) => (
           <Fragment key={payment.id}>
             <Divider />
-            <PaymentRow payment={payment} />
+            <PaymentLine payment={payment} />
           </Fragment>
         ))}
       </Column>
