@@ -8,7 +8,6 @@ import { householdsInPeriod } from '../households';
 import { listUsers } from '../users';
 import { SHEETS, type Entry } from './sheets';
 
-const HOUSEHOLDS_PER_WRITE = 200;
 const CSV: Options = {
   record_delimiter: 'windows',
   escape_formulas: true,
@@ -36,16 +35,13 @@ async function* entryPages(db: Database, period: PeriodKey, now: number): AsyncG
     .execute();
   const kebeles = new Map(places.map((kebele) => [kebele.id, kebele]));
 
-  let page: Entry[] = [];
-  for await (const whole of householdsInPeriod(db, schemeId, period.id)) {
-    const memberships = whole.memberships.filter(({ periodId }) => periodId === period.id);
-    const household = householdRecord({ ...whole, memberships }, today, () => null);
-    page.push({ household, kebele: kebeles.get(whole.kebeleId), usernames });
-    if (page.length < HOUSEHOLDS_PER_WRITE) continue;
-    yield page;
-    page = [];
+  for await (const page of householdsInPeriod(db, period)) {
+    yield page.map((household) => ({
+      household: householdRecord(household, today, () => null),
+      kebele: kebeles.get(household.kebeleId),
+      usernames,
+    }));
   }
-  yield page;
 }
 
 /** Writes a CSV file for each sheet, a page at a time, all from one moment of the database. */

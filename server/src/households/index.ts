@@ -1,2 +1,3 @@
+export * from './in-period';
 export * from './load';
 export * from './save';

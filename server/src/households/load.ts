@@ -1,5 +1,5 @@
 import type { Household, Membership } from '@cbhi/domain';
-import { chunksOf, type Database } from '../db';
+import type { Database } from '../db';
 
 // prettier-ignore
 export const HOUSEHOLD_COLUMNS = [
@@ -118,26 +118,4 @@ export async function loadOwners(
     );
   }
   return [...owners.values()];
-}
-
-/** Every household that has a membership in a period, a page at a time. */
-export async function* householdsInPeriod(
-  db: Database,
-  schemeId: string,
-  periodId: string,
-): AsyncGenerator<Household> {
-  const rows = await db
-    .selectFrom('memberships')
-    .select('householdId')
-    .distinct()
-    .where('schemeId', '=', schemeId)
-    .where('periodId', '=', periodId)
-    .execute();
-  for (const page of chunksOf(rows, 500)) {
-    yield* await loadHouseholds(
-      db,
-      schemeId,
-      page.map((row) => row.householdId),
-    );
-  }
 }

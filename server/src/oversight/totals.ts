@@ -6,6 +6,7 @@ import {
   isLive,
   RefusedError,
   type Action,
+  type Household,
   type Ledger,
   type Totals,
   type TotalsRow,
@@ -45,8 +46,8 @@ async function sumPeriod(db: Database, caller: Caller, periodId: string): Promis
     return row;
   };
 
-  for await (const { kebeleId, memberships } of householdsInPeriod(db, caller.schemeId, periodId)) {
-    for (const membership of memberships.filter((one) => one.periodId === periodId)) {
+  const add = ({ kebeleId, memberships }: Household): void => {
+    for (const membership of memberships) {
       const row = rowOf(kebeleId, membership.enrolledBy);
       const { outstanding, owedBack } = accountOf(membership);
       row.outstanding += outstanding;
@@ -59,6 +60,10 @@ async function sumPeriod(db: Database, caller: Caller, periodId: string): Promis
       row.indigent += Number(membership.type === 'indigent');
       row.late += Number(membership.late);
     }
+  };
+
+  for await (const page of householdsInPeriod(db, { id: periodId, schemeId: caller.schemeId })) {
+    page.forEach(add);
   }
   return [...rows.values()].sort(
     (a, b) =>
