@@ -1,10 +1,19 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { activeMembers, headOf } from '../household/members';
-import { accountOf, isLive, liveMembership } from '../household/membership';
+import { accountOf, fullPremium, isLive, isSettled, liveMembership } from '../household/membership';
 import type { Household } from '../household/model';
+import { quotePremium } from '../household/premium';
 import { valueOrThrow } from '../problems';
-import { aContext, aFamily, aHousehold, aMember, aMembership } from '../testing/factories';
+import {
+  aContext,
+  aFamily,
+  aHousehold,
+  aMember,
+  aMembership,
+  aMembershipPaid,
+  aPeriod,
+} from '../testing/factories';
 import { MERGED_REASON, mergeMembers } from './merge';
 
 const side = (household: Household, index = 0) => ({
@@ -91,5 +100,34 @@ test('any merge removes one person, keeps every payment and period, and leaves o
       }
     }),
     { seed: 1, numRuns: 200 },
+  );
+});
+
+test("joined households keep any cover that either had, and owe the formula's premium", () => {
+  const premiumOf = (type, size) => quotePremium(aPeriod(), type, size).total;
+  const households = fc
+    .tuple(fc.integer({ min: 1, max: 8 }), fc.constantFrom('none', 'indigent', 'paid', 'part'))
+    .map(([size, standing]) => {
+      const basePremium = premiumOf('paying', size);
+      const memberships = {
+        none: [],
+        indigent: [aMembership({ type: 'indigent', basePremium: 0, payments: [] })],
+        paid: [aMembershipPaid(basePremium, { basePremium })],
+        part: [aMembershipPaid(100_00, { basePremium })],
+      }[standing];
+      return aHousehold({ members: aFamily(size), memberships });
+    });
+  fc.assert(
+    fc.property(households, households, (kept, spare) => {
+      const [joined] = merged(side(kept), side(spare));
+      const live = joined.memberships.filter(isLive);
+      if ([...kept.memberships, ...spare.memberships].some(isSettled))
+        expect(live.map(isSettled)).toEqual([true]);
+      expect(live.map(fullPremium)).toEqual(
+        live.map(({ type }) => premiumOf(type, activeMembers(joined).length)),
+      );
+      expect(live.flatMap((one) => one.addedMemberIds)).not.toContain(headOf(joined).id);
+    }),
+    { seed: 1, numRuns: 300 },
   );
 });

@@ -1,7 +1,7 @@
 import { billAddedMember } from '../household/billing';
 import { activeMembers, findById, isActive, replaceById } from '../household/members';
-import { isLive, liveMembership } from '../household/membership';
-import type { Change, Household, Member } from '../household/model';
+import { isLive, isSettled, liveMembership } from '../household/membership';
+import type { Change, Household, Member, Membership } from '../household/model';
 import { accept, refuse, type Outcome } from '../problems';
 import type { IsoDate } from '../values/dates';
 import { touch } from './apply';
@@ -29,33 +29,55 @@ function chooseSuccessor(others: Member[]): Member | undefined {
   return eldestFirst.find((member) => member.relationship === 'spouse') ?? eldestFirst[0];
 }
 
-/** Moves everything of `spare` into `kept`, leaving `spare` empty and pointing at it. */
-function absorb(kept: Household, spare: Household, day: IsoDate): Merge {
-  let household = kept;
+/** A side's memberships once they are billed for the other side's people, less the one they share. */
+function billedFor(side: MergeSide, other: MergeSide, day: IsoDate): Membership[] {
+  const newcomers = activeMembers(other.household).filter(({ id }) => id !== other.memberId);
+  const joined = newcomers.reduce(
+    (household, member) =>
+      billAddedMember({ ...household, members: [...household.members, member] }, member.id, day),
+    side.household,
+  );
+  return joined.memberships;
+}
+
+/** One live membership for each period, holding the payments of both. A covered family stays covered. */
+function poolMemberships(
+  kept: Membership[],
+  spare: Membership[],
+): { memberships: Membership[]; changes: Change[] } {
+  let memberships = [...kept, ...spare];
   const changes: Change[] = [];
-  // Members go first: those of the spare household are already billed on its own memberships.
-  for (const member of spare.members) {
-    household = { ...household, members: [...household.members, member] };
-    if (isActive(member)) household = billAddedMember(household, member.id, day);
+  for (const other of spare.filter(isLive)) {
+    const own = liveMembership({ memberships: kept }, other.periodId);
+    if (!own) continue;
+    const [survivor, loser] = isSettled(other) && !isSettled(own) ? [other, own] : [own, other];
+    const paid = { ...survivor, payments: [...survivor.payments, ...loser.payments] };
+    const cancelled = { ...loser, cancelReason: MERGED_REASON, payments: [] };
+    memberships = replaceById(replaceById(memberships, paid), cancelled);
+    changes.push(...changesBetween('membership', loser, cancelled, ['cancelReason']));
   }
-  for (const membership of spare.memberships) {
-    const survivor = isLive(membership) ? liveMembership(kept, membership.periodId) : undefined;
-    const billed = findById(household.memberships, survivor?.id);
-    if (!billed) {
-      household = { ...household, memberships: [...household.memberships, membership] };
-      continue;
-    }
-    const cancelled = { ...membership, cancelReason: MERGED_REASON, payments: [] };
-    const paid = { ...billed, payments: [...billed.payments, ...membership.payments] };
-    household = {
-      ...household,
-      memberships: [...replaceById(household.memberships, paid), cancelled],
-    };
-    changes.push(...changesBetween('membership', membership, cancelled, ['cancelReason']));
-  }
-  const emptied = { ...spare, mergedInto: kept.id, members: [], memberships: [] };
-  changes.push(...changesBetween('household', spare, emptied, ['mergedInto']));
-  return { households: [household, emptied], changes };
+  return { memberships, changes };
+}
+
+/** Moves everything of the dropped side into the kept one, leaving it empty and pointing there. */
+function absorb(keep: MergeSide, drop: MergeSide, movedMembers: Member[], day: IsoDate): Merge {
+  const moved = billedFor(drop, keep, day).map((membership) => ({
+    ...membership,
+    addedMemberIds: membership.addedMemberIds.map((id) =>
+      id === drop.memberId ? keep.memberId : id,
+    ),
+  }));
+  const { memberships, changes } = poolMemberships(billedFor(keep, drop, day), moved);
+  const joined = {
+    ...keep.household,
+    members: [...keep.household.members, ...movedMembers],
+    memberships,
+  };
+  const emptied = { ...drop.household, mergedInto: joined.id, members: [], memberships: [] };
+  return {
+    households: [joined, emptied],
+    changes: [...changes, ...changesBetween('household', drop.household, emptied, ['mergedInto'])],
+  };
 }
 
 /** They become one when both records are heads, or when the dropped one was all its household had. */
@@ -94,7 +116,7 @@ export function mergeMembers(
   const removal = { removedReason: 'entered_in_error', mergedInto: kept.id } as const;
   const left = deactivate(drop.household, dropped, removal, successor, context.day);
   const joined = joinsHouseholds
-    ? absorb(keep.household, left.household, context.day)
+    ? absorb(keep, drop, left.household.members, context.day)
     : { households: [left.household], changes: [] };
   return accept({
     households: joined.households.map((household) => touch(household, context.at)),

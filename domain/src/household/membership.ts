@@ -66,7 +66,10 @@ export function membershipStatus(membership: Membership, today: IsoDate): Member
 }
 
 /** The household's one membership for a period. A cancelled one does not count. */
-export function liveMembership(household: Household, periodId: string): Membership | undefined {
+export function liveMembership(
+  household: Pick<Household, 'memberships'>,
+  periodId: string,
+): Membership | undefined {
   return household.memberships.find((one) => one.periodId === periodId && isLive(one));
 }
 
