@@ -26,6 +26,7 @@ interface MemberFieldsProps {
   /** The father's names, offered for a child. */
   surname?: string;
   withoutPhoto?: boolean;
+  photoSent?: boolean;
   memberId?: string;
   beforeCamera?: () => Promise<void>;
   /** Fields that follow the date of birth. `onBirthDone` moves the focus to them. */
@@ -42,6 +43,7 @@ export function MemberFields({
   autoFocus,
   surname,
   withoutPhoto,
+  photoSent,
   memberId,
   beforeCamera,
   children,
@@ -142,6 +144,7 @@ export function MemberFields({
       {!withoutPhoto && (
         <PhotoField
           uri={form.photoUri}
+          sent={photoSent}
           onChange={(photoUri) => onChange({ photoUri })}
           memberId={memberId}
           beforeCamera={beforeCamera}

@@ -8,6 +8,8 @@ import { MemberPhoto } from './MemberPhoto';
 
 interface PhotoFieldProps {
   uri: string | null;
+  /** The server has a photo, which can be replaced but not removed. */
+  sent?: boolean;
   onChange: (uri: string | null) => void;
   /** Given by a form with a draft, which can take the photo up again after a kill. */
   memberId?: string;
@@ -17,6 +19,7 @@ interface PhotoFieldProps {
 
 export function PhotoField({
   uri,
+  sent,
   onChange,
   memberId,
   beforeCamera,
@@ -43,7 +46,7 @@ export function PhotoField({
           onPress={() => void take().catch(() => setTrouble('cameraFailed'))}
           style={styles.button}
         />
-        {!!uri && (
+        {!!uri && !sent && (
           <IconButton
             danger
             icon="trash-outline"

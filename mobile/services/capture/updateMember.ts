@@ -5,7 +5,7 @@ import {
   type Household,
   type MemberDetails,
 } from '@cbhi/domain';
-import { putPhotos } from '../database/photos';
+import { forgetPhotos, putPhotos } from '../database/photos';
 import type { Device } from '../device';
 import { capture, type CaptureOptions } from './capture';
 
@@ -14,6 +14,7 @@ export interface MemberUpdate {
   memberId: string;
   /** Only the fields that the officer changed: any other would undo another phone's edit. */
   details: Partial<MemberDetails>;
+  /** Null removes the photo. Its file goes with the next launch's sweep. */
   photoUri?: string | null;
 }
 
@@ -27,6 +28,7 @@ export function updateMember(
     const household = scene.household();
     const member = findById(household.members, memberId);
     if (!member) throw new RefusedError('not_found');
+    if (photoUri === null) await forgetPhotos(scene.sql, [memberId]);
     await putPhotos(scene.sql, household.id, [{ id: memberId, photoUri }]);
     const changes = editsBetween<MemberDetails>(member, details);
     if (Object.keys(changes).length === 0 && !scene.corrected) return null;

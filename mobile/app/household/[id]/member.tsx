@@ -24,13 +24,13 @@ function UpdateForm({
 }: Subject & { member: Member }): ReactElement {
   const { t } = useTranslation();
   const { today } = useWorkspace();
+  const photo = photos.find((one) => one.memberId === member.id && one.state !== 'missing');
   // Changes are measured from the member as first shown, so that a sync meanwhile is not undone.
   const [shown] = useState(member);
   const [initial] = useState(() => {
     const action = corrected?.action;
     const earlier =
       action?.kind === 'updateMember' ? editedValues<MemberDetails>(action.payload.changes) : {};
-    const photo = photos.find((one) => one.memberId === member.id && one.state !== 'missing');
     return memberFormOf({ ...member, ...earlier }, today, photo?.uri);
   });
   const [form, setForm] = useState(initial);
@@ -46,7 +46,8 @@ function UpdateForm({
     const typed = memberDetailsOf(form, today);
     if (!typed) return void fields.current?.focusProblem();
     const details = editedValues<MemberDetails>(editsBetween<MemberDetails>(shown, typed));
-    submit({ householdId: household.id, memberId: member.id, details, photoUri: form.photoUri });
+    const photoUri = form.photoUri === initial.photoUri ? undefined : form.photoUri;
+    submit({ householdId: household.id, memberId: member.id, details, photoUri });
   };
   const identityChanged = (['fullName', 'sex', 'dateOfBirth'] as const).some(
     (name) => form[name] !== shown[name],
@@ -67,6 +68,7 @@ function UpdateForm({
           onChange={(change) => setForm((typed) => ({ ...typed, ...change }))}
           today={today}
           attempted={attempted}
+          photoSent={photo?.state === 'sent'}
         >
           {identityChanged && (
             <DuplicateWarning kebeleId={household.kebeleId} member={{ ...form, id: member.id }} />

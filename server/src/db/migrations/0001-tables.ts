@@ -87,7 +87,6 @@ function statements(engine: Engine): string[] {
       receipt_number text not null, receipt_key ${key} not null, amount bigint not null,
       received_by ${key} not null, received_at ${key} not null, void_reason text, ${householdKeys})`,
     `create index payments_by_household on payments (scheme_id, household_id)`,
-    `create index payments_by_period on payments (scheme_id, period_id)`,
     `create unique index payments_one_receipt on payments (scheme_id, receipt_key, period_id)
       where void_reason is null`,
 
