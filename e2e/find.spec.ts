@@ -1,10 +1,7 @@
 import { button, expect, openTab, seedHousehold, shown, signIn, test } from './support';
 import { field } from './support/household';
 
-test('field case 16: a family is found across scripts, homophones and phone forms', async ({
-  page,
-  server,
-}) => {
+test('a family is found across scripts, homophones and phone forms', async ({ page, server }) => {
   const { householdNumber } = await seedHousehold(server, {
     head: { fullName: 'ፀሐይ በቀለ' },
     dependents: [{ phone: '0911234567' }],

@@ -31,7 +31,7 @@ export * from './wire/fields';
 export * from './wire/items';
 export * from './wire/packing';
 export * from './wire/record';
-export * from './wire/sentMembers';
+export * from './wire/sent-members';
 export * from './wire/supervision';
 export { tidyDetails } from './actions/members';
 export * from './household/differences';

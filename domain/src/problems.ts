@@ -1,3 +1,5 @@
+export const HOLD_REASONS = ['held_late', 'held_clock', 'held_deactivated'] as const;
+
 /** Every reason for which input or work can be refused. The codes are stable; the app translates them. */
 export const PROBLEMS = [
   // A person's details
@@ -51,9 +53,7 @@ export const PROBLEMS = [
   'not_found',
   'kebele_not_assigned',
   'blocked',
-  'held_late',
-  'held_clock',
-  'held_deactivated',
+  ...HOLD_REASONS,
   'rejected',
   // A whole request
   'invalid_request',
@@ -70,7 +70,7 @@ export const PROBLEMS = [
 ] as const;
 
 export type Problem = (typeof PROBLEMS)[number];
-export type HoldReason = Extract<Problem, `held_${string}`>;
+export type HoldReason = (typeof HOLD_REASONS)[number];
 export type FieldProblems<Field extends string> = Partial<Record<Field, Problem>>;
 
 export type Refusal = { ok: false; problem: Problem };
@@ -89,7 +89,7 @@ export function isProblem(code: unknown): code is Problem {
 }
 
 export function isHoldReason(code: string | null | undefined): code is HoldReason {
-  return code?.startsWith('held_') ?? false;
+  return HOLD_REASONS.includes(code as HoldReason);
 }
 
 /** Drops the fields that have no problem, so that an empty result means valid. */

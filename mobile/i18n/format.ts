@@ -34,3 +34,8 @@ export function createFormat(t: TFunction, usualCalendar: Calendar): Format {
     money: (santim) => t('common.money', { amount: displayMoney(santim) }),
   };
 }
+
+/** To about a metre. */
+export function positionText({ lat, lng }: { lat: number; lng: number }): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}

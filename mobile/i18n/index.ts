@@ -1,4 +1,4 @@
-import { createInstance, type ParseKeys } from 'i18next';
+import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import am from '@/locales/am.json';
 import en from '@/locales/en.json';
@@ -12,8 +12,6 @@ declare module 'i18next' {
     resources: { translation: typeof en };
   }
 }
-
-export type LabelKey = ParseKeys;
 
 export const i18n = createInstance();
 

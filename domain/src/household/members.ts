@@ -1,4 +1,5 @@
-import type { Household, Member } from './model';
+import { offeredChildSurname } from '../names';
+import type { Household, Member, Relationship, Sex } from './model';
 
 export function isActive(member: Member): boolean {
   return member.removedReason === null;
@@ -23,4 +24,15 @@ export function findById<T extends { id: string }>(
 
 export function replaceById<T extends { id: string }>(records: readonly T[], record: T): T[] {
   return records.map((other) => (other.id === record.id ? record : other));
+}
+
+/** The names that a child of this family would follow its own with, if the father is among these members. */
+export function childSurnameIn(
+  members: readonly { fullName: string; sex: Sex | null; relationship: Relationship | null }[],
+): string | undefined {
+  const father = members.find(
+    ({ sex, relationship }) =>
+      sex === 'M' && (relationship === 'head' || relationship === 'spouse'),
+  );
+  return father && offeredChildSurname(father.fullName);
 }

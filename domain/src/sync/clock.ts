@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '../values/dates';
 
-export const OFFLINE_SESSION_MS = 7 * DAY_MS;
+const OFFLINE_SESSION_MS = 7 * DAY_MS;
 const DRIFT_WARNING_MS = DAY_MS;
 // Phones nudge their own clocks by this much when they find a network.
 const NUDGE_MS = 5 * MINUTE_MS;

@@ -7,7 +7,7 @@ import { accept, refuse, type Outcome } from '../problems';
 import { referenceKey } from '../values/references';
 import type { HouseholdAction } from '../wire/items';
 import { admit, type Circumstances } from './admission';
-import { yieldToOtherEdits } from './heldEdits';
+import { yieldToOtherEdits } from './held-edits';
 
 export interface ReceiptUse {
   periodId: string;

@@ -57,3 +57,16 @@ export type AgeUnit = 'years' | 'months';
 export function estimateDateOfBirth(age: number, unit: AgeUnit, today: IsoDate): IsoDate {
   return shiftDate(today, unit === 'years' ? -(age * 12 + 6) : -age, 'month');
 }
+
+const INFANT_YEARS = 2;
+
+/** An age as people say it: in months for an infant, and otherwise in years. */
+export function spokenAge(
+  dateOfBirth: IsoDate,
+  day: IsoDate,
+): { count: number; unit: 'months' | 'years' } {
+  const years = ageInYears(dateOfBirth, day);
+  return years < INFANT_YEARS
+    ? { count: ageInMonths(dateOfBirth, day), unit: 'months' }
+    : { count: years, unit: 'years' };
+}

@@ -9,7 +9,7 @@ import {
   type Member,
 } from '../household/model';
 import { ApiError } from './client';
-import { NONE_SENT, type SentMembers } from './sentMembers';
+import { NONE_SENT, type SentMembers } from './sent-members';
 
 const text = z.array(z.string());
 const optionalText = z.array(z.string().nullable());

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layout';
 import { Button, FieldNote, IconButton, ListRow } from '@/components/ui';
+import { positionText } from '@/i18n/format';
 import { captureLocation } from '@/platform/location';
 import type { Draft } from './draft';
 
@@ -9,10 +10,6 @@ interface LocationFieldProps {
   position: Draft['position'];
   /** A slow fix may arrive after the officer has moved to a later step. */
   onChange: (position: Draft['position']) => void;
-}
-
-export function positionText({ lat, lng }: NonNullable<Draft['position']>): string {
-  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
 export function LocationField({ position, onChange }: LocationFieldProps): ReactElement {

@@ -6,8 +6,8 @@ import { Balance } from '@/components/membership';
 import { Card, IconButton, Notice, SectionTitle, Text, ValueRow } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useProblemText } from '@/hooks/useProblemText';
+import { positionText } from '@/i18n/format';
 import type { Step } from './draft';
-import { positionText } from './LocationField';
 import { MemberSummary } from './MemberSummary';
 import type { Wizard } from './useWizard';
 

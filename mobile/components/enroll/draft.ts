@@ -2,7 +2,7 @@ import {
   fieldProblems,
   firstProblem,
   membershipProblems,
-  offeredChildSurname,
+  childSurnameIn,
   rosterProblem,
   textProblem,
   villageProblem,
@@ -124,11 +124,7 @@ export function filledDependents(draft: Draft): DraftMember[] {
 }
 
 export function childSurname(draft: Draft): string | undefined {
-  const father = membersOf(draft).find(
-    ({ sex, relationship }) =>
-      sex === 'M' && (relationship === 'head' || relationship === 'spouse'),
-  );
-  return father && offeredChildSurname(father.fullName);
+  return childSurnameIn(membersOf(draft));
 }
 
 export function homeProblems(

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, SectionTitle, ValueRow } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
+import { positionText } from '@/i18n/format';
 
 export function HouseholdFacts({ household }: { household: Household }): ReactElement {
   const { t } = useTranslation();
@@ -15,7 +16,7 @@ export function HouseholdFacts({ household }: { household: Household }): ReactEl
     ['cardNumber', household.cardNumber],
     ['kebele', findById(kebeles, household.kebeleId)?.name],
     ['village', household.village],
-    ['location', lat !== null && lng !== null && `${lat.toFixed(5)}, ${lng.toFixed(5)}`],
+    ['location', lat !== null && lng !== null && positionText({ lat, lng })],
   ] as const;
   return (
     <>

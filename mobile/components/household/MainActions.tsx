@@ -2,7 +2,7 @@ import {
   accountOf,
   currentMembership,
   isSettled,
-  isLive,
+  isRunning,
   liveMembership,
   type Household,
 } from '@cbhi/domain';
@@ -26,7 +26,7 @@ export function MainActions({ household }: { household: Household }): ReactEleme
   const { id } = household;
   const renewable = openPeriod && !liveMembership(household, openPeriod.id);
   const current = currentMembership(household, today);
-  const running = current && isLive(current) && today <= current.coverageEnd;
+  const running = current && isRunning(current, today);
   const outstanding = current ? accountOf(current).outstanding : 0;
   const renew = (): void => router.push({ pathname: '/household/[id]/renew', params: { id } });
 

@@ -1,4 +1,4 @@
-import { accountOf, activeMembers, isLive, type Household, type Member } from '@cbhi/domain';
+import { accountOf, activeMembers, isRunning, type Household, type Member } from '@cbhi/domain';
 import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -84,7 +84,7 @@ export function MemberList({ household, photos, editable = true }: MemberListPro
   const isHead = (member: Member): number => Number(member.relationship === 'head');
   const members = activeMembers(household).sort((a, b) => isHead(b) - isHead(a));
   const uncoveredIds = household.memberships
-    .filter((membership) => isLive(membership) && today <= membership.coverageEnd)
+    .filter((membership) => isRunning(membership, today))
     .flatMap((membership) => accountOf(membership).uncoveredMemberIds);
   const add = (): void =>
     router.push({ pathname: '/household/[id]/add-member', params: { id: household.id } });

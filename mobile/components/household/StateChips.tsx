@@ -24,15 +24,14 @@ export function MembershipChip({ status }: { status: MembershipStatus }): ReactE
   return <StatusChip label={t(`status.${status}`)} {...STATUS_LOOKS[status]} />;
 }
 
-export function SyncChip({ state, label }: { state: SyncState; label?: string }): ReactElement {
+export function SyncChip({ state }: { state: SyncState }): ReactElement {
   const { t } = useTranslation();
-  return <StatusChip label={label ?? t(`syncState.${state}`)} {...SYNC_LOOKS[state]} />;
+  return <StatusChip label={t(`syncState.${state}`)} {...SYNC_LOOKS[state]} />;
 }
 
 /** Beside a membership's status, "Pending" would read as money owed. */
 export function HouseholdSyncChip({ state }: { state: SyncState }): ReactElement {
   const { t } = useTranslation();
-  return (
-    <SyncChip state={state} label={state === 'pending' ? t('household.unsynced') : undefined} />
-  );
+  if (state !== 'pending') return <SyncChip state={state} />;
+  return <StatusChip label={t('household.unsynced')} {...SYNC_LOOKS.pending} />;
 }

@@ -1,6 +1,4 @@
 import {
-  ageInMonths,
-  ageInYears,
   estimateDateOfBirth,
   fieldProblems,
   firstProblem,
@@ -8,6 +6,7 @@ import {
   nameProblem,
   nationalDigits,
   parsePhone,
+  spokenAge,
   tidyName,
   type AgeUnit,
   type FieldProblems,
@@ -19,7 +18,6 @@ import {
 } from '@cbhi/domain';
 import type { DateFault } from '@/components/ui/dateEntry';
 
-const INFANT_YEARS = 2;
 const PHONE_DIGITS = 10;
 
 /** A person as typed so far. Plain JSON, so that a draft can hold it. */
@@ -62,11 +60,8 @@ export function memberFormOf(
   photoUri: string | null = null,
 ): MemberForm {
   const { fullName, sex, relationship, dateOfBirth, dobEstimated = false } = member;
-  const years = ageInYears(dateOfBirth, today);
-  const estimate: Partial<MemberForm> =
-    years < INFANT_YEARS
-      ? { age: String(ageInMonths(dateOfBirth, today)), ageUnit: 'months' }
-      : { age: String(years) };
+  const { count, unit } = spokenAge(dateOfBirth, today);
+  const estimate = { age: String(count), ageUnit: unit };
   return emptyMemberForm({
     fullName,
     sex,

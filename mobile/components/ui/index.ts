@@ -8,7 +8,7 @@ export { DateField, type DateFieldHandle } from './DateField';
 export { DialogHost } from './Dialog';
 export { Divider } from './Divider';
 export { FieldNote } from './FieldNote';
-export { Icon, IconBadge, type IconName } from './Icon';
+export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { LanguagePicker } from './LanguagePicker';
 export { ListRow } from './ListRow';

@@ -58,7 +58,7 @@ afterAll(async () => {
   rmSync(folder, { recursive: true });
 });
 
-test("field case 12: the next user of a phone neither sees nor sends the last one's work", async () => {
+test("the next user of a phone neither sees nor sends the last one's work", async () => {
   const { server, kebeleId, colleague } = await startField();
   await colleague();
   serverUrl = server.url;

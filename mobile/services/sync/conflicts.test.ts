@@ -20,7 +20,7 @@ import { listQueue, viewEntry } from '../queries/queue';
 const cashIn = (totals) => sumOf(totals.rows, (row) => row.cash);
 const paidWith = (receiptNumber) => ({ membership: payingInput({ receiptNumber }) });
 
-test('field case 4: one used receipt among 40 fails alone, and is corrected after the window', async () => {
+test('one used receipt among 40 fails alone, and is corrected after the window', async () => {
   const { server, phone, kebeleId, colleague, supervisor } = await startField();
   const other = await colleague();
   await enroll(other, paidWith('a 2'));
@@ -46,7 +46,7 @@ test('field case 4: one used receipt among 40 fails alone, and is corrected afte
   expect([cashIn(totals), totals.unacceptedCash]).toEqual([41 * 25_000, []]);
 });
 
-test('field case 18: two renewals of one household make one membership and lose no cash', async () => {
+test('two renewals of one household make one membership and lose no cash', async () => {
   const { server, phone, colleague, supervisor } = await startField();
   const { id: householdId, memberships } = await enroll(phone, { membership: indigentInput() });
   await phone.sync();

@@ -18,7 +18,7 @@ import { countQueue } from '../queries/queue';
 
 const rows = (server, table) => server.db.selectFrom(table).selectAll().execute();
 
-test('field case 1: a resend after a lost reply makes one household with the same number', async () => {
+test('a resend after a lost reply makes one household with the same number', async () => {
   const { server, phone } = await startField();
   await enroll(phone);
   await syncThrough(phone, losingTheReply);
@@ -32,7 +32,7 @@ test('field case 1: a resend after a lost reply makes one household with the sam
   expect(await rows(server, 'payments')).toHaveLength(1);
 });
 
-test('field case 2: a name corrected after a lost reply arrives, with one change record', async () => {
+test('a name corrected after a lost reply arrives, with one change record', async () => {
   const { server, phone } = await startField();
   const household = await enroll(phone);
   await syncThrough(phone, losingTheReply);
@@ -49,7 +49,7 @@ test('field case 2: a name corrected after a lost reply arrives, with one change
   ]);
 });
 
-test('field case 3: an edit made during a push stays pending and survives the pull', async () => {
+test('an edit made during a push stays pending and survives the pull', async () => {
   const { server, phone } = await startField();
   const household = await enroll(phone);
   let requests = 0;
@@ -72,7 +72,7 @@ test('field case 3: an edit made during a push stays pending and survives the pu
   expect(await listNotices(phone)).toEqual([]);
 });
 
-test('field case 5: a timeout marks nothing as synced and uses no attempt', async () => {
+test('a timeout marks nothing as synced and uses no attempt', async () => {
   const { phone } = await startField();
   await enroll(phone);
   const silent = await clientOf(() => {}, 20);
@@ -80,7 +80,7 @@ test('field case 5: a timeout marks nothing as synced and uses no attempt', asyn
   expect(await phone.queue()).toMatchObject([{ state: 'pending', attempts: 0 }]);
 });
 
-test('field case 5: an HTML page with status 200 marks nothing as synced', async () => {
+test('an HTML page with status 200 marks nothing as synced', async () => {
   const { phone } = await startField();
   await enroll(phone);
   const portal = await clientAnswered(200, { 'content-type': 'text/html' }, '<h1>Top up</h1>');
@@ -88,7 +88,7 @@ test('field case 5: an HTML page with status 200 marks nothing as synced', async
   expect(await phone.queue()).toMatchObject([{ state: 'pending', error: 'bad_reply' }]);
 });
 
-test('field case 5: results for 8 of 10 items mark only those 8 as synced', async () => {
+test('results for 8 of 10 items mark only those 8 as synced', async () => {
   const { server, phone } = await startField();
   for (let n = 0; n < 10; n++) await enroll(phone);
   const outcome = await syncThrough(phone, (real) => ({
@@ -106,7 +106,7 @@ test('field case 5: results for 8 of 10 items mark only those 8 as synced', asyn
   expect(await rows(server, 'households')).toHaveLength(10);
 });
 
-test('field case 7: a failing or missing photo never holds back the household', async () => {
+test('a failing or missing photo never holds back the household', async () => {
   const { server, phone } = await startField();
   const [kept, lost] = [phone.takePhoto(), phone.takePhoto()];
   await enroll(phone, { members: [memberInput({ photoUri: kept })] });

@@ -6,7 +6,7 @@ import { memberInput, payingInput, Phone, startPhone } from '@/testing/phone';
 import { renewMembership } from '../capture/renewMembership';
 import { readWorkspace } from '../queries/workspace';
 
-test('field case 10: a broken first pull of 2,000 households resumes, and each arrives once', async () => {
+test('a broken first pull of 2,000 households resumes, and each arrives once', async () => {
   const { server, phone: first, kebeleId } = await startField();
   const { now } = server.clock;
   const terms = { newId: first.newId, kebeleId, period: server.period, capturedAt: now() };
@@ -64,7 +64,7 @@ test('the reply to an enrollment carries back only the members that the server c
 });
 
 test.each(['ጸሀይ', 'Tsehay', '+251 91 123 4567'])(
-  'field case 16: a search for %s finds ፀሐይ on another phone',
+  'a search for %s finds ፀሐይ on another phone',
   async (typed) => {
     const { phone, colleague } = await startField();
     await enroll(phone);
@@ -75,7 +75,7 @@ test.each(['ጸሀይ', 'Tsehay', '+251 91 123 4567'])(
   },
 );
 
-test('field case 17: next year, another phone finds and renews a family by its T- number', async () => {
+test('next year, another phone finds and renews a family by its T- number', async () => {
   const { server, phone, supervisor } = await startField();
   const { id, temporaryNumber } = await enroll(phone);
   await enroll(phone);

@@ -34,7 +34,7 @@ async function backUp({ db, clock }) {
 const numbersOn = async (phone) =>
   Object.fromEntries((await find(phone)).map((one) => [one.id, one.householdNumber]));
 
-test('field case 9: after a restore, a lost family is resent and keeps its number', async () => {
+test('after a restore, a lost family is resent and keeps its number', async () => {
   const { server, phone, colleague } = await startField();
   const second = await colleague();
   const monday = await enroll(phone);
@@ -74,7 +74,7 @@ test('field case 9: after a restore, a lost family is resent and keeps its numbe
   expect(await server.db.selectFrom('photos').select('memberId').execute()).toHaveLength(1);
 });
 
-test('field case 9: a phone that had signed out resends too, also after the window', async () => {
+test('a phone that had signed out resends too, also after the window', async () => {
   const { server, phone } = await startField();
   const restore = await backUp(server);
   const { id } = await enroll(phone);

@@ -5,7 +5,7 @@ import { memberInput, startPhone } from '@/testing/phone';
 import { eraseWork } from '../account';
 import { readWorkspace } from '../queries/workspace';
 
-test('field case 6: a moved officer delivers all unsent work before the old kebele leaves', async () => {
+test('a moved officer delivers all unsent work before the old kebele leaves', async () => {
   const { server, phone, kebeleId, supervisor } = await startField();
   for (let n = 0; n < 6; n++) await enroll(phone);
   server.clock.advance(DAY_MS);
@@ -21,7 +21,7 @@ test('field case 6: a moved officer delivers all unsent work before the old kebe
   await expect(enroll(phone, { kebeleId })).rejects.toThrow('kebele_not_assigned');
 });
 
-test('field case 6: the photos of that unsent work arrive too', async () => {
+test('the photos of that unsent work arrive too', async () => {
   const { server, phone, supervisor } = await startField();
   await enroll(phone, { members: [memberInput({ photoUri: phone.takePhoto() })] });
   server.clock.advance(DAY_MS);

@@ -9,41 +9,38 @@ afterEach(() => vi.unstubAllEnvs());
 
 const WRONG_CLOCKS = ['1970-01-01', '2035-01-06'];
 
-test.each(WRONG_CLOCKS)(
-  'field case 11: work under a clock at %s reaches the supervisor',
-  async (day) => {
-    const { server, phone, colleague, supervisor } = await startField();
-    phone.setClock(Date.parse(day));
-    expect(await readWorkspace(phone)).toMatchObject({
-      today: addisDay(server.clock.now()),
-      clock: { warning: true, uncertain: true, sessionExpired: false },
-    });
-    const household = await enroll(phone);
-    await editHead(phone, household, { phone: '0911000000' });
+test.each(WRONG_CLOCKS)('work under a clock at %s reaches the supervisor', async (day) => {
+  const { server, phone, colleague, supervisor } = await startField();
+  phone.setClock(Date.parse(day));
+  expect(await readWorkspace(phone)).toMatchObject({
+    today: addisDay(server.clock.now()),
+    clock: { warning: true, uncertain: true, sessionExpired: false },
+  });
+  const household = await enroll(phone);
+  await editHead(phone, household, { phone: '0911000000' });
+  await phone.sync();
+  expect((await verdicts(phone))[0]).toBe('held_clock');
+  expect(readClock((await phone.facts()).clock, phone.deviceTime())).toMatchObject({
+    uncertain: false,
+    now: server.clock.now(),
+  });
+
+  const office = await supervisor();
+  for (let round = 0; round < 2; round++) {
+    for (const item of (await office.listHeldItems()).items)
+      await office.decideHeldItem(item, { action: 'accept' });
     await phone.sync();
-    expect((await verdicts(phone))[0]).toBe('held_clock');
-    expect(readClock((await phone.facts()).clock, phone.deviceTime())).toMatchObject({
-      uncertain: false,
-      now: server.clock.now(),
-    });
+  }
+  expect(await verdicts(phone)).toEqual(['synced', 'synced']);
 
-    const office = await supervisor();
-    for (let round = 0; round < 2; round++) {
-      for (const item of (await office.listHeldItems()).items)
-        await office.decideHeldItem(item, { action: 'accept' });
-      await phone.sync();
-    }
-    expect(await verdicts(phone)).toEqual(['synced', 'synced']);
+  const second = await colleague();
+  await editHead(second, household, { phone: '0922000000' });
+  await second.sync();
+  await phone.sync();
+  expect(await find(phone)).toMatchObject([{ members: [{ phone: '0922000000' }] }]);
+});
 
-    const second = await colleague();
-    await editHead(second, household, { phone: '0922000000' });
-    await second.sync();
-    await phone.sync();
-    expect(await find(phone)).toMatchObject([{ members: [{ phone: '0922000000' }] }]);
-  },
-);
-
-test('field case 11: a held edit that is accepted late does not undo a later one', async () => {
+test('a held edit that is accepted late does not undo a later one', async () => {
   const { server, phone, colleague, supervisor } = await startField();
   const household = await enroll(phone);
   await phone.sync();
@@ -64,7 +61,7 @@ test('field case 11: a held edit that is accepted late does not undo a later one
   expect(await log.execute()).toMatchObject([{ field: 'phone', newValue: '0922000000' }]);
 });
 
-test('field case 11: winding the clock back reopens no window', async () => {
+test('winding the clock back reopens no window', async () => {
   const { server, phone } = await startField();
   const insideWindow = server.clock.now();
   server.clock.advance(32 * DAY_MS);
@@ -77,7 +74,7 @@ test('field case 11: winding the clock back reopens no window', async () => {
 });
 
 test.each(['Africa/Addis_Ababa', 'America/Los_Angeles'])(
-  'field case 14: a birth date entered in %s is the same after three syncs',
+  'a birth date entered in %s is the same after three syncs',
   async (zone) => {
     vi.stubEnv('TZ', zone);
     const { server, phone } = await startField();
@@ -95,7 +92,7 @@ test.each(['Africa/Addis_Ababa', 'America/Los_Angeles'])(
   },
 );
 
-test('field case 14: at 01:00 in Addis Ababa after the last day, both sides say closed', async () => {
+test('at 01:00 in Addis Ababa after the last day, both sides say closed', async () => {
   const { server, phone, kebeleId } = await startField();
   const { period, clock } = server;
   clock.set(startOfAddisDay(period.windowEnd) + DAY_MS - MINUTE_MS);

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { enroll, find, startField, verdicts } from '@/testing/field';
 import { migrate, MIGRATIONS } from '../database/migrations';
 
-test('field case 13: a failed migration rolls back, and 12 pending items still sync', async () => {
+test('a failed migration rolls back, and 12 pending items still sync', async () => {
   const { phone } = await startField();
   for (let n = 0; n < 12; n++) await enroll(phone);
   const before = await phone.queue();

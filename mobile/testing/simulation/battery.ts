@@ -1,7 +1,7 @@
 import type { SqlDriver } from '../../services/database/connection';
 import { openSqliteDriver } from '../sqliteDriver';
 
-export class Killed extends Error {}
+class Killed extends Error {}
 
 /** Kills a phone between two statements. Nothing runs after that, and its open transaction is lost. */
 export class Battery {

@@ -1,4 +1,5 @@
 import {
+  HOLD_REASONS,
   cashOf,
   headOf,
   Ledger,
@@ -40,7 +41,7 @@ export async function loadUnaccepted(
     .where('syncItems.schemeId', '=', schemeId)
     .where('state', '=', 'failed')
     .where('replacedBy', 'is', null)
-    .$if(heldOnly, (query) => query.where('error', 'like', 'held%'))
+    .$if(heldOnly, (query) => query.where('error', 'in', HOLD_REASONS))
     .orderBy('receivedAt')
     .orderBy('position')
     .limit(limit)

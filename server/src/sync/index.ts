@@ -1,1 +1,1 @@
-export * from './receiveItems';
+export * from './receive-items';

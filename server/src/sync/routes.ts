@@ -4,7 +4,7 @@ import { readFirstPages } from '../households/pages';
 import type { Feature } from '../http/feature';
 import { loadReference, recordDelivery } from '../reference';
 import { readInstallation } from './installation';
-import { receiveItems } from './receiveItems';
+import { receiveItems } from './receive-items';
 
 // Results must not wait behind a long download on a weak link.
 const FIRST_PAGES_SIZE = 400;

@@ -36,7 +36,7 @@ export async function call<Body = Record<string, unknown>>(
   return { status: response.status, headers: response.headers, body: read as Body };
 }
 
-export const TEST_REDIRECT_URI = 'cbhi://signed-in';
+const TEST_REDIRECT_URI = 'cbhi://signed-in';
 
 export function authorizePath(codeVerifier: string, changes: Record<string, string> = {}): string {
   const query = new URLSearchParams({

@@ -1,4 +1,4 @@
-import { activeMembers, offeredChildSurname, tidyDetails, type IsoDate } from '@cbhi/domain';
+import { activeMembers, childSurnameIn, tidyDetails, type IsoDate } from '@cbhi/domain';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExtraPremiumCard } from '@/components/household/ExtraPremiumCard';
@@ -67,10 +67,6 @@ function DependentForm({ subject }: { subject: Subject }): ReactElement {
     cash.claimReceipt();
     submit({ ...dependent, payment: { ...check.input, membershipId: charge.membership.id } });
   };
-  const father = activeMembers(household).find(
-    ({ sex, relationship }) =>
-      sex === 'M' && (relationship === 'head' || relationship === 'spouse'),
-  );
   const label =
     paysNow && check.amount
       ? t('addMember.confirmCash', { amount: format.money(check.amount) })
@@ -99,7 +95,7 @@ function DependentForm({ subject }: { subject: Subject }): ReactElement {
           onChange={(change) => setForm((typed) => ({ ...typed, ...change }))}
           today={today}
           attempted={attempted}
-          surname={father && offeredChildSurname(father.fullName)}
+          surname={childSurnameIn(activeMembers(household))}
         >
           <DuplicateWarning kebeleId={household.kebeleId} member={{ ...form, id }} />
         </MemberFields>

@@ -1,4 +1,4 @@
-import { accountOf, currentMembership, membershipHistory } from '@cbhi/domain';
+import { accountOf, currentMembership, isRunning, membershipHistory } from '@cbhi/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +27,7 @@ export default function HouseholdScreen(): ReactElement {
   const { household, photos, syncState } = view;
   const { id } = household;
   const current = currentMembership(household, today);
-  const runningId = current && today <= current.coverageEnd ? current.id : undefined;
+  const runningId = current && isRunning(current, today) ? current.id : undefined;
   return (
     <Page top={<TopRow back />} testID="household">
       <HouseholdHero {...view} />

@@ -9,7 +9,7 @@ import { readInstallation } from './installation';
 import { Journal } from './journal';
 import { judge, type Court } from './judge';
 import { issueNumbers } from './numbers';
-import { openLedger } from './openLedger';
+import { openLedger } from './open-ledger';
 
 export interface Sender {
   schemeId: string;

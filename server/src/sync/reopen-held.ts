@@ -1,3 +1,4 @@
+import { HOLD_REASONS } from '@cbhi/domain';
 import type { Database } from '../db';
 
 /**
@@ -9,7 +10,7 @@ export async function reopenHeldItems(trx: Database): Promise<void> {
   await trx
     .updateTable('syncItems')
     .set({ error: 'blocked' })
-    .where('error', 'like', 'held%')
+    .where('error', 'in', HOLD_REASONS)
     .where('userId', 'in', trx.selectFrom('users').select('id').where('deactivatedAt', 'is', null))
     .execute();
 }
