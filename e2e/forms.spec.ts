@@ -1,5 +1,15 @@
-import { button, expect, goOffline, goOnline, seedHousehold, shown, signIn, test } from './support';
-import { field, openHousehold } from './support/household';
+import {
+  button,
+  expect,
+  goOffline,
+  goOnline,
+  openTab,
+  seedHousehold,
+  shown,
+  signIn,
+  test,
+} from './support';
+import { field, householdHero, openHousehold } from './support/household';
 import { renewWithCash } from './support/renewal';
 
 // About what a small phone has left above its keyboard.
@@ -66,4 +76,29 @@ test('the form that corrects a refused record says why it was refused', async ({
   await button(page, 'Correct and resend').click();
   await expect(field(page, /Receipt/)).toHaveValue('R-0012');
   await expect(shown(page, 'This receipt number is already used')).toBeVisible();
+});
+
+test('on Daylight a save is announced in a dark toast that leaves Back clear', async ({
+  page,
+  server,
+}) => {
+  const { id } = await seedHousehold(server);
+  await signIn(page);
+  await openTab(page, 'Settings');
+  await page.getByRole('radio', { name: 'Daylight' }).click();
+  await page.goto(`/app/household/${id}/edit`);
+  await field(page, 'Village or gote').fill('Gote 9');
+  await button(page, 'Save').click();
+
+  // Read in one go, since it soon leaves.
+  const { x, fill } = await page
+    .locator('[role="status"] > *', { hasText: 'Saved' })
+    .evaluate((toast) => ({
+      x: toast.getBoundingClientRect().x,
+      fill: getComputedStyle(toast).backgroundColor,
+    }));
+  expect(fill).toBe('rgb(14, 58, 90)');
+  await expect(householdHero(page)).toContainText('Gote 9');
+  const back = (await button(page, 'Back').boundingBox())!;
+  expect(x).toBeGreaterThan(back.x + back.width);
 });

@@ -40,6 +40,7 @@ export function PeriodCard({ period }: { period: Period }): ReactElement {
         <Row>
           <StatusChip label={t(`supervise.periods.state.${state}`)} tone={TONES[state]} />
         </Row>
+        <Text color="muted">{t('supervise.periods.window')}</Text>
         <Text variant="heading" level={2}>
           {window}
         </Text>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { radius, space, type Tone } from '@/constants/theme';
+import { radius, space, themes, type Tone } from '@/constants/theme';
 import { createStyles, SurfacePalette } from '@/hooks/useTheme';
 import { Button } from './Button';
 import { IconBadge, type IconName } from './Icon';
@@ -35,8 +35,10 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const styles = useStyles();
   const urgent = tone === 'danger' || tone === 'warning';
+  // On Daylight a notice is as white as the cards around it.
+  const outline = { borderColor: themes.daylight.tones[tone].text };
   return (
-    <View testID={testID} style={styles.notice}>
+    <View testID={testID} style={[styles.notice, urgent && outline]}>
       <SurfacePalette value="daylight">
         <View
           accessible

@@ -2,17 +2,20 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space, themes } from '@/constants/theme';
-import { createStyles, SurfacePalette } from '@/hooks/useTheme';
+import { createStyles, SurfacePalette, useTheme } from '@/hooks/useTheme';
 import { useToast } from '@/stores/toast';
 import { Icon } from './Icon';
 import { TONE_ICONS } from './Notice';
 import { Text } from './Text';
 
 const SHOWN_MS = 4000;
+// So that it stands out from whatever it covers.
+const OPPOSITE = { navy: 'daylight', daylight: 'navy' } as const;
 
 /** In the top corner, clear of the keyboard, the main button and Back. Taps pass through it. */
 export function ToastHost(): ReactElement {
   const styles = useStyles();
+  const palette = OPPOSITE[useTheme().name];
   const { top } = useSafeAreaInsets();
   const shown = useToast((state) => state.shown);
   useEffect(() => {
@@ -26,8 +29,8 @@ export function ToastHost(): ReactElement {
     <View role="status" style={[styles.host, { top: top + space.sm }]}>
       {shown && (
         <View style={styles.toast}>
-          <SurfacePalette value="daylight">
-            <Icon name={TONE_ICONS[shown.tone]} color={themes.daylight.tones[shown.tone].text} />
+          <SurfacePalette value={palette}>
+            <Icon name={TONE_ICONS[shown.tone]} color={themes[palette].colors.text} />
             <Text variant="label">{shown.message}</Text>
           </SurfacePalette>
         </View>
@@ -36,7 +39,7 @@ export function ToastHost(): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ name, colors }) => ({
   host: {
     position: 'absolute',
     left: space.md,
@@ -52,7 +55,7 @@ const useStyles = createStyles(({ colors }) => ({
     gap: space.xs,
     padding: space.sm,
     borderRadius: radius.notice,
-    backgroundColor: themes.daylight.colors.sheet,
+    backgroundColor: themes[OPPOSITE[name]].colors.sheet,
     boxShadow: `0 6px 24px -6px ${colors.scrim}`,
   },
 }));

@@ -36,7 +36,7 @@ export const LABELS: Record<Language, Labels> = {
     badLink: 'ይህ የመግቢያ አገናኝ አይሠራም። ወደ መተግበሪያው ተመልሰው እንደገና ይጀምሩ።',
   },
   om: {
-    language: 'Afaan Oromoo',
+    language: 'Afaan Oromo',
     product: 'Inshuraansii Fayyaa Hawaasaa',
     title: 'Seeni',
     intro: 'Herrega waajjirri aanaa keessanii isiniif kenne fayyadamaa.',
