@@ -72,6 +72,8 @@ export type Composed = {
     recordId: string;
     payload: PayloadOf<SyncItem<Kind>>;
     period?: Period;
+    /** Facts that change with the action. */
+    facts?: Partial<Facts>;
     photos?: { id: string; photoUri?: string | null }[];
   };
 }[HouseholdAction['kind']];
@@ -183,7 +185,7 @@ export function capture(
       },
     ]);
     await putPhotos(sql, household.id, composed.photos ?? []);
-    await writeFacts(sql, { clock: { ...facts.clock, latestSeen: clock.now } });
+    await writeFacts(sql, { ...composed.facts, clock: { ...facts.clock, latestSeen: clock.now } });
     // A correction may have later entries on top of it.
     if (entry) await rebuildHouseholds(sql, device.userId, [household.id]);
     else await showHousehold(sql, device.userId, household, before);

@@ -1,5 +1,5 @@
 import { findById, temporaryNumber, type Household, type HouseholdDetails } from '@cbhi/domain';
-import { writeFacts } from '../database/facts';
+import type { Facts } from '../database/facts';
 import { forgetPhotos } from '../database/photos';
 import type { Device } from '../device';
 import { capture, type CaptureOptions, type Scene } from './capture';
@@ -13,14 +13,16 @@ export interface EnrollmentInput extends HouseholdDetails {
   membership: MembershipInput;
 }
 
-async function takeTemporaryNumber({ sql, facts, corrected }: Scene): Promise<string> {
+function nextNumber({ facts, corrected }: Scene): { number: string; facts?: Partial<Facts> } {
   // The family may have written the first number down already.
   if (corrected?.action.kind === 'enroll' && corrected.entry.error !== 'temporary_number_taken') {
-    return corrected.action.payload.temporaryNumber;
+    return { number: corrected.action.payload.temporaryNumber };
   }
   const numbering = { ...facts.numbering, issued: facts.numbering.issued + 1 };
-  await writeFacts(sql, { numbering });
-  return temporaryNumber(numbering.deviceNumber, numbering.issued);
+  return {
+    number: temporaryNumber(numbering.deviceNumber, numbering.issued),
+    facts: { numbering },
+  };
 }
 
 export function enrollHousehold(
@@ -41,14 +43,16 @@ export function enrollHousehold(
     const period = scene.period();
     const membershipId =
       earlier?.kind === 'enroll' ? earlier.payload.membership.id : device.newId();
+    const { number, facts } = nextNumber(scene);
     return {
       kind: 'enroll',
       recordId: householdId,
       period,
+      facts,
       photos: members,
       payload: {
         kebeleId,
-        temporaryNumber: await takeTemporaryNumber(scene),
+        temporaryNumber: number,
         village,
         cardNumber,
         lat,

@@ -39,13 +39,22 @@ const BEFORE_FIRST_SYNC: Omit<Facts, 'profile' | 'clock' | 'numbering'> = {
   batchSize: LIMITS.batchItems,
 };
 
-export async function readFacts(sql: Sql): Promise<Facts> {
+async function readRows(sql: Sql): Promise<Map<string, string>> {
   const rows = await sql.all<{ name: string; value: string }>('SELECT name, value FROM facts');
-  const stored = Object.fromEntries(rows.map(({ name, value }) => [name, JSON.parse(value)]));
-  return { ...BEFORE_FIRST_SYNC, ...stored } as Facts;
+  return new Map(rows.map(({ name, value }) => [name, value]));
+}
+
+export async function readFacts(sql: Sql): Promise<Facts> {
+  sql.factRows ??= await readRows(sql);
+  const stored = [...sql.factRows].map(([name, value]) => [name, JSON.parse(value)]);
+  return { ...BEFORE_FIRST_SYNC, ...Object.fromEntries(stored) };
 }
 
 export async function writeFacts(sql: Sql, facts: Partial<Facts>): Promise<void> {
-  const values = Object.entries(facts).map(([name, value]) => [name, JSON.stringify(value)]);
-  await putRows(sql, 'facts', ['name', 'value'], values);
+  const rows = Object.entries(facts).map(([name, value]): [string, string] => [
+    name,
+    JSON.stringify(value),
+  ]);
+  await putRows(sql, 'facts', ['name', 'value'], rows);
+  for (const [name, value] of rows) sql.factRows?.set(name, value);
 }
