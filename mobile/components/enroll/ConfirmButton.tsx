@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFamilyDuplicates } from '@/components/member';
 import { useCashWording } from '@/components/membership';
 import { Button, Notice } from '@/components/ui';
 import { useSave } from '@/hooks/useDevice';
 import { useProblemText } from '@/hooks/useProblemText';
 import { haptics } from '@/platform/haptics';
 import type { EnrollmentInput } from '@/services/capture/enrollHousehold';
-import { enrollmentOf } from './draft';
+import { enrollmentOf, membersOf } from './draft';
 import type { Wizard } from './useWizard';
 
 // A quicker save is over before a spinner could be seen, and drawing one would only delay it.
@@ -17,9 +18,10 @@ export function ConfirmButton({ wizard }: { wizard: Wizard }): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
   const { confirmLabel } = useCashWording();
-  const { draft, due, today, cash, blocked, submit } = wizard;
+  const { draft, due, today, cash, blocked, submit, hasEnded } = wizard;
+  const { checking } = useFamilyDuplicates(draft.kebeleId, membersOf(draft));
   const [slow, setSlow] = useState(false);
-  const save = useSave(async (_device, input: EnrollmentInput) => {
+  const { mutate, isPending, error } = useSave(async (_device, input: EnrollmentInput) => {
     const spinner = setTimeout(() => setSlow(true), SPINNER_AFTER_MS);
     await submit(input).finally(() => clearTimeout(spinner));
     haptics.success();
@@ -27,18 +29,16 @@ export function ConfirmButton({ wizard }: { wizard: Wizard }): ReactElement {
 
   function confirm(): void {
     const input = enrollmentOf(draft, due, today);
-    if (input && !save.isPending) save.mutate(input, { onError: haptics.error });
+    if (input && !hasEnded()) mutate(input, { onError: haptics.error });
   }
 
   return (
     <>
-      {save.error && (
-        <Notice tone="danger" title={t('enroll.notSaved')} message={problemText(save.error)} />
-      )}
+      {error && <Notice tone="danger" title={t('enroll.notSaved')} message={problemText(error)} />}
       <Button
         label={confirmLabel(draft.membership.type === 'paying' ? cash.amount : null)}
-        disabled={blocked}
-        busy={slow && save.isPending}
+        disabled={blocked || checking}
+        busy={slow && isPending}
         onPress={confirm}
       />
     </>

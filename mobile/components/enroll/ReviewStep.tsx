@@ -1,13 +1,13 @@
 import type { Period } from '@cbhi/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DuplicateNotices } from '@/components/member';
+import { DuplicateNotices, useFamilyDuplicates } from '@/components/member';
 import { Balance } from '@/components/membership';
 import { Card, IconButton, Notice, SectionTitle, Text, ValueRow } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useProblemText } from '@/hooks/useProblemText';
 import { positionText } from '@/i18n/format';
-import type { Step } from './draft';
+import { membersOf, type Step } from './draft';
 import { MemberSummary } from './MemberSummary';
 import type { Wizard } from './useWizard';
 
@@ -45,6 +45,7 @@ export function ReviewStep({ wizard, period }: { wizard: Wizard; period: Period 
   const problemText = useProblemText();
   const { draft, due, problems, goTo } = wizard;
   const { type, indigentRef, indigentNote } = draft.membership;
+  const { found } = useFamilyDuplicates(draft.kebeleId, membersOf(draft));
   const amount = wizard.cash.amount ?? 0;
   const optionalRow = (label: string, value: string | null): ReactNode =>
     !!value?.trim() && <ValueRow label={label} value={value} />;
@@ -66,7 +67,7 @@ export function ReviewStep({ wizard, period }: { wizard: Wizard; period: Period 
           }}
         />
       ))}
-      <DuplicateNotices found={wizard.duplicates} />
+      <DuplicateNotices found={found} />
       {type === 'paying' && (
         <Section step="premium" wizard={wizard}>
           {premiumDue}

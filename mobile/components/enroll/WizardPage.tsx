@@ -1,20 +1,28 @@
 import { findById } from '@cbhi/domain';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { Hero, Page, TopRow } from '@/components/layout';
-import type { MemberFieldsHandle } from '@/components/member';
+import { useFamilyDuplicates, type MemberFieldsHandle } from '@/components/member';
 import { CashFields, PremiumCard, TypeFields } from '@/components/membership';
 import { Button, EmptyState, IconButton, Notice } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { ConfirmButton } from './ConfirmButton';
 import { DependentsStep } from './DependentsStep';
-import { stepsOf } from './draft';
+import { membersOf, stepsOf } from './draft';
 import type { OpenedDraft } from './draftStore';
 import { HeadStep } from './HeadStep';
 import { ReviewStep } from './ReviewStep';
 import { useWizard } from './useWizard';
 
-export function WizardPage({ opened }: { opened: OpenedDraft }): ReactElement {
+/** Checks each person as they are typed and holds the answers for the review, without redrawing the form. */
+function EarlyDuplicateChecks({ opened }: { opened: OpenedDraft }): null {
+  const draft = useStore(opened.store, (state) => state.draft);
+  useFamilyDuplicates(draft.kebeleId, membersOf(draft));
+  return null;
+}
+
+function CurrentStep({ opened }: { opened: OpenedDraft }): ReactElement {
   const { t } = useTranslation();
   const { kebeles } = useWorkspace();
   const wizard = useWizard(opened);
@@ -95,5 +103,14 @@ export function WizardPage({ opened }: { opened: OpenedDraft }): ReactElement {
       )}
       {step === 'review' && <ReviewStep wizard={wizard} period={period} />}
     </Page>
+  );
+}
+
+export function WizardPage({ opened }: { opened: OpenedDraft }): ReactElement {
+  return (
+    <>
+      <CurrentStep opened={opened} />
+      <EarlyDuplicateChecks opened={opened} />
+    </>
   );
 }

@@ -2,7 +2,6 @@ import { openPeriod, quotePremium, type IsoDate, type Period, type Santim } from
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useFamilyDuplicates, type Duplicate } from '@/components/member';
 import { useCashCheck, useCashWording, type CashCheck } from '@/components/membership';
 import { confirm, toast } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
@@ -12,7 +11,6 @@ import {
   draftProblems,
   filledDependents,
   isBlankDraft,
-  membersOf,
   stepsOf,
   type DraftProblem,
   type Step,
@@ -20,7 +18,7 @@ import {
 import type { DraftState, OpenedDraft } from './draftStore';
 import { useWizardExit } from './useWizardExit';
 
-export interface Wizard extends Omit<DraftState, 'discard' | 'saved' | 'hasEnded'> {
+export interface Wizard extends Omit<DraftState, 'discard' | 'saved'> {
   today: IsoDate;
   /** Undefined when the window has closed, which may happen halfway through a draft. */
   period: Period | undefined;
@@ -30,8 +28,7 @@ export interface Wizard extends Omit<DraftState, 'discard' | 'saved' | 'hasEnded
   attempted: boolean;
   setAttempted: (attempted: boolean) => void;
   problems: DraftProblem[];
-  duplicates: Duplicate[];
-  /** The main button waits: an error is on screen, or the review still lacks a duplicate check. */
+  /** An error is on screen, so the main button waits. */
   blocked: boolean;
   goTo: (step: Step, options?: { openId?: string; attempted?: boolean }) => void;
   /** False when a problem on this step keeps it open. */
@@ -48,7 +45,6 @@ export function useWizard({ store, corrected }: OpenedDraft): Wizard {
   const [attempted, setAttempted] = useState(false);
   const [opening] = useState(draft);
   const exit = useWizardExit(() => back());
-  const duplicates = useFamilyDuplicates(draft.kebeleId, membersOf(draft));
 
   const kept = corrected && keepsItsMoment(corrected, workspace) ? corrected : undefined;
   const today = kept?.day ?? workspace.today;
@@ -117,6 +113,7 @@ export function useWizard({ store, corrected }: OpenedDraft): Wizard {
     update,
     updateMember,
     submit,
+    hasEnded,
     today,
     period,
     due,
@@ -124,9 +121,7 @@ export function useWizard({ store, corrected }: OpenedDraft): Wizard {
     attempted,
     setAttempted,
     problems,
-    duplicates: duplicates.found,
-    blocked:
-      draft.step === 'review' ? problems.length > 0 || duplicates.checking : shown.some(isHere),
+    blocked: draft.step === 'review' ? problems.length > 0 : shown.some(isHere),
     goTo,
     next,
     back,

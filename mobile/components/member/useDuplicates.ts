@@ -40,7 +40,6 @@ export interface FamilyDuplicates {
   checking: boolean;
 }
 
-/** Checks each person as they are typed, so that the answers are at hand for the review. */
 export function useFamilyDuplicates(kebeleId: string, members: CheckedMember[]): FamilyDuplicates {
   const device = useDevice();
   const enabled = useIsFocused();
