@@ -1,70 +1,18 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
-import { SearchResults } from '@/components/find/SearchResults';
-import { Column, Hero, Page } from '@/components/layout';
-import { ChoiceChips, IconButton, TextField } from '@/components/ui';
-import { useKebele, useWorkspace } from '@/hooks/useDevice';
+import { HouseholdFinder } from '@/components/find/HouseholdFinder';
+import { Hero, Page } from '@/components/layout';
+import { useKebele } from '@/hooks/useDevice';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 
 export default function FindScreen(): ReactElement {
   const { t } = useTranslation();
-  const { openPeriod } = useWorkspace();
   const kebele = useKebele();
   const keyboardOpen = useKeyboardOpen();
-  const [typed, setTyped] = useState('');
-  const [shown, setShown] = useState<'all' | 'notRenewed'>('all');
-
-  // A tab stays mounted, so autoFocus would serve the first family only.
-  const field = useRef<TextInput>(null);
-  const focused = useIsFocused();
-  useEffect(() => {
-    if (focused) field.current?.focus();
-  }, [focused]);
-
-  const clear = (): void => {
-    setTyped('');
-    field.current?.focus();
-  };
-
   return (
     <Page scroll={false} testID="find">
       {!keyboardOpen && <Hero slim eyebrow={kebele?.name} title={t('find.title')} />}
-      <Column>
-        <TextField
-          ref={field}
-          label={t('common.search')}
-          labelHidden
-          icon="search"
-          placeholder={t('find.placeholder')}
-          value={typed}
-          onChangeText={setTyped}
-          selectTextOnFocus
-          maxLength={80}
-          returnKeyType="search"
-          submitBehavior="blurAndSubmit"
-          trailing={
-            typed !== '' && <IconButton icon="close" label={t('find.clear')} onPress={clear} />
-          }
-        />
-        {openPeriod && (
-          <ChoiceChips
-            label={t('find.show')}
-            labelHidden
-            value={shown}
-            onChange={setShown}
-            options={[
-              { value: 'all', label: t('find.all') },
-              { value: 'notRenewed', label: t('find.notRenewed') },
-            ]}
-          />
-        )}
-      </Column>
-      <SearchResults
-        typed={typed.trim()}
-        notRenewedIn={shown === 'notRenewed' ? openPeriod?.id : undefined}
-      />
+      <HouseholdFinder />
     </Page>
   );
 }
