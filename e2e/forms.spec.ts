@@ -9,7 +9,7 @@ import {
   signIn,
   test,
 } from './support';
-import { field, householdHero, openHousehold } from './support/household';
+import { changeRecords, field, householdHero, openHousehold } from './support/household';
 import { renewWithCash } from './support/renewal';
 
 // About what a small phone has left above its keyboard.
@@ -101,4 +101,19 @@ test('on Daylight a save is announced in a dark toast that leaves Back clear', a
   await expect(householdHero(page)).toContainText('Gote 9');
   const back = (await button(page, 'Back').boundingBox())!;
   expect(x).toBeGreaterThan(back.x + back.width);
+});
+
+test('a member renamed to a namesake is saved only after a question', async ({ page, server }) => {
+  await seedHousehold(server);
+  const { id, memberIds } = await seedHousehold(server, { head: { fullName: 'Hirut Bekele' } });
+  await signIn(page);
+  await page.goto(`/app/household/${id}/member?memberId=${memberIds[0]}`);
+  await field(page, 'Full name').fill('Almaz Tesfaye');
+  await expect(page.getByTestId('duplicate-warning')).toBeAttached();
+  await button(page, 'Save').click();
+
+  const question = page.getByRole('dialog');
+  await expect(question).toContainText('Almaz Tesfaye may already be enrolled');
+  await question.getByRole('button', { name: 'Save' }).click();
+  await expect.poll(() => changeRecords(server)).toMatchObject([{ newValue: 'Almaz Tesfaye' }]);
 });

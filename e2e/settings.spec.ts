@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { TEST_PASSWORD } from '@cbhi/server/testing';
 import { button, expect, goOffline, openTab, seedHousehold, shown, signIn, test } from './support';
 import { renewWithCash } from './support/renewal';
 
@@ -40,4 +41,21 @@ test('check 12: signing out with 2 unsynced records is blocked by a question tha
   await button(page, 'Sign out').click();
   await button(page, 'Erase and sign out').click();
   await expect(shown(page, 'Connect to sign in')).toBeVisible();
+});
+
+test.describe('on an Amharic phone', () => {
+  test.use({ locale: 'am-ET' });
+
+  test('an account with no language of its own keeps the app in Amharic', async ({ page }) => {
+    const am = JSON.parse(readFileSync('mobile/locales/am.json', 'utf8'));
+    await page.goto('/app/');
+    const [popup] = await Promise.all([
+      page.waitForEvent('popup'),
+      button(page, am.signIn.submit).click(),
+    ]);
+    await popup.locator('[name=username]').fill('officer');
+    await popup.locator('[name=password]').fill(TEST_PASSWORD);
+    await popup.getByRole('button').click();
+    await expect(shown(page, am.home.newHousehold)).toBeVisible();
+  });
 });

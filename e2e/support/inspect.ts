@@ -29,7 +29,9 @@ function findMisfits(): string[] {
     }
   }
   const pen = document.createElement('canvas').getContext('2d')!;
-  for (const input of document.querySelectorAll<HTMLInputElement>('input[placeholder]')) {
+  for (const input of document.querySelectorAll<HTMLInputElement>(
+    'input[placeholder]:placeholder-shown',
+  )) {
     if (!input.checkVisibility()) continue;
     const { font, paddingLeft, paddingRight } = getComputedStyle(input);
     pen.font = font;

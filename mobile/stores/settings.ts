@@ -52,8 +52,10 @@ export function chooseLanguage(language: Language): void {
   useSettings.setState({ language, languageChosen: true });
 }
 
+/** English is what an account has when nobody chose for it, so it gives way to the phone's language. */
 export function adoptProfileLanguage(language: Language): void {
-  if (!useSettings.getState().languageChosen) useSettings.setState({ language });
+  if (useSettings.getState().languageChosen) return;
+  useSettings.setState({ language: language === 'en' ? deviceLanguage() : language });
 }
 
 export function useCalendar(): Calendar {

@@ -5,13 +5,14 @@ import { FormPage } from '@/components/household/FormPage';
 import type { Subject } from '@/components/household/HouseholdLoader';
 import { MemberLoader } from '@/components/household/MemberLoader';
 import {
-  DuplicateWarning,
+  DuplicateNotices,
   memberDetailsOf,
   MemberFields,
   memberFormOf,
+  useFamilyDuplicates,
   type MemberFieldsHandle,
 } from '@/components/member';
-import { Card } from '@/components/ui';
+import { Card, confirm } from '@/components/ui';
 import { useSubmit } from '@/hooks/household/useSubmit';
 import { useWorkspace } from '@/hooks/useDevice';
 import { updateMember } from '@/services/capture/updateMember';
@@ -41,17 +42,32 @@ function UpdateForm({
     doneMessage: t('household.saved'),
   });
 
-  const save = (): void => {
+  const identityChanged = (['fullName', 'sex', 'dateOfBirth'] as const).some(
+    (name) => form[name] !== shown[name],
+  );
+  const duplicates = useFamilyDuplicates(
+    household.kebeleId,
+    identityChanged ? [{ ...form, id: member.id }] : [],
+  );
+
+  // The warning is below the name, where the keyboard may hide it.
+  const isMeant = async (name: string): Promise<boolean> =>
+    duplicates.found.length === 0 ||
+    confirm({
+      title: t('member.duplicateTitle', { name }),
+      message: t('member.duplicateMessage'),
+      confirmLabel: t('common.save'),
+    });
+
+  const save = async (): Promise<void> => {
     setAttempted(true);
     const typed = memberDetailsOf(form, today);
     if (!typed) return void fields.current?.focusProblem();
+    if (!(await isMeant(typed.fullName))) return;
     const details = editedValues<MemberDetails>(editsBetween<MemberDetails>(shown, typed));
     const photoUri = form.photoUri === initial.photoUri ? undefined : form.photoUri;
     submit({ householdId: household.id, memberId: member.id, details, photoUri });
   };
-  const identityChanged = (['fullName', 'sex', 'dateOfBirth'] as const).some(
-    (name) => form[name] !== shown[name],
-  );
 
   return (
     <FormPage
@@ -59,7 +75,12 @@ function UpdateForm({
       household={household}
       corrected={corrected}
       error={error}
-      action={{ label: t('common.save'), busy, onPress: save }}
+      action={{
+        label: t('common.save'),
+        busy,
+        disabled: duplicates.checking,
+        onPress: () => void save(),
+      }}
     >
       <Card>
         <MemberFields
@@ -70,9 +91,7 @@ function UpdateForm({
           attempted={attempted}
           photoSent={photo?.state === 'sent'}
         >
-          {identityChanged && (
-            <DuplicateWarning kebeleId={household.kebeleId} member={{ ...form, id: member.id }} />
-          )}
+          <DuplicateNotices found={duplicates.found} />
         </MemberFields>
       </Card>
     </FormPage>
