@@ -149,6 +149,17 @@ test('Confirm pressed twice makes one household', async ({ page }) => {
   await expect(shown(page, 'A household is not finished')).toBeHidden();
 });
 
+test('a double tap on Confirm does not skip the new number', async ({ page }) => {
+  await startWizard(page);
+  await reachReview(page);
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 1000);
+  await button(page, /^Confirm/).click();
+  await expect(button(page, 'Next household')).toBeDisabled();
+  await page.clock.resume();
+  await expect(button(page, 'Next household')).toBeEnabled();
+});
+
 test('the slip holds the number, the family and the receipt', async ({ page }) => {
   await signIn(page);
   await enrollHousehold(page, { dependents: FAMILY, amount: '100', village: 'Gote <b>1' });

@@ -131,3 +131,11 @@ test("joined households keep any cover that either had, and owe the formula's pr
     { seed: 1, numRuns: 300 },
   );
 });
+
+test("a dependent's own indigent record does not make a paying family indigent", () => {
+  const paying = aHousehold({ members: aFamily(4), memberships: [aMembershipPaid(100_00)] });
+  const indigent = aMembership({ type: 'indigent', basePremium: 0, payments: [] });
+  const alone = aHousehold({ members: aFamily(1), memberships: [indigent] });
+  const [joined] = merged(side(paying, 2), side(alone));
+  expect(joined.memberships.filter(isLive)).toEqual(paying.memberships);
+});

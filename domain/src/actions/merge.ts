@@ -1,5 +1,5 @@
 import { billAddedMember } from '../household/billing';
-import { activeMembers, findById, isActive, replaceById } from '../household/members';
+import { activeMembers, findById, headOf, isActive, replaceById } from '../household/members';
 import { isLive, isSettled, liveMembership } from '../household/membership';
 import type { Change, Household, Member, Membership } from '../household/model';
 import { accept, refuse, type Outcome } from '../problems';
@@ -40,17 +40,18 @@ function billedFor(side: MergeSide, other: MergeSide, day: IsoDate): Membership[
   return joined.memberships;
 }
 
-/** One live membership for each period, holding the payments of both. A covered family stays covered. */
+/** One live membership for each period, holding the payments of both. */
 function poolMemberships(
   kept: Membership[],
   spare: Membership[],
+  prevails: (spare: Membership, kept: Membership) => boolean,
 ): { memberships: Membership[]; changes: Change[] } {
   let memberships = [...kept, ...spare];
   const changes: Change[] = [];
   for (const other of spare.filter(isLive)) {
     const own = liveMembership({ memberships: kept }, other.periodId);
     if (!own) continue;
-    const [survivor, loser] = isSettled(other) && !isSettled(own) ? [other, own] : [own, other];
+    const [survivor, loser] = prevails(other, own) ? [other, own] : [own, other];
     const paid = { ...survivor, payments: [...survivor.payments, ...loser.payments] };
     const cancelled = { ...loser, cancelReason: MERGED_REASON, payments: [] };
     memberships = replaceById(replaceById(memberships, paid), cancelled);
@@ -67,7 +68,11 @@ function absorb(keep: MergeSide, drop: MergeSide, movedMembers: Member[], day: I
       id === drop.memberId ? keep.memberId : id,
     ),
   }));
-  const { memberships, changes } = poolMemberships(billedFor(keep, drop, day), moved);
+  // A covered family stays covered, but one dependent's listing does not make a family indigent.
+  const isSameFamily = headOf(keep.household)?.id === keep.memberId;
+  const prevails = (spare: Membership, kept: Membership): boolean =>
+    isSettled(spare) && !isSettled(kept) && (isSameFamily || spare.type === kept.type);
+  const { memberships, changes } = poolMemberships(billedFor(keep, drop, day), moved, prevails);
   const joined = {
     ...keep.household,
     members: [...keep.household.members, ...movedMembers],

@@ -84,6 +84,15 @@ test('whoever fills the place of a later dependent who left is covered only if i
   expect(accountOf(membershipOf(paid))).toMatchObject({ outstanding: 0, uncoveredMemberIds: [] });
 });
 
+test('the officer is told to collect for a place that was left unpaid', () => {
+  const vacate = (household: Household) =>
+    after(household, aRemoval(household.members[5]!.id, { reason: 'moved' }));
+  expect(chargesForNewMember(vacate(grown(family(5))), TODAY)).toMatchObject([
+    { amount: 50_00, due: 50_00 },
+  ]);
+  expect(chargesForNewMember(vacate(grown(family(5, aMembershipPaid(300_00)))), TODAY)).toEqual([]);
+});
+
 test('through any additions and corrections the premium follows the formula, and cover is never lost', () => {
   const steps = fc.array(fc.option(fc.nat(), { freq: 2 }), { maxLength: 12 });
   const premiumOf = (size: number) => quotePremium(aPeriod(), 'paying', size).total;

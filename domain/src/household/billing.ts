@@ -1,7 +1,7 @@
 import type { IsoDate } from '../values/dates';
 import type { Santim } from '../values/money';
 import { activeMembers } from './members';
-import { fullPremium, isRunning, isSettled } from './membership';
+import { accountOf, fullPremium, isRunning, isSettled } from './membership';
 import type { Household, Membership } from './model';
 import { quotePremium } from './premium';
 
@@ -67,13 +67,25 @@ export function unbillMistakenMember(
   });
 }
 
+export interface Charge {
+  membership: Membership;
+  amount: Santim;
+  /** Payments settle older debts first, so the new member is covered only once all this is paid. */
+  due: Santim;
+}
+
 /** The running memberships that one more dependent would cost an extra premium on. */
-export function chargesForNewMember(
-  household: Household,
-  day: IsoDate,
-): { membership: Membership; amount: Santim }[] {
-  const memberCount = activeMembers(household).length + 1;
-  return household.memberships
-    .filter((membership) => isRunning(membership, day) && unbilled(membership, memberCount) > 0)
-    .map((membership) => ({ membership, amount: membership.premiumPerExtraMember }));
+export function chargesForNewMember(household: Household, day: IsoDate): Charge[] {
+  const memberIds = activeMembers(household).map(({ id }) => id);
+  return household.memberships.flatMap((membership) => {
+    if (!isRunning(membership, day)) return [];
+    const { outstanding, owedBack, uncoveredMemberIds } = accountOf(membership);
+    const amount = membership.premiumPerExtraMember;
+    if (unbilled(membership, memberIds.length + 1) > 0)
+      return { membership, amount, due: Math.max(0, amount + outstanding - owedBack) };
+    const leaver = vacatedBy(membership, memberIds);
+    return leaver && uncoveredMemberIds.includes(leaver)
+      ? { membership, amount, due: outstanding }
+      : [];
+  });
 }

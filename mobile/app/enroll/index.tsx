@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { useId, type ReactElement } from 'react';
+import { useId, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { openDraft, type OpenedDraft } from '@/components/enroll/draftStore';
@@ -20,12 +20,15 @@ export default function EnrollScreen(): ReactElement {
   const { t } = useTranslation();
   const { corrects } = useLocalSearchParams<{ corrects?: string }>();
   const device = useDevice();
+  // The first one known: a sync that takes it away must not take the open page with it.
   const kebele = useKebele();
+  const [kebeleId, setKebeleId] = useState(kebele?.id);
+  if (kebele && !kebeleId) setKebeleId(kebele.id);
   const visit = useId();
   // Read once a visit: from then on the store is ahead of the database.
   const opening = useQuery({
-    queryKey: ['wizard', visit, corrects, !!kebele],
-    queryFn: () => openDraft(device, kebele?.id, corrects),
+    queryKey: ['wizard', visit, corrects, kebeleId],
+    queryFn: () => openDraft(device, kebeleId, corrects),
     staleTime: 'static',
   });
 

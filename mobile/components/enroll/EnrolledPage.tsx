@@ -1,6 +1,6 @@
 import type { Household } from '@cbhi/domain';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page, TopRow } from '@/components/layout';
 import { PrintSlipButton } from '@/components/slip';
@@ -8,6 +8,26 @@ import { Button, EmptyState } from '@/components/ui';
 import { useDeviceQuery, useWorkspace } from '@/hooks/useDevice';
 import { viewHousehold } from '@/services/queries/household';
 import { SavedHousehold } from './SavedHousehold';
+
+const DOUBLE_TAP_MS = 500;
+
+/** It appears where Confirm was, and a double tap must not skip the family's number. */
+function NextHouseholdButton(): ReactElement {
+  const { t } = useTranslation();
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setReady(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Button
+      icon="add"
+      label={t('enroll.nextHousehold')}
+      disabled={!ready}
+      onPress={() => router.replace('/enroll')}
+    />
+  );
+}
 
 /** Shows the household as it was committed, and then follows it to its permanent number. */
 export function EnrolledPage({ saved }: { saved: Household }): ReactElement {
@@ -18,15 +38,7 @@ export function EnrolledPage({ saved }: { saved: Household }): ReactElement {
   return (
     <Page
       top={<TopRow back={() => router.dismissTo('/')} backLabel={t('common.done')} />}
-      footer={
-        openPeriod && (
-          <Button
-            icon="add"
-            label={t('enroll.nextHousehold')}
-            onPress={() => router.replace('/enroll')}
-          />
-        )
-      }
+      footer={openPeriod && <NextHouseholdButton />}
     >
       {view === null ? (
         <EmptyState icon="home-outline" title={t('enroll.gone')} />

@@ -1,10 +1,11 @@
 import { findById } from '@cbhi/domain';
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Hero, Page, TopRow } from '@/components/layout';
+import { Hero, Page, TopRow, useRevealProblem } from '@/components/layout';
 import { useFamilyDuplicates, type MemberFieldsHandle } from '@/components/member';
 import { CashFields, PremiumCard, TypeFields } from '@/components/membership';
+import { EntryProblem } from '@/components/sync/EntryProblem';
 import { Button, EmptyState, IconButton, Notice } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { ConfirmButton } from './ConfirmButton';
@@ -13,13 +14,28 @@ import { membersOf, stepsOf } from './draft';
 import type { OpenedDraft } from './draftStore';
 import { HeadStep } from './HeadStep';
 import { ReviewStep } from './ReviewStep';
-import { useWizard } from './useWizard';
+import { useWizard, type Wizard } from './useWizard';
 
 /** Checks each person as they are typed and holds the answers for the review, without redrawing the form. */
 function EarlyDuplicateChecks({ opened }: { opened: OpenedDraft }): null {
   const draft = useStore(opened.store, (state) => state.draft);
   useFamilyDuplicates(draft.kebeleId, membersOf(draft));
   return null;
+}
+
+function NextButton({
+  wizard,
+  fields,
+}: {
+  wizard: Wizard;
+  fields: RefObject<MemberFieldsHandle | null>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const revealProblem = useRevealProblem();
+  async function next(): Promise<void> {
+    if (!(await wizard.next()) && !fields.current?.focusProblem()) revealProblem();
+  }
+  return <Button label={t('common.next')} disabled={wizard.blocked} onPress={() => void next()} />;
 }
 
 function CurrentStep({ opened }: { opened: OpenedDraft }): ReactElement {
@@ -49,15 +65,11 @@ function CurrentStep({ opened }: { opened: OpenedDraft }): ReactElement {
     );
   }
 
-  async function next(): Promise<void> {
-    if (!(await wizard.next())) fields.current?.focusProblem();
-  }
-
   const footer =
     step === 'review' ? (
       <ConfirmButton wizard={wizard} />
     ) : (
-      <Button label={t('common.next')} disabled={wizard.blocked} onPress={() => void next()} />
+      <NextButton wizard={wizard} fields={fields} />
     );
 
   return (
@@ -75,6 +87,9 @@ function CurrentStep({ opened }: { opened: OpenedDraft }): ReactElement {
         subtitle={t('enroll.stepOf', progress)}
         progress={progress}
       />
+      {step === 'review' && opened.corrected?.state === 'failed' && (
+        <EntryProblem entry={opened.corrected} />
+      )}
       {wizard.unsaved && <Notice tone="warning" title={t('enroll.draftNotSaved')} />}
       {step === 'head' && <HeadStep ref={fields} wizard={wizard} />}
       {step === 'dependents' && <DependentsStep fields={fields} wizard={wizard} />}

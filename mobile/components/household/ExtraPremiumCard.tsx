@@ -1,4 +1,3 @@
-import { accountOf } from '@cbhi/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CashFields } from '@/components/membership';
@@ -16,7 +15,7 @@ export function ExtraPremiumCard({
   const { t } = useTranslation();
   const format = useFormat();
   if (!charge) return null;
-  const { outstanding } = accountOf(charge.membership);
+  const owedBefore = charge.due - charge.amount;
   return (
     <Card>
       <ChoiceChips
@@ -28,8 +27,8 @@ export function ExtraPremiumCard({
         value={when}
         onChange={setWhen}
       />
-      {outstanding > 0 && (
-        <ValueRow label={t('addMember.owedBefore')} value={format.money(outstanding)} />
+      {owedBefore > 0 && (
+        <ValueRow label={t('addMember.owedBefore')} value={format.money(owedBefore)} />
       )}
       {when === 'now' && <CashFields {...cash.fields} />}
       {otherCharges.map(({ membership, amount }) => (

@@ -1,19 +1,8 @@
-import {
-  accountOf,
-  chargesForNewMember,
-  findById,
-  type Membership,
-  type Santim,
-} from '@cbhi/domain';
+import { accountOf, chargesForNewMember, findById, type Charge } from '@cbhi/domain';
 import { useState } from 'react';
 import type { Subject } from '@/components/household/HouseholdLoader';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useCashForm } from './useCashForm';
-
-interface Charge {
-  membership: Membership;
-  amount: Santim;
-}
 
 export interface ExtraPremium {
   /** The charge that can be paid in the same action. */
@@ -35,14 +24,15 @@ export function useExtraPremium(subject: Subject, attempted: boolean): ExtraPrem
   // Cash already taken stays in a correction, even where the charge has since gone.
   const paid = findById(household.memberships, earlier?.membershipId);
   const charge = paid
-    ? (charges.find(({ membership }) => membership === paid) ?? { membership: paid, amount: 0 })
+    ? (charges.find(({ membership }) => membership === paid) ?? {
+        membership: paid,
+        amount: 0,
+        due: accountOf(paid).outstanding,
+      })
     : charges[charges.length - 1];
 
-  // Payments settle older debts first, so this person is covered only once those are paid too.
-  const account = charge && accountOf(charge.membership);
-  const due = account ? Math.max(0, charge.amount + account.outstanding - account.owedBack) : 0;
   const cash = useCashForm(subject, {
-    due,
+    due: charge?.due ?? 0,
     periodId: charge?.membership.periodId ?? '',
     attempted,
   });

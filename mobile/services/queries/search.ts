@@ -56,11 +56,14 @@ export function searchHouseholds(
   });
 }
 
-/** The kebele's villages, the most used first. */
+/** The kebele's villages, the one that this officer used last and then the most used. */
 export async function listVillages(device: Device, kebeleId: string): Promise<string[]> {
   const rows = await device.db.read((sql) =>
     sql.all<{ village: string }>(
-      'SELECT village FROM listings WHERE kebeleId = ? GROUP BY village ORDER BY count(*) DESC, village',
+      `SELECT village FROM listings WHERE kebeleId = ? GROUP BY village
+       ORDER BY village IS (SELECT village FROM listings WHERE householdId =
+         (SELECT householdId FROM queue WHERE kind = 'enroll' ORDER BY position DESC LIMIT 1)) DESC,
+         count(*) DESC, village`,
       kebeleId,
     ),
   );

@@ -56,15 +56,13 @@ export const householdRoutes: Feature = (app, { db, now }) => {
       readSnapshot(db, async (trx) => {
         const { schemeId } = caller;
         const spellings = [params.number.trim(), params.number.trim().toUpperCase()];
+        const column = spellings[1]?.startsWith('T-') ? 'temporaryNumber' : 'householdNumber';
         const { id } = await trx
           .selectFrom('households')
           .select('id')
           .where('schemeId', '=', schemeId)
-          .where(
-            spellings[1]?.startsWith('T-') ? 'temporaryNumber' : 'householdNumber',
-            'in',
-            spellings,
-          )
+          // Given a list, SQLite would search the whole scheme in place of the number's index.
+          .where((eb) => eb.or(spellings.map((spelling) => eb(column, '=', spelling))))
           .executeTakeFirstOrThrow(() => new RefusedError('not_found'));
         const household = (await loadOwners(trx, schemeId, [id])).find((one) => !one.mergedInto);
         if (!household) throw new RefusedError('not_found');
