@@ -5,7 +5,7 @@ import { CashTotals } from '@/components/cash/CashTotals';
 import { ReceiptRow } from '@/components/cash/ReceiptRow';
 import { Page, TopRow } from '@/components/layout';
 import { PageList } from '@/components/layout/PageList';
-import { EmptyState, ErrorState, IconButton, LoadingState } from '@/components/ui';
+import { NothingHere, ErrorState, IconButton, LoadingState } from '@/components/ui';
 import { useDeviceQuery, useWorkspace } from '@/hooks/useDevice';
 import { summariseCash } from '@/services/queries/cashSummary';
 
@@ -41,7 +41,7 @@ export default function CashScreen(): ReactElement {
           keyExtractor={(receipt) => receipt.paymentId}
           renderItem={({ item }) => <ReceiptRow receipt={item} />}
           ListHeaderComponent={<CashTotals day={day} cash={cash} />}
-          ListEmptyComponent={<EmptyState icon="cash-outline" title={t('cash.empty')} />}
+          ListEmptyComponent={<NothingHere icon="cash-outline" title={t('cash.empty')} />}
         />
       )}
     </Page>

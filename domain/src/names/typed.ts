@@ -2,7 +2,7 @@ export type NameProblem = 'name_length' | 'name_letters' | 'name_abbreviated';
 
 const MIN_LENGTH = 2;
 const MAX_LENGTH = 80;
-const SPACING = /[\s፡\u200b]+/g;
+const WORD_GAPS = /[\s፡\u200b]+/g;
 /** Afaan Oromo writes its glottal stop with an apostrophe (Ka'o), which keyboards type variously. */
 const WORD = /^\p{L}[\p{L}\p{M}]*(?:['‘’`´′]\p{L}[\p{L}\p{M}]*)*$/u;
 /** G/Mariam, ገ/ማርያም, W/ro and G. Mariam. */
@@ -10,7 +10,7 @@ const ABBREVIATION = /[\p{L}\p{M}] ?[/\\]|(?:^| )\p{L}{1,3}\./u;
 
 /** The name as it is stored: what was typed, with its spacing put in order. */
 export function tidyName(typed: string): string {
-  return typed.replace(SPACING, ' ').trim().normalize('NFC');
+  return typed.replace(WORD_GAPS, ' ').trim().normalize('NFC');
 }
 
 export function nameProblem(typed: string): NameProblem | null {
@@ -27,7 +27,7 @@ export function offeredChildSurname(father: string): string {
 }
 
 export function wordsOf(name: string): string[] {
-  return name.split(SPACING).filter((word) => word !== '');
+  return name.split(WORD_GAPS).filter((word) => word !== '');
 }
 
 /** One spelling for a word however its case and accents were typed. */

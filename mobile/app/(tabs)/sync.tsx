@@ -4,7 +4,7 @@ import { Page, TopRow } from '@/components/layout';
 import { PageList } from '@/components/layout/PageList';
 import { QueueRow } from '@/components/sync/QueueRow';
 import { SyncSummary } from '@/components/sync/SyncSummary';
-import { EmptyState, ErrorState, LoadingState } from '@/components/ui';
+import { NothingHere, ErrorState, LoadingState } from '@/components/ui';
 import { useDeviceQuery } from '@/hooks/useDevice';
 import { listQueue } from '@/services/queries/queue';
 
@@ -17,7 +17,11 @@ export default function SyncTab(): ReactElement {
     if (queue.isError)
       return <ErrorState message={t('problems.storage')} onRetry={() => void queue.refetch()} />;
     return (
-      <EmptyState icon="cloud-done-outline" title={t('sync.empty')} message={t('sync.emptyHelp')} />
+      <NothingHere
+        icon="cloud-done-outline"
+        title={t('sync.empty')}
+        message={t('sync.emptyHelp')}
+      />
     );
   }
 

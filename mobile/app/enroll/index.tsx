@@ -7,7 +7,7 @@ import { openDraft, type OpenedDraft } from '@/components/enroll/draftStore';
 import { EnrolledPage } from '@/components/enroll/EnrolledPage';
 import { WizardPage } from '@/components/enroll/WizardPage';
 import { Page, TopRow } from '@/components/layout';
-import { EmptyState, ErrorState, LoadingState } from '@/components/ui';
+import { NothingHere, ErrorState, LoadingState } from '@/components/ui';
 import { useDevice, useKebele } from '@/hooks/useDevice';
 
 /** Success is drawn in the wizard's route, since a change of route costs more than the save. */
@@ -40,7 +40,7 @@ export default function EnrollScreen(): ReactElement {
         <ErrorState message={t('problems.storage')} onRetry={() => void opening.refetch()} />
       )}
       {opening.isSuccess && (
-        <EmptyState
+        <NothingHere
           icon="lock-closed-outline"
           title={t('enroll.cannotEnroll')}
           message={t(corrects ? 'problems.already_decided' : 'problems.kebele_not_assigned')}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlagCard } from '@/components/supervise/FlagCard';
 import { Loaded } from '@/components/supervise/Loaded';
 import { SupervisePage } from '@/components/supervise/SupervisePage';
-import { EmptyState, Text } from '@/components/ui';
+import { NothingHere, Text } from '@/components/ui';
 import { useSupervisorQuery } from '@/hooks/useSupervisor';
 
 export default function Duplicates(): ReactElement {
@@ -15,7 +15,7 @@ export default function Duplicates(): ReactElement {
         {({ flags, more }) => (
           <>
             {flags.length === 0 && (
-              <EmptyState
+              <NothingHere
                 icon="checkmark-done-outline"
                 tone="success"
                 title={t('supervise.duplicates.empty')}

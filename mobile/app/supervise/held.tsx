@@ -7,7 +7,7 @@ import { Loaded } from '@/components/supervise/Loaded';
 import { ReasonButton } from '@/components/supervise/ReasonButton';
 import { SupervisePage } from '@/components/supervise/SupervisePage';
 import { UnacceptedCard } from '@/components/supervise/UnacceptedCard';
-import { EmptyState, Text } from '@/components/ui';
+import { NothingHere, Text } from '@/components/ui';
 import { useSupervisorQuery } from '@/hooks/useSupervisor';
 
 function HeldCard({ item }: { item: UnacceptedItem }): ReactElement {
@@ -42,7 +42,7 @@ export default function HeldWork(): ReactElement {
         {({ items, more }) => (
           <>
             {items.length === 0 && (
-              <EmptyState
+              <NothingHere
                 icon="checkmark-done-outline"
                 tone="success"
                 title={t('supervise.held.empty')}

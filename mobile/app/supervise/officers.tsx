@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layout';
 import { Loaded } from '@/components/supervise/Loaded';
 import { SupervisePage } from '@/components/supervise/SupervisePage';
-import { EmptyState, ListRow, StatusChip } from '@/components/ui';
+import { NothingHere, ListRow, StatusChip } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useSupervisorQuery } from '@/hooks/useSupervisor';
 
@@ -39,7 +39,7 @@ export default function Officers(): ReactElement {
       <Loaded query={query}>
         {(officers) =>
           officers.length === 0 ? (
-            <EmptyState
+            <NothingHere
               icon="people-outline"
               title={t('supervise.officers.empty')}
               message={t('supervise.officers.emptyHint')}

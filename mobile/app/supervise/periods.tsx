@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/supervise/Loaded';
 import { PeriodCard } from '@/components/supervise/PeriodCard';
 import { SupervisePage } from '@/components/supervise/SupervisePage';
-import { Button, EmptyState } from '@/components/ui';
+import { Button, NothingHere } from '@/components/ui';
 import { useSupervisorQuery } from '@/hooks/useSupervisor';
 
 export default function Periods(): ReactElement {
@@ -25,7 +25,7 @@ export default function Periods(): ReactElement {
       <Loaded query={query}>
         {(periods) =>
           periods.length === 0 ? (
-            <EmptyState
+            <NothingHere
               icon="calendar-outline"
               title={t('supervise.periods.empty')}
               message={t('supervise.periods.emptyHint')}

@@ -5,7 +5,7 @@ import { Loaded } from '@/components/supervise/Loaded';
 import { PeriodTotals } from '@/components/supervise/PeriodTotals';
 import { SupervisePage } from '@/components/supervise/SupervisePage';
 import { useDateRange } from '@/components/supervise/useDateRange';
-import { EmptyState, ListRow, OptionSheet } from '@/components/ui';
+import { NothingHere, ListRow, OptionSheet } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useSupervisorQuery } from '@/hooks/useSupervisor';
 
@@ -19,7 +19,7 @@ function ChosenPeriod({ periods }: { periods: Period[] }): ReactElement {
     findById(periods, chosenId) ?? periods.find((one) => one.windowStart <= today) ?? periods[0];
   if (!period) {
     return (
-      <EmptyState
+      <NothingHere
         icon="calendar-outline"
         title={t('supervise.periods.empty')}
         message={t('supervise.periods.emptyHint')}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Page, TopRow } from '@/components/layout';
 import { EntryActions } from '@/components/sync/EntryActions';
 import { EntryDetails } from '@/components/sync/EntryDetails';
-import { EmptyState, ErrorState, LoadingState } from '@/components/ui';
+import { NothingHere, ErrorState, LoadingState } from '@/components/ui';
 import { useDeviceQuery } from '@/hooks/useDevice';
 import { viewEntry } from '@/services/queries/queue';
 
@@ -17,7 +17,7 @@ export default function SyncItemScreen(): ReactElement {
       {isPending && <LoadingState />}
       {isError && <ErrorState message={t('problems.storage')} onRetry={() => void refetch()} />}
       {view === null && (
-        <EmptyState
+        <NothingHere
           icon="checkmark-done-outline"
           title={t('syncItem.gone')}
           action={{ label: t('home.openSync'), onPress: () => router.dismissTo('/sync') }}

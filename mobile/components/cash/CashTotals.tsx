@@ -2,7 +2,7 @@ import type { IsoDate } from '@cbhi/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Hero } from '@/components/layout';
-import { Card, Divider, SectionTitle, ValueRow } from '@/components/ui';
+import { Card, Divider, Subheading, ValueRow } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useFormat } from '@/hooks/useFormat';
 import type { CashSummary } from '@/services/queries/cashSummary';
@@ -35,7 +35,7 @@ export function CashTotals({ day, cash }: { day: IsoDate; cash: CashSummary }): 
         />
       </Card>
       {cash.receipts.length > 0 && (
-        <SectionTitle title={`${t('cash.receipts')} · ${cash.receipts.length}`} />
+        <Subheading title={`${t('cash.receipts')} · ${cash.receipts.length}`} />
       )}
     </Column>
   );

@@ -11,7 +11,7 @@ import {
   type MemberFieldsHandle,
   type MemberForm,
 } from '@/components/member';
-import { Button, Card, confirm, FieldNote, IconButton, SectionTitle, Text } from '@/components/ui';
+import { Button, Card, confirm, FieldNote, IconButton, Subheading, Text } from '@/components/ui';
 import { useDevice } from '@/hooks/useDevice';
 import { useProblemText } from '@/hooks/useProblemText';
 import { childSurname, filledDependents, type DraftMember } from './draft';
@@ -77,7 +77,7 @@ export function DependentsStep({ wizard, fields }: DependentsStepProps): ReactEl
         <Fragment key={member.id}>
           {member.id === draft.openId ? (
             <Card>
-              <SectionTitle
+              <Subheading
                 title={
                   member.relationship
                     ? t(`relationship.${member.relationship}`)
@@ -112,7 +112,7 @@ export function DependentsStep({ wizard, fields }: DependentsStepProps): ReactEl
         </Fragment>
       ))}
       <Column>
-        <SectionTitle title={t('enroll.addDependent')} />
+        <Subheading title={t('enroll.addDependent')} />
         <Row>
           {STARTERS.map((starter) => (
             <Button

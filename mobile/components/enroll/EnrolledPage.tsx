@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page, TopRow } from '@/components/layout';
 import { PrintSlipButton } from '@/components/slip';
-import { Button, EmptyState } from '@/components/ui';
+import { Button, NothingHere } from '@/components/ui';
 import { useDeviceQuery, useWorkspace } from '@/hooks/useDevice';
 import { viewHousehold } from '@/services/queries/household';
 import { SavedHousehold } from './SavedHousehold';
@@ -41,7 +41,7 @@ export function EnrolledPage({ saved }: { saved: Household }): ReactElement {
       footer={openPeriod && <NextHouseholdButton />}
     >
       {view === null ? (
-        <EmptyState icon="home-outline" title={t('enroll.gone')} />
+        <NothingHere icon="home-outline" title={t('enroll.gone')} />
       ) : (
         <>
           <SavedHousehold household={household} syncState={view?.syncState ?? 'pending'} />

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DuplicateNotices, useFamilyDuplicates } from '@/components/member';
 import { Balance } from '@/components/membership';
-import { Card, IconButton, Notice, SectionTitle, Text, ValueRow } from '@/components/ui';
+import { Card, IconButton, Notice, Subheading, Text, ValueRow } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useProblemText } from '@/hooks/useProblemText';
 import { positionText } from '@/i18n/format';
@@ -24,7 +24,7 @@ function Section({
   const title = t(`enroll.steps.${step}`);
   return (
     <Card tight>
-      <SectionTitle
+      <Subheading
         title={title}
         trailing={
           <IconButton

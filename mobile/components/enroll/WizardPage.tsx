@@ -6,7 +6,7 @@ import { Hero, Page, TopRow, useRevealProblem } from '@/components/layout';
 import { useFamilyDuplicates, type MemberFieldsHandle } from '@/components/member';
 import { CashFields, PremiumCard, TypeFields } from '@/components/membership';
 import { EntryProblem } from '@/components/sync/EntryProblem';
-import { Button, EmptyState, IconButton, Notice } from '@/components/ui';
+import { Button, NothingHere, IconButton, Notice } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { ConfirmButton } from './ConfirmButton';
 import { DependentsStep } from './DependentsStep';
@@ -56,7 +56,7 @@ function CurrentStep({ opened }: { opened: OpenedDraft }): ReactElement {
   if (!period) {
     return (
       <Page top={top}>
-        <EmptyState
+        <NothingHere
           icon="lock-closed-outline"
           title={t('enroll.cannotEnroll')}
           message={t('problems.window_closed')}

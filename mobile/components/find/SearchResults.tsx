@@ -5,7 +5,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column } from '@/components/layout';
-import { EmptyState, ErrorState, LoadingState, Notice, Text } from '@/components/ui';
+import { NothingHere, ErrorState, LoadingState, Notice, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useHouseholdSearch } from '@/hooks/household/useHouseholdSearch';
 import { useWorkspace } from '@/hooks/useDevice';
@@ -41,7 +41,7 @@ function NothingFound({ filtered }: { filtered: boolean }): ReactElement {
   const { t } = useTranslation();
   const { openPeriod } = useWorkspace();
   return (
-    <EmptyState
+    <NothingHere
       icon="search-outline"
       title={t('find.empty')}
       message={t(filtered ? 'find.emptyFiltered' : 'find.emptyHint')}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ErrorState, LoadingState } from '@/components/ui';
+import { NothingHere, ErrorState, LoadingState } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useProblemText } from '@/hooks/useProblemText';
 import { requestSync, useSync } from '@/stores/sync';
@@ -14,7 +14,7 @@ export function AwaitingKebele(): ReactElement {
   const sync = (): void => void requestSync('manual');
   if (loaded) {
     return (
-      <EmptyState
+      <NothingHere
         icon="location-outline"
         title={t('home.noKebele')}
         message={problemText(problem) ?? t('home.noKebeleHelp')}

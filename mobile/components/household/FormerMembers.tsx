@@ -1,7 +1,7 @@
 import type { Household } from '@cbhi/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ListRow, SectionTitle } from '@/components/ui';
+import { Card, ListRow, Subheading } from '@/components/ui';
 
 export function FormerMembers({ household }: { household: Household }): ReactElement | null {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export function FormerMembers({ household }: { household: Household }): ReactEle
   if (rows.length === 0) return null;
   return (
     <>
-      <SectionTitle title={t('household.formerMembers')} />
+      <Subheading title={t('household.formerMembers')} />
       <Card tight>{rows}</Card>
     </>
   );

@@ -2,7 +2,7 @@ import { findById, type Household } from '@cbhi/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, SectionTitle, ValueRow } from '@/components/ui';
+import { Button, Card, Subheading, ValueRow } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { positionText } from '@/i18n/format';
 
@@ -20,7 +20,7 @@ export function HouseholdFacts({ household }: { household: Household }): ReactEl
   ] as const;
   return (
     <>
-      <SectionTitle title={t('household.details')} />
+      <Subheading title={t('household.details')} />
       <Card tight>
         {facts.map(([name, value]) =>
           value ? <ValueRow key={name} label={t(`household.${name}`)} value={value} /> : null,

@@ -5,7 +5,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page, TopRow } from '@/components/layout';
-import { EmptyState, ErrorState, LoadingState } from '@/components/ui';
+import { NothingHere, ErrorState, LoadingState } from '@/components/ui';
 import { useDeviceQuery } from '@/hooks/useDevice';
 import { useProblemText } from '@/hooks/useProblemText';
 import type { Photo } from '@/services/database/photos';
@@ -44,7 +44,7 @@ export function NoHousehold({ query }: NoHouseholdProps): ReactElement {
       ) : query?.error ? (
         <ErrorState message={problemText(query.error)} onRetry={query.refetch} />
       ) : (
-        <EmptyState
+        <NothingHere
           icon="home-outline"
           title={t('household.gone')}
           message={t('household.goneHint')}

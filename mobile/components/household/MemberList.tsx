@@ -9,7 +9,7 @@ import {
   Divider,
   IconButton,
   ListRow,
-  SectionTitle,
+  Subheading,
   StatusChip,
 } from '@/components/ui';
 import { useAgeText } from '@/hooks/useAgeText';
@@ -91,7 +91,7 @@ export function MemberList({ household, photos, editable = true }: MemberListPro
 
   return (
     <>
-      <SectionTitle title={t('household.members', { n: members.length })} />
+      <Subheading title={t('household.members', { n: members.length })} />
       {members.length > 0 && (
         <Card tight>
           {members.map((member, index) => (

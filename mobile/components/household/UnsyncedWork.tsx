@@ -2,7 +2,7 @@ import { accountOf, sumOf } from '@cbhi/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, confirm, ListRow, SectionTitle, toast } from '@/components/ui';
+import { Button, Card, confirm, ListRow, Subheading, toast } from '@/components/ui';
 import { leaveScreen } from '@/hooks/household/useSubmit';
 import { useSave } from '@/hooks/useDevice';
 import { useFormat } from '@/hooks/useFormat';
@@ -40,7 +40,7 @@ export function UnsyncedWork({ household, unsynced }: HouseholdView): ReactEleme
 
   return (
     <>
-      <SectionTitle title={t('household.unsynced')} />
+      <Subheading title={t('household.unsynced')} />
       <Card tight>
         {unsynced.map(({ id, kind, state, error }) => (
           <ListRow

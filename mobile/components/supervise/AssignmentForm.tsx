@@ -2,7 +2,7 @@ import type { Officer } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Icon, SectionTitle, Text, toast, Touchable } from '@/components/ui';
+import { Button, Card, Icon, Subheading, Text, toast, Touchable } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useSupervisorChange } from '@/hooks/useSupervisor';
@@ -37,7 +37,7 @@ export function AssignmentForm({ officer }: { officer: Officer }): ReactElement 
         </>
       }
     >
-      <SectionTitle
+      <Subheading
         title={t('supervise.officers.kebeles')}
         trailing={<Text color="muted">{t('supervise.officers.chosen', { n: chosen.length })}</Text>}
       />

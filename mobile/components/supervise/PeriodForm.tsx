@@ -7,7 +7,7 @@ import {
   DateField,
   FieldNote,
   Notice,
-  SectionTitle,
+  Subheading,
   TextField,
   toast,
 } from '@/components/ui';
@@ -81,18 +81,18 @@ export function PeriodForm({ period, others }: PeriodFormProps): ReactElement {
         <Notice tone="info" title={t('supervise.periods.editHint')} />
       )}
       <Card>
-        <SectionTitle title={t('supervise.periods.premium')} />
+        <Subheading title={t('supervise.periods.premium')} />
         {numberField('premiumPerHousehold')}
         {numberField('includedMembers')}
         {numberField('premiumPerExtraMember')}
       </Card>
       <Card>
-        <SectionTitle title={t('supervise.periods.window')} />
+        <Subheading title={t('supervise.periods.window')} />
         {dateField('windowStart')}
         {dateField('windowEnd')}
       </Card>
       <Card>
-        <SectionTitle title={t('supervise.periods.coverage')} />
+        <Subheading title={t('supervise.periods.coverage')} />
         {dateField('coverageStart')}
         {dateField('coverageEnd')}
       </Card>

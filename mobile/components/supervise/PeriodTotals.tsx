@@ -1,7 +1,7 @@
 import { sumOf, type TotalsRow } from '@cbhi/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, EmptyState, SectionTitle, Text, ValueRow } from '@/components/ui';
+import { Card, Divider, NothingHere, Subheading, Text, ValueRow } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useSupervisorQuery } from '@/hooks/useSupervisor';
 import { Loaded } from './Loaded';
@@ -25,7 +25,7 @@ function Figures({ title, rows }: { title: string; rows: TotalsRow[] }): ReactEl
   );
   return (
     <Card tight testID="figures">
-      <SectionTitle title={title} />
+      <Subheading title={title} />
       {COUNTS.map((name) => figure(name, String))}
       <Divider />
       {AMOUNTS.map((name) => figure(name, money))}
@@ -41,20 +41,20 @@ export function PeriodTotals({ periodId }: { periodId: string }): ReactElement {
       {({ rows, unacceptedCash }) => (
         <>
           {rows.length === 0 ? (
-            <EmptyState icon="stats-chart-outline" title={t('supervise.totals.empty')} />
+            <NothingHere icon="stats-chart-outline" title={t('supervise.totals.empty')} />
           ) : (
             <Figures title={t('supervise.totals.all')} rows={rows} />
           )}
           {unacceptedCash.length > 0 && (
             <>
-              <SectionTitle title={t('supervise.totals.unaccepted')} />
+              <Subheading title={t('supervise.totals.unaccepted')} />
               <Text color="muted">{t('supervise.totals.unacceptedHint')}</Text>
             </>
           )}
           {unacceptedCash.map((item) => (
             <UnacceptedCard key={`${item.officerId} ${item.id}`} item={item} />
           ))}
-          {rows.length > 0 && <SectionTitle title={t('supervise.totals.byOfficer')} />}
+          {rows.length > 0 && <Subheading title={t('supervise.totals.byOfficer')} />}
           {rows.map((row) => (
             <Figures
               key={`${row.kebeleId} ${row.officerId}`}

@@ -7,7 +7,7 @@ import { Button, type ButtonProps } from './Button';
 import { IconBadge, type IconName } from './Icon';
 import { Text } from './Text';
 
-interface EmptyStateProps {
+interface NothingHereProps {
   icon: IconName;
   title: string;
   message?: string;
@@ -16,14 +16,14 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({
+export function NothingHere({
   icon,
   title,
   message,
   tone,
   action,
   children,
-}: EmptyStateProps): ReactElement {
+}: NothingHereProps): ReactElement {
   return (
     <View style={styles.state}>
       <IconBadge name={icon} tone={tone} />
@@ -64,7 +64,7 @@ export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactE
   const { t } = useTranslation();
   return (
     <View role="alert">
-      <EmptyState
+      <NothingHere
         icon="alert-circle-outline"
         tone="danger"
         title={title ?? t('common.somethingWrong')}

@@ -1,4 +1,4 @@
-export const ENDPOINTS = {
+export const API_PATHS = {
   token: '/auth/token',
   revoke: '/auth/revoke',
   sync: '/sync',

@@ -6,7 +6,7 @@ import {
   tokenReplySchema,
   type ApiClient,
 } from '@cbhi/domain';
-import { ENDPOINTS } from './endpoints';
+import { API_PATHS } from './endpoints';
 import { gzipBody } from './gzipBody';
 import type { Http, Request } from './http';
 
@@ -33,7 +33,7 @@ export function createApiClient(http: Http): ApiClient {
     signIn: ({ code, codeVerifier, redirectUri }) =>
       http(tokenReplySchema, {
         method: 'POST',
-        url: ENDPOINTS.token,
+        url: API_PATHS.token,
         headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
         data: {
           grant_type: 'authorization_code',
@@ -44,17 +44,17 @@ export function createApiClient(http: Http): ApiClient {
         },
       }),
     signOut: async (token) => {
-      await http(emptyReplySchema, { method: 'POST', url: ENDPOINTS.revoke, token, data: {} });
+      await http(emptyReplySchema, { method: 'POST', url: API_PATHS.revoke, token, data: {} });
     },
     sync: (token, request) =>
-      http(syncReplySchema, { method: 'POST', url: ENDPOINTS.sync, token, ...jsonBody(request) }),
+      http(syncReplySchema, { method: 'POST', url: API_PATHS.sync, token, ...jsonBody(request) }),
     pull: (token, kebele, since) =>
-      http(pageReplySchema, { url: ENDPOINTS.households, token, params: { kebele, since } }),
+      http(pageReplySchema, { url: API_PATHS.households, token, params: { kebele, since } }),
     uploadPhoto: async (token, memberId, jpeg) => {
       const body = { data: bytesOf(jpeg), headers: { 'Content-Type': 'image/jpeg' } };
       await http(emptyReplySchema, {
         method: 'PUT',
-        url: ENDPOINTS.photo(memberId),
+        url: API_PATHS.photo(memberId),
         token,
         ...body,
       });

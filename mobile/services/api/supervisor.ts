@@ -17,7 +17,7 @@ import {
   type UnacceptedItem,
 } from '@cbhi/domain';
 import type { ZodType } from 'zod';
-import { ENDPOINTS } from './endpoints';
+import { API_PATHS } from './endpoints';
 import type { Http } from './http';
 
 /** Supervisor actions go straight to the server, so they alone need a connection. */
@@ -46,7 +46,7 @@ export function createSupervisorApi(http: Http, token: string): SupervisorApi {
     await http(emptyReplySchema, { method, url, token, data });
   };
   return {
-    listPeriods: async () => (await get(periodsReplySchema, ENDPOINTS.periods)).periods,
+    listPeriods: async () => (await get(periodsReplySchema, API_PATHS.periods)).periods,
     savePeriod: async (settings, existing) => {
       const data = {
         ...periodSettingsSchema.encode(settings),
@@ -54,20 +54,20 @@ export function createSupervisorApi(http: Http, token: string): SupervisorApi {
         version: existing?.version,
       };
       const method = existing ? 'PUT' : 'POST';
-      return (await http(periodReplySchema, { method, url: ENDPOINTS.periods, token, data }))
+      return (await http(periodReplySchema, { method, url: API_PATHS.periods, token, data }))
         .period;
     },
-    listOfficers: async () => (await get(officersReplySchema, ENDPOINTS.officers)).officers,
-    assign: (userId, kebeleIds) => send('PUT', ENDPOINTS.assignments, { userId, kebeleIds }),
-    deactivateOfficer: (userId) => send('POST', ENDPOINTS.deactivateOfficer(userId), {}),
-    listFlags: () => get(flagsReplySchema, ENDPOINTS.flags),
-    resolveFlag: (flagId, resolution) => send('POST', ENDPOINTS.resolveFlag(flagId), resolution),
-    listHeldItems: () => get(heldItemsReplySchema, ENDPOINTS.heldItems),
+    listOfficers: async () => (await get(officersReplySchema, API_PATHS.officers)).officers,
+    assign: (userId, kebeleIds) => send('PUT', API_PATHS.assignments, { userId, kebeleIds }),
+    deactivateOfficer: (userId) => send('POST', API_PATHS.deactivateOfficer(userId), {}),
+    listFlags: () => get(flagsReplySchema, API_PATHS.flags),
+    resolveFlag: (flagId, resolution) => send('POST', API_PATHS.resolveFlag(flagId), resolution),
+    listHeldItems: () => get(heldItemsReplySchema, API_PATHS.heldItems),
     decideHeldItem: ({ id, officerId }, decision) =>
-      send('POST', ENDPOINTS.decideHeldItem(officerId, id), decision),
+      send('POST', API_PATHS.decideHeldItem(officerId, id), decision),
     cancelMembership: (membershipId, reason) =>
-      send('POST', ENDPOINTS.cancelMembership(membershipId), { reason }),
-    voidPayment: (paymentId, reason) => send('POST', ENDPOINTS.voidPayment(paymentId), { reason }),
-    readTotals: (periodId) => get(totalsReplySchema, ENDPOINTS.totals(periodId)),
+      send('POST', API_PATHS.cancelMembership(membershipId), { reason }),
+    voidPayment: (paymentId, reason) => send('POST', API_PATHS.voidPayment(paymentId), { reason }),
+    readTotals: (periodId) => get(totalsReplySchema, API_PATHS.totals(periodId)),
   };
 }

@@ -12,7 +12,7 @@ import { MembershipCard } from '@/components/household/MembershipCard';
 import { UnsyncedWork } from '@/components/household/UnsyncedWork';
 import { Page, TopRow } from '@/components/layout';
 import { PrintSlipButton } from '@/components/slip';
-import { Button, SectionTitle } from '@/components/ui';
+import { Button, Subheading } from '@/components/ui';
 import { useDeviceQuery, useWorkspace } from '@/hooks/useDevice';
 import { viewHousehold } from '@/services/queries/household';
 
@@ -36,7 +36,7 @@ export default function HouseholdScreen(): ReactElement {
       <PrintSlipButton household={household} />
       <MemberList household={household} photos={photos} />
       {syncState === 'pending' && <UnsyncedWork {...view} />}
-      <SectionTitle title={t('household.history')} />
+      <Subheading title={t('household.history')} />
       {membershipHistory(household).map((membership) => (
         <MembershipCard
           key={membership.id}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/supervise/Loaded';
 import { MembershipControls } from '@/components/supervise/MembershipControls';
 import { SupervisePage } from '@/components/supervise/SupervisePage';
-import { EmptyState, Notice } from '@/components/ui';
+import { NothingHere, Notice } from '@/components/ui';
 import { useDeviceQuery } from '@/hooks/useDevice';
 import { viewHousehold } from '@/services/queries/household';
 
@@ -30,7 +30,7 @@ export default function SuperviseHousehold(): ReactElement {
               ))}
             </>
           ) : (
-            <EmptyState icon="home-outline" title={t('supervise.household.missing')} />
+            <NothingHere icon="home-outline" title={t('supervise.household.missing')} />
           )
         }
       </Loaded>

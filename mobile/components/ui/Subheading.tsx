@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { Text } from './Text';
 
-export function SectionTitle({
+export function Subheading({
   title,
   trailing,
 }: {
