@@ -41,7 +41,7 @@ async function enroll(tour: Tour) {
   await next();
   await tour.see('review');
   await tour.press('membership.confirmCash', { amount: t('common.money', { amount: '250' }) });
-  await expect(page.getByTestId('household-number')).toBeVisible();
+  await expect(button(page, t('enroll.nextHousehold'))).toBeVisible();
   await tour.see('saved');
   await button(page, t('common.done')).click();
 }

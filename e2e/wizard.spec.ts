@@ -155,9 +155,10 @@ test('a double tap on Confirm does not skip the new number', async ({ page }) =>
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 1000);
   await button(page, /^Confirm/).click();
-  await expect(button(page, 'Next household')).toBeDisabled();
+  await expect(page.getByTestId('household-number')).toBeVisible();
+  await expect(button(page, 'Next household')).toBeHidden();
   await page.clock.resume();
-  await expect(button(page, 'Next household')).toBeEnabled();
+  await expect(button(page, 'Next household')).toBeVisible();
 });
 
 test('the slip holds the number, the family and the receipt', async ({ page }) => {

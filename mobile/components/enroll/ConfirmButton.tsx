@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useFamilyDuplicates } from '@/components/member';
 import { useCashWording } from '@/components/membership';
 import { Button, Notice } from '@/components/ui';
-import { useSave } from '@/hooks/useDevice';
 import { useProblemText } from '@/hooks/useProblemText';
 import { haptics } from '@/platform/haptics';
-import type { EnrollmentInput } from '@/services/capture/enrollHousehold';
+import { requestSync } from '@/stores/sync';
 import { enrollmentOf, membersOf } from './draft';
 import type { Wizard } from './useWizard';
 
@@ -21,15 +20,26 @@ export function ConfirmButton({ wizard }: { wizard: Wizard }): ReactElement {
   const { draft, due, today, cash, blocked, submit, hasEnded } = wizard;
   const { checking } = useFamilyDuplicates(draft.kebeleId, membersOf(draft));
   const [slow, setSlow] = useState(false);
-  const { mutate, isPending, error } = useSave(async (_device, input: EnrollmentInput) => {
-    const spinner = setTimeout(() => setSlow(true), SPINNER_AFTER_MS);
-    await submit(input).finally(() => clearTimeout(spinner));
-    haptics.success();
-  });
+  const [error, setError] = useState<Error | null>(null);
 
+  // Not a mutation, whose pending state would be drawn before the save could begin.
   function confirm(): void {
     const input = enrollmentOf(draft, due, today);
-    if (input && !hasEnded()) mutate(input, { onError: haptics.error });
+    if (!input || hasEnded()) return;
+    const spinner = setTimeout(() => setSlow(true), SPINNER_AFTER_MS);
+    void submit(input)
+      .then(
+        () => {
+          haptics.success();
+          void requestSync('saved');
+        },
+        (failure: Error) => {
+          haptics.error();
+          setError(failure);
+          setSlow(false);
+        },
+      )
+      .finally(() => clearTimeout(spinner));
   }
 
   return (
@@ -38,7 +48,7 @@ export function ConfirmButton({ wizard }: { wizard: Wizard }): ReactElement {
       <Button
         label={confirmLabel(draft.membership.type === 'paying' ? cash.amount : null)}
         disabled={blocked || checking}
-        busy={slow && isPending}
+        busy={slow}
         onPress={confirm}
       />
     </>

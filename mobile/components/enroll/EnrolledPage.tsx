@@ -9,25 +9,7 @@ import { useDeviceQuery, useWorkspace } from '@/hooks/useDevice';
 import { viewHousehold } from '@/services/queries/household';
 import { SavedHousehold } from './SavedHousehold';
 
-const DOUBLE_TAP_MS = 500;
-
-/** It appears where Confirm was, and a double tap must not skip the family's number. */
-function NextHouseholdButton(): ReactElement {
-  const { t } = useTranslation();
-  const [ready, setReady] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setReady(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return (
-    <Button
-      icon="add"
-      label={t('enroll.nextHousehold')}
-      disabled={!ready}
-      onPress={() => router.replace('/enroll')}
-    />
-  );
-}
+const DOUBLE_TAP_MS = 400;
 
 /** Shows the household as it was committed, and then follows it to its permanent number. */
 export function EnrolledPage({ saved }: { saved: Household }): ReactElement {
@@ -35,16 +17,33 @@ export function EnrolledPage({ saved }: { saved: Household }): ReactElement {
   const { openPeriod } = useWorkspace();
   const { data: view } = useDeviceQuery('household', viewHousehold, [saved.id]);
   const household = view?.household ?? saved;
+  // The buttons come where Confirm was, and a double tap must not skip the family's number.
+  const [offersActions, setOffersActions] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setOffersActions(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <Page
       top={<TopRow back={() => router.dismissTo('/')} backLabel={t('common.done')} />}
-      footer={openPeriod && <NextHouseholdButton />}
+      footer={
+        offersActions &&
+        openPeriod && (
+          <Button
+            icon="add"
+            label={t('enroll.nextHousehold')}
+            onPress={() => router.replace('/enroll')}
+          />
+        )
+      }
     >
       {view === null ? (
         <NothingHere icon="home-outline" title={t('enroll.gone')} />
       ) : (
+        <SavedHousehold household={household} syncState={view?.syncState ?? 'pending'} />
+      )}
+      {offersActions && view !== null && (
         <>
-          <SavedHousehold household={household} syncState={view?.syncState ?? 'pending'} />
           <PrintSlipButton household={household} />
           <Button
             kind="link"

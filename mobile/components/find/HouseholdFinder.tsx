@@ -21,6 +21,7 @@ export function HouseholdFinder(): ReactElement {
     if (focused) field.current?.focus();
   }, [focused]);
 
+  const clearable = typed !== '';
   const clear = (): void => {
     setTyped('');
     field.current?.focus();
@@ -42,7 +43,7 @@ export function HouseholdFinder(): ReactElement {
           returnKeyType="search"
           submitBehavior="blurAndSubmit"
           trailing={
-            typed !== '' && <IconButton icon="close" label={t('find.clear')} onPress={clear} />
+            clearable && <IconButton icon="close" label={t('find.clear')} onPress={clear} />
           }
         />
         {openPeriod && (
