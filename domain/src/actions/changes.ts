@@ -22,7 +22,7 @@ export function changesBetween<T extends { id: string }>(
     }));
 }
 
-type Edits<T> = { [Field in keyof T]?: { from?: unknown; to?: T[Field] } };
+export type Edits<T> = { [Field in keyof T]?: { from?: unknown; to?: T[Field] } };
 
 /** The new values of `{field: {from, to}}`. Edits win in order of arrival, so `from` decides nothing. */
 export function editedValues<T>(edits: Edits<T>): Partial<T> {

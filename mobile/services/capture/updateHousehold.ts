@@ -1,6 +1,7 @@
-import { editsBetween, type Household, type HouseholdDetails } from '@cbhi/domain';
+import type { Household, HouseholdDetails } from '@cbhi/domain';
 import type { Device } from '../device';
 import { capture, type CaptureOptions } from './capture';
+import { editsToSend } from './edits';
 
 /** `details` holds only the fields that the officer changed. */
 export function updateHousehold(
@@ -10,7 +11,9 @@ export function updateHousehold(
 ): Promise<Household> {
   return capture(device, householdId, options, (scene) => {
     const household = scene.household();
-    const changes = editsBetween<HouseholdDetails>(household, details);
+    const action = scene.corrected?.action;
+    const earlier = action?.kind === 'updateHousehold' ? action.payload.changes : undefined;
+    const changes = editsToSend<HouseholdDetails>(household, details, earlier);
     if (Object.keys(changes).length === 0 && !scene.corrected) return null;
     return { kind: 'updateHousehold', recordId: household.id, payload: { changes } };
   });

@@ -1,13 +1,8 @@
-import {
-  editsBetween,
-  findById,
-  RefusedError,
-  type Household,
-  type MemberDetails,
-} from '@cbhi/domain';
+import { findById, RefusedError, type Household, type MemberDetails } from '@cbhi/domain';
 import { forgetPhotos, putPhotos } from '../database/photos';
 import type { Device } from '../device';
 import { capture, type CaptureOptions } from './capture';
+import { editsToSend } from './edits';
 
 export interface MemberUpdate {
   householdId: string;
@@ -30,7 +25,9 @@ export function updateMember(
     if (!member) throw new RefusedError('not_found');
     if (photoUri === null) await forgetPhotos(scene.sql, [memberId]);
     await putPhotos(scene.sql, household.id, [{ id: memberId, photoUri }]);
-    const changes = editsBetween<MemberDetails>(member, details);
+    const action = scene.corrected?.action;
+    const earlier = action?.kind === 'updateMember' ? action.payload.changes : undefined;
+    const changes = editsToSend<MemberDetails>(member, details, earlier);
     if (Object.keys(changes).length === 0 && !scene.corrected) return null;
     return { kind: 'updateMember', recordId: memberId, payload: { changes } };
   });

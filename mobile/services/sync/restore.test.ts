@@ -1,10 +1,12 @@
 import { DAY_MS } from '@cbhi/domain';
 import { expect, test } from 'vitest';
-import { editHead, enroll, find, startField, verdicts } from '@/testing/field';
+import { editHead, enroll, find, startField, syncThrough, verdicts } from '@/testing/field';
 import { memberInput } from '@/testing/phone';
 import { beginEpoch } from '../../../server/src/backup';
 import { inTransaction, insertRows } from '../../../server/src/db';
 import { eraseWork } from '../account';
+import { updateHousehold } from '../capture/updateHousehold';
+import { updateMember } from '../capture/updateMember';
 
 /** What a sync writes, parents first. */
 const TABLES = [
@@ -72,6 +74,35 @@ test('after a restore, a lost family is resent and keeps its number', async () =
   expect(await find(second)).toEqual(await find(phone));
   expect(await server.db.selectFrom('payments').select('id').execute()).toHaveLength(3);
   expect(await server.db.selectFrom('photos').select('memberId').execute()).toHaveLength(1);
+});
+
+test.each([
+  ['a member', updateMember, { phone: '0922000000' }, { members: [{ phone: '0922000000' }] }],
+  ['a household', updateHousehold, { village: 'Gote 9' }, { village: 'Gote 9' }],
+])('after a restore, a corrected edit of %s keeps its values', async (_, edit, details, shown) => {
+  const { server, phone, colleague } = await startField();
+  const second = await colleague();
+  const restore = await backUp(server);
+  const { id, members } = await enroll(phone);
+  await phone.sync();
+  await second.sync();
+  const target = { householdId: id, memberId: members[0].id };
+  await edit(second, { ...target, details });
+  await second.sync();
+  await restore();
+
+  // The verdict comes before any pull, so this phone's copy still shows the edit that the server lost.
+  await second.signIn(await server.session('officer2'));
+  await syncThrough(second, (real) => ({
+    sync: (token, request) => real.sync(token, { ...request, cursors: undefined }),
+  }));
+  const [refused] = await second.queue();
+  expect(refused.error).toBe('not_found');
+  await edit(second, { ...target, details: {} }, { corrects: refused.id });
+
+  await phone.signIn(await server.session('officer'));
+  for (const each of [phone, second, phone]) await each.sync();
+  expect(await find(phone)).toMatchObject([shown]);
 });
 
 test('a phone that had signed out resends too, also after the window', async () => {
