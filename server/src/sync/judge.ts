@@ -78,6 +78,16 @@ function decide(
   return waits ? refuse('blocked') : court.ledger.submit(action, { ...court.facts, ...standing });
 }
 
+function discard(id: string, position: number, { journal, now }: Court): void {
+  const at = toInstant(now);
+  // A discard can overtake a slow copy of its item, which must then find itself decided.
+  if (!journal.get(id)) {
+    const error = 'already_decided';
+    journal.record({ id, position, state: 'failed', error, body: null, receivedAt: at });
+  }
+  if (isRefused(journal.get(id))) journal.amend(id, { discardedAt: at });
+}
+
 /** Puts one item's result in the journal, unless it has one already. Returns it if it changed a household. */
 export function judge(incoming: Incoming, position: number, court: Court): Accepted | undefined {
   const { journal, now } = court;
@@ -97,8 +107,7 @@ export function judge(incoming: Incoming, position: number, court: Court): Accep
   if (!incoming.action.ok) return void record(incoming.action.problem, now);
   const action = incoming.action.value;
   if (action.kind === 'discard') {
-    if (isRefused(journal.get(action.recordId)))
-      journal.amend(action.recordId, { discardedAt: toInstant(now) });
+    discard(action.recordId, position, court);
     return void record(null, now);
   }
 

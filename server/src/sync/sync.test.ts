@@ -139,6 +139,16 @@ test('no value in any field of an item fails its batch or the supervisor’s lis
   }
 });
 
+test('an item that arrives after its own discard changes nothing', async () => {
+  const slow = enrollment(server);
+  expect(await errorsOf([itemNow(server, 'discard', slow.id, {})])).toEqual(['synced']);
+  expect(await errorsOf([slow])).toEqual(['already_decided']);
+  const totals = await server.call('GET', `/periods/${server.period.id}/totals`, {
+    token: await server.token('supervisor'),
+  });
+  expect(totals.body).toMatchObject({ rows: [], unacceptedCash: [] });
+});
+
 test('a batch past the limit is refused whole with 413', async () => {
   const items = Array.from({ length: LIMITS.batchItems + 1 }, () => ({}));
   expect((await server.call('POST', '/sync', { token, body: { items } })).status).toBe(413);
