@@ -76,6 +76,7 @@ export function addMembership(
     includedMembers: period.includedMembers,
     basePremium: quotePremium(period, type, members.length).total,
     addedMemberIds: [],
+    replacementIds: [],
     enrolledBy: context.userId,
     enrolledAt: context.at,
     late: context.late ?? false,

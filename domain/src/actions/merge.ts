@@ -62,11 +62,11 @@ function poolMemberships(
 
 /** Moves everything of the dropped side into the kept one, leaving it empty and pointing there. */
 function absorb(keep: MergeSide, drop: MergeSide, movedMembers: Member[], day: IsoDate): Merge {
+  const keptId = (id: string): string => (id === drop.memberId ? keep.memberId : id);
   const moved = billedFor(drop, keep, day).map((membership) => ({
     ...membership,
-    addedMemberIds: membership.addedMemberIds.map((id) =>
-      id === drop.memberId ? keep.memberId : id,
-    ),
+    addedMemberIds: membership.addedMemberIds.map(keptId),
+    replacementIds: membership.replacementIds.map(keptId),
   }));
   // A covered family stays covered, but one dependent's listing does not make a family indigent.
   const isSameFamily = headOf(keep.household)?.id === keep.memberId;

@@ -114,3 +114,35 @@ test('through any additions and corrections the premium follows the formula, and
     { seed: 1, numRuns: 300 },
   );
 });
+
+test('a free replacement who was entered in error brings no refund', () => {
+  const household = family(6, aMembershipPaid(300_00, { basePremium: 300_00 }));
+  const refilled = grown(after(household, aRemoval(household.members[5]!.id, { reason: 'died' })));
+  const corrected = after(refilled, aRemoval(refilled.members[6]!.id));
+  expect(accountOf(membershipOf(corrected))).toMatchObject({ premiumDue: 300_00, owedBack: 0 });
+});
+
+test('with deaths too, the premium is that of the largest family there ever was, mistakes aside', () => {
+  const steps = fc.array(
+    fc.tuple(fc.constantFrom('joins', 'joins', 'died', 'entered_in_error'), fc.nat()),
+    { maxLength: 12 },
+  );
+  const premiumOf = (size: number) => quotePremium(aPeriod(), 'paying', size).total;
+  fc.assert(
+    fc.property(fc.integer({ min: 3, max: 8 }), fc.nat(600_00), steps, (size, paid, picks) => {
+      let household = family(size, aMembershipPaid(paid, { basePremium: premiumOf(size) }));
+      let rosters = [activeMembers(household)];
+      for (const [reason, pick] of picks) {
+        const dependents = activeMembers(household).slice(1);
+        const leaver = reason === 'joins' ? undefined : dependents[pick % dependents.length];
+        household = leaver ? after(household, aRemoval(leaver.id, { reason })) : grown(household);
+        if (reason === 'entered_in_error')
+          rosters = rosters.map((roster) => roster.filter(({ id }) => id !== leaver?.id));
+        rosters.push(activeMembers(household));
+        const largest = Math.max(...rosters.map((roster) => roster.length));
+        expect(fullPremium(membershipOf(household))).toBe(premiumOf(largest));
+      }
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
+});

@@ -40,7 +40,9 @@ export function billAddedMember(household: Household, memberId: string, day: Iso
     if (unbilled(membership, memberCount) <= 0) {
       const leaver = vacatedBy(membership, others);
       const addedMemberIds = membership.addedMemberIds.map((id) => (id === leaver ? memberId : id));
-      return { ...membership, addedMemberIds };
+      const fillsAPlace = unbilled(membership, memberCount - 1) < 0;
+      const replacementIds = [...membership.replacementIds, ...(fillsAPlace ? [memberId] : [])];
+      return { ...membership, addedMemberIds, replacementIds };
     }
     // A family that is not covered yet has no cover to protect, so it simply owes more.
     return isSettled(membership)
@@ -49,21 +51,35 @@ export function billAddedMember(household: Household, memberId: string, day: Iso
   });
 }
 
-/** Takes back the charge for a member who has just been removed as entered in error. */
+function withoutCharge(membership: Membership, memberId: string): Membership {
+  const { addedMemberIds, basePremium, premiumPerExtraMember } = membership;
+  if (addedMemberIds.length === 0) {
+    return { ...membership, basePremium: basePremium - premiumPerExtraMember };
+  }
+  // When an original member goes, the first later dependent takes the place already paid for.
+  const relieved = addedMemberIds.includes(memberId) ? memberId : addedMemberIds[0];
+  return { ...membership, addedMemberIds: addedMemberIds.filter((id) => id !== relieved) };
+}
+
+/** Leaves the premium as it would be had this member, just removed as a mistake, never been entered. */
 export function unbillMistakenMember(
   household: Household,
   memberId: string,
   day: IsoDate,
 ): Household {
+  const { members } = household;
+  const joinedLater = members
+    .slice(members.findIndex(({ id }) => id === memberId) + 1)
+    .filter(({ removedReason }) => removedReason !== 'entered_in_error');
   return rebill(household, day, (membership, memberCount) => {
-    const { addedMemberIds, basePremium, premiumPerExtraMember } = membership;
+    const { replacementIds } = membership;
     if (unbilled(membership, memberCount) >= 0) return membership;
-    if (addedMemberIds.length === 0) {
-      return { ...membership, basePremium: basePremium - premiumPerExtraMember };
-    }
-    // When an original member goes, the first later dependent takes the place already paid for.
-    const relieved = addedMemberIds.includes(memberId) ? memberId : addedMemberIds[0];
-    return { ...membership, addedMemberIds: addedMemberIds.filter((id) => id !== relieved) };
+    if (!replacementIds.includes(memberId)) return withoutCharge(membership, memberId);
+    // They cost nothing, so only someone who was charged after them gains: the free place.
+    const heir = joinedLater.find(({ id }) => !replacementIds.includes(id));
+    return heir
+      ? withoutCharge({ ...membership, replacementIds: [...replacementIds, heir.id] }, memberId)
+      : membership;
   });
 }
 

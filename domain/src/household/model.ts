@@ -61,6 +61,8 @@ export interface Membership extends PremiumTerms {
   basePremium: Santim;
   /** Dependents who joined a covered family and each cost an extra premium, oldest first. */
   addedMemberIds: string[];
+  /** Dependents who joined at no further charge, in a place that someone else had left. */
+  replacementIds: string[];
   enrolledBy: string;
   enrolledAt: Instant;
   /** It reached the server after its window. */

@@ -83,6 +83,7 @@ export function aMembership(overrides: Partial<Membership> = {}): Membership {
     ...TERMS,
     basePremium: 250_00,
     addedMemberIds: [],
+    replacementIds: [],
     enrolledBy: 'officer',
     enrolledAt: AT,
     late: false,

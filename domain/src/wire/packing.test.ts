@@ -13,6 +13,7 @@ const memberships = fc
   .record({
     payments: fc.array(payments, few),
     addedMemberIds: fc.array(fc.uuid(), few),
+    replacementIds: fc.array(fc.uuid(), few),
     cancelReason: fc.option(text),
   })
   .map(aMembership);

@@ -71,6 +71,7 @@ const tables = {
     includedMembers: whole,
     basePremium: whole,
     addedMemberIds: z.array(text),
+    replacementIds: z.array(text),
     enrolledBy: text,
     enrolledAt: text,
     late: flag,

@@ -51,6 +51,7 @@ export async function readServerState({ db }: TestServer): Promise<ServerState> 
           ...without(membership, ...placement),
           late: membership.late === 1,
           addedMemberIds: membership.addedMemberIds.split(' ').filter(Boolean),
+          replacementIds: membership.replacementIds.split(' ').filter(Boolean),
           payments: payments
             .filter(({ membershipId }) => membershipId === membership.id)
             .map((one) => without(one, ...placement, 'membershipId', 'periodId', 'receiptKey')),

@@ -166,6 +166,7 @@ export interface MembershipsTable extends InHousehold, TermsColumns {
   basePremium: number;
   /** Ids joined by spaces. */
   addedMemberIds: string;
+  replacementIds: string;
   enrolledBy: string;
   enrolledAt: string;
   late: Bit;

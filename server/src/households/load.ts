@@ -1,6 +1,10 @@
 import type { Household, Membership } from '@cbhi/domain';
 import type { Database } from '../db';
 
+function splitIds(ids: string): string[] {
+  return ids === '' ? [] : ids.split(' ');
+}
+
 // prettier-ignore
 export const HOUSEHOLD_COLUMNS = [
   'id', 'householdNumber', 'temporaryNumber', 'kebeleId', 'village', 'cardNumber', 'lat', 'lng',
@@ -60,8 +64,13 @@ export async function withChildren(
     .where('householdId', 'in', ids)
     .execute();
   for (const { schemeId: _schemeId, householdId, position, ...row } of membershipRows) {
-    const addedMemberIds = row.addedMemberIds === '' ? [] : row.addedMemberIds.split(' ');
-    const membership = { ...row, addedMemberIds, late: row.late === 1, payments: [] };
+    const membership = {
+      ...row,
+      addedMemberIds: splitIds(row.addedMemberIds),
+      replacementIds: splitIds(row.replacementIds),
+      late: row.late === 1,
+      payments: [],
+    };
     memberships.set(row.id, membership);
     (households.get(householdId) as Household).memberships[position] = membership;
   }

@@ -20,13 +20,13 @@ function childRowsOf(schemeId: string, households: readonly Household[]): Childr
     });
     memberships.forEach(({ payments, ...membership }, position) => {
       const { id: membershipId, periodId } = membership;
-      const addedMemberIds = membership.addedMemberIds.join(' ');
       rows.memberships.push({
         ...membership,
         schemeId,
         householdId,
         position,
-        addedMemberIds,
+        addedMemberIds: membership.addedMemberIds.join(' '),
+        replacementIds: membership.replacementIds.join(' '),
         late: membership.late ? 1 : 0,
       });
       payments.forEach((payment, position) => {

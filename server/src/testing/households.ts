@@ -44,6 +44,7 @@ export function membershipRow(household: HouseholdsTable, period: Period): Membe
     coverageEnd: period.coverageEnd,
     basePremium: period.premiumPerHousehold,
     addedMemberIds: '',
+    replacementIds: '',
     enrolledBy: household.createdBy,
     enrolledAt: household.createdAt,
     late: 0,

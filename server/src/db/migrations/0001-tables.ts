@@ -76,8 +76,9 @@ function statements(engine: Engine): string[] {
 
     `create table memberships (${inHousehold}, period_id ${key} not null, kind text not null,
       type text not null, indigent_ref text, indigent_note text, ${terms},
-      base_premium bigint not null, added_member_ids text not null, enrolled_by ${key} not null,
-      enrolled_at ${key} not null, late integer not null, cancel_reason text, ${householdKeys})`,
+      base_premium bigint not null, added_member_ids text not null, replacement_ids text not null,
+      enrolled_by ${key} not null, enrolled_at ${key} not null, late integer not null,
+      cancel_reason text, ${householdKeys})`,
     `create index memberships_by_household on memberships (scheme_id, household_id)`,
     `create index memberships_by_period on memberships (scheme_id, period_id)`,
     `create unique index memberships_one_live on memberships (scheme_id, household_id, period_id)
