@@ -140,6 +140,7 @@ test('a paying head and 3 dependents take 14 taps from Home to saved', async ({ 
 test('Confirm pressed twice makes one household', async ({ page }) => {
   await startWizard(page);
   await reachReview(page);
+  await expect(button(page, /^Confirm/)).toBeEnabled();
   await button(page, /^Confirm/).evaluate((confirm: HTMLElement) => {
     confirm.click();
     confirm.click();
@@ -147,6 +148,20 @@ test('Confirm pressed twice makes one household', async ({ page }) => {
   await button(page, 'Done').click();
   await expect(page.getByTestId('today-new')).toHaveText(/^\D*1\D*$/);
   await expect(shown(page, 'A household is not finished')).toBeHidden();
+});
+
+test('a double tap on Next does not confirm an unread review', async ({ page }) => {
+  await startWizard(page);
+  await reachReview(page);
+  await expect(button(page, /^Confirm/)).toBeEnabled();
+  await button(page, 'Back').click();
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 1000);
+  await button(page, 'Next').click();
+  await page.clock.runFor(300);
+  await expect(button(page, /^Confirm/)).toBeDisabled();
+  await page.clock.resume();
+  await expect(button(page, /^Confirm/)).toBeEnabled();
 });
 
 test('a double tap on Confirm does not skip the new number', async ({ page }) => {

@@ -85,6 +85,7 @@ async function payAndConfirm() {
   await press('Next');
   await type('Receipt number', 'R-1001');
   await press('Next');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
   await press(/^Confirm .*250/);
   expect(screen.getByText('Household saved')).toBeOnTheScreen();
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFamilyDuplicates } from '@/components/member';
 import { useCashWording } from '@/components/membership';
 import { Button, Notice } from '@/components/ui';
+import { usePastDoubleTap } from '@/hooks/usePastDoubleTap';
 import { useProblemText } from '@/hooks/useProblemText';
 import { haptics } from '@/platform/haptics';
 import { requestSync } from '@/stores/sync';
@@ -19,6 +20,8 @@ export function ConfirmButton({ wizard }: { wizard: Wizard }): ReactElement {
   const { confirmLabel } = useCashWording();
   const { draft, due, today, cash, blocked, submit, hasEnded } = wizard;
   const { checking } = useFamilyDuplicates(draft.kebeleId, membersOf(draft));
+  // It comes where Next was, and a double tap must not record cash past an unread review.
+  const pastDoubleTap = usePastDoubleTap();
   const [slow, setSlow] = useState(false);
   const [error, setError] = useState<Error | null>(null);
 
@@ -47,7 +50,7 @@ export function ConfirmButton({ wizard }: { wizard: Wizard }): ReactElement {
       {error && <Notice tone="danger" title={t('enroll.notSaved')} message={problemText(error)} />}
       <Button
         label={confirmLabel(draft.membership.type === 'paying' ? cash.amount : null)}
-        disabled={blocked || checking}
+        disabled={blocked || checking || !pastDoubleTap}
         busy={slow}
         onPress={confirm}
       />

@@ -1,15 +1,14 @@
 import type { Household } from '@cbhi/domain';
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page, TopRow } from '@/components/layout';
 import { PrintSlipButton } from '@/components/slip';
 import { Button, NothingHere } from '@/components/ui';
 import { useDeviceQuery, useWorkspace } from '@/hooks/useDevice';
+import { usePastDoubleTap } from '@/hooks/usePastDoubleTap';
 import { viewHousehold } from '@/services/queries/household';
 import { SavedHousehold } from './SavedHousehold';
-
-const DOUBLE_TAP_MS = 400;
 
 /** Shows the household as it was committed, and then follows it to its permanent number. */
 export function EnrolledPage({ saved }: { saved: Household }): ReactElement {
@@ -18,11 +17,7 @@ export function EnrolledPage({ saved }: { saved: Household }): ReactElement {
   const { data: view } = useDeviceQuery('household', viewHousehold, [saved.id]);
   const household = view?.household ?? saved;
   // The buttons come where Confirm was, and a double tap must not skip the family's number.
-  const [offersActions, setOffersActions] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setOffersActions(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const offersActions = usePastDoubleTap();
   return (
     <Page
       top={<TopRow back={() => router.dismissTo('/')} backLabel={t('common.done')} />}
