@@ -39,8 +39,11 @@ async function enroll(tour: Tour) {
   await tour.fill('membership.receipt', '004512');
   await tour.see('premium');
   await next();
+  const amount = t('common.money', { amount: '250' });
+  const confirm = button(page, t('membership.confirmCash', { amount }));
+  await expect(confirm).toBeEnabled();
   await tour.see('review');
-  await tour.press('membership.confirmCash', { amount: t('common.money', { amount: '250' }) });
+  await confirm.click();
   await expect(button(page, t('enroll.nextHousehold'))).toBeVisible();
   await tour.see('saved');
   await button(page, t('common.done')).click();
