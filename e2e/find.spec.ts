@@ -1,4 +1,4 @@
-import { button, expect, openTab, seedHousehold, shown, signIn, test } from './support';
+import { button, expect, openTab, seedHousehold, shown, signIn, syncNow, test } from './support';
 import { field } from './support/household';
 
 test('a family is found across scripts, homophones and phone forms', async ({ page, server }) => {
@@ -35,4 +35,29 @@ test('the filter leaves the families that have not renewed, and no match offers 
   await expect(shown(page, 'No household found')).toBeVisible();
   await button(page, 'New household').click();
   await expect(page).toHaveURL(/enroll/);
+});
+
+test('a long list loads as it is scrolled, and a search follows what a sync brings', async ({
+  page,
+  server,
+}) => {
+  for (let family = 0; family < 35; family++) await seedHousehold(server);
+  await seedHousehold(server, { head: { fullName: 'Zewditu Alemu' } });
+  await signIn(page);
+  await openTab(page, 'Find');
+  const rows = page.getByTestId('household-row');
+  await rows.first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    expect(await shown(page, 'Zewditu Alemu').count()).toBe(1);
+  }).toPass();
+
+  await field(page, 'Search').fill('Zewditu');
+  await expect(rows).toHaveText([/Zewditu Alemu/]);
+  await expect(rows).toBeInViewport();
+  await seedHousehold(server, { head: { fullName: 'Zewditu Worku' } });
+  await syncNow(page);
+  await openTab(page, 'Find');
+  await expect(field(page, 'Search')).toHaveValue('Zewditu');
+  await expect(rows).toHaveText([/Zewditu/, /Zewditu/]);
 });

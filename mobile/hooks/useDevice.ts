@@ -1,7 +1,6 @@
 import { findById, type Kebele } from '@cbhi/domain';
 import { useIsFocused } from '@react-navigation/native';
 import {
-  keepPreviousData,
   useMutation,
   useQuery,
   type UseMutationResult,
@@ -54,20 +53,18 @@ export function deviceQuery<Args extends unknown[], Result>(
 
 /**
  * Reads the device database, and reads again whenever it changes. A hidden screen waits for a lull
- * or until it shows, so as not to hold up the one in front. With `keepPrevious`, the last result
- * stays on screen while one for new arguments is on its way.
+ * or until it shows, so as not to hold up the one in front.
  */
 export function useDeviceQuery<Args extends unknown[], Result>(
   name: string,
   query: (device: Device, ...args: Args) => Promise<Result>,
   args: Args,
-  { keepPrevious = false, enabled = true, whileHidden = false } = {},
+  { enabled = true, whileHidden = false } = {},
 ): UseQueryResult<Result> {
   const device = useDevice();
   const focused = useIsFocused();
   return useQuery({
     ...deviceQuery(device, name, query, args),
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
     enabled: enabled && (focused || whileHidden),
   });
 }

@@ -4,15 +4,17 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Column } from '@/components/layout';
 import { ChoiceChips, IconButton, TextField } from '@/components/ui';
+import { useHouseholdSearch } from '@/hooks/household/useHouseholdSearch';
 import { useWorkspace } from '@/hooks/useDevice';
 import { SearchResults } from './SearchResults';
 
-/** Holds what is typed, so that a keystroke leaves the page around it alone. */
+/** Holds the search, so that a keystroke leaves the page around it alone. */
 export function HouseholdFinder(): ReactElement {
   const { t } = useTranslation();
   const { openPeriod } = useWorkspace();
-  const [typed, setTyped] = useState('');
   const [shown, setShown] = useState<'all' | 'notRenewed'>('all');
+  const search = useHouseholdSearch(shown === 'notRenewed' ? openPeriod?.id : undefined);
+  const { found, searchFor } = search;
 
   // A tab stays mounted, so autoFocus would serve the first family only.
   const field = useRef<TextInput>(null);
@@ -21,9 +23,10 @@ export function HouseholdFinder(): ReactElement {
     if (focused) field.current?.focus();
   }, [focused]);
 
-  const clearable = typed !== '';
+  const clearable = !!found?.typed;
   const clear = (): void => {
-    setTyped('');
+    searchFor('');
+    field.current?.clear();
     field.current?.focus();
   };
 
@@ -36,8 +39,7 @@ export function HouseholdFinder(): ReactElement {
           labelHidden
           icon="search"
           placeholder={t('find.placeholder')}
-          value={typed}
-          onChangeText={setTyped}
+          onChangeText={searchFor}
           selectTextOnFocus
           maxLength={80}
           returnKeyType="search"
@@ -59,10 +61,7 @@ export function HouseholdFinder(): ReactElement {
           />
         )}
       </Column>
-      <SearchResults
-        typed={typed.trim()}
-        notRenewedIn={shown === 'notRenewed' ? openPeriod?.id : undefined}
-      />
+      <SearchResults search={search} />
     </>
   );
 }

@@ -7,16 +7,11 @@ import { StyleSheet } from 'react-native';
 import { Column } from '@/components/layout';
 import { NothingHere, ErrorState, LoadingState, Notice, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useHouseholdSearch } from '@/hooks/household/useHouseholdSearch';
+import type { HouseholdSearch } from '@/hooks/household/useHouseholdSearch';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useProblemText } from '@/hooks/useProblemText';
 import { requestSync, useSync } from '@/stores/sync';
 import { HouseholdRow } from './HouseholdRow';
-
-interface SearchResultsProps {
-  typed: string;
-  notRenewedIn: string | undefined;
-}
 
 const FROM_THE_TOP = { disabled: true };
 
@@ -55,10 +50,11 @@ function NothingFound({ filtered }: { filtered: boolean }): ReactElement {
   );
 }
 
-export function SearchResults({ typed, notRenewedIn }: SearchResultsProps): ReactElement {
+export function SearchResults({ search }: { search: HouseholdSearch }): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
-  const { found, error, incomplete, retry, loadMore } = useHouseholdSearch(typed, notRenewedIn);
+  const { found, error, incomplete, retry, loadMore } = search;
+  const { typed, notRenewedIn } = found ?? {};
   const list = useRef<FlashListRef<Household>>(null);
   const scrolled = useRef(false);
   useEffect(() => {

@@ -1,51 +1,78 @@
 import type { Household } from '@cbhi/domain';
-import { useState } from 'react';
-import { useDeviceQuery, useKebele, useWorkspace } from '@/hooks/useDevice';
-import { searchHouseholds } from '@/services/queries/search';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useDevice, useKebele, useWorkspace } from '@/hooks/useDevice';
+import { searchHouseholds, type Search } from '@/services/queries/search';
 
 const FIRST_PAGE = 10;
 
+type Question = Pick<Search, 'typed' | 'limit'>;
+
 export interface HouseholdSearch {
-  /** Undefined until the first answer. */
-  found: { households: Household[]; total: number } | undefined;
+  /** Undefined until the first answer. The last one stays while the next is on its way. */
+  found: (Search & { households: Household[]; total: number }) | undefined;
   error: Error | null;
   /** A searched kebele has not arrived whole yet. */
   incomplete: boolean;
+  searchFor: (typed: string) => void;
   retry: () => void;
   loadMore: () => void;
 }
 
-/** No text lists the current kebele; text searches every kebele of the user's. */
-export function useHouseholdSearch(typed: string, notRenewedIn?: string): HouseholdSearch {
+/**
+ * No text lists the current kebele; text searches every kebele of the user's. The text is not state,
+ * as a query's key would have to be, so that a keystroke draws nothing until its answer comes.
+ */
+export function useHouseholdSearch(notRenewedIn: string | undefined): HouseholdSearch {
+  const device = useDevice();
   const { kebeles, pulls, loaded } = useWorkspace();
   const current = useKebele();
-  const searched = typed === '' && current ? [current] : kebeles;
-  const kebeleIds = searched.map((kebele) => kebele.id);
+  const [found, setFound] = useState<HouseholdSearch['found']>();
+  const [error, setError] = useState<Error | null>(null);
+  const latest = useRef<Question>({ typed: '', limit: FIRST_PAGE });
 
-  const key = JSON.stringify([typed, kebeleIds, notRenewedIn]);
-  const [paging, setPaging] = useState({ key, limit: FIRST_PAGE });
-  if (paging.key !== key) setPaging({ key, limit: FIRST_PAGE });
-  const limit = paging.key === key ? paging.limit : FIRST_PAGE;
-  const { data, error, refetch } = useDeviceQuery(
-    'search',
-    searchHouseholds,
-    [{ typed, kebeleIds, notRenewedIn, limit }],
-    // Rows that caught up only once the tab showed would move under the officer's finger.
-    { keepPrevious: true, whileHidden: true },
+  const ask = useCallback(
+    (change?: Partial<Question>): void => {
+      const question = { ...latest.current, ...change };
+      latest.current = question;
+      const searched = question.typed.trim() === '' && current ? [current] : kebeles;
+      const search = { ...question, kebeleIds: searched.map(({ id }) => id), notRenewedIn };
+      searchHouseholds(device, search).then((matches) => {
+        if (latest.current !== question) return;
+        const answer = { ...search, ...matches };
+        // The same question mostly gets the same answer, which then redraws nothing.
+        setFound((shown) => (change ? answer : replaceEqualDeep(shown, answer)));
+        setError(null);
+      }, setError);
+    },
+    [device, kebeles, current, notRenewedIn],
   );
 
-  // It depends on the results alone, so that a keystroke does not redraw the list before they come.
-  const loadMore = (): void => {
-    const listed = data?.households.length ?? 0;
-    if (data && data.total > listed)
-      setPaging((now) => ({ ...now, limit: Math.max(now.limit, listed * 3) }));
-  };
+  // Also while the tab is hidden: rows that caught up once it showed would move under the finger.
+  useEffect(() => {
+    ask({ limit: FIRST_PAGE });
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = device.db.onChange(() => {
+      clearTimeout(timer);
+      // The writer draws its own result first.
+      timer = setTimeout(() => ask());
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [device, ask]);
 
   return {
-    found: data,
+    found,
     error,
-    incomplete: !loaded || kebeleIds.some((id) => !pulls[id]?.complete),
-    retry: () => void refetch(),
-    loadMore,
+    incomplete: !loaded || !!found?.kebeleIds.some((id) => !pulls[id]?.complete),
+    searchFor: (typed) => ask({ typed, limit: FIRST_PAGE }),
+    retry: () => ask(),
+    loadMore() {
+      const listed = found?.households.length ?? 0;
+      if (found?.typed === latest.current.typed && found.total > listed)
+        ask({ limit: Math.max(latest.current.limit, listed * 3) });
+    },
   };
 }
