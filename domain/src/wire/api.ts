@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { DEFAULT_INCLUDED_MEMBERS, PERIOD_STATUSES } from '../period';
+import { MINUTE_MS } from '../values/dates';
 import { LANGUAGES } from '../values/language';
 import { dateSchema, idSchema, instantSchema, moneySchema, versionSchema } from './fields';
 import { packedHouseholdsSchema } from './packing';
@@ -9,6 +10,9 @@ export const ROLES = ['officer', 'supervisor'] as const;
 export type Role = (typeof ROLES)[number];
 
 export const CLIENT_ID = 'cbhi-app';
+
+/** A phone waits this long for a reply that keeps coming over a weak link. */
+export const LONGEST_CALL_MS = 30 * MINUTE_MS;
 
 /** Every JSON reply carries the server's time. */
 export function replyOf<Shape extends z.ZodRawShape>(shape: Shape) {

@@ -1,4 +1,11 @@
-import { ApiError, errorReplySchema, isProblem, MINUTE_MS, type Problem } from '@cbhi/domain';
+import {
+  ApiError,
+  errorReplySchema,
+  isProblem,
+  LONGEST_CALL_MS,
+  MINUTE_MS,
+  type Problem,
+} from '@cbhi/domain';
 import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { ZodType } from 'zod';
 import { parseServerAddress } from './address';
@@ -6,8 +13,6 @@ import { watchForSilence } from './silence';
 
 // For the request to go up and the reply to begin, and then between the reply's pieces.
 const SILENCE_MS = 2 * MINUTE_MS;
-// Android's own limit covers the whole call, so it is only a backstop: timers stop in the background.
-const LONGEST_CALL_MS = 30 * MINUTE_MS;
 const LONGEST_WAIT_MS = 10 * MINUTE_MS;
 
 /** The status of a call that ran out of time, whichever end gave up. */
@@ -41,6 +46,7 @@ export function createHttp(
 ): Http {
   const address = parseServerAddress(serverUrl);
   const instance = create({
+    // Android's own limit covers the whole call, so it is only a backstop: timers stop in the background.
     timeout: LONGEST_CALL_MS,
     transitional: { clarifyTimeoutError: true },
   });

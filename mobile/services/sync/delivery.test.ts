@@ -1,4 +1,4 @@
-import { ApiError } from '@cbhi/domain';
+import { ApiError, MINUTE_MS } from '@cbhi/domain';
 import { expect, test } from 'vitest';
 import {
   clientAnswered,
@@ -70,6 +70,23 @@ test('an edit made during a push stays pending and survives the pull', async () 
   expect(await verdicts(phone)).toEqual(['synced', 'synced']);
   expect(await rows(server, 'members')).toMatchObject([{ phone: '0911234567' }]);
   expect(await listNotices(phone)).toEqual([]);
+});
+
+test('a family enrolled while news of the closing is still coming down is accepted', async () => {
+  const { server, phone, supervisor } = await startField();
+  await (await supervisor()).savePeriod({ ...server.period, status: 'closed' }, server.period);
+  let requests = 0;
+  await syncThrough(phone, (real) => ({
+    sync: async (token, request) => {
+      const reply = await real.sync(token, request);
+      if (++requests > 1) return reply;
+      server.clock.advance(20 * MINUTE_MS);
+      await enroll(phone);
+      return reply;
+    },
+  }));
+  expect(await verdicts(phone)).toEqual(['synced']);
+  await expect(enroll(phone)).rejects.toThrow('window_closed');
 });
 
 test('a timeout marks nothing as synced and uses no attempt', async () => {

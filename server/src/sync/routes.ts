@@ -1,4 +1,4 @@
-import { membersSentIn, MINUTE_MS, syncReplySchema, syncRequestSchema } from '@cbhi/domain';
+import { LONGEST_CALL_MS, membersSentIn, syncReplySchema, syncRequestSchema } from '@cbhi/domain';
 import { readSnapshot, type Database } from '../db';
 import { readFirstPages } from '../households/pages';
 import type { Feature } from '../http/feature';
@@ -9,7 +9,7 @@ import { receiveItems } from './receive-items';
 // Results must not wait behind a long download on a weak link.
 const FIRST_PAGES_SIZE = 400;
 // The phone may be capturing while a reply is still on its way to it.
-const REPLY_TRANSIT_MS = 2 * MINUTE_MS;
+const REPLY_TRANSIT_MS = LONGEST_CALL_MS;
 
 /** A phone that still names an older revision never got the reply that carried a newer one. */
 async function forgetLostDeliveries(
