@@ -6,7 +6,7 @@ export interface ItemOwner {
   userId: string;
 }
 
-/** One sender's stored item results that a batch names, with the batch's own changes on top. */
+/** One sender's stored results that a batch names, and their corrections, with its changes on top. */
 export class Journal {
   private readonly changedIds = new Set<string>();
   private readonly storedIds: Set<string>;
@@ -19,14 +19,18 @@ export class Journal {
   }
 
   static async open(db: Database, owner: ItemOwner, ids: string[]): Promise<Journal> {
-    const rows = await db
-      .selectFrom('syncItems')
-      .selectAll()
-      .where('schemeId', '=', owner.schemeId)
-      .where('userId', '=', owner.userId)
-      .where('id', 'in', ids)
-      .execute();
-    return new Journal(owner, new Map(rows.map((row) => [row.id, row])));
+    const load = (wanted: string[]): Promise<SyncItemsTable[]> =>
+      db
+        .selectFrom('syncItems')
+        .selectAll()
+        .where('schemeId', '=', owner.schemeId)
+        .where('userId', '=', owner.userId)
+        .where('id', 'in', wanted)
+        .execute();
+    const named = await load(ids);
+    const correctionIds = named.flatMap((row) => row.replacedBy ?? []);
+    const corrections = correctionIds.length === 0 ? [] : await load(correctionIds);
+    return new Journal(owner, new Map([...named, ...corrections].map((row) => [row.id, row])));
   }
 
   get(id: string | undefined): SyncItemsTable | undefined {

@@ -61,14 +61,25 @@ function originalOf(action: Action, { journal }: Court): SyncItemsTable | undefi
   return capturedAt === action.payload.capturedAt ? replaced : undefined;
 }
 
+/**
+ * The refused items that this one takes the place of: the one that it names, and any earlier correction
+ * of that. Null when another item stands for that work, whose cash must not count twice.
+ */
+function replacedItemsOf(action: Action, { journal }: Court): SyncItemsTable[] | null {
+  const named = journal.get(action.replaces);
+  const items = [named, journal.get(named?.replacedBy ?? undefined)].flatMap((stored) =>
+    stored && stored.id !== action.id ? [stored] : [],
+  );
+  const successorId = items.at(-1)?.replacedBy ?? action.id;
+  return successorId === action.id && items.every(isRefused) ? items : null;
+}
+
 function decide(
   action: HouseholdAction,
   standing: Pick<Circumstances, 'arrivedAt' | 'vouched'>,
   court: Court,
 ): Outcome<Revision> {
   const { journal, acceptedBy } = court;
-  const replaced = journal.get(action.replaces);
-  if (replaced && !isRefused(replaced)) return refuse('already_decided');
   // Before any look-up, so that a closed account learns nothing from the answer.
   if (court.deactivated && !standing.vouched) return refuse('held_deactivated');
   const earlier = journal.get(action.after);
@@ -122,12 +133,14 @@ export function judge(incoming: Incoming, position: number, court: Court): Accep
   const arrivedAt = acknowledged?.arrivedAt ?? (firstSeen ? Date.parse(firstSeen.receivedAt) : now);
   const decidedBy = court.acceptedBy ?? (court.deactivated ? null : original?.decidedBy) ?? null;
   const vouched = acknowledged ? 'acknowledgement' : decidedBy ? 'supervisor' : undefined;
-  const outcome = decide(action, { arrivedAt, vouched }, court);
+  const replaced = replacedItemsOf(action, court);
+  const outcome = replaced
+    ? decide(action, { arrivedAt, vouched }, court)
+    : refuse('already_decided');
 
   record(outcome.ok ? null : outcome.problem, arrivedAt);
   journal.amend(id, { decidedBy });
-  if (action.replaces && isRefused(journal.get(action.replaces)))
-    journal.amend(action.replaces, { replacedBy: id });
+  replaced?.forEach((item) => journal.amend(item.id, { replacedBy: id }));
   if (!outcome.ok) return undefined;
   return {
     incoming,

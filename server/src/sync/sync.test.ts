@@ -19,6 +19,10 @@ const editPeriod = async (body) =>
     token: await server.token('supervisor'),
     body,
   });
+const readTotals = async () => {
+  const path = `/periods/${server.period.id}/totals`;
+  return (await server.call('GET', path, { token: await server.token('supervisor') })).body;
+};
 
 test('an enrollment gets a permanent number and is found by either number', async () => {
   const item = enrollment(server, { receiptNumber: 'R-0012' });
@@ -143,10 +147,30 @@ test('an item that arrives after its own discard changes nothing', async () => {
   const slow = enrollment(server);
   expect(await errorsOf([itemNow(server, 'discard', slow.id, {})])).toEqual(['synced']);
   expect(await errorsOf([slow])).toEqual(['already_decided']);
-  const totals = await server.call('GET', `/periods/${server.period.id}/totals`, {
-    token: await server.token('supervisor'),
-  });
-  expect(totals.body).toMatchObject({ rows: [], unacceptedCash: [] });
+  expect(await readTotals()).toMatchObject({ rows: [], unacceptedCash: [] });
+});
+
+test('the cash of a refused item counts once, however many corrections name it', async () => {
+  const enrolled = enrollment(server, { receiptNumber: 'R-1' });
+  const payment = (receiptNumber, replaces) => {
+    const cash = { membershipId: enrolled.payload.membership.id, receiptNumber, amount: '50.00' };
+    return { ...itemNow(server, 'pay', randomUUID(), cash), replaces };
+  };
+  const refused = payment('R-1');
+  await push(server, token, [enrolled, refused]);
+  expect(await errorsOf([payment('R-1', refused.id)])).toEqual(['receipt_used']);
+  expect(await errorsOf([payment('R-2', refused.id)])).toEqual(['synced']);
+  expect(await readTotals()).toMatchObject({ rows: [{ cash: '300.00' }], unacceptedCash: [] });
+
+  expect(await errorsOf([payment('R-3', refused.id)])).toEqual(['already_decided']);
+  expect(await errorsOf([payment('R-4', refused.id)])).toEqual(['already_decided']);
+  expect(await readTotals()).toMatchObject({ rows: [{ cash: '300.00' }] });
+});
+
+test('a refused item cannot hide its cash by replacing itself', async () => {
+  const item = enrollment(server, { kebeleId: server.kebeleIds[1] });
+  await push(server, token, [{ ...item, replaces: item.id }]);
+  expect(await readTotals()).toMatchObject({ unacceptedCash: [{ id: item.id }] });
 });
 
 test('a batch past the limit is refused whole with 413', async () => {
