@@ -3,7 +3,8 @@ import { RELATIONSHIPS, SEXES } from '../household/model';
 import { reasonProblem } from '../household/validation';
 import { formatMoney, parseMoney } from '../values/money';
 
-export const idSchema = z.guid();
+/** A UUID is the same in either case, and ids are compared as text. */
+export const idSchema = z.guid().toLowerCase();
 export const dateSchema = z.iso.date('date_invalid');
 export const instantSchema = z.iso.datetime({ offset: true });
 export const versionSchema = z.int().min(0).max(2_000_000_000);

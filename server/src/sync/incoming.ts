@@ -6,6 +6,8 @@ const MAX_ITEM_DEPTH = 8;
 
 export interface Incoming {
   /** Echoed in the result, whatever it is. */
+  sentId: string;
+  /** What the result is stored under. */
   id: string;
   /** Without a proper id there is nothing to store the result under. */
   storable: boolean;
@@ -25,9 +27,11 @@ export function readIncoming(sent: unknown): Incoming {
   const item = Object(sent) as SyncItem;
   const json = nestsDeeperThan(item, MAX_ITEM_DEPTH) ? null : JSON.stringify(item);
   const body = json !== null && json.length <= MAX_ITEM_LENGTH ? json : null;
+  const id = idSchema.safeParse(item.id);
   return {
-    id: typeof item.id === 'string' ? item.id : '',
-    storable: idSchema.safeParse(item.id).success,
+    sentId: typeof item.id === 'string' ? item.id : '',
+    id: id.data ?? '',
+    storable: id.success,
     item,
     body,
     action: body === null ? refuse('invalid_item') : readItem(item),

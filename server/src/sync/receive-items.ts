@@ -96,8 +96,10 @@ export async function receiveItems(
     await saveHouseholds(trx, scheme, loaded, numbered);
     await journal.save(trx);
 
-    return all.map(({ id, storable }) =>
-      storable ? journal.resultOf(id) : { id, state: 'failed', error: 'invalid_item' },
+    return all.map(({ id, sentId, storable }) =>
+      storable
+        ? { ...journal.resultOf(id), id: sentId }
+        : { id: sentId, state: 'failed', error: 'invalid_item' },
     );
   });
 }

@@ -42,6 +42,16 @@ test('an enrollment gets a permanent number and is found by either number', asyn
   expect(await fetchHousehold(server, token, item.payload.temporaryNumber)).toEqual(household);
 });
 
+test('a UUID is the same in either case, and a result spells its id as it was sent', async () => {
+  const item = enrollment(server);
+  const upper = JSON.parse(JSON.stringify(item).replace(/[\da-f-]{36}/g, (id) => id.toUpperCase()));
+  const accepted = { state: 'synced', householdNumber: 'H-000001' };
+  expect(await push(server, token, [upper])).toMatchObject([{ id: upper.id, ...accepted }]);
+  expect(await push(server, token, [item])).toMatchObject([{ id: item.id, ...accepted }]);
+  const page = await server.call('GET', `/households?kebele=${upper.payload.kebeleId}`, { token });
+  expect(page.body.households.households.id).toEqual([item.recordId]);
+});
+
 test('the server works out premium and status, whatever the item claims', async () => {
   const item = enrollment(server);
   for (const name of ['Abel', 'Hana', 'Sara', 'Yonas', 'Lidya', 'Kebede']) {
