@@ -33,6 +33,9 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     requestTimeout: REQUEST_TIMEOUT_MS,
     connectionTimeout: SILENCE_TIMEOUT_MS,
     exposeHeadRoutes: false,
+    // By default such a key refuses the whole body, and so one item would fail its batch.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
     // Fastify's own 503 has neither our error code nor the time.
     return503OnClosing: false,
     frameworkErrors: (_error, _request, reply) => refuseUnroutable(reply, services.now()),

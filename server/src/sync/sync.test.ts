@@ -99,6 +99,8 @@ test('a malformed item fails alone, with a reason', async () => {
   const cases = [
     [null, 'invalid_item'],
     [{ id: 'x' }, 'invalid_item'],
+    [JSON.parse('{"__proto__": {}}'), 'invalid_item'],
+    [{ constructor: { prototype: {} } }, 'invalid_item'],
     [broken((p) => (p.members[0].dateOfBirth = '1990-02-30')), 'date_invalid'],
     [broken((p) => (p.members[0].dateOfBirth = '2099-01-01')), 'birth_in_future'],
     [broken((p) => (p.members[0].relationship = 'child')), 'one_head'],
