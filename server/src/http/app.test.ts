@@ -64,6 +64,16 @@ describe('replies', () => {
     expect(reply.body).toEqual({ error, message: expect.any(String), serverTime });
   });
 
+  it('to a request that Node itself refuses fail in that shape too', async () => {
+    const reply = await server.call('GET', '/health', { headers: { cookie: 'a'.repeat(20_000) } });
+    expect(reply.status).toBe(431);
+    expect(reply.body).toEqual({
+      error: 'invalid_request',
+      message: expect.any(String),
+      serverTime,
+    });
+  });
+
   it("name a schema's own problem", async () => {
     const reply = await server.call('POST', '/double', { token, body: { amount: '1.2345' } });
     expect(reply).toMatchObject({ status: 400, body: { error: 'amount_decimals' } });

@@ -6,7 +6,7 @@ import { FEATURES } from './features';
 import { loggerOptions, logRequests, type LogStream } from './logging';
 import { describeRoutes } from './meta';
 import { DEFAULT_RATE_LIMIT, gzipBothWays, limitRates, secureHeaders } from './protection';
-import { refuseUnroutable, shapeReplies } from './replies';
+import { refuseUnreadable, refuseUnroutable, shapeReplies } from './replies';
 
 /** Long enough to send a full batch over a weak signal. */
 const REQUEST_TIMEOUT_MS = 3 * MINUTE_MS;
@@ -39,6 +39,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     // Fastify's own 503 has neither our error code nor the time.
     return503OnClosing: false,
     frameworkErrors: (_error, _request, reply) => refuseUnroutable(reply, services.now()),
+    clientErrorHandler: (error, socket) => refuseUnreadable(error, socket, services.now()),
     ...(tls && { https: tls }),
   };
   const app = Fastify(serverOptions);

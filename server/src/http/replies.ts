@@ -1,8 +1,15 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import { toInstant } from '@cbhi/domain';
-import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
+import type { ConnectionError, FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { explain, failureOf } from './errors';
+
+const STATUS_BY_NODE_CODE: Record<string, number> = {
+  ERR_HTTP_REQUEST_TIMEOUT: 408,
+  HPE_HEADER_OVERFLOW: 431,
+};
 
 function stamped(body: unknown, now: number): object {
   return { ...(body as object), serverTime: toInstant(now) };
@@ -37,4 +44,18 @@ export function shapeReplies(app: FastifyInstance, now: () => number): void {
 export function refuseUnroutable(reply: FastifyReply, now: number): void {
   const { status, body } = failureOf('invalid_request');
   reply.code(status).header('cache-control', 'no-store').send(stamped(body, now));
+}
+
+/** For a request that Node gives up on, which has only its socket to answer through. */
+export function refuseUnreadable(error: ConnectionError, socket: Socket, now: number): void {
+  const { status, body } = failureOf('invalid_request', STATUS_BY_NODE_CODE[error.code]);
+  const json = JSON.stringify(stamped(body, now));
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'Content-Type: application/json',
+    `Content-Length: ${Buffer.byteLength(json)}`,
+    'Connection: close',
+  ];
+  if (socket.writable) socket.write([...head, '', json].join('\r\n'));
+  socket.destroy();
 }
