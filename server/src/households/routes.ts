@@ -55,7 +55,8 @@ export const householdRoutes: Feature = (app, { db, now }) => {
     ({ caller, params }) =>
       readSnapshot(db, async (trx) => {
         const { schemeId } = caller;
-        const spellings = [params.number.trim(), params.number.trim().toUpperCase()];
+        const typed = params.number.trim();
+        const spellings = [typed, typed.toUpperCase()];
         const column = spellings[1]?.startsWith('T-') ? 'temporaryNumber' : 'householdNumber';
         const { id } = await trx
           .selectFrom('households')
@@ -63,6 +64,8 @@ export const householdRoutes: Feature = (app, { db, now }) => {
           .where('schemeId', '=', schemeId)
           // Given a list, SQLite would search the whole scheme in place of the number's index.
           .where((eb) => eb.or(spellings.map((spelling) => eb(column, '=', spelling))))
+          // A temporary number is opaque, so both spellings may be in use.
+          .orderBy((eb) => eb(column, '=', typed), 'desc')
           .executeTakeFirstOrThrow(() => new RefusedError('not_found'));
         const household = (await loadOwners(trx, schemeId, [id])).find((one) => !one.mergedInto);
         if (!household) throw new RefusedError('not_found');

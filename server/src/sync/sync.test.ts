@@ -42,6 +42,15 @@ test('an enrollment gets a permanent number and is found by either number', asyn
   expect(await fetchHousehold(server, token, item.payload.temporaryNumber)).toEqual(household);
 });
 
+test('temporary numbers that differ only in case each find their own household', async () => {
+  const items = [enrollment(server), enrollment(server)];
+  items[0].payload.temporaryNumber = 'T-AB';
+  items[1].payload.temporaryNumber = 'T-ab';
+  await push(server, token, items);
+  for (const { recordId, payload } of items)
+    expect((await fetchHousehold(server, token, payload.temporaryNumber)).id).toBe(recordId);
+});
+
 test('a UUID is the same in either case, and a result spells its id as it was sent', async () => {
   const item = enrollment(server);
   const upper = JSON.parse(JSON.stringify(item).replace(/[\da-f-]{36}/g, (id) => id.toUpperCase()));
