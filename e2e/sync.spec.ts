@@ -64,6 +64,51 @@ test('a receipt that another phone used is corrected and resent', async ({ page,
   await expect(shown(page, 'Everything is sent')).toBeVisible();
 });
 
+test('a carrier’s page in place of a reply leaves the work waiting, and Sync says so', async ({
+  page,
+  server,
+}) => {
+  const { id } = await seedHousehold(server, { lastYear: true });
+  await signIn(page);
+  await syncNow(page);
+  await page.route(`${server.url}/sync`, (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<h1>Top up</h1>' }),
+  );
+  await renewWithCash(page, id, 'R-0012');
+  await syncNow(page);
+  await expect(shown(page, 'Sync did not finish')).toBeVisible();
+  await expect(shown(page, 'Waiting to send: 1')).toBeVisible();
+  await expect(page.getByTestId('queue-row')).toContainText('answer was incomplete');
+
+  await page.unrouteAll();
+  await syncNow(page);
+  await expect(shown(page, 'Everything is sent')).toBeVisible();
+});
+
+test('Find says that the list is incomplete until a broken first pull ends', async ({
+  page,
+  server,
+}) => {
+  await seedHousehold(server, { head: { fullName: 'Almaz Tesfaye' } });
+  await page.route(`${server.url}/households?*`, (route) => route.abort());
+  await page.route(`${server.url}/sync`, async (route) => {
+    const reply = await (await route.fetch()).json();
+    const pages = [{ ...reply.pages[0], cursor: '', more: true, remaining: 1 }];
+    await route.fulfill({ json: { ...reply, pages } });
+  });
+  await page.goto('/app/');
+  await submitSignIn(page, 'officer');
+  await openTab(page, 'Find');
+  await expect(shown(page, 'Almaz Tesfaye')).toBeVisible();
+  await expect(shown(page, 'This list is incomplete')).toBeVisible();
+
+  await page.unrouteAll({ behavior: 'wait' });
+  await syncNow(page);
+  await openTab(page, 'Find');
+  await expect(shown(page, 'Almaz Tesfaye')).toBeVisible();
+  await expect(shown(page, 'This list is incomplete')).toBeHidden();
+});
+
 test('work kept after a refused token is hidden from the next officer and syncs when its owner returns', async ({
   page,
   server,
