@@ -98,6 +98,32 @@ test('a deactivated officer is listed as such', async ({ page }) => {
   ).toContainText(/Tolosa Gemechu.*Deactivated/);
 });
 
+test('a merge leaves a person in the household that covers them, unless told otherwise', async ({
+  page,
+  server,
+}) => {
+  const dependents = [{ fullName: 'Dawit Kebede' }];
+  await seedHousehold(server, { lastYear: true, dependents });
+  await signIn(page, 'supervisor');
+  // After the supervisor's last sync.
+  const covered = await seedHousehold(server, { head: { fullName: 'ፀሐይ በቀለ' }, dependents });
+  await openTab(page, 'Supervisor');
+  await button(page, /Possible duplicates/).click();
+  const flag = page.getByTestId('flag');
+  await expect(flag).toContainText(`stays in ${covered.householdNumber}`);
+  await expect(flag).toContainText(/Expired.*Active/);
+  await flag.getByRole('radio', { name: 'Earlier record' }).click();
+  await expect(flag).toContainText(`removed from ${covered.householdNumber}`);
+  await flag.getByRole('radio', { name: 'Later record' }).click();
+  await decide(flag, 'Merge');
+  await expect(flag).toBeHidden();
+
+  await button(page, 'Back').click();
+  await syncNow(page);
+  await openHousehold(page, covered.householdNumber);
+  await expect(shown(page, 'Members (2)')).toBeVisible();
+});
+
 test('held work is accepted or rejected, and the totals account for all its cash', async ({
   page,
   server,

@@ -11,6 +11,13 @@ import { Card, ChoiceChips, Divider, StatusChip } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { ConfirmButton } from './ConfirmButton';
 import { FlagComparison } from './FlagComparison';
+import { useFlaggedRecord, type FlaggedRecord } from './useFlaggedRecord';
+
+/** The earlier record, unless that would end the person's cover. Joined households keep theirs. */
+function proposedRecord(earlier: FlaggedRecord, later: FlaggedRecord): FlaggedRecord {
+  if (mergeJoinsHouseholds(earlier, later, later.relatives.length)) return earlier;
+  return later.status === 'active' && earlier.status !== 'active' ? later : earlier;
+}
 
 function effectsOf(
   kept: FlaggedMember,
@@ -24,8 +31,10 @@ function effectsOf(
 export function FlagCard({ flag }: { flag: DuplicateFlag }): ReactElement {
   const { t } = useTranslation();
   const kebele = findById(useWorkspace().kebeles, flag.kebeleId);
-  const { matchMember: earlier, member: later } = flag;
-  const [keepMemberId, setKeepMemberId] = useState(earlier.id);
+  const earlier = useFlaggedRecord(flag.matchMember);
+  const later = useFlaggedRecord(flag.member);
+  const [chosenId, setChosenId] = useState<string>();
+  const keepMemberId = chosenId ?? proposedRecord(earlier, later).id;
   const [kept, dropped] = keepMemberId === earlier.id ? [earlier, later] : [later, earlier];
   const named = {
     kept: kept.fullName,
@@ -43,7 +52,7 @@ export function FlagCard({ flag }: { flag: DuplicateFlag }): ReactElement {
           <StatusChip label={kebele.name} icon="location-outline" />
         </Row>
       )}
-      <FlagComparison flag={flag} />
+      <FlagComparison earlier={earlier} later={later} />
       <Divider />
       <ChoiceChips
         grid
@@ -53,7 +62,7 @@ export function FlagCard({ flag }: { flag: DuplicateFlag }): ReactElement {
           { value: later.id, label: t('supervise.duplicates.later') },
         ]}
         value={keepMemberId}
-        onChange={setKeepMemberId}
+        onChange={setChosenId}
         hint={effects}
       />
       <Column>

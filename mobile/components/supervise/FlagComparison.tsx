@@ -1,23 +1,30 @@
-import type { DuplicateFlag, FlaggedMember } from '@cbhi/domain';
+import type { FlaggedMember } from '@cbhi/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Column } from '@/components/layout';
+import { MembershipChip } from '@/components/household/StateChips';
+import { Column, Row } from '@/components/layout';
 import { Divider, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgeText } from '@/hooks/useAgeText';
 import { useFormat } from '@/hooks/useFormat';
+import type { FlaggedRecord } from './useFlaggedRecord';
 
 const NOTHING = '–';
 
+interface FlagComparisonProps {
+  earlier: FlaggedRecord;
+  later: FlaggedRecord;
+}
+
 /** The two records side by side, fact by fact, so that each fact lines up with its counterpart. */
-export function FlagComparison({ flag }: { flag: DuplicateFlag }): ReactElement {
+export function FlagComparison({ earlier, later }: FlagComparisonProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const ageText = useAgeText();
   const sides = [
-    { title: t('supervise.duplicates.earlier'), person: flag.matchMember },
-    { title: t('supervise.duplicates.later'), person: flag.member },
+    { title: t('supervise.duplicates.earlier'), person: earlier },
+    { title: t('supervise.duplicates.later'), person: later },
   ];
   const fact = (label: string, valueOf: (person: FlaggedMember) => string | null): ReactElement => (
     <View>
@@ -44,6 +51,11 @@ export function FlagComparison({ flag }: { flag: DuplicateFlag }): ReactElement 
             </Text>
             <Text variant="strong">{person.fullName}</Text>
             <Text>{`${t(`sex.${person.sex}`)} · ${t(`relationship.${person.relationship}`)}`}</Text>
+            {person.status && (
+              <Row>
+                <MembershipChip status={person.status} />
+              </Row>
+            )}
           </View>
         ))}
       </View>
