@@ -62,5 +62,10 @@ export async function readGrids(file: string): Promise<Grid[]> {
   if (extname(file).toLowerCase() !== '.xlsx') {
     return DELIMITERS.map((delimiter) => textGrid(bytes, delimiter));
   }
-  return Promise.all((await readSheetNames(bytes)).map((sheet) => sheetGrid(bytes, sheet)));
+  const sheets = await readSheetNames(bytes).catch((cause: unknown) => {
+    throw new Error('it is not a whole workbook. Save it again as XLSX, with no password', {
+      cause,
+    });
+  });
+  return Promise.all(sheets.map((sheet) => sheetGrid(bytes, sheet)));
 }

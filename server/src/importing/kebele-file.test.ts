@@ -77,5 +77,5 @@ test.each([
 });
 
 test('a file that only claims to be a workbook is refused', async () => {
-  await expect(read(PLAIN, 'kebeles.xlsx')).rejects.toThrow(/Cannot read/);
+  await expect(read(PLAIN, 'kebeles.xlsx')).rejects.toThrow(/Cannot read.*Save it again/);
 });
