@@ -59,6 +59,32 @@ test('a head entered twice in one household is succeeded by their other record',
   expect(headOf(left!)?.id).toBe(household.members[2]!.id);
 });
 
+test.each([
+  ['two heads', 0],
+  ['two dependents', 1],
+])('of %s, the kept record takes the phone only if it has none', (_, index) => {
+  const withPhone = (phone: string | null) =>
+    side(aHousehold({ members: aFamily(2).map((member) => ({ ...member, phone })) }), index);
+  const phoneAfter = (keep: ReturnType<typeof side>) =>
+    [...merged(keep, withPhone('0911223344')), keep.household]
+      .flatMap(activeMembers)
+      .find(({ id }) => id === keep.memberId)?.phone;
+  expect(phoneAfter(withPhone(null))).toBe('0911223344');
+  expect(phoneAfter(withPhone('0700000000'))).toBe('0700000000');
+});
+
+test('a phone passed on within one household is saved once, and logged', () => {
+  const household = aHousehold({
+    members: [...aFamily(2), aMember({ relationship: 'child', phone: '0911223344' })],
+  });
+  const keep = side(household, 1);
+  const { households, changes } = valueOrThrow(mergeMembers(keep, side(household, 2), aContext()));
+  expect(households.map(activeMembers)).toMatchObject([[{}, { phone: '0911223344' }]]);
+  expect(changes).toContainEqual(
+    expect.objectContaining({ entityId: keep.memberId, field: 'phone', newValue: '0911223344' }),
+  );
+});
+
 test('a removed member cannot be merged', () => {
   const gone = aHousehold({ members: [aMember({ removedReason: 'died' })] });
   expect(mergeMembers(side(family(1)), side(gone), aContext())).toEqual({

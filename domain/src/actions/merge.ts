@@ -85,6 +85,21 @@ function absorb(keep: MergeSide, drop: MergeSide, movedMembers: Member[], day: I
   };
 }
 
+/** A removed record's phone finds nobody, so a kept record without one takes it over. */
+function passOnPhone(merge: Merge, keep: MergeSide, phone: string | null): Merge {
+  const household = findById(merge.households, keep.household.id) ?? keep.household;
+  const before = findById(household.members, keep.memberId);
+  if (!phone || !before || before.phone) return merge;
+  const after = { ...before, phone };
+  return {
+    households: [
+      { ...household, members: replaceById(household.members, after) },
+      ...merge.households.filter((other) => other !== household),
+    ],
+    changes: [...merge.changes, ...changesBetween('member', before, after, ['phone'])],
+  };
+}
+
 /** They become one when both records are heads, or when the dropped one was all its household had. */
 export function mergeJoinsHouseholds(
   kept: Pick<Member, 'relationship'> & { householdId: string },
@@ -123,8 +138,9 @@ export function mergeMembers(
   const joined = joinsHouseholds
     ? absorb(keep, drop, left.household.members, context.day)
     : { households: [left.household], changes: [] };
+  const { households, changes } = passOnPhone(joined, keep, dropped.phone);
   return accept({
-    households: joined.households.map((household) => touch(household, context.at)),
-    changes: [...left.changes, ...joined.changes],
+    households: households.map((household) => touch(household, context.at)),
+    changes: [...left.changes, ...changes],
   });
 }

@@ -29,12 +29,17 @@ function editFacts(changes: Change[]): string[] {
 }
 
 /** Read straight from the tables, so that a fault in the server's own reading cannot hide itself. */
-export async function readServerState({ db }: TestServer): Promise<ServerState> {
+export async function readServerState({ db, userIds }: TestServer): Promise<ServerState> {
   const households = await db.selectFrom('households').selectAll().execute();
   const members = await db.selectFrom('members').selectAll().orderBy('position').execute();
   const memberships = await db.selectFrom('memberships').selectAll().orderBy('position').execute();
   const payments = await db.selectFrom('payments').selectAll().orderBy('position').execute();
-  const changes = await db.selectFrom('changeLog').selectAll().execute();
+  // A phone passed on by a merge is no officer's edit.
+  const changes = await db
+    .selectFrom('changeLog')
+    .selectAll()
+    .where('userId', '!=', userIds.supervisor)
+    .execute();
   const placement = ['schemeId', 'householdId', 'position'] as const;
   return {
     households: households.map((household) => ({
