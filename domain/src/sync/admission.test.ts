@@ -13,6 +13,7 @@ function judge(facts: Partial<Circumstances>, capturedAt = NOW, timeUncertain = 
   const outcome = admit(action, 'kebele', {
     userId: 'officer',
     arrivedAt: capturedAt,
+    kebeleIds: ['kebele'],
     assignments: [{ kebeleId: 'kebele', ended: null }],
     periodVersions: [opened],
     deliveries: [],

@@ -33,6 +33,8 @@ export interface Circumstances {
   userId: string;
   /** When this work first reached the server, in this item or in one that it corrects. */
   arrivedAt: number;
+  /** The scheme's kebeles. */
+  kebeleIds: readonly string[];
   /** The user's assignments, ended ones included. */
   assignments: readonly Assignment[];
   /** Every version of the scheme's periods, oldest first. */
@@ -52,7 +54,9 @@ function revisionKnown(
 }
 
 function assignmentProblem(kebeleId: string, time: number, facts: Circumstances): Problem | null {
-  if (facts.vouched === 'acknowledgement') return null;
+  // A restore may have lost the kebele itself, and the work then waits for it to be added again.
+  if (facts.vouched === 'acknowledgement')
+    return facts.kebeleIds.includes(kebeleId) ? null : 'not_found';
   const held = facts.assignments.filter((assignment) => assignment.kebeleId === kebeleId);
   const ends = held.flatMap((assignment) => assignment.ended ?? []);
   if (held.length === 0) return 'kebele_not_assigned';
@@ -83,7 +87,9 @@ function judgeTerms(
   if (!held || !latest) return refuse('not_found');
   const endedAt = windowEndedAt(versions, latest);
   if (!facts.vouched) {
-    if (!isWindowOpen(held, addisDay(time))) return refuse('window_closed');
+    // If a restore lost the version that opened the window, the work waits for it to be opened again.
+    const lost = claim.periodVersion > latest.version;
+    if (!isWindowOpen(held, addisDay(time))) return refuse(lost ? 'not_found' : 'window_closed');
     if (facts.arrivedAt > endedAt + GRACE_MS) return refuse('held_late');
   }
   // The price is the one the family was told, but everyone in a period has the same coverage.

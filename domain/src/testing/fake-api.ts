@@ -138,6 +138,7 @@ export class FakeApi implements ApiClient {
     return {
       userId: user.id,
       arrivedAt: this.options.now(),
+      kebeleIds: user.kebeleIds,
       assignments: user.kebeleIds.map((kebeleId) => ({ kebeleId, ended: null })),
       periodVersions: this.options.periods.map((period) => ({
         ...period,

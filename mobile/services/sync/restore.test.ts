@@ -1,37 +1,13 @@
 import { DAY_MS } from '@cbhi/domain';
+import { takeSnapshot } from '@cbhi/server/testing';
 import { expect, test } from 'vitest';
 import { editHead, enroll, find, startField, syncThrough, verdicts } from '@/testing/field';
-import { memberInput } from '@/testing/phone';
-import { beginEpoch } from '../../../server/src/backup';
-import { inTransaction, insertRows } from '../../../server/src/db';
+import { memberInput, startPhone } from '@/testing/phone';
+import { addKebeles, savePeriod, selectKebeles } from '../../../server/src/reference';
+import { addUser } from '../../../server/src/users';
 import { eraseWork } from '../account';
 import { updateHousehold } from '../capture/updateHousehold';
 import { updateMember } from '../capture/updateMember';
-
-/** What a sync writes, parents first. */
-const TABLES = [
-  'counters',
-  'households',
-  'members',
-  'memberships',
-  'payments',
-  'photos',
-  'duplicateFlags',
-  'changeLog',
-  'syncItems',
-];
-
-/** Copies rows rather than a file, so that it works on both databases. Returns what restores them. */
-async function backUp({ db, clock }) {
-  const saved = [];
-  for (const table of TABLES) saved.push([table, await db.selectFrom(table).selectAll().execute()]);
-  return () =>
-    inTransaction(db, async (trx) => {
-      for (const table of [...TABLES].reverse()) await trx.deleteFrom(table).execute();
-      for (const [table, rows] of saved) await insertRows(trx, table, rows);
-      await beginEpoch(trx, clock.now());
-    });
-}
 
 const numbersOn = async (phone) =>
   Object.fromEntries((await find(phone)).map((one) => [one.id, one.householdNumber]));
@@ -41,7 +17,7 @@ test('after a restore, a lost family is resent and keeps its number', async () =
   const second = await colleague();
   const monday = await enroll(phone);
   await phone.sync();
-  const restore = await backUp(server);
+  const restore = await takeSnapshot(server);
   server.clock.advance(DAY_MS);
   const tuesday = await enroll(phone, { members: [memberInput({ photoUri: phone.takePhoto() })] });
   await phone.sync();
@@ -82,7 +58,7 @@ test.each([
 ])('after a restore, a corrected edit of %s keeps its values', async (_, edit, details, shown) => {
   const { server, phone, colleague } = await startField();
   const second = await colleague();
-  const restore = await backUp(server);
+  const restore = await takeSnapshot(server);
   const { id, members } = await enroll(phone);
   await phone.sync();
   await second.sync();
@@ -107,7 +83,7 @@ test.each([
 
 test('a phone that had signed out resends too, also after the window', async () => {
   const { server, phone } = await startField();
-  const restore = await backUp(server);
+  const restore = await takeSnapshot(server);
   const { id } = await enroll(phone);
   await phone.sync();
   await eraseWork(phone);
@@ -118,4 +94,81 @@ test('a phone that had signed out resends too, also after the window', async () 
   expect(await find(phone)).toMatchObject([
     { id, householdNumber: 'H-000001', memberships: [{ late: false }] },
   ]);
+});
+
+/** A new kebele with its officer, and a period if its woreda has none. */
+async function openPost({ db, clock, period, userIds }, woreda) {
+  const place = { region: 'Amhara', zone: 'West Gojjam', woreda, code: 'K9', name: 'Kudmi' };
+  await addKebeles(db, [place]);
+  const { id, schemeId } = await selectKebeles(db).where('code', '=', 'K9').executeTakeFirst();
+  const officer = { username: 'abeba', displayName: 'Abeba', role: 'officer', passwordHash: '' };
+  await addUser(db, { ...officer, schemeId, kebeleIds: [id] }, clock.now());
+  if (schemeId === period.schemeId) return id;
+  const author = { schemeId, userId: userIds.supervisor };
+  await savePeriod(db, author, { ...period, id: undefined, version: undefined }, clock.now());
+  return id;
+}
+
+test('a woreda, kebele, officer and period that are added again after a restore get their work back', async () => {
+  const { server } = await startField();
+  const restore = await takeSnapshot(server);
+  await openPost(server, 'Sekela');
+  const { storeId } = await server.session('abeba');
+  const phone = await startPhone(server, 'abeba');
+  const sent = await enroll(phone);
+  await phone.sync();
+  await enroll(phone);
+  await restore();
+
+  await openPost(server, 'Sekela');
+  const session = await server.session('abeba');
+  expect(session.storeId).toBe(storeId);
+  await phone.signIn(session);
+  await phone.sync();
+  expect(await verdicts(phone)).toEqual(['synced', 'synced']);
+  expect(await numbersOn(phone)).toMatchObject({ [sent.id]: 'H-000001' });
+});
+
+test('work in a kebele that a restore lost waits alone, until the kebele is back', async () => {
+  const { server, phone, kebeleId, supervisor } = await startField();
+  const restore = await takeSnapshot(server);
+  const added = await openPost(server, 'Mecha');
+  await (await supervisor()).assign(server.userIds.officer, [kebeleId, added]);
+  await phone.sync();
+  await enroll(phone, { kebeleId: added });
+  await enroll(phone, { kebeleId });
+  await phone.sync();
+  await restore();
+
+  await phone.signIn(await server.session('officer'));
+  await phone.sync();
+  expect(await verdicts(phone)).toEqual(['not_found', 'synced']);
+  await openPost(server, 'Mecha');
+  await phone.sync();
+  expect(await verdicts(phone)).toEqual(['synced', 'synced']);
+});
+
+test('unsent work waits for a window whose opening a restore lost', async () => {
+  const { server, phone } = await startField();
+  const { db, schemeId, userIds, period, clock } = server;
+  const setStatus = (status) =>
+    savePeriod(
+      db,
+      { schemeId, userId: userIds.supervisor },
+      { id: period.id, status },
+      clock.now(),
+    );
+  await setStatus('draft');
+  const restore = await takeSnapshot(server);
+  await setStatus('open');
+  await phone.sync();
+  await enroll(phone);
+  await restore();
+
+  await phone.signIn(await server.session('officer'));
+  await phone.sync();
+  expect(await verdicts(phone)).toEqual(['not_found']);
+  await setStatus('open');
+  await phone.sync();
+  expect(await verdicts(phone)).toEqual(['synced']);
 });

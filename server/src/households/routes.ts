@@ -8,10 +8,9 @@ import {
   RefusedError,
 } from '@cbhi/domain';
 import * as z from 'zod';
-import { readSnapshot } from '../db';
+import { readInstallation, readSnapshot } from '../db';
 import { requireKebele } from '../http/access';
 import type { Feature } from '../http/feature';
-import { readInstallation } from '../sync/installation';
 import { loadOwners } from './load';
 import { PAGE_SIZE, readPage } from './pages';
 

@@ -8,7 +8,7 @@ export interface Assignee {
   role: Role;
 }
 
-async function schemeKebeleIds(db: Database, schemeId: string): Promise<string[]> {
+export async function schemeKebeleIds(db: Database, schemeId: string): Promise<string[]> {
   const kebeles = await db
     .selectFrom('kebeles')
     .select('id')

@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { createIdSource, referenceKey, type Kebele } from '@cbhi/domain';
-import { chunksOf, inTransaction, insertRows } from '../db';
+import { referenceKey, type Kebele } from '@cbhi/domain';
+import { chunksOf, inTransaction, insertRows, lastingIds } from '../db';
 import type { Database, KebelesTable, SchemesTable } from '../db';
 
 export type KebeleRow = Omit<Kebele, 'id' | 'schemeId'>;
@@ -76,12 +75,14 @@ export function addKebeles<Row extends KebeleRow>(
     const known = await trx.selectFrom('kebeles').selectAll().execute();
     const byCode = new Map(known.map((kebele) => [kebele.code, kebele]));
 
+    const idOf = await lastingIds(trx);
     const newSchemes: SchemesTable[] = [];
     const schemeFor = ({ region, zone, woreda }: Woreda, nameKey: string): SchemesTable => {
       const existing = schemesByName.get(nameKey);
       if (existing) return existing;
+      const id = idOf('scheme', nameKey);
       // Storing its kebeles raises both numbers to 1.
-      const scheme = { id: randomUUID(), region, zone, woreda, nameKey, sequence: 0, revision: 0 };
+      const scheme = { id, region, zone, woreda, nameKey, sequence: 0, revision: 0 };
       schemesByName.set(nameKey, scheme);
       schemesById.set(scheme.id, scheme);
       newSchemes.push(scheme);
@@ -91,7 +92,6 @@ export function addKebeles<Row extends KebeleRow>(
     const report = { added: 0, renamed: 0, unchanged: 0 };
     const conflicts: KebeleImport<Row>['conflicts'] = [];
     const changed: KebelesTable[] = [];
-    const newId = createIdSource(randomUUID);
     for (const row of rows) {
       const { code, name } = row;
       const nameKey = schemeNameKey(row);
@@ -102,7 +102,12 @@ export function addKebeles<Row extends KebeleRow>(
         continue;
       }
       if (!kebele) {
-        changed.push({ schemeId: schemeFor(row, nameKey).id, id: newId(), code, name });
+        changed.push({
+          schemeId: schemeFor(row, nameKey).id,
+          id: idOf('kebele', code),
+          code,
+          name,
+        });
         report.added++;
       } else if (kebele.name === name) {
         report.unchanged++;

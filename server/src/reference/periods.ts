@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   firstProblem,
   periodProblems,
@@ -7,7 +6,7 @@ import {
   toInstant,
 } from '@cbhi/domain';
 import type { Period, PeriodSettings, PeriodVersion, Role } from '@cbhi/domain';
-import { bumpRevision, inScheme, type Database, type SchemesTable } from '../db';
+import { bumpRevision, inScheme, lastingIds, type Database, type SchemesTable } from '../db';
 
 const SETTINGS = periodSettingsSchema.keyof().options;
 
@@ -95,7 +94,9 @@ export function savePeriod(
       if (used) throw new RefusedError('period_in_use');
     }
 
-    const id = before?.id ?? randomUUID();
+    const idOf = await lastingIds(trx);
+    // No period is ever deleted, so their count makes each id new.
+    const id = before?.id ?? idOf('period', schemeId, `${periods.length}`, settings.coverageStart);
     const period = { ...settings, id, schemeId, version: (before?.version ?? 0) + 1 };
     const revision = await bumpRevision(trx, schemeId);
     await trx

@@ -1,11 +1,10 @@
 import type { HouseholdAction, ItemResult, Role } from '@cbhi/domain';
-import { inScheme, type Database } from '../db';
+import { inScheme, readInstallation, type Database } from '../db';
 import { flagDuplicates } from '../duplicates/flagging';
 import { logChanges, saveHouseholds } from '../households';
-import { loadAssignments, loadDeliveries, loadPeriodVersions } from '../reference';
+import { loadAssignments, loadDeliveries, loadPeriodVersions, schemeKebeleIds } from '../reference';
 import { readAcknowledgement, signAcknowledgement } from './acknowledgements';
 import { readIncoming, type Incoming } from './incoming';
-import { readInstallation } from './installation';
 import { Journal } from './journal';
 import { judge, type Court } from './judge';
 import { issueNumbers } from './numbers';
@@ -59,6 +58,7 @@ export async function receiveItems(
       acknowledgementOf: ({ item }) => readAcknowledgement(secret, userId, item),
       facts: {
         userId,
+        kebeleIds: await schemeKebeleIds(trx, schemeId),
         assignments: await loadAssignments(trx, sender),
         periodVersions: await loadPeriodVersions(trx, schemeId),
         deliveries: sender.sessionId ? await loadDeliveries(trx, sender.sessionId) : [],

@@ -1,9 +1,8 @@
 import { LONGEST_CALL_MS, membersSentIn, syncReplySchema, syncRequestSchema } from '@cbhi/domain';
-import { readSnapshot, type Database } from '../db';
+import { readInstallation, readSnapshot, type Database } from '../db';
 import { readFirstPages } from '../households/pages';
 import type { Feature } from '../http/feature';
 import { loadReference, recordDelivery } from '../reference';
-import { readInstallation } from './installation';
 import { receiveItems } from './receive-items';
 
 // Results must not wait behind a long download on a weak link.

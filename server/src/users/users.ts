@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { LIMITS, RefusedError, tidyText, toInstant } from '@cbhi/domain';
 import type { Language, Officer, Role } from '@cbhi/domain';
 import { forgetGuesses } from '../auth/guesses';
-import { bumpRevision, inScheme, inTransaction, readSnapshot } from '../db';
+import { bumpRevision, inScheme, inTransaction, lastingIds, readSnapshot } from '../db';
 import type { Database, UsersTable } from '../db';
 import { setAssignments } from '../reference/assignments';
 import { hashPassword } from './passwords';
@@ -49,7 +48,8 @@ export async function addUser(db: Database, user: NewUser, now: number): Promise
   const passwordHash = 'password' in user ? await hashPassword(user.password) : user.passwordHash;
 
   return inScheme(db, schemeId, async (trx) => {
-    const id = randomUUID();
+    const idOf = await lastingIds(trx);
+    const id = idOf('user', schemeId, username);
     const added = await trx
       .insertInto('users')
       .values({
@@ -57,7 +57,7 @@ export async function addUser(db: Database, user: NewUser, now: number): Promise
         id,
         username,
         passwordHash,
-        storeId: randomUUID(),
+        storeId: idOf('store', id),
         displayName,
         role,
         language,
