@@ -7,7 +7,9 @@ import { serveUntilStopped } from './serving';
 import { print, settingsOf, typedPath, withDatabase, type Shell } from './shell';
 
 /** `dist/web`, as seen from this source file and from the packaged bundle in `dist/cli`. */
-const WEB_BUILD = import.meta.url.endsWith('.ts') ? '../../../dist/web' : '../web';
+const WEB_BUILD = fileURLToPath(
+  new URL(import.meta.url.endsWith('.ts') ? '../../../dist/web' : '../web', import.meta.url),
+);
 
 interface WebOptions {
   web?: boolean;
@@ -19,9 +21,7 @@ function webDirOption(): Option {
 }
 
 function findWebBuild(shell: Shell, { webDir }: WebOptions): string {
-  const folder = webDir
-    ? typedPath(shell, webDir)
-    : fileURLToPath(new URL(WEB_BUILD, import.meta.url));
+  const folder = webDir ? typedPath(shell, webDir) : WEB_BUILD;
   if (!existsSync(join(folder, 'index.html'))) {
     throw new Error(`There is no web build in ${folder}. Make one with "npm run build:web".`);
   }
@@ -42,7 +42,7 @@ async function demo(shell: Shell, options: WebOptions): Promise<void> {
   // Loaded here, so that a real server never holds the demo's accounts.
   const { DEMO_ACCOUNTS, DEMO_PASSWORD, prepareDemo } = await import('../demo');
   const { port, dataDir, rateLimit } = settingsOf(shell);
-  const webDir = findWebBuild(shell, options);
+  const webDir = options.webDir || existsSync(WEB_BUILD) ? findWebBuild(shell, options) : undefined;
   const folder = join(dataDir, 'demo');
   const db = await openDatabase({ file: join(folder, 'demo.sqlite') });
   try {
@@ -51,7 +51,9 @@ async function demo(shell: Shell, options: WebOptions): Promise<void> {
     await serveUntilStopped(db, { host: '127.0.0.1', port, rateLimit, webDir }, (address) =>
       print(
         shell,
-        `CBHI Enrollment demo: ${address}/app/`,
+        webDir
+          ? `CBHI Enrollment demo: ${address}/app/`
+          : `CBHI Enrollment demo: ${address} (the API alone; "npm start" builds the web app too)`,
         `Sign in as ${DEMO_ACCOUNTS.map(({ username }) => username).join(', ')}`,
         `Password: ${DEMO_PASSWORD}`,
         `Everyone in it is invented. Ctrl-C stops it. To start afresh, delete ${folder}`,
