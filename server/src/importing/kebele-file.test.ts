@@ -79,3 +79,10 @@ test.each([
 test('a file that only claims to be a workbook is refused', async () => {
   await expect(read(PLAIN, 'kebeles.xlsx')).rejects.toThrow(/Cannot read.*Save it again/);
 });
+
+test('an unclosed quote that takes in other rows is refused, but a name may span lines', async () => {
+  const swallowing = `${HEADER}\nA1,"Ambo,M,Z,R\nA2,Two,M,Z,R\nA3,"Three",M,Z,R\n`;
+  await expect(read(swallowing)).rejects.toThrow('a quote on line 2 is not closed');
+  const { rows } = await read(`${HEADER}\nA1,"Ambo,\nMesk",M,Z,R\n`);
+  expect(rows).toMatchObject([{ name: 'Ambo, Mesk' }]);
+});

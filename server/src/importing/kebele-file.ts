@@ -14,6 +14,8 @@ export interface KebeleFile {
 /** What a spreadsheet leaves of a long number, and of a lookup that failed. */
 const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
 const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?]|ERROR.*)$/;
+/** A line break in a cell, among as many delimiters as a whole row has. */
+const SWALLOWED_ROW = /^(?=[^\r\n]*[\r\n])([^,;\t|]*[,;\t|]){4}/;
 
 function cleanCell(cell = ''): string {
   return tidyText(cell.replace(/\p{Cf}/gu, '').normalize('NFC')) ?? '';
@@ -22,6 +24,9 @@ function cleanCell(cell = ''): string {
 function readerFor(header: Header): (cells: string[], line: number) => NumberedRow {
   const columns = FIELDS.map((field) => columnOf(header, field));
   return (cells, line) => {
+    if (columns.some((column) => SWALLOWED_ROW.test(cells[column] ?? ''))) {
+      throw new Error(`a quote on line ${line} is not closed, and takes in the lines after it`);
+    }
     const [code = '', name = '', woreda = '', zone = '', region = ''] = columns.map((column) =>
       cleanCell(cells[column]),
     );
