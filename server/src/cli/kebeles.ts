@@ -8,7 +8,7 @@ import { print, printTable, typedPath, withDatabase, type Shell } from './shell'
 
 async function importKebeles(shell: Shell, file: string): Promise<void> {
   const { rows, skipped } = await readKebeleFile(typedPath(shell, file));
-  const { added, renamed, unchanged, schemesAdded, conflicts } = await withDatabase(
+  const { added, changed, unchanged, schemesAdded, conflicts } = await withDatabase(
     shell,
     (db) => addKebeles(db, rows),
     { create: true },
@@ -22,11 +22,11 @@ async function importKebeles(shell: Shell, file: string): Promise<void> {
     .sort((a, b) => a.line - b.line);
   for (const { line, reason } of leftOut) print(shell, `Skipped line ${line}: ${reason}`);
 
-  const imported = added + renamed + unchanged;
+  const imported = added + changed + unchanged;
   if (imported === 0) throw new Error(`${file} has no row that can be imported.`);
   print(
     shell,
-    `Imported ${imported} kebeles (${added} new, ${renamed} renamed, ${unchanged} unchanged). ` +
+    `Imported ${imported} kebeles (${added} new, ${changed} changed, ${unchanged} unchanged). ` +
       `New schemes: ${schemesAdded}. Rows skipped: ${leftOut.length}.`,
   );
 }
@@ -48,7 +48,7 @@ export function addKebeleCommands(program: Command, shell: Shell): void {
     .command('import')
     .description('import kebeles from a spreadsheet')
     .command('kebeles')
-    .description('add or rename kebeles by code, with a scheme for each woreda; safe to repeat')
+    .description('add or correct kebeles by code, with a scheme for each woreda; safe to repeat')
     .argument('<file>', 'CSV or XLSX with the columns code, name, woreda, zone and region')
     .action((file: string) => importKebeles(shell, file));
 

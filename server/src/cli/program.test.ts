@@ -51,10 +51,10 @@ test('an import lists what it skips, is safe to repeat, and its codes can be fou
   expect((await cbhi('import kebeles k.csv')).out.split('\n')).toEqual([
     'Skipped line 3: K1 already belongs to Mecha, West Gojjam, Amhara',
     'Skipped line 4: no name',
-    'Imported 1 kebeles (1 new, 0 renamed, 0 unchanged). New schemes: 1. Rows skipped: 2.',
+    'Imported 1 kebeles (1 new, 0 changed, 0 unchanged). New schemes: 1. Rows skipped: 2.',
     '',
   ]);
-  expect((await cbhi('import kebeles k.csv')).out).toContain('(0 new, 0 renamed, 1 unchanged)');
+  expect((await cbhi('import kebeles k.csv')).out).toContain('(0 new, 0 changed, 1 unchanged)');
   expect((await cbhi('kebeles bure oromia')).out).toMatch(
     /^CODE.*\nA1 +Sibo +Bure +Ilu +Oromia\n$/,
   );

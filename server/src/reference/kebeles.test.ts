@@ -31,7 +31,7 @@ describe('adding kebeles', () => {
   it("renames by code, and tells that scheme's phones alone", async () => {
     const before = await revisions();
     expect(await addKebeles(server.db, [{ ...mecha, code: 'K1', name: 'አምቦ መስክ' }])).toMatchObject({
-      renamed: 1,
+      changed: 1,
     });
     expect(await revisions()).toEqual(
       before.set(server.schemeId, before.get(server.schemeId)! + 1),
@@ -49,6 +49,16 @@ describe('adding kebeles', () => {
     });
   });
 
+  it('moves a kebele out of a mistyped woreda, which has no users', async () => {
+    const row = { ...mecha, code: 'N1', name: 'Kudmi' };
+    await addKebeles(server.db, [{ ...row, woreda: 'Mecha.' }]);
+    expect(await addKebeles(server.db, [row])).toMatchObject({ changed: 1, conflicts: [] });
+    const { body } = await server.call('GET', '/kebeles', {
+      token: await server.token('supervisor'),
+    });
+    expect(body.kebeles).toContainEqual(expect.objectContaining(row));
+  });
+
   it('changes nothing the second time', async () => {
     const rows = Array.from({ length: 5000 }, (_, index) => ({
       ...mecha,
@@ -60,7 +70,7 @@ describe('adding kebeles', () => {
     const before = await revisions();
     expect(await addKebeles(server.db, rows)).toMatchObject({
       added: 0,
-      renamed: 0,
+      changed: 0,
       unchanged: 5000,
     });
     expect(await revisions()).toEqual(before);

@@ -7,10 +7,10 @@ type Woreda = Pick<Kebele, 'region' | 'zone' | 'woreda'>;
 
 export interface KebeleImport<Row> {
   added: number;
-  renamed: number;
+  changed: number;
   unchanged: number;
   schemesAdded: number;
-  /** Rows left out because their code belongs to another woreda, which would lose its households. */
+  /** Rows left out because their code belongs to another woreda, whose users may have work in it. */
   conflicts: { row: Row; owner: Woreda }[];
 }
 
@@ -55,15 +55,16 @@ async function storeKebeles(trx: Database, kebeles: readonly KebelesTable[]): Pr
       .insertInto('kebeles')
       .values(chunk)
       .onConflict((conflict) =>
-        conflict
-          .columns(['schemeId', 'id'])
-          .doUpdateSet((eb) => ({ name: eb.ref('excluded.name') })),
+        conflict.column('id').doUpdateSet((eb) => ({
+          schemeId: eb.ref('excluded.schemeId'),
+          name: eb.ref('excluded.name'),
+        })),
       )
       .execute();
   }
 }
 
-/** Adds or renames by code, all or nothing, with a scheme for each new woreda. No code may come twice. */
+/** Adds or corrects by code, all or nothing, with a scheme for each new woreda. No code may come twice. */
 export function addKebeles<Row extends KebeleRow>(
   db: Database,
   rows: readonly Row[],
@@ -74,6 +75,8 @@ export function addKebeles<Row extends KebeleRow>(
     const schemesById = new Map(stored.map((scheme) => [scheme.id, scheme]));
     const known = await trx.selectFrom('kebeles').selectAll().execute();
     const byCode = new Map(known.map((kebele) => [kebele.code, kebele]));
+    const users = await trx.selectFrom('users').select('schemeId').distinct().execute();
+    const staffed = new Set(users.map((user) => user.schemeId));
 
     const idOf = await lastingIds(trx);
     const newSchemes: SchemesTable[] = [];
@@ -89,7 +92,7 @@ export function addKebeles<Row extends KebeleRow>(
       return scheme;
     };
 
-    const report = { added: 0, renamed: 0, unchanged: 0 };
+    const report = { added: 0, changed: 0, unchanged: 0 };
     const conflicts: KebeleImport<Row>['conflicts'] = [];
     const changed: KebelesTable[] = [];
     for (const row of rows) {
@@ -97,23 +100,19 @@ export function addKebeles<Row extends KebeleRow>(
       const nameKey = schemeNameKey(row);
       const kebele = byCode.get(code);
       const owner = kebele && schemesById.get(kebele.schemeId);
-      if (owner && owner.nameKey !== nameKey) {
+      if (owner && owner.nameKey !== nameKey && staffed.has(owner.id)) {
         conflicts.push({ row, owner });
         continue;
       }
+      const schemeId = schemeFor(row, nameKey).id;
       if (!kebele) {
-        changed.push({
-          schemeId: schemeFor(row, nameKey).id,
-          id: idOf('kebele', code),
-          code,
-          name,
-        });
+        changed.push({ schemeId, id: idOf('kebele', code), code, name });
         report.added++;
-      } else if (kebele.name === name) {
+      } else if (kebele.name === name && kebele.schemeId === schemeId) {
         report.unchanged++;
       } else {
-        changed.push({ ...kebele, name });
-        report.renamed++;
+        changed.push({ ...kebele, schemeId, name });
+        report.changed++;
       }
     }
 
