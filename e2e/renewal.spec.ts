@@ -168,3 +168,34 @@ test('a renewal refused for its receipt is corrected and resent', async ({ page,
     receiptNumber: 'R-0301',
   });
 });
+
+test('a double tap on Remove member does not confirm the renewal under it', async ({
+  page,
+  server,
+}) => {
+  const dependents = ['Abel', 'Sara', 'Yonas', 'Liya', 'Meron'].map((name) => ({
+    fullName: `${name} Kebede`,
+  }));
+  const { householdNumber } = await seedHousehold(server, { lastYear: true, dependents });
+  await signIn(page);
+  await openHousehold(page, householdNumber);
+  await button(page, /^Renew/).click();
+  await field(page, /Receipt/).fill('R-0102');
+  await expect(button(page, 'Renew and record 300 ETB')).toBeEnabled();
+  await button(page, 'Remove Abel Kebede').click();
+  await page.getByRole('radio', { name: 'Moved away' }).click();
+  // The second tap lands as soon as the renewal shows again.
+  const secondTap = page.waitForFunction(() => {
+    const renew = [...document.querySelectorAll('button')].find(
+      (one) => one.offsetWidth > 0 && one.textContent.startsWith('Renew and record'),
+    );
+    renew?.click();
+    return !!renew;
+  });
+  await button(page, 'Remove member').click();
+  await secondTap;
+
+  await button(page, 'Renew and record 250 ETB').click();
+  await expectSavedAndSynced(page);
+  await expect(page.getByTestId('membership').first()).toContainText(/Paid\s*250 ETB/);
+});

@@ -1,10 +1,12 @@
 import { headOf, type Household } from '@cbhi/domain';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Hero, Page, TopRow, useRevealProblem } from '@/components/layout';
 import { EntryProblem } from '@/components/sync/EntryProblem';
 import { Button, Notice } from '@/components/ui';
 import type { ButtonProps } from '@/components/ui/Button';
+import { usePastDoubleTap } from '@/hooks/usePastDoubleTap';
 import { useProblemText } from '@/hooks/useProblemText';
 import type { Subject } from './HouseholdLoader';
 
@@ -20,11 +22,13 @@ interface FormPageProps {
 }
 
 /** A field that stops the save may be out of sight, and the button would seem dead. */
-function SubmitButton({ onPress, ...button }: ButtonProps): ReactElement {
+function SubmitButton({ onPress, disabled, ...button }: ButtonProps): ReactElement {
   const revealProblem = useRevealProblem();
+  const pastDoubleTap = usePastDoubleTap();
   return (
     <Button
       {...button}
+      disabled={disabled || !pastDoubleTap}
       onPress={() => {
         onPress();
         revealProblem();
@@ -44,12 +48,14 @@ export function FormPage({
 }: FormPageProps): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
+  const focused = useIsFocused();
   const footer = action && (
     <>
       {error && (
         <Notice tone="danger" title={t('household.notSaved')} message={problemText(error)} />
       )}
-      <SubmitButton {...action} />
+      {/* A form that closes over this one has its button in the same place, so the wait starts again. */}
+      <SubmitButton key={String(focused)} {...action} />
     </>
   );
   return (
