@@ -199,3 +199,20 @@ test('a double tap on Remove member does not confirm the renewal under it', asyn
   await expectSavedAndSynced(page);
   await expect(page.getByTestId('membership').first()).toContainText(/Paid\s*250 ETB/);
 });
+
+test('a premium raised by a sync leaves a renewal’s written receipt as it was', async ({
+  page,
+  server,
+}) => {
+  const { householdNumber } = await seedHousehold(server, { lastYear: true });
+  await signIn(page);
+  await goOffline(page);
+  await openHousehold(page, householdNumber);
+  await button(page, /^Renew/).click();
+  await field(page, /Receipt/).fill('R-0103');
+  await changePeriod(server, server.period.id, { premiumPerHousehold: '400.00' });
+  await goOnline(page);
+  await expect(page.getByTestId('balance')).toHaveText(/Outstanding\s*150 ETB/);
+  await button(page, 'Renew and record 250 ETB').click();
+  await expect(householdHero(page)).toContainText('Pending payment');
+});

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import {
   button,
+  changePeriod,
   expect,
   goOffline,
   goOnline,
@@ -139,4 +140,22 @@ test('the next household starts empty', async ({ page }) => {
   await expect(field(page, 'Full name')).toHaveValue('');
   await button(page, 'Back').click();
   await expect(page.getByTestId('sync-tile')).toBeVisible();
+});
+
+test('a premium raised by a sync leaves the cash of a written receipt as it was', async ({
+  page,
+  server,
+}) => {
+  await startWizard(page);
+  await goOffline(page);
+  await reachReview(page);
+  await changePeriod(server, server.period.id, { premiumPerHousehold: '400.00' });
+  await goOnline(page);
+  await expect(page.getByTestId('balance')).toHaveText(/Outstanding\s*150 ETB/);
+  await page.reload();
+  await button(page, 'Confirm 250 ETB received').click();
+  await expect(page.getByTestId('household-number')).toHaveText(/^H-/);
+  expect(await server.db.selectFrom('payments').select('amount').execute()).toEqual([
+    { amount: 250_00 },
+  ]);
 });

@@ -18,7 +18,7 @@ export function ConfirmButton({ wizard }: { wizard: Wizard }): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
   const { confirmLabel } = useCashWording();
-  const { draft, due, today, cash, blocked, submit, hasEnded } = wizard;
+  const { draft, today, cash, blocked, submit, hasEnded } = wizard;
   const { checking } = useFamilyDuplicates(draft.kebeleId, membersOf(draft));
   // It comes where Next was, and a double tap must not record cash past an unread review.
   const pastDoubleTap = usePastDoubleTap();
@@ -27,7 +27,7 @@ export function ConfirmButton({ wizard }: { wizard: Wizard }): ReactElement {
 
   // Not a mutation, whose pending state would be drawn before the save could begin.
   function confirm(): void {
-    const input = enrollmentOf(draft, due, today);
+    const input = enrollmentOf(draft, cash.input, today);
     if (!input || hasEnded()) return;
     const spinner = setTimeout(() => setSlow(true), SPINNER_AFTER_MS);
     void submit(input)

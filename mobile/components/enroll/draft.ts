@@ -10,7 +10,6 @@ import {
   type FieldProblems,
   type IsoDate,
   type Problem,
-  type Santim,
 } from '@cbhi/domain';
 import {
   emptyMemberForm,
@@ -31,7 +30,7 @@ import {
   type TypeForm,
 } from '@/components/membership/membershipForm';
 import type { EnrollmentInput } from '@/services/capture/enrollHousehold';
-import { membershipInputOf } from '@/services/capture/inputs';
+import { membershipInputOf, type CashInput } from '@/services/capture/inputs';
 import type { Photo } from '@/services/database/photos';
 
 const STEPS = ['head', 'dependents', 'type', 'premium', 'review'] as const;
@@ -173,9 +172,13 @@ export function draftProblems(
 }
 
 /** Null while a member or the membership has a problem. */
-export function enrollmentOf(draft: Draft, due: Santim, today: IsoDate): EnrollmentInput | null {
+export function enrollmentOf(
+  draft: Draft,
+  cash: CashInput | null,
+  today: IsoDate,
+): EnrollmentInput | null {
   const { householdId, kebeleId, village, cardNumber, position } = draft;
-  const membership = membershipOf(draft.membership, draft.cash, due);
+  const membership = membershipOf(draft.membership, cash);
   const members = membersOf(draft).flatMap((member) => {
     const details = memberDetailsOf(member, today);
     return details ? [{ ...details, id: member.id, photoUri: member.photoUri }] : [];

@@ -49,11 +49,13 @@ export function useWizard({ store, corrected }: OpenedDraft): Wizard {
   const kept = corrected && keepsItsMoment(corrected, workspace) ? corrected : undefined;
   const today = kept?.day ?? workspace.today;
   const period = kept?.period ?? openPeriod(workspace.periods, today);
+  const memberCount = draft.dependents.length + 1;
   const due = period
-    ? quotePremium(period, draft.membership.type ?? 'paying', draft.dependents.length + 1).total
+    ? quotePremium(period, draft.membership.type ?? 'paying', memberCount).total
     : 0;
   const cash = useCashCheck(draft.cash, {
     due,
+    memberCount,
     attempted,
     periodId: period?.id ?? '',
     // The household is its own receipt's holder in a correction.

@@ -56,8 +56,8 @@ export function RenewalForm({
 
   const renew = async (): Promise<void> => {
     setAttempted(true);
-    const membership = membershipOf(typeForm, cash.fields.form, due);
-    if (!membership || (paying && !check.input)) return;
+    const membership = membershipOf(typeForm, check.input);
+    if (!membership) return;
     if (!(await acceptAmount(membership.amount, due))) return;
     cash.claimReceipt();
     submit({ householdId: household.id, membership });

@@ -20,7 +20,7 @@ export function CashFields({ form, check, onChange, autoFocus }: CashFieldsProps
   const { t } = useTranslation();
   const problemText = useProblemText();
   const amountInput = useRef<TextInput>(null);
-  const { due, amount, shown, holder } = check;
+  const { due, offer, amount, shown, holder } = check;
   const usedBy =
     holder &&
     t('membership.receiptHolder', {
@@ -36,14 +36,14 @@ export function CashFields({ form, check, onChange, autoFocus }: CashFieldsProps
         autoFocus={autoFocus}
         autoCapitalize="characters"
         returnKeyType="next"
-        onChangeText={(receiptNumber) => onChange({ receiptNumber })}
+        onChangeText={(receiptNumber) => onChange({ receiptNumber, offer })}
         onSubmitEditing={() => amountInput.current?.focus()}
       />
       <TextField
         ref={amountInput}
         label={t('membership.amount')}
         error={problemText(shown.amount)}
-        value={amountText(form, due)}
+        value={amountText(form, offer)}
         inputMode="decimal"
         returnKeyType="done"
         selectTextOnFocus

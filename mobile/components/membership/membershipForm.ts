@@ -17,10 +17,18 @@ export interface TypeForm {
   indigentNote: string;
 }
 
+/** What is due for this many members, which stands as the amount until another is typed. */
+export interface Offer {
+  amount: Santim;
+  memberCount: number;
+}
+
 export interface CashForm {
   receiptNumber: string;
-  /** Null until it is typed in: it then follows what is due, also when members come or go. */
+  /** Null until it is typed in. */
   amount: string | null;
+  /** As it stood when the receipt was typed. */
+  offer?: Offer;
 }
 
 export type CashProblems = FieldProblems<keyof CashForm>;
@@ -32,18 +40,23 @@ export function cashFormOf({ receiptNumber, amount }: CashInput): CashForm {
   return { receiptNumber, amount: displayMoney(amount) };
 }
 
-export function amountText(form: CashForm, due: Santim): string {
-  return form.amount ?? displayMoney(due);
+/** A written receipt follows the members, but not a premium or a payment that a sync brings. */
+export function offerOf({ offer, receiptNumber }: CashForm, current: Offer): Offer {
+  return receiptNumber.trim() && offer?.memberCount === current.memberCount ? offer : current;
+}
+
+export function amountText(form: CashForm, offer: Offer): string {
+  return form.amount ?? displayMoney(offer.amount);
 }
 
 /** Null while the amount cannot be read. */
-export function amountOf(form: CashForm, due: Santim): Santim | null {
-  const amount = parseMoney(amountText(form, due));
+export function amountOf(form: CashForm, offer: Offer): Santim | null {
+  const amount = parseMoney(amountText(form, offer));
   return amount.ok ? amount.value : null;
 }
 
-export function cashProblems(form: CashForm, due: Santim): CashProblems {
-  const amount = parseMoney(amountText(form, due));
+export function cashProblems(form: CashForm, offer: Offer): CashProblems {
+  const amount = parseMoney(amountText(form, offer));
   return fieldProblems({
     receiptNumber: receiptProblem(form.receiptNumber, amount.ok ? amount.value : 0),
     amount: amount.ok ? null : amount.problem,
@@ -51,16 +64,10 @@ export function cashProblems(form: CashForm, due: Santim): CashProblems {
 }
 
 /** Null while either form has a problem. Cash typed before a switch to indigent is left out. */
-export function membershipOf(
-  typeForm: TypeForm,
-  cash: CashForm,
-  due: Santim,
-): MembershipInput | null {
+export function membershipOf(typeForm: TypeForm, cash: CashInput | null): MembershipInput | null {
   const { type, indigentRef, indigentNote } = typeForm;
   if (!type || firstProblem(membershipProblems(typeForm))) return null;
   const terms = { type, indigentRef, indigentNote };
   if (type === 'indigent') return { ...terms, receiptNumber: '', amount: 0 };
-  const amount = amountOf(cash, due);
-  if (amount === null || firstProblem(cashProblems(cash, due))) return null;
-  return { ...terms, receiptNumber: cash.receiptNumber, amount };
+  return cash && { ...terms, ...cash };
 }

@@ -8,10 +8,18 @@ import {
 import { useDeviceQuery } from '@/hooks/useDevice';
 import type { CashInput } from '@/services/capture/inputs';
 import { findHolders } from '@/services/queries/checks';
-import { amountOf, cashProblems, type CashForm, type CashProblems } from './membershipForm';
+import {
+  amountOf,
+  cashProblems,
+  offerOf,
+  type CashForm,
+  type CashProblems,
+  type Offer,
+} from './membershipForm';
 
 interface CashTerms {
   due: Santim;
+  memberCount: number;
   periodId: string;
   attempted: boolean;
   /** In a correction, the receipt that the corrected item holds. It is not a second use. */
@@ -20,6 +28,7 @@ interface CashTerms {
 
 export interface CashCheck {
   due: Santim;
+  offer: Offer;
   /** Null while the amount cannot be read. */
   amount: Santim | null;
   /** What to save. Null while there is a problem. */
@@ -33,7 +42,7 @@ export interface CashCheck {
 
 export function useCashCheck(
   form: CashForm,
-  { due, periodId, attempted, own }: CashTerms,
+  { due, memberCount, periodId, attempted, own }: CashTerms,
 ): CashCheck {
   const key = referenceKey(form.receiptNumber);
   const holders = useDeviceQuery('holders', findHolders, ['receipt', periodId, key], {
@@ -41,17 +50,19 @@ export function useCashCheck(
   });
   const ownId = own && referenceKey(own.receiptNumber) === key ? own.householdId : undefined;
   const holder = holders.data?.find((household) => household.id !== ownId);
+  const offer = offerOf(form, { amount: due, memberCount });
   const problems: CashProblems = {
-    ...cashProblems(form, due),
+    ...cashProblems(form, offer),
     ...(holder && { receiptNumber: 'receipt_used' }),
   };
-  const amount = amountOf(form, due);
+  const amount = amountOf(form, offer);
   const typedWrong = fieldProblems({
     receiptNumber: key ? problems.receiptNumber : null,
     amount: form.amount?.trim() ? problems.amount : null,
   });
   return {
     due,
+    offer,
     amount,
     input:
       amount === null || firstProblem(problems)

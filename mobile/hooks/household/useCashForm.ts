@@ -1,4 +1,4 @@
-import { cashOf, type Santim } from '@cbhi/domain';
+import { activeMembers, cashOf, type Santim } from '@cbhi/domain';
 import { useState, type ComponentProps } from 'react';
 import type { Subject } from '@/components/household/HouseholdLoader';
 import { cashFormOf, EMPTY_CASH, useCashCheck, type CashFields } from '@/components/membership';
@@ -21,7 +21,11 @@ export function useCashForm(
   );
   const [form, setForm] = useState(initial);
   const [receiptNumber, setOwnReceipt] = useState(initial.receiptNumber);
-  const check = useCashCheck(form, { ...terms, own: { householdId: household.id, receiptNumber } });
+  const check = useCashCheck(form, {
+    ...terms,
+    memberCount: activeMembers(household).length,
+    own: { householdId: household.id, receiptNumber },
+  });
   return {
     fields: { form, check, onChange: (change) => setForm((typed) => ({ ...typed, ...change })) },
     dirty: form !== initial,
