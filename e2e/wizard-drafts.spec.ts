@@ -159,3 +159,21 @@ test('a premium raised by a sync leaves the cash of a written receipt as it was'
     { amount: 250_00 },
   ]);
 });
+
+test('a draft outlasts a window that closes and reopens', async ({ page, server }) => {
+  await startWizard(page);
+  await goOffline(page);
+  await reachReview(page);
+  await changePeriod(server, server.period.id, { status: 'closed' });
+  await goOnline(page);
+  await expect(shown(page, 'This family is not enrolled')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, /New household/)).toBeDisabled();
+
+  await changePeriod(server, server.period.id, { status: 'open' });
+  await syncNow(page);
+  await openTab(page, 'Home');
+  await button(page, 'Continue').click();
+  await button(page, 'Confirm 250 ETB received').click();
+  await expect(page.getByTestId('household-number')).toHaveText(/^H-/);
+});

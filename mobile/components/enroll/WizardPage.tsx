@@ -10,7 +10,7 @@ import { Button, NothingHere, IconButton, Notice } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { ConfirmButton } from './ConfirmButton';
 import { DependentsStep } from './DependentsStep';
-import { membersOf, stepsOf } from './draft';
+import { isBlankDraft, membersOf, stepsOf } from './draft';
 import type { OpenedDraft } from './draftStore';
 import { HeadStep } from './HeadStep';
 import { ReviewStep } from './ReviewStep';
@@ -61,6 +61,9 @@ function CurrentStep({ opened }: { opened: OpenedDraft }): ReactElement {
           title={t('enroll.cannotEnroll')}
           message={t('problems.window_closed')}
         />
+        {!draft.corrects && !isBlankDraft(draft) && (
+          <Notice tone="warning" title={t('enroll.notEnrolled')} message={t('enroll.draftKept')} />
+        )}
       </Page>
     );
   }

@@ -89,6 +89,8 @@ export function useWizard({ store, corrected }: OpenedDraft): Wizard {
   async function leave(): Promise<void> {
     if (hasEnded()) return;
     const nothingToLose = isBlankDraft(draft) || (!!corrected && draft === opening);
+    // Nothing can be confirmed now, and discarding must not be the only way out.
+    if (!period && !nothingToLose) return exit();
     const agreed =
       nothingToLose ||
       (await confirm({
