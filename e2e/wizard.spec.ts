@@ -150,6 +150,19 @@ test('Confirm pressed twice makes one household', async ({ page }) => {
   await expect(shown(page, 'A household is not finished')).toBeHidden();
 });
 
+test('a double tap on Next does not skip the dependents', async ({ page }) => {
+  await startWizard(page);
+  await fillHead(page);
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 1000);
+  await button(page, 'Next').click();
+  await page.clock.runFor(300);
+  await expectStep(page, 'Dependents');
+  await expect(button(page, 'Next')).toBeDisabled();
+  await page.clock.resume();
+  await expect(button(page, 'Next')).toBeEnabled();
+});
+
 test('a double tap on Next does not confirm an unread review', async ({ page }) => {
   await startWizard(page);
   await reachReview(page);

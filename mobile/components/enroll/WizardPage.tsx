@@ -8,6 +8,7 @@ import { CashFields, PremiumCard, TypeFields } from '@/components/membership';
 import { EntryProblem } from '@/components/sync/EntryProblem';
 import { Button, NothingHere, IconButton, Notice } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
+import { usePastDoubleTap } from '@/hooks/usePastDoubleTap';
 import { ConfirmButton } from './ConfirmButton';
 import { DependentsStep } from './DependentsStep';
 import { isBlankDraft, membersOf, stepsOf } from './draft';
@@ -32,10 +33,19 @@ function NextButton({
 }): ReactElement {
   const { t } = useTranslation();
   const revealProblem = useRevealProblem();
+  const { step, dependents } = wizard.draft;
+  // No missing field stops a double tap here, and it would enroll the head alone.
+  const wouldSkipFamily = !usePastDoubleTap() && step === 'dependents' && dependents.length === 0;
   async function next(): Promise<void> {
     if (!(await wizard.next()) && !fields.current?.focusProblem()) revealProblem();
   }
-  return <Button label={t('common.next')} disabled={wizard.blocked} onPress={() => void next()} />;
+  return (
+    <Button
+      label={t('common.next')}
+      disabled={wizard.blocked || wouldSkipFamily}
+      onPress={() => void next()}
+    />
+  );
 }
 
 function CurrentStep({ opened }: { opened: OpenedDraft }): ReactElement {
