@@ -133,3 +133,17 @@ for (const size of [100, 200]) {
     await see('saved');
   });
 }
+
+test('a two-digit year and an age with a fraction each say how to put them right', async ({
+  page,
+}) => {
+  await startWizard(page);
+  await fillHead(page, { head: { born: '85-05-12' } });
+  await button(page, 'Next').click();
+  await expect(field(page, 'Day')).toBeFocused();
+  await expect(shown(page, 'all 4 digits of the year')).toBeInViewport();
+
+  await button(page, 'Date not known? Enter age').click();
+  await field(page, 'Estimated age').fill('1.5');
+  await expect(shown(page, 'Enter a whole number')).toBeVisible();
+});

@@ -33,6 +33,10 @@ export function BirthField({
   const age = useRef<TextInput>(null);
   const switched = useRef(false);
   const { dateOfBirth, dobEstimated } = form;
+  const ageError = error && !dateOfBirth && form.age.trim() ? t('member.wholeAge') : error;
+  const dateError = error && form.dateFault === 'unfinished' ? t('member.wholeDate') : error;
+  // The error is the hint too, since the field holds it back while an unfinished date has the focus.
+  const dateHint = dateOfBirth && !error ? ageText({ dateOfBirth, dobEstimated }) : dateError;
 
   useImperativeHandle(ref, () => ({ focus: () => (age.current ?? date.current)?.focus() }), []);
   useEffect(() => {
@@ -57,7 +61,7 @@ export function BirthField({
             ref={age}
             label={t('member.estimatedAge')}
             value={form.age}
-            error={error}
+            error={ageError}
             inputMode="numeric"
             maxLength={3}
             returnKeyType="next"
@@ -77,8 +81,8 @@ export function BirthField({
           ref={date}
           label={t('member.dateOfBirth')}
           value={dateOfBirth}
-          error={error}
-          hint={dateOfBirth && !error ? ageText({ dateOfBirth, dobEstimated }) : undefined}
+          error={dateError}
+          hint={dateHint}
           onChange={(typed, dateFault) => onChange({ dateOfBirth: typed, dateFault })}
           onDone={onDone}
         />
