@@ -147,3 +147,15 @@ test('a two-digit year and an age with a fraction each say how to put them right
   await field(page, 'Estimated age').fill('1.5');
   await expect(shown(page, 'Enter a whole number')).toBeVisible();
 });
+
+test('Review warns of a child who was entered twice', async ({ page }) => {
+  const son = { add: 'Son', name: 'Dawit Abebe', born: '2010-01-15' } as const;
+  await startWizard(page);
+  await reachReview(page, { dependents: [son, { ...son, name: 'Yonas Abebe' }, son] });
+  await expect(shown(page, 'may be entered twice')).toHaveText([
+    'Dawit Abebe may be entered twice',
+  ]);
+  await expect(button(page, /^Confirm/)).toBeEnabled();
+  await button(page, 'Put it right').click();
+  await expectStep(page, 'Dependents');
+});

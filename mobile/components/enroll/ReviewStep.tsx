@@ -9,6 +9,7 @@ import { useProblemText } from '@/hooks/useProblemText';
 import { positionText } from '@/i18n/format';
 import { membersOf, type Step } from './draft';
 import { MemberSummary } from './MemberSummary';
+import { RepeatedMembers } from './RepeatedMembers';
 import type { Wizard } from './useWizard';
 
 function Section({
@@ -68,6 +69,7 @@ export function ReviewStep({ wizard, period }: { wizard: Wizard; period: Period 
         />
       ))}
       <DuplicateNotices found={found} />
+      <RepeatedMembers wizard={wizard} />
       {type === 'paying' && (
         <Section step="premium" wizard={wizard}>
           {premiumDue}
