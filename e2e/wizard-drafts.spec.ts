@@ -133,6 +133,22 @@ test('a correction that drops a member and a photo leaves no photo to send', asy
   await expect(shown(page, /photo/i)).toHaveCount(0);
 });
 
+test('a correction says that a later payment is kept, though it does not show it', async ({
+  page,
+}) => {
+  await signIn(page);
+  await goOffline(page);
+  await enrollHousehold(page, { amount: '100' });
+  await button(page, 'Open household').click();
+  await button(page, /^Record payment/).click();
+  await field(page, 'Receipt number').fill('R-0013');
+  await button(page, 'Record 150 ETB').click();
+  await button(page, 'Edit enrollment').click();
+  await expect(page.getByTestId('later-work')).toContainText(/Do not enter them again.*Payment/);
+  await button(page, 'Confirm 100 ETB received').click();
+  await expect(shown(page, 'Active')).toBeVisible();
+});
+
 test('the next household starts empty', async ({ page }) => {
   await signIn(page);
   await enrollHousehold(page);

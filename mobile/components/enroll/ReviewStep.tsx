@@ -8,6 +8,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useProblemText } from '@/hooks/useProblemText';
 import { positionText } from '@/i18n/format';
 import { membersOf, type Step } from './draft';
+import { LaterWork } from './LaterWork';
 import { MemberSummary } from './MemberSummary';
 import { RepeatedMembers } from './RepeatedMembers';
 import type { Wizard } from './useWizard';
@@ -68,6 +69,7 @@ export function ReviewStep({ wizard, period }: { wizard: Wizard; period: Period 
           }}
         />
       ))}
+      {draft.corrects && <LaterWork householdId={draft.householdId} />}
       <DuplicateNotices found={found} />
       <RepeatedMembers wizard={wizard} />
       {type === 'paying' && (
