@@ -1,6 +1,8 @@
 import { findById, temporaryNumber, type Household, type HouseholdDetails } from '@cbhi/domain';
+import { IN_LIST, type Sql } from '../database/connection';
 import type { Facts } from '../database/facts';
 import { forgetPhotos } from '../database/photos';
+import { UNSYNCED } from '../database/queue';
 import type { Device } from '../device';
 import { capture, type CaptureOptions, type Scene } from './capture';
 import { wireMembership, type MembershipInput, type NewMemberInput } from './inputs';
@@ -25,6 +27,14 @@ function nextNumber({ facts, corrected }: Scene): { number: string; facts?: Part
   };
 }
 
+/** The server will never know these members, so it could only refuse their edits. */
+async function forgetUnsentEdits(sql: Sql, memberIds: string[]): Promise<void> {
+  await sql.run(
+    `DELETE FROM queue WHERE ${UNSYNCED} AND sent = 0 AND item ->> 'recordId' ${IN_LIST}`,
+    JSON.stringify(memberIds),
+  );
+}
+
 export function enrollHousehold(
   device: Device,
   input: EnrollmentInput,
@@ -39,6 +49,10 @@ export function enrollHousehold(
         .map(({ id }) => id)
         .filter((id) => !findById(members, id)?.photoUri);
       await forgetPhotos(scene.sql, withoutPhoto);
+      await forgetUnsentEdits(
+        scene.sql,
+        withoutPhoto.filter((id) => !findById(members, id)),
+      );
     }
     const period = scene.period();
     const membershipId =
