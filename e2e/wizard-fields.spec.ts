@@ -140,7 +140,7 @@ test('a two-digit year and an age with a fraction each say how to put them right
   await startWizard(page);
   await fillHead(page, { head: { born: '85-05-12' } });
   await button(page, 'Next').click();
-  await expect(field(page, 'Day')).toBeFocused();
+  await expect(field(page, 'Year')).toBeFocused();
   await expect(shown(page, 'all 4 digits of the year')).toBeInViewport();
 
   await button(page, 'Date not known? Enter age').click();

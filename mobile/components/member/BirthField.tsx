@@ -34,9 +34,6 @@ export function BirthField({
   const switched = useRef(false);
   const { dateOfBirth, dobEstimated } = form;
   const ageError = error && !dateOfBirth && form.age.trim() ? t('member.wholeAge') : error;
-  const dateError = error && form.dateFault === 'unfinished' ? t('member.wholeDate') : error;
-  // The error is the hint too, since the field holds it back while an unfinished date has the focus.
-  const dateHint = dateOfBirth && !error ? ageText({ dateOfBirth, dobEstimated }) : dateError;
 
   useImperativeHandle(ref, () => ({ focus: () => (age.current ?? date.current)?.focus() }), []);
   useEffect(() => {
@@ -81,8 +78,8 @@ export function BirthField({
           ref={date}
           label={t('member.dateOfBirth')}
           value={dateOfBirth}
-          error={dateError}
-          hint={dateHint}
+          error={error}
+          hint={dateOfBirth && !error ? ageText({ dateOfBirth, dobEstimated }) : undefined}
           onChange={(typed, dateFault) => onChange({ dateOfBirth: typed, dateFault })}
           onDone={onDone}
         />

@@ -6,7 +6,15 @@ import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/hooks/useTheme';
 import { CalendarButton } from '@/platform/CalendarButton';
-import { BOX_LENGTH, DATE_BOXES, digitsOf, isFilled, readBox, type DateBox } from './dateEntry';
+import {
+  BOX_LENGTH,
+  DATE_BOXES,
+  digitsOf,
+  faultOf,
+  readBox,
+  unfilledBox,
+  type DateBox,
+} from './dateEntry';
 import { FieldNote } from './FieldNote';
 import { Icon } from './Icon';
 import { InputBox } from './InputBox';
@@ -49,7 +57,13 @@ export function DateField({
   const [typing, setTyping] = useState(false);
   const noteId = useId();
   const inputs = useRef<(TextInput | null)[]>([]);
-  useImperativeHandle(ref, () => ({ focus: () => inputs.current[0]?.focus() }), []);
+  const [sentHere, setSentHere] = useState(false);
+  useImperativeHandle(ref, () => ({
+    focus() {
+      setSentHere(true);
+      inputs.current[Math.max(0, unfilledBox(digits))]?.focus();
+    },
+  }));
 
   function moveOn(index: number): void {
     const next = inputs.current[index + 1];
@@ -58,15 +72,21 @@ export function DateField({
   }
 
   function type(box: DateBox, index: number, typed: string): void {
+    setSentHere(false);
     const read = readBox(box, typed);
     const entered = enter({ ...digits, [box]: read.digits });
     if (read.finished && (box !== 'year' || entered)) moveOn(index);
   }
 
-  const filled = isFilled(digits);
-  const impossible = filled && !date ? t(`date.noSuchDay.${calendar}`) : null;
-  // A date that is still being typed is not wrong yet.
-  const shownError = impossible ?? (typing && !filled ? null : error);
+  function errorToShow(): string | null {
+    const fault = faultOf(digits, calendar);
+    if (fault === 'impossible') return t(`date.noSuchDay.${calendar}`);
+    // A date that is still being typed is not wrong yet, but a form that stopped at it must say why.
+    if (!error || (typing && !date && !sentHere)) return null;
+    return fault ? t('date.unfinished') : error;
+  }
+
+  const shownError = errorToShow();
   const { field, reveal } = useField(shownError);
   const note = [date && format.date(date, calendar), hint].filter(Boolean).join(' · ');
   const calendarName = t(`date.calendar.${calendar}`);

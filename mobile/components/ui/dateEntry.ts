@@ -24,13 +24,16 @@ function isBlank(digits: DateDigits): boolean {
   return DATE_BOXES.every((box) => digits[box] === '');
 }
 
-export function isFilled({ day, month, year }: DateDigits): boolean {
-  return Number(day) > 0 && Number(month) > 0 && year.length === BOX_LENGTH.year;
+/** The place of the first box that needs more, or -1. */
+export function unfilledBox(digits: DateDigits): number {
+  return DATE_BOXES.findIndex((box) =>
+    box === 'year' ? digits.year.length < BOX_LENGTH.year : Number(digits[box]) === 0,
+  );
 }
 
 export function faultOf(digits: DateDigits, calendar: Calendar): DateFault | null {
   if (isBlank(digits) || dateOf(digits, calendar)) return null;
-  return isFilled(digits) ? 'impossible' : 'unfinished';
+  return unfilledBox(digits) < 0 ? 'impossible' : 'unfinished';
 }
 
 /** The digits in what was typed, and whether the box is finished so that typing can move on. */
