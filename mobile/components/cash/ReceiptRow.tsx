@@ -2,7 +2,7 @@ import { addisTime } from '@cbhi/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SyncChip } from '@/components/household/StateChips';
+import { HouseholdSyncChip } from '@/components/household/StateChips';
 import { Row } from '@/components/layout';
 import { ListRow, StatusChip } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
@@ -22,7 +22,7 @@ export function ReceiptRow({ receipt }: { receipt: CashReceipt }): ReactElement 
         {receipt.state === 'voided' ? (
           <StatusChip icon="close-circle-outline" label={t('cash.voided')} />
         ) : (
-          <SyncChip state={receipt.state} />
+          <HouseholdSyncChip state={receipt.state} />
         )}
       </Row>
     </ListRow>

@@ -29,7 +29,7 @@ export function SyncChip({ state }: { state: SyncState }): ReactElement {
   return <StatusChip label={t(`syncState.${state}`)} {...SYNC_LOOKS[state]} />;
 }
 
-/** Beside a membership's status, "Pending" would read as money owed. */
+/** Beside a membership or a receipt, "Pending" would read as money owed. */
 export function HouseholdSyncChip({ state }: { state: SyncState }): ReactElement {
   const { t } = useTranslation();
   if (state !== 'pending') return <SyncChip state={state} />;
