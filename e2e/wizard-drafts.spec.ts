@@ -149,6 +149,27 @@ test('a correction says that a later payment is kept, though it does not show it
   await expect(shown(page, 'Active')).toBeVisible();
 });
 
+test('a correction from paying to indigent says to give the cash back', async ({ page }) => {
+  await signIn(page);
+  await goOffline(page);
+  await enrollHousehold(page);
+  await button(page, 'Open household').click();
+  await button(page, 'Edit enrollment').click();
+  await button(page, 'Edit: Membership type').click();
+  await page.getByRole('radio', { name: 'Indigent' }).click();
+  await field(page, 'Indigent list reference').fill('IND-7');
+  await button(page, 'Next').click();
+  await expect(shown(page, 'Give back the 250 ETB')).toBeVisible();
+});
+
+test('Home names the head and kebele of a waiting draft', async ({ page }) => {
+  await startWizard(page);
+  await reachReview(page);
+  await expect(button(page, /^Confirm/)).toBeEnabled();
+  await page.goto('/app/');
+  await expect(shown(page, 'Abebe Kebede Alemu · Ambo Mesk')).toBeVisible();
+});
+
 test('the next household starts empty', async ({ page }) => {
   await signIn(page);
   await enrollHousehold(page);

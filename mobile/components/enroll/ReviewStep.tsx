@@ -8,7 +8,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useProblemText } from '@/hooks/useProblemText';
 import { positionText } from '@/i18n/format';
 import { membersOf, type Step } from './draft';
-import { LaterWork } from './LaterWork';
 import { MemberSummary } from './MemberSummary';
 import { RepeatedMembers } from './RepeatedMembers';
 import type { Wizard } from './useWizard';
@@ -69,7 +68,6 @@ export function ReviewStep({ wizard, period }: { wizard: Wizard; period: Period 
           }}
         />
       ))}
-      {draft.corrects && <LaterWork householdId={draft.householdId} />}
       <DuplicateNotices found={found} />
       <RepeatedMembers wizard={wizard} />
       {type === 'paying' && (

@@ -5,11 +5,11 @@ import { useStore } from 'zustand';
 import { Hero, Page, TopRow, useRevealProblem } from '@/components/layout';
 import { useFamilyDuplicates, type MemberFieldsHandle } from '@/components/member';
 import { CashFields, PremiumCard, TypeFields } from '@/components/membership';
-import { EntryProblem } from '@/components/sync/EntryProblem';
 import { Button, NothingHere, IconButton, Notice } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { usePastDoubleTap } from '@/hooks/usePastDoubleTap';
 import { ConfirmButton } from './ConfirmButton';
+import { CorrectionNotices } from './CorrectionNotices';
 import { DependentsStep } from './DependentsStep';
 import { isBlankDraft, membersOf, stepsOf } from './draft';
 import type { OpenedDraft } from './draftStore';
@@ -100,8 +100,8 @@ function CurrentStep({ opened }: { opened: OpenedDraft }): ReactElement {
         subtitle={t('enroll.stepOf', progress)}
         progress={progress}
       />
-      {step === 'review' && opened.corrected?.state === 'failed' && (
-        <EntryProblem entry={opened.corrected} />
+      {step === 'review' && opened.corrected && (
+        <CorrectionNotices entry={opened.corrected} draft={draft} />
       )}
       {wizard.unsaved && <Notice tone="warning" title={t('enroll.draftNotSaved')} />}
       {step === 'head' && <HeadStep ref={fields} wizard={wizard} />}

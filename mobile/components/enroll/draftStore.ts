@@ -1,7 +1,7 @@
 import { findById, type Household } from '@cbhi/domain';
 import { createStore, type StoreApi } from 'zustand';
 import type { MemberForm } from '@/components/member/memberForm';
-import { ENROLLMENT_DRAFT } from '@/hooks/useHasDraft';
+import { ENROLLMENT_DRAFT } from '@/hooks/useWaitingDraft';
 import { recoverPendingPhoto } from '@/platform/photos';
 import { enrollHousehold, type EnrollmentInput } from '@/services/capture/enrollHousehold';
 import { discardDraft, loadDraft, saveDraft } from '@/services/database/drafts';

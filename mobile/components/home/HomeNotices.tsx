@@ -1,17 +1,18 @@
+import { findById } from '@cbhi/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import { useKebele, useWorkspace } from '@/hooks/useDevice';
-import { useHasDraft } from '@/hooks/useHasDraft';
+import { useWaitingDraft } from '@/hooks/useWaitingDraft';
 import { useQueueCounts } from '@/hooks/useQueueCounts';
 
 /** What the officer should know before the next family, so it stands above the tiles. */
 export function HomeNotices(): ReactElement {
   const { t } = useTranslation();
-  const { clock, deactivated, pulls, openPeriod } = useWorkspace();
+  const { clock, deactivated, kebeles, pulls, openPeriod } = useWorkspace();
   const kebele = useKebele();
-  const hasDraft = useHasDraft();
+  const draft = useWaitingDraft();
   const failed = useQueueCounts()?.failed ?? 0;
   const openSync = { label: t('home.openSync'), onPress: () => router.navigate('/sync') };
   return (
@@ -43,10 +44,13 @@ export function HomeNotices(): ReactElement {
           action={openSync}
         />
       )}
-      {hasDraft && kebele && openPeriod && (
+      {draft && kebele && openPeriod && (
         <Notice
           icon="create-outline"
           title={t('home.draft')}
+          message={[draft.head.fullName.trim(), findById(kebeles, draft.kebeleId)?.name]
+            .filter(Boolean)
+            .join(' · ')}
           action={{ label: t('home.resume'), onPress: () => router.push('/enroll') }}
         />
       )}

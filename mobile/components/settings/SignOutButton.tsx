@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm, toast } from '@/components/ui';
 import { useDevice } from '@/hooks/useDevice';
-import { ENROLLMENT_DRAFT } from '@/hooks/useHasDraft';
+import { ENROLLMENT_DRAFT } from '@/hooks/useWaitingDraft';
 import { loadDraft } from '@/services/database/drafts';
 import { countQueue, listQueue } from '@/services/queries/queue';
 import { signOut } from '@/services/session';
