@@ -9,6 +9,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: async () => null }));
 jest.mock('expo-file-system', () => require('./fileSystem'));
 jest.mock('expo-image-picker', () => require('./camera').imagePicker);
 jest.mock('expo-image-manipulator', () => require('./camera').imageManipulator);
