@@ -18,6 +18,7 @@ async function saveNote(storeId) {
 test('a commit is on the disk before it returns', async () => {
   const database = await openUserDatabase('a');
   expect(await database.getFirstAsync('PRAGMA journal_mode')).toEqual({ journal_mode: 'wal' });
+  expect(await database.getFirstAsync('PRAGMA page_size')).toEqual({ page_size: 16384 });
   expect(await database.getFirstAsync('PRAGMA synchronous')).toEqual({ synchronous: 2 });
   await database.closeAsync();
 });

@@ -1,6 +1,7 @@
 import { getRandomBytes } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { DATABASE_SETTINGS } from './databaseSettings';
 import { secureStorage } from './secureStorage';
 import { DatabaseKeyLostError } from './storageErrors';
 
@@ -34,9 +35,7 @@ export async function openUserDatabase(storeId: string): Promise<SQLiteDatabase>
   try {
     // The x'' form is a raw key, which spares a slow phone SQLCipher's key stretching at each start.
     await database.execAsync(`PRAGMA key = "x'${key}'"`);
-    await database.execAsync(
-      'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON',
-    );
+    await database.execAsync(DATABASE_SETTINGS);
     return database;
   } catch (error) {
     await database.closeAsync();
