@@ -19,14 +19,7 @@ export async function hasRecordedSignIn(device: Device): Promise<boolean> {
   return rows.length > 0;
 }
 
-const ERASED_AT_SIGN_OUT = [
-  'households',
-  'listings',
-  'lookups',
-  'notices',
-  'drafts',
-  'photos',
-];
+const ERASED_AT_SIGN_OUT = ['households', 'listings', 'lookups', 'notices', 'drafts', 'photos'];
 
 const PHOTO_FILES = `SELECT uri FROM photos UNION
   SELECT node.atom FROM drafts, json_tree(drafts.value) AS node
