@@ -1,6 +1,7 @@
-import { findDuplicates, tidyName } from '@cbhi/domain';
+import { findDuplicates } from '@cbhi/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { comparablePeople } from '@/components/member';
 import { Notice } from '@/components/ui';
 import { membersOf } from './draft';
 import type { Wizard } from './useWizard';
@@ -8,9 +9,7 @@ import type { Wizard } from './useWizard';
 /** The kebele's check knows only saved people. This never blocks: twins can have near names. */
 export function RepeatedMembers({ wizard }: { wizard: Wizard }): ReactElement[] {
   const { t } = useTranslation();
-  const people = membersOf(wizard.draft).flatMap(({ id, fullName, sex, dateOfBirth }) =>
-    sex && dateOfBirth ? { id, fullName: tidyName(fullName), sex, dateOfBirth } : [],
-  );
+  const people = comparablePeople(membersOf(wizard.draft));
   return people
     .filter((person, place) => findDuplicates(person, people.slice(0, place)).length > 0)
     .map(({ id, fullName }) => (

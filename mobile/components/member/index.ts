@@ -2,4 +2,4 @@ export { DuplicateNotices, DuplicateWarning } from './DuplicateWarning';
 export { MemberFields, type MemberFieldsHandle } from './MemberFields';
 export * from './memberForm';
 export { MemberPhoto } from './MemberPhoto';
-export { useFamilyDuplicates } from './useDuplicates';
+export { comparablePeople, useFamilyDuplicates } from './useDuplicates';

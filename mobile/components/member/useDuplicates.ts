@@ -14,15 +14,21 @@ export type Duplicate = PossibleDuplicate<Person & { id: string }>;
 
 const fewest = (found: Duplicate[]): Duplicate[] => found.slice(0, MOST_SHOWN);
 
+/** Those of whom enough has been typed to compare. */
+export function comparablePeople(members: CheckedMember[]): Duplicate['person'][] {
+  return members.flatMap(({ id, fullName: typed, sex, dateOfBirth }) => {
+    const fullName = tidyName(typed);
+    return fullName && sex && dateOfBirth ? { id, fullName, sex, dateOfBirth } : [];
+  });
+}
+
 /** An answer stands until the person or the phone's households change. */
 function checkOf(
   device: Device,
   kebeleId: string,
   member: CheckedMember,
 ): DeviceQuery<Duplicate[]> {
-  const { id, sex, dateOfBirth } = member;
-  const fullName = tidyName(member.fullName);
-  const people = fullName && sex && dateOfBirth ? [{ id, fullName, sex, dateOfBirth }] : [];
+  const people = comparablePeople([member]);
   const check = deviceQuery(device, 'duplicates', findPossibleDuplicates, [kebeleId, people]);
   return { ...check, staleTime: Infinity, select: fewest };
 }

@@ -1,10 +1,6 @@
-import {
-  currentMembership,
-  membershipStatus,
-  type FlaggedMember,
-  type MembershipStatus,
-} from '@cbhi/domain';
-import { useDeviceQuery, useWorkspace } from '@/hooks/useDevice';
+import type { FlaggedMember, MembershipStatus } from '@cbhi/domain';
+import { useStanding } from '@/hooks/household/useStanding';
+import { useDeviceQuery } from '@/hooks/useDevice';
 import { viewHousehold } from '@/services/queries/household';
 
 export interface FlaggedRecord extends FlaggedMember {
@@ -13,8 +9,7 @@ export interface FlaggedRecord extends FlaggedMember {
 }
 
 export function useFlaggedRecord(member: FlaggedMember): FlaggedRecord {
-  const { today } = useWorkspace();
   const view = useDeviceQuery('household', viewHousehold, [member.householdId]).data;
-  const membership = view ? currentMembership(view.household, today) : undefined;
-  return { ...member, status: membership && membershipStatus(membership, today) };
+  const { status } = useStanding(view?.household);
+  return { ...member, status };
 }

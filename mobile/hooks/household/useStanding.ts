@@ -10,11 +10,14 @@ import { useWorkspace } from '@/hooks/useDevice';
 import { useFormat } from '@/hooks/useFormat';
 
 /** The status of the household's current membership, and its expiry in words. */
-export function useStanding(household: Household): { status?: MembershipStatus; expiry?: string } {
+export function useStanding(household: Household | undefined): {
+  status?: MembershipStatus;
+  expiry?: string;
+} {
   const { t } = useTranslation();
   const format = useFormat();
   const { today } = useWorkspace();
-  const membership = currentMembership(household, today);
+  const membership = household && currentMembership(household, today);
   const status = membership && membershipStatus(membership, today);
   const end = membership?.coverageEnd;
   // A list's rows are reused at each keystroke, mostly for families with the same dates.

@@ -45,14 +45,11 @@ export function enrollHousehold(
     const earlier = scene.corrected?.action;
     if (!earlier && scene.known) return null;
     if (earlier?.kind === 'enroll') {
-      const withoutPhoto = earlier.payload.members
-        .map(({ id }) => id)
-        .filter((id) => !findById(members, id)?.photoUri);
+      const earlierIds = earlier.payload.members.map(({ id }) => id);
+      const dropped = earlierIds.filter((id) => !findById(members, id));
+      const withoutPhoto = earlierIds.filter((id) => !findById(members, id)?.photoUri);
       await forgetPhotos(scene.sql, withoutPhoto);
-      await forgetUnsentEdits(
-        scene.sql,
-        withoutPhoto.filter((id) => !findById(members, id)),
-      );
+      await forgetUnsentEdits(scene.sql, dropped);
     }
     const period = scene.period();
     const membershipId =
