@@ -44,7 +44,45 @@ const NOT_ON_A_PHONE = {
   regex: `^(node:|@cbhi/server|(\\.\\./)+server/|(${builtinModules.join('|')})$)`,
   message: 'The app runs on a phone, and reaches the server over HTTP.',
 };
-const NO_SCREENS = folders(['app', 'components', 'hooks'], 'Data flows from screens to services.');
+
+/** Lowest first. A folder may import those before it, and none after it. */
+const APP_LAYERS = [
+  'constants',
+  'platform',
+  'services',
+  'forms',
+  'stores',
+  'i18n',
+  'session',
+  'hooks',
+  'components',
+  'app',
+];
+const SERVER_LAYERS = [
+  'db',
+  'reference',
+  'users',
+  'households',
+  'duplicates',
+  'cash',
+  'sync',
+  'oversight',
+  'reports',
+  'importing',
+  'exporting',
+  'demo',
+  'backup',
+  'http',
+  'auth',
+  'fhir',
+  'routes',
+  'cli',
+];
+
+function notAbove(layers, layer) {
+  const above = layers.slice(layers.indexOf(layer) + 1);
+  return above.length > 0 ? [folders(above, `Imports run one way: ${layers.join(' < ')}.`)] : [];
+}
 
 function restrict(files, rules, ignores = []) {
   const entries = Object.entries(rules).map(([kind, list]) => [
@@ -59,6 +97,20 @@ const appImports = (...patterns) => imports(NOT_ON_A_PHONE, ...patterns);
 const NO_DIRECT_IO = {
   regex: '^(axios|expo-sqlite|expo-secure-store)$',
   message: 'Screens reach storage and the server through hooks and services.',
+};
+const DRAWS_NOTHING = {
+  regex: '^(react|react-native|expo-router)$',
+  message: 'This layer draws nothing, so that it also runs under Node.',
+};
+const ALSO_BANNED = {
+  app: [NO_DIRECT_IO],
+  components: [NO_DIRECT_IO],
+  services: [DRAWS_NOTHING],
+  session: [DRAWS_NOTHING],
+};
+const NOT_THE_APP = {
+  regex: '^(@/|@cbhi/mobile|(\\.\\./)+mobile/)',
+  message: 'What the server shares with the app belongs in domain/.',
 };
 
 export default defineConfig(
@@ -107,12 +159,12 @@ export default defineConfig(
       ),
     ),
   }),
-  restrict(['server/**'], {
-    imports: imports({
-      regex: '^(@/|@cbhi/mobile|(\\.\\./)+mobile/)',
-      message: 'What the server shares with the app belongs in domain/.',
+  restrict(['server/**'], { imports: imports(NOT_THE_APP) }),
+  SERVER_LAYERS.map((layer) =>
+    restrict([`server/src/${layer}/**`], {
+      imports: imports(NOT_THE_APP, ...notAbove(SERVER_LAYERS, layer)),
     }),
-  }),
+  ),
 
   restrict(
     ['mobile/*/**'],
@@ -124,27 +176,10 @@ export default defineConfig(
     ['mobile/plugins/**'],
   ),
   restrict(['mobile/constants/theme.ts'], { syntax: [...NOT_IN_HERMES, PLATFORM_CHECK] }),
-  restrict(['mobile/platform/**'], {
-    syntax: [...NOT_IN_HERMES, COLOUR],
-    imports: appImports(
-      folders(['app', 'services'], 'Services use the platform, never the reverse.'),
-    ),
-  }),
-  restrict(['mobile/app/**'], { imports: appImports(NO_DIRECT_IO) }),
-  restrict(['mobile/components/**'], {
-    imports: appImports(
-      NO_DIRECT_IO,
-      folders(['app'], 'Routes use components, never the reverse.'),
-    ),
-  }),
-  restrict(['mobile/hooks/**'], {
-    imports: appImports(folders(['app'], 'Routes use hooks, never the reverse.')),
-  }),
-  restrict(['mobile/{constants,i18n,stores}/**'], { imports: appImports(NO_SCREENS) }),
-  restrict(['mobile/services/**'], {
-    imports: appImports(NO_SCREENS, {
-      regex: '^(react|react-native|expo-router)$',
-      message: 'Services draw nothing, so that they also run under Node.',
+  restrict(['mobile/platform/**'], { syntax: [...NOT_IN_HERMES, COLOUR] }),
+  APP_LAYERS.map((layer) =>
+    restrict([`mobile/${layer}/**`], {
+      imports: appImports(...notAbove(APP_LAYERS, layer), ...(ALSO_BANNED[layer] ?? [])),
     }),
-  }),
+  ),
 );

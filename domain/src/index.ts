@@ -16,7 +16,7 @@ export * from './period';
 export * from './problems';
 export * from './sync/admission';
 export * from './sync/clock';
-export * from './sync/ledger';
+export * from './sync/household-set';
 export * from './sync/results';
 export * from './values/calendar';
 export * from './values/dates';

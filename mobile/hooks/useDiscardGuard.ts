@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '@/components/ui';
+import { confirm } from '@/stores/dialog';
 
 /** Asks before a form's unsaved changes are left behind. */
 export function useDiscardGuard(unsaved: boolean): void {

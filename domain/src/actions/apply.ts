@@ -1,4 +1,4 @@
-import type { Household, Revision } from '../household/model';
+import type { Household, HouseholdUpdate } from '../household/model';
 import { accept, refuse, type Outcome } from '../problems';
 import { addisDay, toInstant, type Instant } from '../values/dates';
 import type { HouseholdAction } from '../wire/items';
@@ -22,7 +22,7 @@ function run(
   household: Household | undefined,
   action: HouseholdAction,
   context: ActionContext,
-): Outcome<Revision> {
+): Outcome<HouseholdUpdate> {
   if (action.kind === 'enroll') return enroll(action, context);
   if (!household || household.mergedInto) return refuse('not_found');
   switch (action.kind) {
@@ -49,7 +49,7 @@ export function applyAction(
   household: Household | undefined,
   action: HouseholdAction,
   context: ActionContext,
-): Outcome<Revision> {
+): Outcome<HouseholdUpdate> {
   const ids = [...(household ? recordIdsOf(household) : []), ...createdIdsOf(action)];
   if (new Set(ids).size < ids.length) return refuse('id_in_use');
   const outcome = run(household, action, context);

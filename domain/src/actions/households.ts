@@ -1,4 +1,4 @@
-import type { Household, HouseholdDetails, Member, Revision } from '../household/model';
+import type { Household, HouseholdDetails, Member, HouseholdUpdate } from '../household/model';
 import { textProblem, villageProblem } from '../household/validation';
 import { accept, refuse, type Outcome } from '../problems';
 import type { Action } from '../wire/items';
@@ -20,7 +20,7 @@ function readDetails(typed: Partial<HouseholdDetails>): Outcome<HouseholdDetails
 export function enroll(
   { recordId, payload }: Action<'enroll'>,
   context: ActionContext,
-): Outcome<Revision> {
+): Outcome<HouseholdUpdate> {
   const details = readDetails(payload);
   if (!details.ok) return details;
   const members: Member[] = [];
@@ -49,7 +49,7 @@ export function enroll(
 export function updateHousehold(
   household: Household,
   { payload }: Action<'updateHousehold'>,
-): Outcome<Revision> {
+): Outcome<HouseholdUpdate> {
   const details = readDetails({ ...household, ...editedValues<HouseholdDetails>(payload.changes) });
   if (!details.ok) return details;
   const after = { ...household, ...details.value };

@@ -1,6 +1,6 @@
 import { billAddedMember, unbillMistakenMember } from '../household/billing';
 import { activeMembers, findById, isActive, replaceById } from '../household/members';
-import type { Household, Member, MemberDetails, Revision } from '../household/model';
+import type { Household, Member, MemberDetails, HouseholdUpdate } from '../household/model';
 import { memberProblems, rosterProblem } from '../household/validation';
 import { LIMITS } from '../limits';
 import { tidyName } from '../names';
@@ -45,7 +45,7 @@ export function addMember(
   household: Household,
   { recordId, payload }: Action<'addMember'>,
   context: ActionContext,
-): Outcome<Revision> {
+): Outcome<HouseholdUpdate> {
   const member = createMember({ ...payload, id: recordId }, context.day);
   if (!member.ok) return member;
   const joined = { ...household, members: [...household.members, member.value] };
@@ -63,7 +63,7 @@ export function updateMember(
   household: Household,
   { recordId, payload }: Action<'updateMember'>,
   context: ActionContext,
-): Outcome<Revision> {
+): Outcome<HouseholdUpdate> {
   const before = findById(household.members, recordId);
   if (!before) return refuse('not_found');
   const edits = editedValues<MemberDetails>(payload.changes);
@@ -89,7 +89,7 @@ export function deactivate(
   removal: Pick<Member, 'removedReason' | 'mergedInto'>,
   successor: Member | undefined,
   day: IsoDate,
-): Revision {
+): HouseholdUpdate {
   const removed = { ...member, ...removal };
   let members = replaceById(household.members, removed);
   const changes = changesBetween('member', member, removed, ['removedReason', 'mergedInto']);
@@ -107,7 +107,7 @@ export function removeMember(
   household: Household,
   { recordId, payload }: Action<'removeMember'>,
   context: ActionContext,
-): Outcome<Revision> {
+): Outcome<HouseholdUpdate> {
   const member = findById(household.members, recordId);
   if (!member) return refuse('not_found');
   // Another phone got there first, and the officer's aim is met.

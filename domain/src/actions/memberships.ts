@@ -1,6 +1,6 @@
 import { activeMembers, findById, replaceById } from '../household/members';
 import { liveMembership } from '../household/membership';
-import type { Household, Membership, Revision } from '../household/model';
+import type { Household, Membership, HouseholdUpdate } from '../household/model';
 import { quotePremium } from '../household/premium';
 import { membershipProblems, receiptProblem, rosterProblem } from '../household/validation';
 import { LIMITS } from '../limits';
@@ -88,7 +88,7 @@ export function addMembership(
 }
 
 /** For actions that only add records, and so log no change. */
-export function unlogged(outcome: Outcome<Household>): Outcome<Revision> {
+export function unlogged(outcome: Outcome<Household>): Outcome<HouseholdUpdate> {
   return outcome.ok ? accept({ household: outcome.value, changes: [] }) : outcome;
 }
 
@@ -96,7 +96,7 @@ export function renew(
   household: Household,
   { recordId, payload }: Action<'renew'>,
   context: ActionContext,
-): Outcome<Revision> {
+): Outcome<HouseholdUpdate> {
   if (household.memberships.length === 0) return refuse('no_earlier_membership');
   return unlogged(addMembership(household, { ...payload, id: recordId }, context));
 }
@@ -105,7 +105,7 @@ export function pay(
   household: Household,
   { recordId, payload }: Action<'pay'>,
   context: ActionContext,
-): Outcome<Revision> {
+): Outcome<HouseholdUpdate> {
   if (tidyText(payload.receiptNumber) === null) return refuse('receipt_required');
   return unlogged(
     addPayment(household, payload.membershipId, { ...payload, id: recordId }, context),

@@ -1,6 +1,6 @@
 import { findById, replaceById } from '../household/members';
 import { isLive } from '../household/membership';
-import type { Household, Revision } from '../household/model';
+import type { Household, HouseholdUpdate } from '../household/model';
 import { accept, refuse, type Outcome } from '../problems';
 import { touch } from './apply';
 import { changesBetween } from './changes';
@@ -12,7 +12,7 @@ export function cancelMembership(
   membershipId: string,
   reason: string,
   context: ActionContext,
-): Outcome<Revision> {
+): Outcome<HouseholdUpdate> {
   const before = findById(household.memberships, membershipId);
   if (!before) return refuse('not_found');
   if (!isLive(before)) return refuse('already_decided');
@@ -32,7 +32,7 @@ export function voidPayment(
   paymentId: string,
   reason: string,
   context: ActionContext,
-): Outcome<Revision> {
+): Outcome<HouseholdUpdate> {
   const membership = household.memberships.find((one) => findById(one.payments, paymentId));
   const before = membership && findById(membership.payments, paymentId);
   if (!membership || !before) return refuse('not_found');

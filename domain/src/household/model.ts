@@ -105,7 +105,7 @@ export interface Change {
 }
 
 /** A household after an action, with the change records that the action made. */
-export interface Revision {
+export interface HouseholdUpdate {
   household: Household;
   changes: Change[];
 }

@@ -1,7 +1,7 @@
 import type { Household } from '../household/model';
 import type { Problem } from '../problems';
 import type { Circumstances } from '../sync/admission';
-import { Ledger } from '../sync/ledger';
+import { HouseholdSet } from '../sync/household-set';
 import { isProvisional } from '../sync/results';
 import { permanentNumber } from '../values/references';
 import type { ItemResult, KebelePage } from '../wire/api';
@@ -16,7 +16,7 @@ function failed(id: string, error: Problem): ItemResult {
 
 /** The fake's households, receipts and stored results. */
 export class FakeRegister {
-  private readonly ledger = new Ledger();
+  private readonly householdSet = new HouseholdSet();
   private readonly stored = new Map<string, { household: Household; sequence: number }>();
   private readonly results = new Map<string, ItemResult>();
   private sequence = 0;
@@ -28,7 +28,7 @@ export class FakeRegister {
   }
 
   ownerOf(recordId: string): Household | undefined {
-    return this.ledger.ownerOf(recordId);
+    return this.householdSet.ownerOf(recordId);
   }
 
   /** Judges an item once, and from then on replays the result. `refusal` overrules the rules. */
@@ -64,12 +64,12 @@ export class FakeRegister {
     if (action.kind === 'discard') return { id, state: 'synced' };
     if (after && this.results.get(`${facts.userId} ${after}`)?.state !== 'synced')
       return failed(id, 'blocked');
-    const outcome = this.ledger.submit(action, facts);
+    const outcome = this.householdSet.submit(action, facts);
     if (!outcome.ok) return failed(id, outcome.problem);
     let { household } = outcome.value;
     if (action.kind === 'enroll') {
       household = { ...household, householdNumber: permanentNumber(this.nextSerial++) };
-      this.ledger.put(household);
+      this.householdSet.put(household);
     }
     this.stored.set(household.id, { household, sequence: ++this.sequence });
     return { id, state: 'synced', householdNumber: household.householdNumber };

@@ -6,7 +6,7 @@ import { SignInNotices } from '@/components/session/SignInNotices';
 import { AppVersion } from '@/components/settings/AppVersion';
 import { Button, Card, IconButton, LanguagePicker } from '@/components/ui';
 import { useOnline } from '@/hooks/useOnline';
-import { finishInterruptedSignIn, signIn } from '@/services/session';
+import { finishInterruptedSignIn, signIn } from '@/session';
 
 export default function SignInScreen(): ReactElement {
   const { t } = useTranslation();

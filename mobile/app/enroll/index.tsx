@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useId, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { openDraft, type OpenedDraft } from '@/components/enroll/draftStore';
+import { openDraft, type OpenedDraft } from '@/stores/enrollmentDraft';
 import { EnrolledPage } from '@/components/enroll/EnrolledPage';
 import { WizardPage } from '@/components/enroll/WizardPage';
 import { Page, TopRow } from '@/components/layout';

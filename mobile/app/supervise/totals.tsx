@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/supervise/Loaded';
 import { PeriodTotals } from '@/components/supervise/PeriodTotals';
 import { SupervisePage } from '@/components/supervise/SupervisePage';
-import { useDateRange } from '@/components/supervise/useDateRange';
+import { useDateRange } from '@/hooks/supervise/useDateRange';
 import { NothingHere, ListRow, OptionSheet } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useSupervisorQuery } from '@/hooks/useSupervisor';

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFamilyDuplicates } from '@/components/member';
-import { useCashWording } from '@/components/membership';
+import { useFamilyDuplicates } from '@/hooks/member/useDuplicates';
+import { useCashWording } from '@/hooks/membership/useCashWording';
 import { Button, Notice } from '@/components/ui';
 import { usePastDoubleTap } from '@/hooks/usePastDoubleTap';
 import { useProblemText } from '@/hooks/useProblemText';
 import { haptics } from '@/platform/haptics';
 import { requestSync } from '@/stores/sync';
-import { enrollmentOf, membersOf } from './draft';
-import type { Wizard } from './useWizard';
+import { enrollmentOf, membersOf } from '@/forms/enrollmentDraft';
+import type { Wizard } from '@/hooks/enroll/useWizard';
 
 // A quicker save is over before a spinner could be seen, and drawing one would only delay it.
 const SPINNER_AFTER_MS = 150;

@@ -7,7 +7,7 @@ import { useDeviceQuery } from '@/hooks/useDevice';
 import { useFormat } from '@/hooks/useFormat';
 import { actionOf, type QueueEntry } from '@/services/database/queue';
 import { viewHousehold } from '@/services/queries/household';
-import type { Draft } from './draft';
+import type { Draft } from '@/forms/enrollmentDraft';
 
 interface CorrectionNoticesProps {
   entry: QueueEntry;

@@ -3,20 +3,15 @@ import { Fragment, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout';
-import {
-  DuplicateWarning,
-  emptyMemberForm,
-  isBlankMember,
-  MemberFields,
-  type MemberFieldsHandle,
-  type MemberForm,
-} from '@/components/member';
-import { Button, Card, confirm, FieldNote, IconButton, Subheading, Text } from '@/components/ui';
+import { DuplicateWarning, MemberFields, type MemberFieldsHandle } from '@/components/member';
+import { emptyMemberForm, isBlankMember, type MemberForm } from '@/forms/memberForm';
+import { Button, Card, FieldNote, IconButton, Subheading, Text } from '@/components/ui';
+import { confirm } from '@/stores/dialog';
 import { useDevice } from '@/hooks/useDevice';
 import { useProblemText } from '@/hooks/useProblemText';
-import { childSurname, filledDependents, type DraftMember } from './draft';
+import { childSurname, filledDependents, type DraftMember } from '@/forms/enrollmentDraft';
 import { MemberSummary } from './MemberSummary';
-import type { Wizard } from './useWizard';
+import type { Wizard } from '@/hooks/enroll/useWizard';
 
 const STARTERS = ['spouse', 'son', 'daughter', 'other'] as const;
 type Starter = (typeof STARTERS)[number];

@@ -7,9 +7,9 @@ import { Pill, TextField } from '@/components/ui';
 import { useDeviceQuery } from '@/hooks/useDevice';
 import { useProblemText } from '@/hooks/useProblemText';
 import { listVillages } from '@/services/queries/search';
-import { homeProblems } from './draft';
+import { homeProblems } from '@/forms/enrollmentDraft';
 import { LocationField } from './LocationField';
-import type { Wizard } from './useWizard';
+import type { Wizard } from '@/hooks/enroll/useWizard';
 
 const MOST_SUGGESTED = 4;
 

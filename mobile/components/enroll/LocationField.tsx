@@ -4,7 +4,7 @@ import { Column } from '@/components/layout';
 import { Button, FieldNote, IconButton, ListRow } from '@/components/ui';
 import { positionText } from '@/i18n/format';
 import { captureLocation } from '@/platform/location';
-import type { Draft } from './draft';
+import type { Draft } from '@/forms/enrollmentDraft';
 
 interface LocationFieldProps {
   position: Draft['position'];

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MemberPhoto, type MemberForm } from '@/components/member';
+import { MemberPhoto } from '@/components/member';
+import { type MemberForm } from '@/forms/memberForm';
 import { ListRow } from '@/components/ui';
 import { useAgeText } from '@/hooks/useAgeText';
 

@@ -1,10 +1,10 @@
 import { findDuplicates } from '@cbhi/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { comparablePeople } from '@/components/member';
+import { comparablePeople } from '@/hooks/member/useDuplicates';
 import { Notice } from '@/components/ui';
-import { membersOf } from './draft';
-import type { Wizard } from './useWizard';
+import { membersOf } from '@/forms/enrollmentDraft';
+import type { Wizard } from '@/hooks/enroll/useWizard';
 
 /** The kebele's check knows only saved people. This never blocks: twins can have near names. */
 export function RepeatedMembers({ wizard }: { wizard: Wizard }): ReactElement[] {

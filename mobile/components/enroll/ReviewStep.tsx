@@ -1,16 +1,17 @@
 import type { Period } from '@cbhi/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DuplicateNotices, useFamilyDuplicates } from '@/components/member';
+import { DuplicateNotices } from '@/components/member';
+import { useFamilyDuplicates } from '@/hooks/member/useDuplicates';
 import { Balance } from '@/components/membership';
 import { Card, IconButton, Notice, Subheading, Text, ValueRow } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useProblemText } from '@/hooks/useProblemText';
 import { positionText } from '@/i18n/format';
-import { membersOf, type Step } from './draft';
+import { membersOf, type Step } from '@/forms/enrollmentDraft';
 import { MemberSummary } from './MemberSummary';
 import { RepeatedMembers } from './RepeatedMembers';
-import type { Wizard } from './useWizard';
+import type { Wizard } from '@/hooks/enroll/useWizard';
 
 function Section({
   step,

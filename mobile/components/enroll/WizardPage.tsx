@@ -2,8 +2,10 @@ import { findById } from '@cbhi/domain';
 import { useRef, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Hero, Page, TopRow, useRevealProblem } from '@/components/layout';
-import { useFamilyDuplicates, type MemberFieldsHandle } from '@/components/member';
+import { Hero, Page, TopRow } from '@/components/layout';
+import { useRevealProblem } from '@/hooks/useField';
+import { useFamilyDuplicates } from '@/hooks/member/useDuplicates';
+import { type MemberFieldsHandle } from '@/components/member';
 import { CashFields, PremiumCard, TypeFields } from '@/components/membership';
 import { Button, NothingHere, IconButton, Notice } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
@@ -11,11 +13,11 @@ import { usePastDoubleTap } from '@/hooks/usePastDoubleTap';
 import { ConfirmButton } from './ConfirmButton';
 import { CorrectionNotices } from './CorrectionNotices';
 import { DependentsStep } from './DependentsStep';
-import { isBlankDraft, membersOf, stepsOf } from './draft';
-import type { OpenedDraft } from './draftStore';
+import { isBlankDraft, membersOf, stepsOf } from '@/forms/enrollmentDraft';
+import type { OpenedDraft } from '@/stores/enrollmentDraft';
 import { HeadStep } from './HeadStep';
 import { ReviewStep } from './ReviewStep';
-import { useWizard, type Wizard } from './useWizard';
+import { useWizard, type Wizard } from '@/hooks/enroll/useWizard';
 
 /** Checks each person as they are typed and holds the answers for the review, without redrawing the form. */
 function EarlyDuplicateChecks({ opened }: { opened: OpenedDraft }): null {

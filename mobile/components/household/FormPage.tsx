@@ -2,13 +2,14 @@ import { headOf, type Household } from '@cbhi/domain';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Hero, Page, TopRow, useRevealProblem } from '@/components/layout';
+import { Hero, Page, TopRow } from '@/components/layout';
+import { useRevealProblem } from '@/hooks/useField';
 import { EntryProblem } from '@/components/sync/EntryProblem';
 import { Button, Notice } from '@/components/ui';
 import type { ButtonProps } from '@/components/ui/Button';
 import { usePastDoubleTap } from '@/hooks/usePastDoubleTap';
 import { useProblemText } from '@/hooks/useProblemText';
-import type { Subject } from './HouseholdLoader';
+import type { Subject } from '@/services/queries/subject';
 
 interface FormPageProps {
   title: string;

@@ -1,4 +1,3 @@
-import type { Action, Household } from '@cbhi/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useIsMutating } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
@@ -8,26 +7,7 @@ import { Page, TopRow } from '@/components/layout';
 import { NothingHere, ErrorState, LoadingState } from '@/components/ui';
 import { useDeviceQuery } from '@/hooks/useDevice';
 import { useProblemText } from '@/hooks/useProblemText';
-import type { Photo } from '@/services/database/photos';
-import type { QueueEntry } from '@/services/database/queue';
-import type { Device } from '@/services/device';
-import { viewHousehold } from '@/services/queries/household';
-import { viewEntry } from '@/services/queries/queue';
-
-/** What a form works on. In a correction, the household is as it was before the corrected action. */
-export interface Subject {
-  household: Household;
-  photos: Photo[];
-  corrected?: { entry: QueueEntry; action: Action };
-}
-
-async function readSubject(device: Device, id: string, corrects?: string): Promise<Subject | null> {
-  if (!corrects) return viewHousehold(device, id);
-  const view = await viewEntry(device, corrects);
-  if (!view?.before) return null;
-  const { before, photos, entry, action } = view;
-  return { household: before, photos, corrected: { entry, action } };
-}
+import { readSubject, type Subject } from '@/services/queries/subject';
 
 interface NoHouseholdProps {
   query?: { isPending: boolean; error: Error | null; refetch: () => unknown };

@@ -1,7 +1,8 @@
 import { findById, type Member } from '@cbhi/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
-import { HouseholdLoader, NoHousehold, type Subject } from './HouseholdLoader';
+import { HouseholdLoader, NoHousehold } from './HouseholdLoader';
+import { type Subject } from '@/services/queries/subject';
 
 /** Draws a form for the member that `?memberId=`, or the corrected record, names. */
 export function MemberLoader({

@@ -1,15 +1,9 @@
 import { activeMembers, isLive, membershipHistory, quotePremium, type Period } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  CashFields,
-  EMPTY_TYPE,
-  membershipOf,
-  PremiumCard,
-  TypeFields,
-  useCashWording,
-  type TypeForm,
-} from '@/components/membership';
+import { CashFields, PremiumCard, TypeFields } from '@/components/membership';
+import { EMPTY_TYPE, membershipOf, type TypeForm } from '@/forms/membershipForm';
+import { useCashWording } from '@/hooks/membership/useCashWording';
 import { Card, Notice, Text } from '@/components/ui';
 import { useCashForm } from '@/hooks/household/useCashForm';
 import { useSubmit } from '@/hooks/household/useSubmit';
@@ -17,7 +11,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { membershipInputOf } from '@/services/capture/inputs';
 import { renewMembership } from '@/services/capture/renewMembership';
 import { FormPage } from './FormPage';
-import type { Subject } from './HouseholdLoader';
+import type { Subject } from '@/services/queries/subject';
 import { MemberList } from './MemberList';
 
 export function RenewalForm({

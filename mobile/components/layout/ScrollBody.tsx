@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { space } from '@/constants/theme';
-import { FieldsContext, type Field, type Fields } from './useField';
+import { FieldsContext, type Field, type Fields } from '@/hooks/useField';
 
 interface ScrollBodyProps {
   style: StyleProp<ViewStyle>;

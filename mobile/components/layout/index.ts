@@ -2,4 +2,3 @@ export { Hero } from './Hero';
 export { Page } from './Page';
 export { Column, Row } from './Stacks';
 export { TopRow } from './TopRow';
-export { useRevealProblem } from './useField';

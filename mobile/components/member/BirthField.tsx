@@ -5,7 +5,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { Column } from '@/components/layout';
 import { Button, ChoiceChips, DateField, TextField, type DateFieldHandle } from '@/components/ui';
 import { useAgeText } from '@/hooks/useAgeText';
-import { estimatedBirth, type MemberForm } from './memberForm';
+import { estimatedBirth, type MemberForm } from '@/forms/memberForm';
 
 const AGE_UNITS = ['years', 'months'] as const;
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Text } from '@/components/ui';
 import { useAgeText } from '@/hooks/useAgeText';
-import { useDuplicates, type CheckedMember, type Duplicate } from './useDuplicates';
+import { useDuplicates, type CheckedMember, type Duplicate } from '@/hooks/member/useDuplicates';
 
 /** It never blocks: namesakes are common. */
 function DuplicateNotice({ person, match, household }: Duplicate): ReactElement {

@@ -2,11 +2,12 @@ import { RELATIONSHIPS, SEXES, tidyName, type IsoDate } from '@cbhi/domain';
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
-import { Column, Row, useRevealProblem } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
+import { useRevealProblem } from '@/hooks/useField';
 import { ChoiceChips, Pill, TextField, type DateFieldHandle } from '@/components/ui';
 import { useProblemText } from '@/hooks/useProblemText';
 import { BirthField } from './BirthField';
-import { memberFormProblems, shownMemberProblems, type MemberForm } from './memberForm';
+import { memberFormProblems, shownMemberProblems, type MemberForm } from '@/forms/memberForm';
 import { PhotoField } from './PhotoField';
 
 const DEPENDENT_RELATIONSHIPS = RELATIONSHIPS.filter((one) => one !== 'head');

@@ -1,5 +1,3 @@
 export { DuplicateNotices, DuplicateWarning } from './DuplicateWarning';
 export { MemberFields, type MemberFieldsHandle } from './MemberFields';
-export * from './memberForm';
 export { MemberPhoto } from './MemberPhoto';
-export { comparablePeople, useFamilyDuplicates } from './useDuplicates';

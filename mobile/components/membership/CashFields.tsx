@@ -6,8 +6,8 @@ import { Column } from '@/components/layout';
 import { TextField } from '@/components/ui';
 import { useProblemText } from '@/hooks/useProblemText';
 import { Balance } from './Balance';
-import { amountText, type CashForm } from './membershipForm';
-import type { CashCheck } from './useCashCheck';
+import { amountText, type CashForm } from '@/forms/membershipForm';
+import type { CashCheck } from '@/hooks/membership/useCashCheck';
 
 interface CashFieldsProps {
   form: CashForm;

@@ -7,7 +7,7 @@ import { ChoiceChips, Notice, TextField } from '@/components/ui';
 import { useDeviceQuery } from '@/hooks/useDevice';
 import { useProblemText } from '@/hooks/useProblemText';
 import { findHolders } from '@/services/queries/checks';
-import type { TypeForm } from './membershipForm';
+import type { TypeForm } from '@/forms/membershipForm';
 
 const ICONS = { paying: 'cash-outline', indigent: 'document-text-outline' } as const;
 

@@ -1,6 +1,6 @@
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { resumeSession } from '@/services/session';
+import { resumeSession } from '@/session';
 import { dismissQuestions } from '@/stores/dialog';
 import { useSession } from '@/stores/session';
 

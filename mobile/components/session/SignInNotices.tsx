@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm, Notice } from '@/components/ui';
+import { confirm } from '@/stores/dialog';
+import { Notice } from '@/components/ui';
 import { useProblemText } from '@/hooks/useProblemText';
-import { resumeSession, startOver } from '@/services/session';
+import { resumeSession, startOver } from '@/session';
 import { useSession, type SignInNotice } from '@/stores/session';
 
 function LostKey({ storeId }: { storeId: string }): ReactElement {

@@ -1,12 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm, toast } from '@/components/ui';
+import { Button } from '@/components/ui';
+import { confirm } from '@/stores/dialog';
+import { toast } from '@/stores/toast';
 import { useDevice } from '@/hooks/useDevice';
-import { ENROLLMENT_DRAFT } from '@/hooks/useWaitingDraft';
+import { ENROLLMENT_DRAFT } from '@/forms/enrollmentDraft';
 import { loadDraft } from '@/services/database/drafts';
 import { countQueue, listQueue } from '@/services/queries/queue';
-import { signOut } from '@/services/session';
+import { signOut } from '@/session';
 
 const MOST_NAMED = 10;
 

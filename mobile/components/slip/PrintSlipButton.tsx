@@ -1,7 +1,8 @@
 import { findById, type Household } from '@cbhi/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, toast } from '@/components/ui';
+import { Button } from '@/components/ui';
+import { toast } from '@/stores/toast';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useFormat } from '@/hooks/useFormat';
 import { printHtml } from '@/platform/print';

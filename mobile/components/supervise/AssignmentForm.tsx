@@ -2,14 +2,15 @@ import type { Officer } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Icon, Subheading, Text, toast, Touchable } from '@/components/ui';
+import { Button, Card, Icon, Subheading, Text, Touchable } from '@/components/ui';
+import { toast } from '@/stores/toast';
 import { space } from '@/constants/theme';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useSupervisorChange } from '@/hooks/useSupervisor';
 import { ConfirmButton } from './ConfirmButton';
 import { SaveFailure } from './SaveFailure';
 import { SupervisePage } from './SupervisePage';
-import { useLeaveWhenSaved } from './useLeaveWhenSaved';
+import { useLeaveWhenSaved } from '@/hooks/supervise/useLeaveWhenSaved';
 
 export function AssignmentForm({ officer }: { officer: Officer }): ReactElement {
   const { t } = useTranslation();

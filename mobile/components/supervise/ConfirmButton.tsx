@@ -1,6 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm, toast } from '@/components/ui';
+import { Button } from '@/components/ui';
+import { confirm } from '@/stores/dialog';
+import { toast } from '@/stores/toast';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useSupervisorChange } from '@/hooks/useSupervisor';
 import type { SupervisorApi } from '@/services/api/supervisor';

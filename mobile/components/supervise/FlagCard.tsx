@@ -11,7 +11,7 @@ import { Card, ChoiceChips, Divider, StatusChip } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { ConfirmButton } from './ConfirmButton';
 import { FlagComparison } from './FlagComparison';
-import { useFlaggedRecord, type FlaggedRecord } from './useFlaggedRecord';
+import { useFlaggedRecord, type FlaggedRecord } from '@/hooks/supervise/useFlaggedRecord';
 
 /** The earlier record, unless that would end the person's cover. Joined households keep theirs. */
 function proposedRecord(earlier: FlaggedRecord, later: FlaggedRecord): FlaggedRecord {

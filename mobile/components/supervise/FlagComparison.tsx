@@ -8,7 +8,7 @@ import { Divider, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgeText } from '@/hooks/useAgeText';
 import { useFormat } from '@/hooks/useFormat';
-import type { FlaggedRecord } from './useFlaggedRecord';
+import type { FlaggedRecord } from '@/hooks/supervise/useFlaggedRecord';
 
 const NOTHING = '–';
 

@@ -14,7 +14,7 @@ import { Card, Divider, StatusChip, Text, ValueRow } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useFormat } from '@/hooks/useFormat';
 import { ReasonButton } from './ReasonButton';
-import { useDateRange } from './useDateRange';
+import { useDateRange } from '@/hooks/supervise/useDateRange';
 
 function PaymentControls({ payment }: { payment: Payment }): ReactElement {
   const { t } = useTranslation();

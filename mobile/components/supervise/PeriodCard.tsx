@@ -7,7 +7,7 @@ import { Button, Card, StatusChip, Text, ValueRow } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useFormat } from '@/hooks/useFormat';
 import { ConfirmButton } from './ConfirmButton';
-import { useDateRange } from './useDateRange';
+import { useDateRange } from '@/hooks/supervise/useDateRange';
 
 const TONES = {
   open: 'success',

@@ -1,23 +1,15 @@
 import { firstProblem, type Period, type PeriodSettings, type PremiumTerms } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Card,
-  DateField,
-  FieldNote,
-  Notice,
-  Subheading,
-  TextField,
-  toast,
-} from '@/components/ui';
+import { Button, Card, DateField, FieldNote, Notice, Subheading, TextField } from '@/components/ui';
+import { toast } from '@/stores/toast';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useSupervisorChange } from '@/hooks/useSupervisor';
-import { draftOf, nextDraft, readDraft, type PeriodDateField } from './periodDraft';
+import { draftOf, nextDraft, readDraft, type PeriodDateField } from '@/forms/periodDraft';
 import { SaveFailure } from './SaveFailure';
 import { SupervisePage } from './SupervisePage';
-import { useLeaveWhenSaved } from './useLeaveWhenSaved';
+import { useLeaveWhenSaved } from '@/hooks/supervise/useLeaveWhenSaved';
 
 interface PeriodFormProps {
   period: Period | undefined;

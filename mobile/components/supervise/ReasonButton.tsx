@@ -1,7 +1,8 @@
 import { reasonProblem } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet, Text, TextField, toast } from '@/components/ui';
+import { Button, Sheet, Text, TextField } from '@/components/ui';
+import { toast } from '@/stores/toast';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useSupervisorChange } from '@/hooks/useSupervisor';
 import type { SupervisorApi } from '@/services/api/supervisor';

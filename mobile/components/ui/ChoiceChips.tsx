@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useField } from '@/components/layout/useField';
+import { useField } from '@/hooks/useField';
 import { radius, space } from '@/constants/theme';
 import { createStyles, useTheme } from '@/hooks/useTheme';
 import { haptics } from '@/platform/haptics';

@@ -1,11 +1,11 @@
 import { useId, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { useField } from '@/components/layout/useField';
+import { useField } from '@/hooks/useField';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/hooks/useTheme';
-import { CalendarButton } from '@/platform/CalendarButton';
+import { CalendarButton } from './CalendarButton';
 import {
   BOX_LENGTH,
   DATE_BOXES,
@@ -14,13 +14,13 @@ import {
   readBox,
   unfilledBox,
   type DateBox,
-} from './dateEntry';
+} from '@/forms/dateEntry';
 import { FieldNote } from './FieldNote';
 import { Icon } from './Icon';
 import { InputBox } from './InputBox';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useDateEntry, type DateChange } from './useDateEntry';
+import { useDateEntry, type DateChange } from '@/hooks/useDateEntry';
 
 export interface DateFieldHandle {
   focus: () => void;

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { confirm, DialogHost } from '@/components/ui';
+import { confirm } from '@/stores/dialog';
+import { DialogHost } from '@/components/ui';
 
 function ask() {
   let answer;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FieldsContext } from '@/components/layout/useField';
+import { FieldsContext } from '@/hooks/useField';
 import { radius, size, space } from '@/constants/theme';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { createStyles, SurfacePalette } from '@/hooks/useTheme';

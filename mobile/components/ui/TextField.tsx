@@ -1,6 +1,6 @@
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useField } from '@/components/layout/useField';
+import { useField } from '@/hooks/useField';
 import { space } from '@/constants/theme';
 import { FieldNote } from './FieldNote';
 import { InputBox, type InputBoxProps } from './InputBox';

@@ -1,5 +1,3 @@
-export { confirm } from '@/stores/dialog';
-export { toast } from '@/stores/toast';
 export { ActionTile } from './ActionTile';
 export { Button } from './Button';
 export { Card } from './Card';

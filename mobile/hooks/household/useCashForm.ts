@@ -1,11 +1,12 @@
 import { activeMembers, cashOf, type Santim } from '@cbhi/domain';
-import { useState, type ComponentProps } from 'react';
-import type { Subject } from '@/components/household/HouseholdLoader';
-import { cashFormOf, EMPTY_CASH, useCashCheck, type CashFields } from '@/components/membership';
+import { useState } from 'react';
+import type { Subject } from '@/services/queries/subject';
+import { cashFormOf, EMPTY_CASH, type CashForm } from '@/forms/membershipForm';
+import { useCashCheck, type CashCheck } from '@/hooks/membership/useCashCheck';
 import { cashInputOf } from '@/services/capture/inputs';
 
 interface CashFormState {
-  fields: ComponentProps<typeof CashFields>;
+  fields: { form: CashForm; check: CashCheck; onChange: (change: Partial<CashForm>) => void };
   dirty: boolean;
   /** From now on the typed receipt is this household's own, and no second use. */
   claimReceipt: () => void;

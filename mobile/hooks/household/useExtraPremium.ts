@@ -1,6 +1,6 @@
 import { accountOf, chargesForNewMember, findById, type Charge } from '@cbhi/domain';
 import { useState } from 'react';
-import type { Subject } from '@/components/household/HouseholdLoader';
+import type { Subject } from '@/services/queries/subject';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useCashForm } from './useCashForm';
 

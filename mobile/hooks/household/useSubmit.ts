@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams, type Href } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { toast } from '@/components/ui';
+import { toast } from '@/stores/toast';
 import { useSave } from '@/hooks/useDevice';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { haptics } from '@/platform/haptics';

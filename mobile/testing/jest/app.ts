@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { act, cleanupAsync, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
-import { closeSession } from '@/services/session';
+import { closeSession } from '@/session';
 import { useSession } from '@/stores/session';
 
 // The whole app, from its real routes, used as an officer would. Timers are Jest's.

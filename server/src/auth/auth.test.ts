@@ -9,7 +9,7 @@ import {
 } from '../testing';
 import { deactivateUser, resetPassword, TOKEN_LIFETIME_MS } from '../users';
 import { CODE_LIFETIME_MS } from './codes';
-import { GUESS_WINDOW_MS, GUESSES } from './guesses';
+import { GUESS_WINDOW_MS, GUESSES } from '../users/guesses';
 import { LABELS } from './labels';
 import { FONT_PATH } from './style';
 

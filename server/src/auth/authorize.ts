@@ -8,7 +8,7 @@ import type { Feature, Services } from '../http/feature';
 import { allowOnPage } from '../http/protection';
 import { findUser, usernameKey, verifyPassword } from '../users';
 import { issueCode } from './codes';
-import { admitGuess, forgetGuesses, GUESS_WINDOW_MS } from './guesses';
+import { admitGuess, forgetGuesses, GUESS_WINDOW_MS } from '../users/guesses';
 import type { Notice } from './labels';
 import { signInPage, type PageState } from './page';
 import { FONT_PATH, STYLE } from './style';

@@ -1,5 +1,5 @@
 import { LANGUAGES, MINUTE_MS, type Language } from '@cbhi/domain';
-import { GUESS_WINDOW_MS } from './guesses';
+import { GUESS_WINDOW_MS } from '../users/guesses';
 import { LABELS, type Labels, type Notice } from './labels';
 import { STYLE } from './style';
 

@@ -1,6 +1,6 @@
 import { setFlagsFromString } from 'node:v8';
 import type { Database } from '../db';
-import { buildApp, type AppOptions } from '../http/app';
+import { buildApp, type AppOptions } from '../app';
 import type { Settings } from '../settings';
 import { listen } from './listen';
 

@@ -10,7 +10,7 @@ export function readInstallation(db: Database): Promise<InstallationTable> {
  * UUIDs that follow from what a record is known by, and cannot be guessed without the database.
  * A record that a restore lost gets its id back when it is added again, and with it the phones' work.
  */
-export async function lastingIds(db: Database): Promise<(...knownBy: string[]) => string> {
+export async function repeatableIds(db: Database): Promise<(...knownBy: string[]) => string> {
   const { secret } = await readInstallation(db);
   return (...knownBy) =>
     createHmac('sha256', secret)

@@ -2,7 +2,7 @@ import {
   activeMembers,
   contextAt,
   findById,
-  Ledger,
+  HouseholdSet,
   mergeMembers,
   RefusedError,
   valueOrThrow,
@@ -18,8 +18,8 @@ import type { Caller } from '../users';
 
 const FLAGS_PER_PAGE = 100;
 
-function describe(ledger: Ledger, memberId: string): FlaggedMember {
-  const household = ledger.ownerOf(memberId) as Household;
+function describe(householdSet: HouseholdSet, memberId: string): FlaggedMember {
+  const household = householdSet.ownerOf(memberId) as Household;
   const member = findById(household.members, memberId) as Member;
   const { id: householdId, householdNumber, village } = household;
   const relatives = activeMembers(household).filter((other) => other !== member);
@@ -61,7 +61,7 @@ export function listOpenFlags(
       .limit(FLAGS_PER_PAGE + 1)
       .execute();
     const page = rows.slice(0, FLAGS_PER_PAGE);
-    const ledger = new Ledger(
+    const householdSet = new HouseholdSet(
       await loadOwners(
         trx,
         schemeId,
@@ -70,8 +70,8 @@ export function listOpenFlags(
     );
     const flags = page.map((row) => ({
       ...row,
-      member: describe(ledger, row.memberId),
-      matchMember: describe(ledger, row.matchMemberId),
+      member: describe(householdSet, row.memberId),
+      matchMember: describe(householdSet, row.matchMemberId),
     }));
     return { flags, more: rows.length > page.length };
   });
@@ -107,10 +107,10 @@ export function resolveFlag(
     if (!pair.includes(keepMemberId)) throw new RefusedError('invalid_request');
     const dropMemberId = keepMemberId === flag.memberId ? flag.matchMemberId : flag.memberId;
     const loaded = await loadOwners(trx, schemeId, pair);
-    const ledger = new Ledger(loaded);
+    const householdSet = new HouseholdSet(loaded);
     const sideOf = (memberId: string) => ({
       memberId,
-      household: ledger.ownerOf(memberId) as Household,
+      household: householdSet.ownerOf(memberId) as Household,
     });
     const merge = valueOrThrow(
       mergeMembers(sideOf(keepMemberId), sideOf(dropMemberId), contextAt(userId, now)),

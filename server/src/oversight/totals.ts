@@ -7,7 +7,7 @@ import {
   RefusedError,
   type Action,
   type Household,
-  type Ledger,
+  type HouseholdSet,
   type Totals,
   type TotalsRow,
 } from '@cbhi/domain';
@@ -71,23 +71,24 @@ async function sumPeriod(db: Database, caller: Caller, periodId: string): Promis
   );
 }
 
-function periodIdOf(action: Action, ledger: Ledger): string | undefined {
+function periodIdOf(action: Action, householdSet: HouseholdSet): string | undefined {
   if (action.kind !== 'pay' && action.kind !== 'addMember') return claimedTermsOf(action)?.periodId;
   const membershipId =
     action.kind === 'pay' ? action.payload.membershipId : action.payload.payment?.membershipId;
-  return findById(ledger.ownerOf(membershipId ?? '')?.memberships ?? [], membershipId)?.periodId;
+  return findById(householdSet.ownerOf(membershipId ?? '')?.memberships ?? [], membershipId)
+    ?.periodId;
 }
 
 export function readTotals(db: Database, caller: Caller, periodId: string): Promise<Totals> {
   return readSnapshot(db, async (trx) => {
     const periods = await loadPeriods(trx, caller);
     if (!findById(periods, periodId)) throw new RefusedError('not_found');
-    const { items, ledger } = await loadUnaccepted(trx, caller.schemeId);
+    const { items, householdSet } = await loadUnaccepted(trx, caller.schemeId);
     const unacceptedCash = items.filter(({ action }) => {
       const cash = action && cashOf(action);
-      if (!action || !cash || cash.amount === 0 || ledger.ownerOf(cash.id)) return false;
+      if (!action || !cash || cash.amount === 0 || householdSet.ownerOf(cash.id)) return false;
       // Cash that names no known period shows in every period, so that it is never out of sight.
-      return (findById(periods, periodIdOf(action, ledger))?.id ?? periodId) === periodId;
+      return (findById(periods, periodIdOf(action, householdSet))?.id ?? periodId) === periodId;
     });
     return {
       rows: await sumPeriod(trx, caller, periodId),

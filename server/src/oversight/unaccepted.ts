@@ -2,7 +2,7 @@ import {
   HOLD_REASONS,
   cashOf,
   headOf,
-  Ledger,
+  HouseholdSet,
   readItem,
   targetIdOf,
   type Action,
@@ -16,13 +16,13 @@ export interface Unaccepted {
   action: Action | undefined;
 }
 
-function subjectOf(action: Action | undefined, ledger: Ledger): string | null {
+function subjectOf(action: Action | undefined, householdSet: HouseholdSet): string | null {
   if (!action || action.kind === 'discard') return null;
   if (action.kind === 'enroll') {
     const head = action.payload.members.find((member) => member.relationship === 'head');
     return [head?.fullName, action.payload.temporaryNumber].filter(Boolean).join(' · ');
   }
-  const household = ledger.ownerOf(targetIdOf(action));
+  const household = householdSet.ownerOf(targetIdOf(action));
   return household ? `${headOf(household)?.fullName} · ${household.householdNumber}` : null;
 }
 
@@ -31,7 +31,7 @@ export async function loadUnaccepted(
   db: Database,
   schemeId: string,
   { heldOnly = false, limit = 2 ** 31 - 1 } = {},
-): Promise<{ items: Unaccepted[]; ledger: Ledger }> {
+): Promise<{ items: Unaccepted[]; householdSet: HouseholdSet }> {
   const rows = await db
     .selectFrom('syncItems')
     .innerJoin('users', (join) =>
@@ -55,7 +55,7 @@ export async function loadUnaccepted(
       ? [targetIdOf(action), cashOf(action)?.id ?? action.recordId]
       : [],
   );
-  const ledger = new Ledger(await loadOwners(db, schemeId, recordIds));
+  const householdSet = new HouseholdSet(await loadOwners(db, schemeId, recordIds));
   const items = read.map(({ row, action }) => {
     const cash = action && cashOf(action);
     const summary = {
@@ -63,7 +63,7 @@ export async function loadUnaccepted(
       officerId: row.userId,
       officerName: row.displayName,
       kind: action?.kind ?? null,
-      subject: subjectOf(action, ledger),
+      subject: subjectOf(action, householdSet),
       error: row.error ?? '',
       capturedAt: action?.payload.capturedAt ?? null,
       receivedAt: row.receivedAt,
@@ -73,5 +73,5 @@ export async function loadUnaccepted(
     };
     return { summary, action };
   });
-  return { items, ledger };
+  return { items, householdSet };
 }

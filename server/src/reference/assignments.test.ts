@@ -1,7 +1,8 @@
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer, type TestServer } from '../testing';
 import { closeSession, findCaller } from '../users';
-import { loadAssignments, loadDeliveries, loadReference, recordDelivery } from '.';
+import { loadAssignments, loadDeliveries, recordDelivery } from '.';
+import { loadReference } from '../users/load-reference';
 
 let server: TestServer;
 let token: string;

@@ -1,5 +1,5 @@
 import { referenceKey, type Kebele } from '@cbhi/domain';
-import { chunksOf, inTransaction, insertRows, lastingIds } from '../db';
+import { chunksOf, inTransaction, insertRows, repeatableIds } from '../db';
 import type { Database, KebelesTable, SchemesTable } from '../db';
 
 export type KebeleRow = Omit<Kebele, 'id' | 'schemeId'>;
@@ -78,7 +78,7 @@ export function addKebeles<Row extends KebeleRow>(
     const users = await trx.selectFrom('users').select('schemeId').distinct().execute();
     const staffed = new Set(users.map((user) => user.schemeId));
 
-    const idOf = await lastingIds(trx);
+    const idOf = await repeatableIds(trx);
     const newSchemes: SchemesTable[] = [];
     const schemeFor = ({ region, zone, woreda }: Woreda, nameKey: string): SchemesTable => {
       const existing = schemesByName.get(nameKey);

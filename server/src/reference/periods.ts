@@ -6,7 +6,7 @@ import {
   toInstant,
 } from '@cbhi/domain';
 import type { Period, PeriodSettings, PeriodVersion, Role } from '@cbhi/domain';
-import { bumpRevision, inScheme, lastingIds, type Database, type SchemesTable } from '../db';
+import { bumpRevision, inScheme, repeatableIds, type Database, type SchemesTable } from '../db';
 
 const SETTINGS = periodSettingsSchema.keyof().options;
 
@@ -94,7 +94,7 @@ export function savePeriod(
       if (used) throw new RefusedError('period_in_use');
     }
 
-    const idOf = await lastingIds(trx);
+    const idOf = await repeatableIds(trx);
     // No period is ever deleted, so their count makes each id new.
     const id = before?.id ?? idOf('period', schemeId, `${periods.length}`, settings.coverageStart);
     const period = { ...settings, id, schemeId, version: (before?.version ?? 0) + 1 };

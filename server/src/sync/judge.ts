@@ -6,9 +6,9 @@ import {
   type Action,
   type Circumstances,
   type HouseholdAction,
-  type Ledger,
+  type HouseholdSet,
   type Outcome,
-  type Revision,
+  type HouseholdUpdate,
 } from '@cbhi/domain';
 import type { SyncItemsTable } from '../db';
 import type { Acknowledged } from './acknowledgements';
@@ -17,7 +17,7 @@ import type { Journal } from './journal';
 
 export interface Court {
   journal: Journal;
-  ledger: Ledger;
+  householdSet: HouseholdSet;
   facts: Omit<Circumstances, 'arrivedAt' | 'vouched'>;
   now: number;
   deactivated: boolean;
@@ -29,7 +29,7 @@ export interface Court {
 export interface Accepted {
   incoming: Incoming;
   action: HouseholdAction;
-  revision: Revision;
+  revision: HouseholdUpdate;
   arrivedAt: number;
   formerNumber: string | undefined;
 }
@@ -78,7 +78,7 @@ function decide(
   action: HouseholdAction,
   standing: Pick<Circumstances, 'arrivedAt' | 'vouched'>,
   court: Court,
-): Outcome<Revision> {
+): Outcome<HouseholdUpdate> {
   const { journal, acceptedBy } = court;
   // Before any look-up, so that a closed account learns nothing from the answer.
   if (court.deactivated && !standing.vouched) return refuse('held_deactivated');
@@ -86,7 +86,9 @@ function decide(
   const waits = acceptedBy
     ? isHoldReason(earlier?.error)
     : action.after && earlier?.state !== 'synced';
-  return waits ? refuse('blocked') : court.ledger.submit(action, { ...court.facts, ...standing });
+  return waits
+    ? refuse('blocked')
+    : court.householdSet.submit(action, { ...court.facts, ...standing });
 }
 
 function discard(id: string, position: number, { journal, now }: Court): void {

@@ -8,7 +8,7 @@ import { readIncoming, type Incoming } from './incoming';
 import { Journal } from './journal';
 import { judge, type Court } from './judge';
 import { issueNumbers } from './numbers';
-import { openLedger } from './open-ledger';
+import { loadHouseholdSet } from './load-household-set';
 
 export interface Sender {
   schemeId: string;
@@ -48,10 +48,10 @@ export async function receiveItems(
   return inScheme(db, schemeId, async (trx, scheme) => {
     const { secret } = await readInstallation(trx);
     const journal = await Journal.open(trx, sender, batch.flatMap(itemIdsNamedBy));
-    const { ledger, loaded } = await openLedger(trx, schemeId, actions);
+    const { householdSet, loaded } = await loadHouseholdSet(trx, schemeId, actions);
     const court: Court = {
       journal,
-      ledger,
+      householdSet,
       now,
       acceptedBy,
       deactivated: sender.deactivated ?? false,

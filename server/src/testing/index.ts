@@ -1,7 +1,7 @@
 import type { Authorization, TokenReply } from '@cbhi/domain';
 import type { FastifyInstance } from 'fastify';
 import { openDatabase, type Database, type DatabaseTarget } from '../db';
-import { buildApp, type AppOptions } from '../http/app';
+import { buildApp, type AppOptions } from '../app';
 import { findUser, openSession } from '../users';
 import { createScratchDatabase } from './database';
 import { authorize, call, exchangeCode, type CallOptions, type TestReply } from './requests';

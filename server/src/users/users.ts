@@ -1,7 +1,7 @@
 import { LIMITS, RefusedError, tidyText, toInstant } from '@cbhi/domain';
 import type { Language, Officer, Role } from '@cbhi/domain';
-import { forgetGuesses } from '../auth/guesses';
-import { bumpRevision, inScheme, inTransaction, lastingIds, readSnapshot } from '../db';
+import { forgetGuesses } from './guesses';
+import { bumpRevision, inScheme, inTransaction, repeatableIds, readSnapshot } from '../db';
 import type { Database, UsersTable } from '../db';
 import { setAssignments } from '../reference/assignments';
 import { hashPassword } from './passwords';
@@ -48,7 +48,7 @@ export async function addUser(db: Database, user: NewUser, now: number): Promise
   const passwordHash = 'password' in user ? await hashPassword(user.password) : user.passwordHash;
 
   return inScheme(db, schemeId, async (trx) => {
-    const idOf = await lastingIds(trx);
+    const idOf = await repeatableIds(trx);
     const id = idOf('user', schemeId, username);
     const added = await trx
       .insertInto('users')

@@ -3,18 +3,17 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExtraPremiumCard } from '@/components/household/ExtraPremiumCard';
 import { FormPage } from '@/components/household/FormPage';
-import { HouseholdLoader, type Subject } from '@/components/household/HouseholdLoader';
+import { HouseholdLoader } from '@/components/household/HouseholdLoader';
+import { type Subject } from '@/services/queries/subject';
+import { DuplicateWarning, MemberFields, type MemberFieldsHandle } from '@/components/member';
 import {
-  DuplicateWarning,
   emptyMemberForm,
   isBlankMember,
   memberDetailsOf,
-  MemberFields,
   memberFormOf,
-  type MemberFieldsHandle,
   type MemberForm,
-} from '@/components/member';
-import { useCashWording } from '@/components/membership';
+} from '@/forms/memberForm';
+import { useCashWording } from '@/hooks/membership/useCashWording';
 import { Card, Notice } from '@/components/ui';
 import { useExtraPremium } from '@/hooks/household/useExtraPremium';
 import { useSubmit } from '@/hooks/household/useSubmit';

@@ -2,7 +2,8 @@ import { editedValues, textProblem, villageProblem, type HouseholdDetails } from
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormPage } from '@/components/household/FormPage';
-import { HouseholdLoader, type Subject } from '@/components/household/HouseholdLoader';
+import { HouseholdLoader } from '@/components/household/HouseholdLoader';
+import { type Subject } from '@/services/queries/subject';
 import { Card, TextField } from '@/components/ui';
 import { useSubmit } from '@/hooks/household/useSubmit';
 import { useProblemText } from '@/hooks/useProblemText';

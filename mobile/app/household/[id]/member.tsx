@@ -2,17 +2,13 @@ import { editedValues, editsBetween, type Member, type MemberDetails } from '@cb
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormPage } from '@/components/household/FormPage';
-import type { Subject } from '@/components/household/HouseholdLoader';
+import type { Subject } from '@/services/queries/subject';
 import { MemberLoader } from '@/components/household/MemberLoader';
-import {
-  DuplicateNotices,
-  memberDetailsOf,
-  MemberFields,
-  memberFormOf,
-  useFamilyDuplicates,
-  type MemberFieldsHandle,
-} from '@/components/member';
-import { Card, confirm } from '@/components/ui';
+import { DuplicateNotices, MemberFields, type MemberFieldsHandle } from '@/components/member';
+import { memberDetailsOf, memberFormOf } from '@/forms/memberForm';
+import { useFamilyDuplicates } from '@/hooks/member/useDuplicates';
+import { Card } from '@/components/ui';
+import { confirm } from '@/stores/dialog';
 import { useSubmit } from '@/hooks/household/useSubmit';
 import { useWorkspace } from '@/hooks/useDevice';
 import { updateMember } from '@/services/capture/updateMember';

@@ -2,7 +2,7 @@ import { activeMembers, findById, REMOVAL_REASONS, type Member } from '@cbhi/dom
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormPage } from '@/components/household/FormPage';
-import type { Subject } from '@/components/household/HouseholdLoader';
+import type { Subject } from '@/services/queries/subject';
 import { MemberLoader } from '@/components/household/MemberLoader';
 import { Card, ChoiceChips, ListRow, Notice } from '@/components/ui';
 import { useSubmit } from '@/hooks/household/useSubmit';

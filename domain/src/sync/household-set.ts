@@ -1,0 +1,96 @@
+import { applyAction } from '../actions/apply';
+import { cashOf, createdIdsOf, recordIdsOf, targetIdOf } from '../actions/subjects';
+import { findById } from '../household/members';
+import { validPayments } from '../household/membership';
+import type { Household, HouseholdUpdate } from '../household/model';
+import { accept, refuse, type Outcome } from '../problems';
+import { referenceKey } from '../values/references';
+import type { HouseholdAction } from '../wire/items';
+import { admit, type Circumstances } from './admission';
+import { yieldToOtherEdits } from './held-edits';
+
+export interface ReceiptUse {
+  periodId: string;
+  receiptKey: string;
+}
+
+function receiptSlot({ periodId, receiptKey }: ReceiptUse): string {
+  return `${periodId} ${receiptKey}`;
+}
+
+/** The receipt that an accepted action added to its household, if any. */
+export function receiptAddedBy(
+  action: HouseholdAction,
+  household: Household,
+): ReceiptUse | undefined {
+  const paymentId = cashOf(action)?.id;
+  for (const membership of household.memberships) {
+    const payment = findById(validPayments(membership), paymentId);
+    if (payment)
+      return { periodId: membership.periodId, receiptKey: referenceKey(payment.receiptNumber) };
+  }
+  return undefined;
+}
+
+/**
+ * The rules that span households, over the part of a scheme that a batch can touch: every household
+ * that owns an id the batch names, and every receipt and temporary number that it might clash with.
+ */
+export class HouseholdSet {
+  private readonly households = new Map<string, Household>();
+  private readonly ownerIds = new Map<string, string>();
+  private readonly receipts: Set<string>;
+  private readonly temporaryNumbers: Set<string>;
+
+  constructor(
+    households: readonly Household[] = [],
+    receipts: readonly ReceiptUse[] = [],
+    temporaryNumbers: readonly string[] = [],
+  ) {
+    this.receipts = new Set(receipts.map(receiptSlot));
+    this.temporaryNumbers = new Set(temporaryNumbers);
+    households.forEach((household) => this.put(household));
+  }
+
+  put(household: Household): void {
+    this.households.set(household.id, household);
+    this.temporaryNumbers.add(household.temporaryNumber);
+    for (const id of recordIdsOf(household)) this.ownerIds.set(id, household.id);
+  }
+
+  /** The household that a record is in now, after any merge. */
+  ownerOf(recordId: string): Household | undefined {
+    const household = this.households.get(this.ownerIds.get(recordId) ?? '');
+    return household?.mergedInto ? this.ownerOf(household.mergedInto) : household;
+  }
+
+  /** Accepts the action whole, or changes nothing. */
+  submit(action: HouseholdAction, facts: Circumstances): Outcome<HouseholdUpdate> {
+    const enrolls = action.kind === 'enroll';
+    const household = enrolls ? undefined : this.ownerOf(targetIdOf(action));
+    const kebeleId = enrolls ? action.payload.kebeleId : household?.kebeleId;
+    if (!kebeleId) return refuse('not_found');
+    // To a stranger, another kebele's household must look like one that does not exist.
+    const stranger = !facts.assignments.some((assignment) => assignment.kebeleId === kebeleId);
+    if (household && stranger && facts.vouched !== 'acknowledgement') return refuse('not_found');
+
+    const context = admit(action, kebeleId, facts);
+    if (!context.ok) return context;
+    if (createdIdsOf(action).some((id) => this.ownerIds.has(id))) return refuse('id_in_use');
+    if (enrolls && this.temporaryNumbers.has(action.payload.temporaryNumber)) {
+      return refuse('temporary_number_taken');
+    }
+    // Work with an uncertain time was held once, even if it now comes back after a restore.
+    const wasHeld = facts.vouched === 'supervisor' || action.payload.timeUncertain;
+    const held = household && wasHeld ? yieldToOtherEdits(action, household) : undefined;
+    const outcome = applyAction(household, held?.action ?? action, context.value);
+    if (!outcome.ok) return outcome;
+
+    const receipt = receiptAddedBy(action, outcome.value.household);
+    if (receipt && this.receipts.has(receiptSlot(receipt))) return refuse('receipt_used');
+    if (receipt) this.receipts.add(receiptSlot(receipt));
+    this.put(outcome.value.household);
+    const changes = [...outcome.value.changes, ...(held?.overruled ?? [])];
+    return accept({ ...outcome.value, changes });
+  }
+}

@@ -1,0 +1,199 @@
+import {
+  fieldProblems,
+  firstProblem,
+  membershipProblems,
+  childSurnameIn,
+  rosterProblem,
+  textProblem,
+  villageProblem,
+  type Action,
+  type FieldProblems,
+  type IsoDate,
+  type Problem,
+} from '@cbhi/domain';
+import {
+  emptyMemberForm,
+  isBlankMember,
+  memberDetailsOf,
+  memberFormOf,
+  memberFormProblems,
+  shownMemberProblems,
+  type MemberForm,
+} from './memberForm';
+import {
+  cashFormOf,
+  EMPTY_CASH,
+  EMPTY_TYPE,
+  membershipOf,
+  type CashForm,
+  type CashProblems,
+  type TypeForm,
+} from './membershipForm';
+import type { EnrollmentInput } from '@/services/capture/enrollHousehold';
+import { membershipInputOf, type CashInput } from '@/services/capture/inputs';
+import type { Photo } from '@/services/database/photos';
+
+export const ENROLLMENT_DRAFT = 'enrollment';
+
+const STEPS = ['head', 'dependents', 'type', 'premium', 'review'] as const;
+export type Step = (typeof STEPS)[number];
+
+export interface DraftMember extends MemberForm {
+  id: string;
+}
+
+export interface Draft {
+  householdId: string;
+  kebeleId: string;
+  step: Step;
+  head: DraftMember;
+  dependents: DraftMember[];
+  /** The dependent whose fields are open. */
+  openId: string | null;
+  /** The member for whom the camera was last opened. */
+  cameraFor: string | null;
+  village: string;
+  cardNumber: string;
+  position: { lat: number; lng: number } | null;
+  membership: TypeForm;
+  cash: CashForm;
+  /** The queued enrollment that this replaces, and what that one still holds. */
+  corrects: { itemId: string; photoUris: string[] } | null;
+}
+
+export function newDraft(kebeleId: string, newId: () => string): Draft {
+  return {
+    householdId: newId(),
+    kebeleId,
+    step: 'head',
+    head: { ...emptyMemberForm({ relationship: 'head' }), id: newId() },
+    dependents: [],
+    openId: null,
+    cameraFor: null,
+    village: '',
+    cardNumber: '',
+    position: null,
+    membership: EMPTY_TYPE,
+    cash: EMPTY_CASH,
+    corrects: null,
+  };
+}
+
+export function correctionDraft(action: Action<'enroll'>, photos: Photo[], day: IsoDate): Draft {
+  const { kebeleId, village, cardNumber, lat, lng } = action.payload;
+  const { type, indigentRef, indigentNote, ...cash } = membershipInputOf(action);
+  const members = action.payload.members.map((member) => ({
+    ...memberFormOf(member, day, photos.find((photo) => photo.memberId === member.id)?.uri),
+    id: member.id,
+  }));
+  const blank = newDraft(kebeleId, () => action.recordId);
+  return {
+    ...blank,
+    step: 'review',
+    head: members.find((member) => member.relationship === 'head') ?? blank.head,
+    dependents: members.filter((member) => member.relationship !== 'head'),
+    village,
+    cardNumber: cardNumber ?? '',
+    position: typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null,
+    membership: { type, indigentRef, indigentNote },
+    cash: type === 'paying' ? cashFormOf(cash) : EMPTY_CASH,
+    corrects: { itemId: action.id, photoUris: members.flatMap((member) => member.photoUri ?? []) },
+  };
+}
+
+export function membersOf(draft: Draft): DraftMember[] {
+  return [draft.head, ...draft.dependents];
+}
+
+export function photosOf(draft: Draft): string[] {
+  return membersOf(draft).flatMap((member) => member.photoUri ?? []);
+}
+
+export function isBlankDraft(draft: Draft): boolean {
+  return (
+    membersOf(draft).every(isBlankMember) && !(draft.village || draft.cardNumber || draft.position)
+  );
+}
+
+export function stepsOf(draft: Draft): Step[] {
+  return STEPS.filter((step) => step !== 'premium' || draft.membership.type !== 'indigent');
+}
+
+/** Without dependents who were started by a stray tap and never filled in. */
+export function filledDependents(draft: Draft): DraftMember[] {
+  return draft.dependents.filter((member) => !isBlankMember(member));
+}
+
+export function childSurname(draft: Draft): string | undefined {
+  return childSurnameIn(membersOf(draft));
+}
+
+export function homeProblems(
+  draft: Draft,
+  attempted: boolean,
+): FieldProblems<'village' | 'cardNumber'> {
+  return fieldProblems({
+    village: attempted || draft.village.trim() ? villageProblem(draft.village) : null,
+    cardNumber: textProblem(draft.cardNumber),
+  });
+}
+
+export interface DraftProblem {
+  step: Step;
+  problem: Problem;
+  member?: DraftMember;
+}
+
+/** The first problem of each part. Without `attempted`, only what is typed and wrong counts. */
+export function draftProblems(
+  draft: Draft,
+  cash: CashProblems,
+  today: IsoDate,
+  attempted: boolean,
+): DraftProblem[] {
+  const ofMember = (member: DraftMember): Problem | undefined =>
+    firstProblem(
+      attempted ? memberFormProblems(member, today) : shownMemberProblems(member, today, false),
+    );
+  const parts: { step: Step; problem?: Problem | null; member?: DraftMember }[] = [
+    { step: 'head', problem: ofMember(draft.head), member: draft.head },
+    { step: 'head', problem: firstProblem(homeProblems(draft, attempted)) },
+    ...filledDependents(draft).map((member) => ({
+      step: 'dependents' as const,
+      problem: ofMember(member),
+      member,
+    })),
+    { step: 'dependents', problem: rosterProblem(membersOf(draft)) },
+    {
+      step: 'type',
+      problem: attempted ? firstProblem(membershipProblems(draft.membership)) : null,
+    },
+    { step: 'premium', problem: draft.membership.type === 'paying' ? firstProblem(cash) : null },
+  ];
+  return parts.flatMap(({ problem, ...place }) => (problem ? [{ ...place, problem }] : []));
+}
+
+/** Null while a member or the membership has a problem. */
+export function enrollmentOf(
+  draft: Draft,
+  cash: CashInput | null,
+  today: IsoDate,
+): EnrollmentInput | null {
+  const { householdId, kebeleId, village, cardNumber, position } = draft;
+  const membership = membershipOf(draft.membership, cash);
+  const members = membersOf(draft).flatMap((member) => {
+    const details = memberDetailsOf(member, today);
+    return details ? [{ ...details, id: member.id, photoUri: member.photoUri }] : [];
+  });
+  if (!membership || members.length < membersOf(draft).length) return null;
+  return {
+    householdId,
+    kebeleId,
+    village,
+    members,
+    membership,
+    cardNumber: cardNumber.trim() || null,
+    lat: position?.lat ?? null,
+    lng: position?.lng ?? null,
+  };
+}

@@ -1,0 +1,131 @@
+import {
+  estimateDateOfBirth,
+  fieldProblems,
+  firstProblem,
+  memberProblems,
+  nameProblem,
+  nationalDigits,
+  parsePhone,
+  spokenAge,
+  tidyName,
+  type AgeUnit,
+  type FieldProblems,
+  type IsoDate,
+  type MemberDetails,
+  type MemberInput,
+  type Relationship,
+  type Sex,
+} from '@cbhi/domain';
+import type { DateFault } from './dateEntry';
+
+const PHONE_DIGITS = 10;
+
+/** A person as typed so far. Plain JSON, so that a draft can hold it. */
+export interface MemberForm {
+  fullName: string;
+  sex: Sex | null;
+  relationship: Relationship | null;
+  /** With an estimated age, this changes only when the age is typed again. */
+  dateOfBirth: IsoDate | null;
+  dobEstimated: boolean;
+  /** The date boxes hold digits that make no day. */
+  dateFault: DateFault | null;
+  age: string;
+  ageUnit: AgeUnit;
+  phone: string;
+  photoUri: string | null;
+}
+
+export type MemberProblems = FieldProblems<keyof MemberInput>;
+
+export function emptyMemberForm(preset: Partial<MemberForm> = {}): MemberForm {
+  return {
+    fullName: '',
+    sex: null,
+    relationship: null,
+    dateOfBirth: null,
+    dobEstimated: false,
+    dateFault: null,
+    age: '',
+    ageUnit: 'years',
+    phone: '',
+    photoUri: null,
+    ...preset,
+  };
+}
+
+export function memberFormOf(
+  member: Omit<MemberDetails, 'phone' | 'dobEstimated'> & Partial<MemberDetails>,
+  today: IsoDate,
+  photoUri: string | null = null,
+): MemberForm {
+  const { fullName, sex, relationship, dateOfBirth, dobEstimated = false } = member;
+  const { count, unit } = spokenAge(dateOfBirth, today);
+  const estimate = { age: String(count), ageUnit: unit };
+  return emptyMemberForm({
+    fullName,
+    sex,
+    relationship,
+    dateOfBirth,
+    dobEstimated,
+    phone: member.phone ?? '',
+    photoUri,
+    ...(dobEstimated && estimate),
+  });
+}
+
+/** The change to a form when an age is typed. Anything but a whole number gives no date. */
+export function estimatedBirth(age: string, ageUnit: AgeUnit, today: IsoDate): Partial<MemberForm> {
+  const dateOfBirth = /^\d{1,3}$/.test(age.trim())
+    ? estimateDateOfBirth(Number(age), ageUnit, today)
+    : null;
+  return { age, ageUnit, dateOfBirth, dobEstimated: true, dateFault: null };
+}
+
+export function memberFormProblems(form: MemberForm, today: IsoDate): MemberProblems {
+  const problems = memberProblems(form, today);
+  return form.dateFault ? { ...problems, dateOfBirth: 'date_invalid' } : problems;
+}
+
+/** Until the officer tries to go on, what is merely missing or half typed is not pointed out. */
+export function shownMemberProblems(
+  form: MemberForm,
+  today: IsoDate,
+  attempted: boolean,
+): MemberProblems {
+  const problems = memberFormProblems(form, today);
+  if (attempted) return problems;
+  const nameCanBeFinished = nameProblem(`${form.fullName}aa`) === null;
+  return fieldProblems({
+    fullName: nameCanBeFinished ? null : problems.fullName,
+    dateOfBirth: form.dateOfBirth || form.dateFault === 'impossible' ? problems.dateOfBirth : null,
+    phone: nationalDigits(form.phone).length < PHONE_DIGITS ? null : problems.phone,
+  });
+}
+
+/** Null while the form has a problem. */
+export function memberDetailsOf(form: MemberForm, today: IsoDate): MemberDetails | null {
+  const { sex, relationship, dateOfBirth, dobEstimated } = form;
+  if (!sex || !relationship || !dateOfBirth || firstProblem(memberFormProblems(form, today)))
+    return null;
+  return {
+    fullName: tidyName(form.fullName),
+    sex,
+    relationship,
+    dateOfBirth,
+    dobEstimated,
+    phone: parsePhone(form.phone),
+  };
+}
+
+/** Nothing has been typed or photographed. Chips alone are not worth a question. */
+export function isBlankMember(form: MemberForm): boolean {
+  return !(
+    form.fullName.trim() ||
+    form.dateOfBirth ||
+    form.dateFault ||
+    form.age ||
+    form.phone ||
+    form.photoUri
+  );
+}

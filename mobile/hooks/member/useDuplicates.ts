@@ -1,0 +1,59 @@
+import { tidyName, type Person } from '@cbhi/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useQueries, useQuery } from '@tanstack/react-query';
+import { deviceQuery, useDevice, type DeviceQuery } from '@/hooks/useDevice';
+import type { Device } from '@/services/device';
+import { findPossibleDuplicates, type PossibleDuplicate } from '@/services/queries/checks';
+import type { MemberForm } from '@/forms/memberForm';
+
+const MOST_SHOWN = 3;
+
+/** A saved member's id keeps them from matching their own record. */
+export type CheckedMember = Pick<MemberForm, 'fullName' | 'sex' | 'dateOfBirth'> & { id: string };
+export type Duplicate = PossibleDuplicate<Person & { id: string }>;
+
+const fewest = (found: Duplicate[]): Duplicate[] => found.slice(0, MOST_SHOWN);
+
+/** Those of whom enough has been typed to compare. */
+export function comparablePeople(members: CheckedMember[]): Duplicate['person'][] {
+  return members.flatMap(({ id, fullName: typed, sex, dateOfBirth }) => {
+    const fullName = tidyName(typed);
+    return fullName && sex && dateOfBirth ? { id, fullName, sex, dateOfBirth } : [];
+  });
+}
+
+/** An answer stands until the person or the phone's households change. */
+function checkOf(
+  device: Device,
+  kebeleId: string,
+  member: CheckedMember,
+): DeviceQuery<Duplicate[]> {
+  const people = comparablePeople([member]);
+  const check = deviceQuery(device, 'duplicates', findPossibleDuplicates, [kebeleId, people]);
+  return { ...check, staleTime: Infinity, select: fewest };
+}
+
+/** Who in the kebele may be this person. */
+export function useDuplicates(kebeleId: string, member: CheckedMember): Duplicate[] {
+  const check = checkOf(useDevice(), kebeleId, member);
+  const enabled = useIsFocused();
+  return useQuery({ ...check, enabled, placeholderData: keepPreviousData }).data ?? [];
+}
+
+export interface FamilyDuplicates {
+  found: Duplicate[];
+  /** Someone has not been checked as they now are. */
+  checking: boolean;
+}
+
+export function useFamilyDuplicates(kebeleId: string, members: CheckedMember[]): FamilyDuplicates {
+  const device = useDevice();
+  const enabled = useIsFocused();
+  return useQueries({
+    queries: members.map((member) => ({ ...checkOf(device, kebeleId, member), enabled })),
+    combine: (checks) => ({
+      found: checks.flatMap((check) => check.data ?? []),
+      checking: checks.some((check) => check.isPending),
+    }),
+  });
+}

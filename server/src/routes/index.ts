@@ -1,0 +1,26 @@
+import { authRoutes } from './auth';
+import { duplicateRoutes } from './duplicates';
+import { householdRoutes } from './households';
+import { oversightRoutes } from './oversight';
+import { photoRoutes } from './photos';
+import { kebeleRoutes } from './kebeles';
+import { officerRoutes } from './officers';
+import { periodRoutes } from './periods';
+import { syncRoutes } from './sync';
+import type { Feature } from '../http/feature';
+import { metaRoutes } from '../http/meta';
+import { webRoutes } from '../http/web';
+
+export const FEATURES: readonly Feature[] = [
+  metaRoutes,
+  webRoutes,
+  authRoutes,
+  kebeleRoutes,
+  periodRoutes,
+  officerRoutes,
+  syncRoutes,
+  householdRoutes,
+  photoRoutes,
+  duplicateRoutes,
+  oversightRoutes,
+];
