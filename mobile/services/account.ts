@@ -1,13 +1,13 @@
 import { clockAtContact, type TokenReply } from '@cbhi/domain';
-import { writeFacts } from './database/facts';
+import { updateDeviceState } from './database/deviceState';
 import type { Device } from './device';
 
 /** Caches what a sign-in told the phone. Work already on it is untouched. */
 export function recordSignIn(device: Device, reply: TokenReply): Promise<void> {
   return device.db.write((sql) =>
-    writeFacts(sql, {
+    updateDeviceState(sql, {
       profile: reply.user,
-      clock: clockAtContact(Date.parse(reply.serverTime), device.deviceTime()),
+      clock: clockAtContact(Date.parse(reply.serverTime), device.phoneTime()),
       numbering: { deviceNumber: reply.deviceNumber, issued: 0 },
     }),
   );
@@ -42,7 +42,7 @@ export async function eraseWork(device: Device): Promise<boolean> {
     for (const table of ERASED_AT_SIGN_OUT) await sql.run(`DELETE FROM ${table}`);
     await sql.run("DELETE FROM queue WHERE state <> 'synced'");
     await sql.run('UPDATE queue SET settled = 1');
-    await writeFacts(sql, { pulls: {}, revision: 0, lastSyncAt: null });
+    await updateDeviceState(sql, { pulls: {}, revision: 0, lastSyncAt: null });
     return { photos, kept: await sql.all('SELECT 1 FROM queue LIMIT 1') };
   });
   await Promise.allSettled(photos.map(({ uri }) => device.files.remove(uri)));

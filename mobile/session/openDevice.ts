@@ -24,7 +24,7 @@ export async function openDevice({ userId, storeId }: Credentials): Promise<Devi
   return {
     db,
     userId,
-    deviceTime: () => Date.now(),
+    phoneTime: () => Date.now(),
     newId: createIdSource(randomUUID),
     files: { read: readPhoto, remove: deletePhoto },
   };

@@ -11,7 +11,7 @@ import { enrollmentInput } from '@/testing/phone';
 import { openSqliteDriver } from '@/testing/sqliteDriver';
 import { enrollHousehold } from '@/services/capture/enrollHousehold';
 import { saveDraft } from '@/services/database/drafts';
-import { readFacts, writeFacts } from '@/services/database/facts';
+import { readDeviceState, updateDeviceState } from '@/services/database/deviceState';
 import { listQueue } from '@/services/queries/queue';
 import { searchHouseholds } from '@/services/queries/search';
 import { closeSession, resumeSession, signIn, signOut } from '.';
@@ -106,10 +106,10 @@ test("signing out removes a draft's photos, and nothing that arrives meanwhile i
   await saveDraft(device, 'enrollment', {
     dependents: [{ photoUri: 'a.jpg' }, { photoUri: null }],
   });
-  const { pulls } = await device.db.read(readFacts);
+  const { pulls } = await device.db.read(readDeviceState);
   let lateReply;
   vi.mocked(deletePhoto).mockImplementation(async () => {
-    lateReply = device.db.write((sql) => writeFacts(sql, { pulls }));
+    lateReply = device.db.write((sql) => updateDeviceState(sql, { pulls }));
     await lateReply;
   });
 

@@ -17,7 +17,7 @@ export interface Settings {
   serverUrl: string | null;
 }
 
-function deviceLanguage(): Language {
+function phoneLanguage(): Language {
   const spoken = getLocales().flatMap((locale) =>
     LANGUAGES.filter((language) => language === locale.languageCode),
   );
@@ -33,7 +33,7 @@ export const settingsLoaded = new Promise<void>((resolve) => {
 export const useSettings = create<Settings>()(
   persist(
     (): Settings => ({
-      language: deviceLanguage(),
+      language: phoneLanguage(),
       languageChosen: false,
       calendar: null,
       palette: 'navy',
@@ -55,7 +55,7 @@ export function chooseLanguage(language: Language): void {
 /** English is what an account has when nobody chose for it, so it gives way to the phone's language. */
 export function adoptProfileLanguage(language: Language): void {
   if (useSettings.getState().languageChosen) return;
-  useSettings.setState({ language: language === 'en' ? deviceLanguage() : language });
+  useSettings.setState({ language: language === 'en' ? phoneLanguage() : language });
 }
 
 export function useCalendar(): Calendar {

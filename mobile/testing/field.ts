@@ -42,7 +42,7 @@ export async function enroll(
   phone: Phone,
   overrides: Partial<EnrollmentInput> = {},
 ): Promise<Household> {
-  const [kebeleId = ''] = (await phone.facts()).profile.kebeleIds;
+  const [kebeleId = ''] = (await phone.state()).profile.kebeleIds;
   return enrollHousehold(phone, enrollmentInput(kebeleId, overrides));
 }
 
@@ -56,7 +56,7 @@ export function editHead(
 
 /** What Find shows. */
 export async function find(phone: Phone, typed = '', kebeleIds?: string[]): Promise<Household[]> {
-  const scope = kebeleIds ?? (await phone.facts()).profile.kebeleIds;
+  const scope = kebeleIds ?? (await phone.state()).profile.kebeleIds;
   return (await searchHouseholds(phone, { typed, kebeleIds: scope, limit: 5000 })).households;
 }
 

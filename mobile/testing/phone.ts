@@ -4,7 +4,7 @@ import { recordSignIn } from '../services/account';
 import { createHttp } from '../services/api/http';
 import { createApiClient } from '../services/api/officer';
 import { DeviceDatabase, type SqlDriver } from '../services/database/connection';
-import { readFacts, type Facts } from '../services/database/facts';
+import { readDeviceState, type DeviceState } from '@/services/database/deviceState';
 import { migrate } from '../services/database/migrations';
 import { readQueue, type QueueEntry } from '../services/database/queue';
 import type { Device } from '../services/device';
@@ -59,7 +59,7 @@ export class Phone implements Device {
     return phone;
   }
 
-  readonly deviceTime = (): number => this.now() + this.clockError;
+  readonly phoneTime = (): number => this.now() + this.clockError;
   readonly isOnline = async (): Promise<boolean> => this.online;
 
   setClock(time: number): void {
@@ -88,8 +88,8 @@ export class Phone implements Device {
     return this.db.read((sql) => readQueue(sql, 'TRUE'));
   }
 
-  facts(): Promise<Facts> {
-    return this.db.read(readFacts);
+  state(): Promise<DeviceState> {
+    return this.db.read(readDeviceState);
   }
 
   close(): Promise<void> {

@@ -8,7 +8,7 @@ import { confirm } from '@/stores/dialog';
 import { toast } from '@/stores/toast';
 import { useWorkspace } from '@/hooks/useDevice';
 import { haptics } from '@/platform/haptics';
-import { keepsItsMoment } from '@/services/capture/capture';
+import { keepsCaptureTime } from '@/services/capture/capture';
 import {
   draftProblems,
   filledDependents,
@@ -48,7 +48,7 @@ export function useWizard({ store, corrected }: OpenedDraft): Wizard {
   const [opening] = useState(draft);
   const exit = useWizardExit(() => back());
 
-  const kept = corrected && keepsItsMoment(corrected, workspace) ? corrected : undefined;
+  const kept = corrected && keepsCaptureTime(corrected, workspace) ? corrected : undefined;
   const today = kept?.day ?? workspace.today;
   const period = kept?.period ?? openPeriod(workspace.periods, today);
   const memberCount = draft.dependents.length + 1;

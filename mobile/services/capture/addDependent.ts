@@ -16,14 +16,14 @@ export function addDependent(
   options: CaptureOptions = {},
 ): Promise<Household> {
   const { id, photoUri: _photoUri, ...details } = member;
-  return capture(device, householdId, options, (scene) => {
-    const cash = payment && wirePayment(payment, scene);
+  return capture(device, householdId, options, (context) => {
+    const cash = payment && wirePayment(payment, context);
     return {
       kind: 'addMember',
       recordId: id,
       photos: [member],
       payload: {
-        householdId: scene.household().id,
+        householdId: context.household().id,
         ...details,
         payment: payment && cash && { ...cash, membershipId: payment.membershipId },
       },

@@ -20,7 +20,7 @@ import {
 } from '@cbhi/domain';
 import type { Sql } from '../database/connection';
 import { deleteDraft } from '../database/drafts';
-import { readFacts, writeFacts, type Facts } from '../database/facts';
+import { readDeviceState, updateDeviceState, type DeviceState } from '../database/deviceState';
 import {
   readHousehold,
   readHouseholdBefore,
@@ -48,9 +48,9 @@ export interface CaptureOptions {
 }
 
 /** What a use case may ask while it composes its item. */
-export interface Scene {
+export interface CaptureContext {
   sql: Sql;
-  facts: Facts;
+  state: DeviceState;
   /** Whether the phone holds the household already. */
   known: boolean;
   corrected: { entry: QueueEntry; action: Action } | undefined;
@@ -66,14 +66,14 @@ type PayloadOf<Item> = Item extends { payload: infer Payload }
   ? Omit<Payload, 'capturedAt'>
   : never;
 
-export type Composed = {
+export type ComposedItem = {
   [Kind in HouseholdAction['kind']]: {
     kind: Kind;
     recordId: string;
     payload: PayloadOf<SyncItem<Kind>>;
     period?: Period;
-    /** Facts that change with the action. */
-    facts?: Partial<Facts>;
+    /** Stored values that change with the action. */
+    state?: Partial<DeviceState>;
     photos?: { id: string; photoUri?: string | null }[];
   };
 }[HouseholdAction['kind']];
@@ -89,8 +89,8 @@ export async function readWithdrawable(sql: Sql, itemId: string): Promise<QueueE
 }
 
 /** A correction is judged as of its first capture, unless that moment is the very thing that was refused. */
-export function keepsItsMoment(entry: QueueEntry, facts: Pick<Facts, 'periods'>): boolean {
-  const periodLost = entry.period !== null && !findById(facts.periods, entry.period.id);
+export function keepsCaptureTime(entry: QueueEntry, state: Pick<DeviceState, 'periods'>): boolean {
+  const periodLost = entry.period !== null && !findById(state.periods, entry.period.id);
   return entry.error !== 'window_closed' && !periodLost;
 }
 
@@ -120,14 +120,14 @@ export function capture(
   device: Device,
   householdId: string,
   options: CaptureOptions,
-  compose: (scene: Scene) => Composed | null | Promise<Composed | null>,
+  compose: (context: CaptureContext) => ComposedItem | null | Promise<ComposedItem | null>,
 ): Promise<Household> {
   return device.db.write(async (sql) => {
-    const facts = await readFacts(sql);
-    const clock = readClock(facts.clock, device.deviceTime());
+    const state = await readDeviceState(sql);
+    const clock = readClock(state.clock, device.phoneTime());
     const entry = options.corrects ? await readWithdrawable(sql, options.corrects) : undefined;
     const corrected = entry && { entry, action: actionOf(entry) };
-    const kept = entry && keepsItsMoment(entry, facts) ? entry : undefined;
+    const kept = entry && keepsCaptureTime(entry, state) ? entry : undefined;
     const before = entry
       ? await readHouseholdBefore(sql, entry, device.userId)
       : await readHousehold(sql, householdId);
@@ -138,12 +138,12 @@ export function capture(
 
     const composed = await compose({
       sql,
-      facts,
+      state,
       known: before !== undefined,
       corrected,
       household: () => required(before, 'not_found'),
       period: () =>
-        required(kept?.period ?? openPeriod(facts.periods, context.day), 'window_closed'),
+        required(kept?.period ?? openPeriod(state.periods, context.day), 'window_closed'),
       paymentId: () => (corrected && cashOf(corrected.action)?.id) ?? device.newId(),
     });
     if (options.draft) await deleteDraft(sql, options.draft);
@@ -165,7 +165,7 @@ export function capture(
     const { household } = valueOrThrow(
       applyAction(before, action, { ...context, period: composed.period }),
     );
-    if (!kept && !facts.profile.kebeleIds.includes(household.kebeleId))
+    if (!kept && !state.profile.kebeleIds.includes(household.kebeleId))
       throw new RefusedError('kebele_not_assigned');
     const paidPeriodId = await refuseUsedReceipt(sql, action, household);
 
@@ -178,14 +178,17 @@ export function capture(
         kebeleId: household.kebeleId,
         kind: action.kind,
         item,
-        period: composed.period ?? findById(facts.periods, paidPeriodId) ?? null,
+        period: composed.period ?? findById(state.periods, paidPeriodId) ?? null,
         day: context.day,
         headName: headOf(household)?.fullName ?? '',
         householdNumber: household.householdNumber,
       },
     ]);
     await putPhotos(sql, household.id, composed.photos ?? []);
-    await writeFacts(sql, { ...composed.facts, clock: { ...facts.clock, latestSeen: clock.now } });
+    await updateDeviceState(sql, {
+      ...composed.state,
+      clock: { ...state.clock, latestSeen: clock.now },
+    });
     // A correction may have later entries on top of it.
     if (entry) await rebuildHouseholds(sql, device.userId, [household.id]);
     else await showHousehold(sql, device.userId, household, before);

@@ -1,10 +1,10 @@
 import { findById, temporaryNumber, type Household, type HouseholdDetails } from '@cbhi/domain';
 import { IN_LIST, type Sql } from '../database/connection';
-import type { Facts } from '../database/facts';
+import type { DeviceState } from '../database/deviceState';
 import { forgetPhotos } from '../database/photos';
 import { UNSYNCED } from '../database/queue';
 import type { Device } from '../device';
-import { capture, type CaptureOptions, type Scene } from './capture';
+import { capture, type CaptureOptions, type CaptureContext } from './capture';
 import { wireMembership, type MembershipInput, type NewMemberInput } from './inputs';
 
 export interface EnrollmentInput extends HouseholdDetails {
@@ -15,15 +15,18 @@ export interface EnrollmentInput extends HouseholdDetails {
   membership: MembershipInput;
 }
 
-function nextNumber({ facts, corrected }: Scene): { number: string; facts?: Partial<Facts> } {
+function nextNumber({ state, corrected }: CaptureContext): {
+  number: string;
+  state?: Partial<DeviceState>;
+} {
   // The family may have written the first number down already.
   if (corrected?.action.kind === 'enroll' && corrected.entry.error !== 'temporary_number_taken') {
     return { number: corrected.action.payload.temporaryNumber };
   }
-  const numbering = { ...facts.numbering, issued: facts.numbering.issued + 1 };
+  const numbering = { ...state.numbering, issued: state.numbering.issued + 1 };
   return {
     number: temporaryNumber(numbering.deviceNumber, numbering.issued),
-    facts: { numbering },
+    state: { numbering },
   };
 }
 
@@ -41,25 +44,25 @@ export function enrollHousehold(
   options: CaptureOptions = {},
 ): Promise<Household> {
   const { householdId, kebeleId, village, cardNumber, lat, lng, members, membership } = input;
-  return capture(device, householdId, options, async (scene) => {
-    const earlier = scene.corrected?.action;
-    if (!earlier && scene.known) return null;
+  return capture(device, householdId, options, async (context) => {
+    const earlier = context.corrected?.action;
+    if (!earlier && context.known) return null;
     if (earlier?.kind === 'enroll') {
       const earlierIds = earlier.payload.members.map(({ id }) => id);
       const dropped = earlierIds.filter((id) => !findById(members, id));
       const withoutPhoto = earlierIds.filter((id) => !findById(members, id)?.photoUri);
-      await forgetPhotos(scene.sql, withoutPhoto);
-      await forgetUnsentEdits(scene.sql, dropped);
+      await forgetPhotos(context.sql, withoutPhoto);
+      await forgetUnsentEdits(context.sql, dropped);
     }
-    const period = scene.period();
+    const period = context.period();
     const membershipId =
       earlier?.kind === 'enroll' ? earlier.payload.membership.id : device.newId();
-    const { number, facts } = nextNumber(scene);
+    const { number, state } = nextNumber(context);
     return {
       kind: 'enroll',
       recordId: householdId,
       period,
-      facts,
+      state,
       photos: members,
       payload: {
         kebeleId,
@@ -69,7 +72,7 @@ export function enrollHousehold(
         lat,
         lng,
         members: members.map(({ photoUri: _photoUri, ...member }) => member),
-        membership: { id: membershipId, ...wireMembership(membership, period, scene) },
+        membership: { id: membershipId, ...wireMembership(membership, period, context) },
       },
     };
   });

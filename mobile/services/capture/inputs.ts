@@ -9,7 +9,7 @@ import {
   type Santim,
   type SyncItem,
 } from '@cbhi/domain';
-import type { Scene } from './capture';
+import type { CaptureContext } from './capture';
 
 export interface CashInput {
   receiptNumber: string;
@@ -34,22 +34,22 @@ type WirePayment = NonNullable<WireMembership['payment']>;
 /** No receipt and no money is no payment. */
 export function wirePayment(
   { receiptNumber, amount }: CashInput,
-  scene: Scene,
+  context: CaptureContext,
 ): WirePayment | undefined {
   if (amount === 0 && referenceKey(receiptNumber) === '') return undefined;
-  return { id: scene.paymentId(), receiptNumber, amount: formatMoney(amount) };
+  return { id: context.paymentId(), receiptNumber, amount: formatMoney(amount) };
 }
 
 export function wireMembership(
   input: MembershipInput,
   period: Period,
-  scene: Scene,
+  context: CaptureContext,
 ): WireMembership {
   const { type, indigentRef, indigentNote } = input;
   const terms = { periodId: period.id, periodVersion: period.version, type };
   return type === 'indigent'
     ? { ...terms, indigentRef, indigentNote }
-    : { ...terms, payment: wirePayment(input, scene) };
+    : { ...terms, payment: wirePayment(input, context) };
 }
 
 export function cashInputOf(action: Action): CashInput {

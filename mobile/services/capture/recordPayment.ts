@@ -15,9 +15,9 @@ export function recordPayment(
   options: CaptureOptions = {},
 ): Promise<Household> {
   const { householdId, membershipId, receiptNumber, amount } = input;
-  return capture(device, householdId, options, (scene) => ({
+  return capture(device, householdId, options, (context) => ({
     kind: 'pay',
-    recordId: scene.paymentId(),
+    recordId: context.paymentId(),
     payload: { membershipId, receiptNumber, amount: formatMoney(amount) },
   }));
 }

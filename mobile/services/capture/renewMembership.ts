@@ -8,14 +8,17 @@ export function renewMembership(
   { householdId, membership }: { householdId: string; membership: MembershipInput },
   options: CaptureOptions = {},
 ): Promise<Household> {
-  return capture(device, householdId, options, (scene) => {
-    const period = scene.period();
+  return capture(device, householdId, options, (context) => {
+    const period = context.period();
     return {
       kind: 'renew',
       // Later payments in the queue name this membership, so a correction keeps its id.
-      recordId: scene.corrected?.action.recordId ?? device.newId(),
+      recordId: context.corrected?.action.recordId ?? device.newId(),
       period,
-      payload: { householdId: scene.household().id, ...wireMembership(membership, period, scene) },
+      payload: {
+        householdId: context.household().id,
+        ...wireMembership(membership, period, context),
+      },
     };
   });
 }

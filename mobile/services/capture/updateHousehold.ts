@@ -9,12 +9,12 @@ export function updateHousehold(
   { householdId, details }: { householdId: string; details: Partial<HouseholdDetails> },
   options: CaptureOptions = {},
 ): Promise<Household> {
-  return capture(device, householdId, options, (scene) => {
-    const household = scene.household();
-    const action = scene.corrected?.action;
+  return capture(device, householdId, options, (context) => {
+    const household = context.household();
+    const action = context.corrected?.action;
     const earlier = action?.kind === 'updateHousehold' ? action.payload.changes : undefined;
     const changes = editsToSend<HouseholdDetails>(household, details, earlier);
-    if (Object.keys(changes).length === 0 && !scene.corrected) return null;
+    if (Object.keys(changes).length === 0 && !context.corrected) return null;
     return { kind: 'updateHousehold', recordId: household.id, payload: { changes } };
   });
 }

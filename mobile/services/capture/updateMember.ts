@@ -19,16 +19,16 @@ export function updateMember(
   options: CaptureOptions = {},
 ): Promise<Household> {
   const { householdId, memberId, details, photoUri } = update;
-  return capture(device, householdId, options, async (scene) => {
-    const household = scene.household();
+  return capture(device, householdId, options, async (context) => {
+    const household = context.household();
     const member = findById(household.members, memberId);
     if (!member) throw new RefusedError('not_found');
-    if (photoUri === null) await forgetPhotos(scene.sql, [memberId]);
-    await putPhotos(scene.sql, household.id, [{ id: memberId, photoUri }]);
-    const action = scene.corrected?.action;
+    if (photoUri === null) await forgetPhotos(context.sql, [memberId]);
+    await putPhotos(context.sql, household.id, [{ id: memberId, photoUri }]);
+    const action = context.corrected?.action;
     const earlier = action?.kind === 'updateMember' ? action.payload.changes : undefined;
     const changes = editsToSend<MemberDetails>(member, details, earlier);
-    if (Object.keys(changes).length === 0 && !scene.corrected) return null;
+    if (Object.keys(changes).length === 0 && !context.corrected) return null;
     return { kind: 'updateMember', recordId: memberId, payload: { changes } };
   });
 }

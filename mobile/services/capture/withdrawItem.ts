@@ -1,6 +1,6 @@
 import { readClock } from '@cbhi/domain';
 import { IN_LIST } from '../database/connection';
-import { readFacts } from '../database/facts';
+import { readDeviceState } from '../database/deviceState';
 import { rebuildHouseholds } from '../database/households';
 import { forgetPhotos, ORPHANED, removePhotos } from '../database/photos';
 import { putEntries, readQueue, UNSYNCED } from '../database/queue';
@@ -23,7 +23,7 @@ export async function withdrawItem(device: Device, itemId: string): Promise<void
             entry.householdId,
           )
         : [entry];
-    const { now } = readClock((await readFacts(sql)).clock, device.deviceTime());
+    const { now } = readClock((await readDeviceState(sql)).clock, device.phoneTime());
     // The item that it corrected goes too, since a restore could bring that one back alone.
     const discards = entries.flatMap((one) =>
       [one.sent ? one.id : undefined, one.item.replaces].flatMap((recordId) =>

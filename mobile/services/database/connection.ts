@@ -12,8 +12,6 @@ export interface Sql {
   all<Row>(source: string, ...params: SqlValue[]): Promise<Row[]>;
   run(source: string, ...params: SqlValue[]): Promise<unknown>;
   script(source: string): Promise<void>;
-  /** The facts table, once read, since nearly all work starts with it. A rollback drops it. */
-  factRows?: Map<string, string>;
 }
 
 /** Matches any value of a list bound as one JSON parameter. */
@@ -74,7 +72,6 @@ export class DeviceDatabase {
         await sql.script('COMMIT');
         return result;
       } catch (error) {
-        sql.factRows = undefined;
         // After a full disk SQLite has rolled back already, and the first error is the one to report.
         await sql.script('ROLLBACK').catch(() => undefined);
         throw error;

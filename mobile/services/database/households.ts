@@ -1,5 +1,6 @@
 import { applyAction, contextAt, type Household } from '@cbhi/domain';
 import { IN_LIST, putRows, type Sql } from './connection';
+import { readDeviceState } from './deviceState';
 import { indexHouseholds, unindexHouseholds } from './indexes';
 import { actionOf, readQueue, type QueueEntry } from './queue';
 
@@ -125,6 +126,20 @@ export async function rebuildHouseholds(
     userId,
   );
   return rebuilt;
+}
+
+// A whole kebele at once could run a cheap phone out of memory.
+const REBUILT_AT_ONCE = 500;
+
+/** Works out every view and every row of the derived tables again, from the server's copies and the queue. */
+export async function rebuildEveryHousehold(sql: Sql): Promise<void> {
+  const rows = await sql.all<{ id: string }>('SELECT id FROM households');
+  if (rows.length === 0) return;
+  const { profile } = await readDeviceState(sql);
+  for (let start = 0; start < rows.length; start += REBUILT_AT_ONCE) {
+    const ids = rows.slice(start, start + REBUILT_AT_ONCE).map(({ id }) => id);
+    await rebuildHouseholds(sql, profile.id, ids);
+  }
 }
 
 /** Spares a rebuild when the newest entry has just been applied to what the officer saw. */

@@ -1,7 +1,14 @@
-import type { DeviceDatabase } from './connection';
+import type { DeviceDatabase, Sql } from './connection';
+import { rebuildEveryHousehold } from './households';
+
+/**
+ * SQL, or a function for a change that SQL cannot make. It need not convert `households.view`,
+ * `listings` or `lookups`: they are worked out again after the last migration.
+ */
+export type Migration = string | ((sql: Sql) => Promise<void>);
 
 /** Append only: a released entry is never edited. */
-export const MIGRATIONS: readonly string[] = [
+export const MIGRATIONS: readonly Migration[] = [
   `
   CREATE TABLE facts (name TEXT PRIMARY KEY, value TEXT NOT NULL);
 
@@ -48,7 +55,9 @@ export function migrate(db: DeviceDatabase, migrations = MIGRATIONS): Promise<vo
     if (version > migrations.length)
       throw new Error('The database belongs to a newer version of the app');
     if (version === migrations.length) return;
-    for (const migration of migrations.slice(version)) await sql.script(migration);
+    for (const migration of migrations.slice(version))
+      await (typeof migration === 'string' ? sql.script(migration) : migration(sql));
+    await rebuildEveryHousehold(sql);
     await sql.script(`PRAGMA user_version = ${migrations.length}`);
   });
 }

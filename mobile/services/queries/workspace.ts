@@ -7,11 +7,11 @@ import {
   type IsoDate,
   type Period,
 } from '@cbhi/domain';
-import { readFacts, writeFacts, type Facts } from '../database/facts';
+import { readDeviceState, updateDeviceState, type DeviceState } from '../database/deviceState';
 import type { Device } from '../device';
 
 export interface Workspace extends Pick<
-  Facts,
+  DeviceState,
   'profile' | 'kebeles' | 'periods' | 'pulls' | 'lastSyncAt' | 'deactivated'
 > {
   /** False between the first sign-in and the first reply: kebeles and periods are not known yet. */
@@ -25,21 +25,21 @@ export interface Workspace extends Pick<
 /** Who is working, where, and when. Looking at the time also marks it as seen. */
 export async function readWorkspace(device: Device): Promise<Workspace> {
   return device.db.read(async (sql) => {
-    const facts = await readFacts(sql);
-    const { now, ...clock } = readClock(facts.clock, device.deviceTime());
-    if (now > facts.clock.latestSeen + MINUTE_MS) {
-      await writeFacts(sql, { clock: { ...facts.clock, latestSeen: now } });
+    const state = await readDeviceState(sql);
+    const { now, ...clock } = readClock(state.clock, device.phoneTime());
+    if (now > state.clock.latestSeen + MINUTE_MS) {
+      await updateDeviceState(sql, { clock: { ...state.clock, latestSeen: now } });
     }
-    const { profile, periods, pulls, lastSyncAt, deactivated } = facts;
+    const { profile, periods, pulls, lastSyncAt, deactivated } = state;
     const today = addisDay(now);
     return {
       profile,
-      kebeles: facts.kebeles.filter((kebele) => profile.kebeleIds.includes(kebele.id)),
+      kebeles: state.kebeles.filter((kebele) => profile.kebeleIds.includes(kebele.id)),
       periods,
       pulls,
       lastSyncAt,
       deactivated,
-      loaded: facts.epoch !== null && (facts.revision > 0 || deactivated),
+      loaded: state.epoch !== null && (state.revision > 0 || deactivated),
       clock,
       today,
       openPeriod: openPeriod(periods, today),

@@ -175,7 +175,7 @@ test('a batch that timed out is halved at the next sync, until all is through', 
   for (let n = 0; n < 3; n++) await syncThrough(phone, weakLink);
   expect(sizes).toEqual([8, 4, 2, 2, 2, 2]);
   expect(await verdicts(phone)).toEqual(Array(8).fill('synced'));
-  expect(await phone.facts()).toMatchObject({ batchSize: 200 });
+  expect(await phone.state()).toMatchObject({ batchSize: 200 });
 });
 
 test.each([408, 429])('a %i asks for a wait and uses no attempt', async (status) => {

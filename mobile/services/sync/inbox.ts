@@ -6,7 +6,7 @@ import {
   type SentMembers,
 } from '@cbhi/domain';
 import { IN_LIST, type Sql } from '../database/connection';
-import { writeFacts, type Facts } from '../database/facts';
+import { updateDeviceState, type DeviceState } from '../database/deviceState';
 import { forgetServerCopies, rebuildHouseholds } from '../database/households';
 import { noteDifferences } from '../database/notices';
 import { UNSYNCED } from '../database/queue';
@@ -61,11 +61,11 @@ async function followMerges(sql: Sql, pulled: Household[]): Promise<string[]> {
 export async function receive(
   sql: Sql,
   userId: string,
-  facts: Facts,
+  state: DeviceState,
   arrival: Arrival,
 ): Promise<void> {
   const { pages, currentKebeleIds } = arrival;
-  const pulls = { ...facts.pulls };
+  const pulls = { ...state.pulls };
   for (const { kebeleId, cursor, more, remaining } of pages) {
     pulls[kebeleId] = {
       cursor,
@@ -73,7 +73,7 @@ export async function receive(
       complete: !more || (pulls[kebeleId]?.complete ?? false),
     };
   }
-  if (pages.length > 0) await writeFacts(sql, { pulls });
+  if (pages.length > 0) await updateDeviceState(sql, { pulls });
 
   const pulled = pages.flatMap((page) => page.households);
   const changedIds = [
@@ -84,7 +84,7 @@ export async function receive(
   await noteDifferences(sql, await rebuildHouseholds(sql, userId, changedIds, pulled));
 
   // What the first whole pull after a restore did not bring, the server no longer has.
-  const completed = currentKebeleIds.filter((id) => !facts.pulls[id]?.complete);
+  const completed = currentKebeleIds.filter((id) => !state.pulls[id]?.complete);
   if (completed.length === 0) return;
   const lostIds = await forgetServerCopies(
     sql,
@@ -95,17 +95,22 @@ export async function receive(
 }
 
 /** Households of kebeles that are no longer the user's leave the phone, each once its work is accepted. */
-export async function releaseFormerKebeles(sql: Sql, userId: string, facts: Facts): Promise<void> {
-  const { kebeleIds } = facts.profile;
+export async function releaseFormerKebeles(
+  sql: Sql,
+  userId: string,
+  state: DeviceState,
+): Promise<void> {
+  const { kebeleIds } = state.profile;
   const pulls = Object.fromEntries(
-    Object.entries(facts.pulls).filter(([id]) => kebeleIds.includes(id)),
+    Object.entries(state.pulls).filter(([id]) => kebeleIds.includes(id)),
   );
   const former = await sql.all<{ householdId: string }>(
     `SELECT householdId FROM listings WHERE kebeleId NOT ${IN_LIST}
        AND householdId NOT IN (SELECT householdId FROM queue WHERE ${UNSYNCED})`,
     JSON.stringify(kebeleIds),
   );
-  if (Object.keys(pulls).length < Object.keys(facts.pulls).length) await writeFacts(sql, { pulls });
+  if (Object.keys(pulls).length < Object.keys(state.pulls).length)
+    await updateDeviceState(sql, { pulls });
   if (former.length === 0) return;
   const ids = former.map((row) => row.householdId);
   await settle(sql, 'householdId', ids);
@@ -128,5 +133,5 @@ export async function startEpoch(sql: Sql, epoch: string): Promise<void> {
   );
   await sql.run("UPDATE photos SET state = 'waiting', attempts = 0 WHERE state = 'sent'");
   await sql.run('UPDATE households SET stale = 1');
-  await writeFacts(sql, { epoch, revision: 0, pulls: {} });
+  await updateDeviceState(sql, { epoch, revision: 0, pulls: {} });
 }

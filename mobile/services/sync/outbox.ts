@@ -6,7 +6,7 @@ import {
   type SyncItem,
 } from '@cbhi/domain';
 import { IN_LIST, type Sql } from '../database/connection';
-import { readFacts, writeFacts } from '../database/facts';
+import { readDeviceState, updateDeviceState } from '../database/deviceState';
 import {
   isUndelivered,
   isWithdrawable,
@@ -36,8 +36,8 @@ function isReady(
 }
 
 async function countResend(sql: Sql): Promise<number> {
-  const resends = (await readFacts(sql)).resends + 1;
-  await writeFacts(sql, { resends });
+  const resends = (await readDeviceState(sql)).resends + 1;
+  await updateDeviceState(sql, { resends });
   return resends;
 }
 

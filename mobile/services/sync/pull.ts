@@ -1,5 +1,5 @@
 import { ApiError } from '@cbhi/domain';
-import { readFacts } from '../database/facts';
+import { readDeviceState } from '../database/deviceState';
 import { openPage, receive, type Page } from './inbox';
 import type { Link } from './link';
 
@@ -8,7 +8,7 @@ async function store({ device }: Link, page: Page): Promise<void> {
   await new Promise((resolve) => setTimeout(resolve));
   const currentKebeleIds = page.more ? [] : [page.kebeleId];
   await device.db.write(async (sql) =>
-    receive(sql, device.userId, await readFacts(sql), {
+    receive(sql, device.userId, await readDeviceState(sql), {
       pages: [page],
       currentKebeleIds,
       changedIds: [],
@@ -19,7 +19,7 @@ async function store({ device }: Link, page: Page): Promise<void> {
 /** Stores a kebele's first page and pulls the rest. Each travels while the one before it is being stored. */
 export async function pullKebele(link: Link, firstPage: Page): Promise<void> {
   const { device, api, token } = link;
-  const { epoch } = await device.db.read(readFacts);
+  const { epoch } = await device.db.read(readDeviceState);
   let page = firstPage;
   while (page.more) {
     const fetched = api.pull(token, page.kebeleId, page.cursor);

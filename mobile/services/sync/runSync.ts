@@ -1,6 +1,6 @@
 import { ApiError, LIMITS, type Problem } from '@cbhi/domain';
 import { TIMED_OUT } from '../api/http';
-import { readFacts, writeFacts } from '../database/facts';
+import { readDeviceState, updateDeviceState } from '../database/deviceState';
 import { ORPHANED, removePhotos } from '../database/photos';
 import { exchange } from './exchange';
 import { pruneAcknowledged, type Page } from './inbox';
@@ -37,7 +37,7 @@ async function chargeAttempt({ device }: Link, batch: Batch, { problem }: ApiErr
 /** Sends every item that is ready, at most once each. */
 async function push(link: Link): Promise<{ behind: Page[]; unanswered: number }> {
   const tried = new Set<string>();
-  let size = (await link.device.db.read(readFacts)).batchSize;
+  let size = (await link.device.db.read(readDeviceState)).batchSize;
   let unanswered = 0;
   let behind: Page[] | undefined;
   for (;;) {
@@ -55,7 +55,7 @@ async function push(link: Link): Promise<{ behind: Page[]; unanswered: number }>
         size = Math.ceil(batch.entries.length / 2);
         if (error.problem === 'too_large') continue;
         if (error.details.status === TIMED_OUT)
-          await link.device.db.writeQuietly((sql) => writeFacts(sql, { batchSize: size }));
+          await link.device.db.writeQuietly((sql) => updateDeviceState(sql, { batchSize: size }));
       }
       await chargeAttempt(link, batch, error);
       throw error;
@@ -77,10 +77,13 @@ export async function runSync(link: Link, options: SyncOptions = {}): Promise<Sy
     if (unanswered > 0) return { problem: 'bad_reply' };
 
     const { deactivated } = await device.db.write(async (sql) => {
-      const facts = await readFacts(sql);
-      await writeFacts(sql, { lastSyncAt: facts.clock.lastContact, batchSize: LIMITS.batchItems });
-      await pruneAcknowledged(sql, facts.clock.lastContact);
-      return facts;
+      const state = await readDeviceState(sql);
+      await updateDeviceState(sql, {
+        lastSyncAt: state.clock.lastContact,
+        batchSize: LIMITS.batchItems,
+      });
+      await pruneAcknowledged(sql, state.clock.lastContact);
+      return state;
     });
     options.onPhase?.('photos');
     await removePhotos(device, ORPHANED);

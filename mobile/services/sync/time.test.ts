@@ -20,7 +20,7 @@ test.each(WRONG_CLOCKS)('work under a clock at %s reaches the supervisor', async
   await editHead(phone, household, { phone: '0911000000' });
   await phone.sync();
   expect((await verdicts(phone))[0]).toBe('held_clock');
-  expect(readClock((await phone.facts()).clock, phone.deviceTime())).toMatchObject({
+  expect(readClock((await phone.state()).clock, phone.phoneTime())).toMatchObject({
     uncertain: false,
     now: server.clock.now(),
   });

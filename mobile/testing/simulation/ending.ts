@@ -12,7 +12,7 @@ async function queueStates({ officers }: World): Promise<string> {
   const states = officers.map(({ phone }) =>
     phone.db.read((sql) => sql.all('SELECT id, state, error, settled FROM queue')),
   );
-  const standings = officers.map(async ({ phone }) => [phone.token, (await phone.facts()).epoch]);
+  const standings = officers.map(async ({ phone }) => [phone.token, (await phone.state()).epoch]);
   return JSON.stringify(await Promise.all([...states, ...standings]));
 }
 

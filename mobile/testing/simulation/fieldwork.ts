@@ -95,7 +95,7 @@ async function choosePlan(
   kind: Exclude<keyof typeof WEIGHTS, 'mend'>,
 ): Promise<Plan | undefined> {
   const { random, server } = world;
-  const { profile, periods } = await phone.facts();
+  const { profile, periods } = await phone.state();
   if (kind === 'enroll') {
     const kebeleId = random.pick(server.kebeleIds.filter((id) => profile.kebeleIds.includes(id)));
     return kebeleId ? planEnrollment(world, phone, kebeleId) : undefined;

@@ -9,7 +9,7 @@ import { RenewalForm } from '@/components/household/RenewalForm';
 import { Notice } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useFormat } from '@/hooks/useFormat';
-import { keepsItsMoment } from '@/services/capture/capture';
+import { keepsCaptureTime } from '@/services/capture/capture';
 
 function Renewal({ subject }: { subject: Subject }): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ function Renewal({ subject }: { subject: Subject }): ReactElement {
   const workspace = useWorkspace();
   const { household, corrected } = subject;
   const kept =
-    corrected && keepsItsMoment(corrected.entry, workspace) ? corrected.entry.period : null;
+    corrected && keepsCaptureTime(corrected.entry, workspace) ? corrected.entry.period : null;
   const period = kept ?? workspace.openPeriod;
   const existing = period && liveMembership(household, period.id);
   if (period && !existing) return <RenewalForm subject={subject} period={period} />;

@@ -10,7 +10,7 @@ export interface PullState {
 }
 
 /** The single values that the phone keeps. The first three are written at sign-in. */
-export interface Facts {
+export interface DeviceState {
   profile: Profile;
   clock: ClockMemory;
   numbering: { deviceNumber: number; issued: number };
@@ -27,7 +27,7 @@ export interface Facts {
   batchSize: number;
 }
 
-const BEFORE_FIRST_SYNC: Omit<Facts, 'profile' | 'clock' | 'numbering'> = {
+const BEFORE_FIRST_SYNC: Omit<DeviceState, 'profile' | 'clock' | 'numbering'> = {
   epoch: null,
   revision: 0,
   kebeles: [],
@@ -39,22 +39,13 @@ const BEFORE_FIRST_SYNC: Omit<Facts, 'profile' | 'clock' | 'numbering'> = {
   batchSize: LIMITS.batchItems,
 };
 
-async function readRows(sql: Sql): Promise<Map<string, string>> {
+export async function readDeviceState(sql: Sql): Promise<DeviceState> {
   const rows = await sql.all<{ name: string; value: string }>('SELECT name, value FROM facts');
-  return new Map(rows.map(({ name, value }) => [name, value]));
-}
-
-export async function readFacts(sql: Sql): Promise<Facts> {
-  sql.factRows ??= await readRows(sql);
-  const stored = [...sql.factRows].map(([name, value]) => [name, JSON.parse(value)]);
+  const stored = rows.map(({ name, value }) => [name, JSON.parse(value)]);
   return { ...BEFORE_FIRST_SYNC, ...Object.fromEntries(stored) };
 }
 
-export async function writeFacts(sql: Sql, facts: Partial<Facts>): Promise<void> {
-  const rows = Object.entries(facts).map(([name, value]): [string, string] => [
-    name,
-    JSON.stringify(value),
-  ]);
+export async function updateDeviceState(sql: Sql, changes: Partial<DeviceState>): Promise<void> {
+  const rows = Object.entries(changes).map(([name, value]) => [name, JSON.stringify(value)]);
   await putRows(sql, 'facts', ['name', 'value'], rows);
-  for (const [name, value] of rows) sql.factRows?.set(name, value);
 }
