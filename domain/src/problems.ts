@@ -49,6 +49,9 @@ export const PROBLEMS = [
   'already_decided',
   // Sync
   'invalid_item',
+  'unsupported',
+  'item_changed',
+  'server_clock',
   'id_in_use',
   'not_found',
   'kebele_not_assigned',
@@ -88,8 +91,9 @@ export function isProblem(code: unknown): code is Problem {
   return PROBLEMS.includes(code as Problem);
 }
 
-export function isHoldReason(code: string | null | undefined): code is HoldReason {
-  return HOLD_REASONS.includes(code as HoldReason);
+/** By its prefix, so that a phone also waits on a reason that a newer server has added. */
+export function isHoldReason(code: string | null | undefined): code is `held_${string}` {
+  return code?.startsWith('held_') ?? false;
 }
 
 /** Drops the fields that have no problem, so that an empty result means valid. */

@@ -1,7 +1,17 @@
-/**
- * A stored result is replayed for ever, except these two, which depend on other work arriving:
- * the household's earlier item, or a record that a restore lost and another phone will resend.
- */
+const PROVISIONAL = new Set([
+  // The household's earlier item is not accepted yet.
+  'blocked',
+  // A restore lost the record, and another phone may send it again.
+  'not_found',
+  // The item is from a newer app, and the server may be updated.
+  'unsupported',
+  // The server doubts its own clock.
+  'server_clock',
+  // The item met a fault in the server.
+  'server_error',
+]);
+
+/** A failure that is not the item's own fault. Sent again, it is judged afresh, not replayed. */
 export function isProvisional(error: string | null | undefined): boolean {
-  return error === 'blocked' || error === 'not_found';
+  return PROVISIONAL.has(error ?? '');
 }

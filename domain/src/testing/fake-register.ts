@@ -5,8 +5,9 @@ import { HouseholdSet } from '../sync/household-set';
 import { isProvisional } from '../sync/results';
 import { permanentNumber } from '../values/references';
 import type { ItemResult, KebelePage } from '../wire/api';
-import { readItem, type Action } from '../wire/items';
+import type { Action } from '../wire/items';
 import { packHouseholds } from '../wire/packing';
+import { readItem } from '../wire/read-item';
 
 const PAGE_SIZE = 500;
 

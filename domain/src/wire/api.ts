@@ -123,16 +123,51 @@ const referenceSchema = z.object({
 });
 export type Reference = z.output<typeof referenceSchema>;
 
-export const syncReplySchema = replyOf({
+const resultsPart = {
   results: z.array(itemResultSchema),
   epoch: z.string(),
+  /**
+   * The server's sync format, present only when the request named another or none. There are then no
+   * pages. A higher number than the app's means "update the app", a lower one "update the server".
+   */
+  format: z.int().optional(),
+  /** The server doubts its own clock, so `serverTime` must not be learnt from. */
+  clockDoubted: z.boolean().optional(),
+  /** The account is closed: its items are held for the supervisor, and nothing else is returned. */
+  deactivated: z.boolean().optional(),
+};
+
+const downloadsPart = {
   /** Rises whenever the scheme's periods, kebeles, users or assignments change. */
   revision: versionSchema.optional(),
   /** Present when the request named another revision. */
   reference: referenceSchema.optional(),
   /** A page for each kebele that has changes past its cursor, or that had no cursor. */
   pages: z.array(kebelePageSchema).optional(),
-  /** The account is closed: its items are held for the supervisor, and nothing else is returned. */
-  deactivated: z.boolean().optional(),
-});
-export type SyncReply = z.output<typeof syncReplySchema>;
+};
+const downloadsSchema = z.object(downloadsPart);
+
+/** What the server writes. */
+export const syncReplySchema = replyOf({ ...resultsPart, ...downloadsPart });
+export type SyncReply = z.output<typeof syncReplySchema> & {
+  /** Set by the reader: the reference data or the pages made no sense, and both are left out. */
+  unreadable?: boolean;
+};
+
+/**
+ * How a phone reads that reply. One value that it does not know, in a page or in one result, must not
+ * make accepted work look failed, so the results are read one by one and apart from the rest.
+ */
+export const receivedSyncReplySchema = replyOf({ ...resultsPart, results: z.array(z.unknown()) })
+  .loose()
+  .transform(({ results, revision, reference, pages, ...rest }): SyncReply => {
+    const downloads = downloadsSchema.safeParse({ revision, reference, pages });
+    return {
+      ...rest,
+      results: results.flatMap((result) => itemResultSchema.safeParse(result).data ?? []),
+      ...(downloads.data ?? { unreadable: true }),
+    };
+  });
+
+/** `ack` goes back as `?ack=` when the same photo is sent again, so that it cannot replace a later one. */
+export const photoReplySchema = replyOf({ ack: z.string().optional() });

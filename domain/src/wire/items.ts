@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { MEMBERSHIP_TYPES, REMOVAL_REASONS } from '../household/model';
 import { LIMITS } from '../limits';
-import { accept, isProblem, refuse, type Outcome, type Problem } from '../problems';
 import {
   idSchema,
   instantSchema,
@@ -118,20 +117,6 @@ export type Action<Kind extends ActionKind = ActionKind> = {
 }[Kind];
 
 export type HouseholdAction = Action<Exclude<ActionKind, 'discard'>>;
-
-/** The first of our own codes among a schema's complaints. */
-export function problemOf(issues: readonly { message?: string }[], otherwise: Problem): Problem {
-  return issues.map((issue) => issue.message).find(isProblem) ?? otherwise;
-}
-
-export function readItem(item: unknown): Outcome<Action> {
-  const { table, op } = Object(item) as { table?: unknown; op?: unknown };
-  const type = ITEM_TYPES.find((one) => one.table === table && one.op === op);
-  if (!type) return refuse('invalid_item');
-  const parsed = type.wire.safeParse(item);
-  if (!parsed.success) return refuse(problemOf(parsed.error.issues, 'invalid_item'));
-  return accept({ ...parsed.data, kind: type.kind } as Action);
-}
 
 export function makeItem<Kind extends ActionKind>(
   kind: Kind,

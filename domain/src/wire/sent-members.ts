@@ -1,5 +1,5 @@
 import type { Member } from '../household/model';
-import { readItem } from './items';
+import { readItem } from './read-item';
 
 /** By household id. */
 export type SentMembers = ReadonlyMap<string, Member[]>;
