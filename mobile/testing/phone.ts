@@ -51,10 +51,17 @@ export class Phone implements Device {
     this.api = typeof api === 'string' ? createApiClient(createHttp(api, this.isOnline)) : api;
   }
 
-  /** Signed in, and not yet synced. */
-  static async open(options: PhoneOptions): Promise<Phone> {
+  /** The app opening on a database that has been signed in to. */
+  static async reopen(options: PhoneOptions): Promise<Phone> {
     const phone = new Phone(options);
     await migrate(phone.db);
+    phone.token = options.session.accessToken;
+    return phone;
+  }
+
+  /** Signed in, and not yet synced. */
+  static async open(options: PhoneOptions): Promise<Phone> {
+    const phone = await Phone.reopen(options);
     await phone.signIn(options.session);
     return phone;
   }

@@ -11,7 +11,7 @@ export interface ScratchDatabase {
   drop(): Promise<void>;
 }
 
-async function runOn(url: string, statement: string): Promise<void> {
+export async function runOn(url: string, statement: string): Promise<void> {
   const client = new pg.Client(url);
   await client.connect();
   try {

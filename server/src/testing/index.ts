@@ -3,11 +3,12 @@ import type { FastifyInstance } from 'fastify';
 import { openDatabase, type Database, type DatabaseTarget } from '../db';
 import { buildApp, type AppOptions } from '../app';
 import { findUser, openSession } from '../users';
-import { createScratchDatabase } from './database';
+import { createScratchDatabase, type ScratchDatabase } from './database';
 import { authorize, call, exchangeCode, type CallOptions, type TestReply } from './requests';
 import { seedDatabase, TEST_PASSWORD, type Seed } from './seed';
 
 export * from './database';
+export * from './release';
 export * from './requests';
 export * from './seed';
 export * from './snapshot';
@@ -25,7 +26,9 @@ export interface TestClock {
   advance(ms: number): void;
 }
 
-export interface TestServer extends Seed {
+export type TestServer = RunningServer & Seed;
+
+export interface RunningServer {
   url: string;
   app: FastifyInstance;
   db: Database;
@@ -57,16 +60,21 @@ function createClock(start: number): TestClock {
 
 /** The real server on a free loopback port, over a fresh seeded database. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const { startAt = TEST_START, ...settings } = options;
+  const server = await serveDatabase(await createScratchDatabase(), options);
+  return { ...server, ...(await seedDatabase(server.db, server.clock.now())) };
+}
+
+/** The real server over whatever the database holds. Closing it drops the database. */
+export async function serveDatabase(
+  { target, drop }: ScratchDatabase,
+  { startAt = TEST_START, ...settings }: TestServerOptions = {},
+): Promise<RunningServer> {
   const clock = createClock(startAt);
-  const { target, drop } = await createScratchDatabase();
   const db = await openDatabase(target);
-  const seed = await seedDatabase(db, startAt);
   const app = await buildApp({ rateLimit: 1_000_000, ...settings, db, now: clock.now });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
-  const server: TestServer = {
-    ...seed,
+  const server: RunningServer = {
     url,
     app,
     db,
