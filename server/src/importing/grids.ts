@@ -1,7 +1,8 @@
 import { readFile, stat } from 'node:fs/promises';
 import { extname } from 'node:path';
 import { parse } from 'csv-parse/sync';
-import readXlsxFile, { readSheetNames } from 'read-excel-file/node';
+import { unzipSync } from 'fflate';
+import readXlsxFile, { type Sheet } from 'read-excel-file/node';
 
 /** One way to read a file as rows of cells: a workbook's sheet, or text split at one delimiter. */
 export interface Grid {
@@ -12,7 +13,9 @@ export interface Grid {
   forEachRow(visit: (cells: string[], line: number) => void): void;
 }
 
-const MAX_FILE_MB = 50;
+const MAX_FILE_MB = 100;
+/** About 200,000 rows of a register. A workbook is read whole, in several times this much memory. */
+const MAX_UNPACKED_MB = 150;
 /** Room for titles and notes above the header. */
 const HEADER_WITHIN_ROWS = 50;
 /** A spreadsheet picks one of these by the computer's language. */
@@ -43,15 +46,41 @@ function textGrid(bytes: Buffer, delimiter: string): Grid {
   };
 }
 
-async function sheetGrid(bytes: Buffer, sheet: string): Promise<Grid> {
-  const rows = (await readXlsxFile(bytes, { sheet })).map((row) =>
-    row.map((cell) => String(cell ?? '')),
-  );
+/** A date cell gives the digits that were typed into it, whichever calendar they were meant in. */
+function textOf(cell: unknown): string {
+  return cell instanceof Date ? (cell.toJSON()?.slice(0, 10) ?? '#VALUE!') : String(cell ?? '');
+}
+
+function sheetGrid({ sheet, data }: Sheet): Grid {
   return {
     name: sheet,
-    top: rows.slice(0, HEADER_WITHIN_ROWS),
-    forEachRow: (visit) => rows.forEach((cells, index) => visit(cells, index + 1)),
+    top: data.slice(0, HEADER_WITHIN_ROWS).map((row) => row.map(textOf)),
+    forEachRow: (visit) => data.forEach((row, index) => visit(row.map(textOf), index + 1)),
   };
+}
+
+function unpackedBytes(workbook: Buffer): number {
+  let total = 0;
+  unzipSync(workbook, {
+    filter({ originalSize }) {
+      total += originalSize;
+      return false;
+    },
+  });
+  return total;
+}
+
+async function sheetGrids(workbook: Buffer): Promise<Grid[]> {
+  try {
+    if (unpackedBytes(workbook) <= MAX_UNPACKED_MB * 1e6) {
+      return (await readXlsxFile(workbook)).map(sheetGrid);
+    }
+  } catch (cause) {
+    throw new Error('it is not a whole workbook. Save it again as XLSX, with no password', {
+      cause,
+    });
+  }
+  throw new Error('the workbook is too large to read. Save it as "CSV UTF-8", or split it');
 }
 
 export async function readGrids(file: string): Promise<Grid[]> {
@@ -59,13 +88,7 @@ export async function readGrids(file: string): Promise<Grid[]> {
     throw new Error(`it is larger than ${MAX_FILE_MB} MB. Split it`);
   }
   const bytes = await readFile(file);
-  if (extname(file).toLowerCase() !== '.xlsx') {
-    return DELIMITERS.map((delimiter) => textGrid(bytes, delimiter));
-  }
-  const sheets = await readSheetNames(bytes).catch((cause: unknown) => {
-    throw new Error('it is not a whole workbook. Save it again as XLSX, with no password', {
-      cause,
-    });
-  });
-  return Promise.all(sheets.map((sheet) => sheetGrid(bytes, sheet)));
+  return extname(file).toLowerCase() === '.xlsx'
+    ? sheetGrids(bytes)
+    : DELIMITERS.map((delimiter) => textGrid(bytes, delimiter));
 }

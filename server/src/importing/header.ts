@@ -1,51 +1,64 @@
 import type { Grid } from './grids';
 
-export const FIELDS = ['code', 'name', 'woreda', 'zone', 'region'] as const;
-type Field = (typeof FIELDS)[number];
+/**
+ * The headings that each field may have, best first. Messages use the first. Case, spaces,
+ * punctuation and a hint in brackets do not count.
+ */
+export interface Layout<Field extends string> {
+  headings: Record<Field, readonly [string, ...string[]]>;
+  required: readonly NoInfer<Field>[];
+}
 
-/** Without case, spaces or punctuation. */
-const HEADINGS: Record<Field, string[]> = {
-  code: ['code', 'kebelecode'],
-  name: ['name', 'kebelename', 'kebele'],
-  woreda: ['woreda', 'woredaname', 'wereda'],
-  zone: ['zone', 'zonename'],
-  region: ['region', 'regionname'],
-};
-
-export interface Header {
+export interface Header<Field extends string> {
   grid: Grid;
   line: number;
   cells: string[];
+  columns: Map<Field, number>;
 }
 
-/** The columns under the field's best heading. */
-function columnsOf(cells: string[], field: Field): number[] {
-  const headings = cells.map((cell) => cell.toLowerCase().replace(/[^\p{L}\d]/gu, ''));
-  const best = HEADINGS[field].find((heading) => headings.includes(heading));
-  return headings.flatMap((heading, column) => (heading === best ? [column] : []));
+export function wordKey(text: string): string {
+  return text.toLowerCase().replace(/[^\p{L}\d]/gu, '');
 }
 
-export function columnOf({ cells }: Header, field: Field): number {
-  const [column = 0, second] = columnsOf(cells, field);
-  if (second) throw new Error(`two columns are headed "${field}". Rename one of them`);
-  return column;
+/** The columns under the best of these headings. */
+function columnsUnder(cells: string[], headings: readonly string[]): number[] {
+  const keys = cells.map((cell) => wordKey(cell.replace(/(?<=\S)\s*\(.*\)/s, '')));
+  const best = headings.map(wordKey).find((heading) => keys.includes(heading));
+  return keys.flatMap((key, column) => (key === best ? [column] : []));
 }
 
-/** The first row that has every heading. Failing that, the error says what the nearest row lacks. */
-export function findHeader(grids: Grid[]): Header {
+function columnsOf<Field extends string>(
+  cells: string[],
+  { headings }: Layout<Field>,
+): Map<Field, number> {
+  const columns = new Map<Field, number>();
+  for (const field of Object.keys(headings) as Field[]) {
+    const [column, second] = columnsUnder(cells, headings[field]);
+    if (second) throw new Error(`two columns are headed "${headings[field][0]}". Rename one`);
+    if (column !== undefined) columns.set(field, column);
+  }
+  return columns;
+}
+
+/** The first row that has every required heading. Failing that, the error says what the nearest lacks. */
+export function findHeader<Field extends string>(
+  grids: Grid[],
+  layout: Layout<Field>,
+): Header<Field> {
+  const required = layout.required.map((field) => layout.headings[field]);
   const rows = grids.flatMap((grid) =>
     grid.top.map((cells, index) => {
-      const missing = FIELDS.filter((field) => columnsOf(cells, field).length === 0);
+      const missing = required.filter((headings) => columnsUnder(cells, headings).length === 0);
       return { grid, line: index + 1, cells, missing };
     }),
   );
   const [nearest] = rows.sort((a, b) => a.missing.length - b.missing.length);
-  const wanted = `the headings ${FIELDS.join(', ')}`;
-  if (!nearest || nearest.missing.length === FIELDS.length) {
+  const wanted = `the headings ${required.map(([name]) => name).join(', ')}`;
+  if (!nearest || nearest.missing.length === required.length) {
     throw new Error(`it must be a .csv (UTF-8) or .xlsx file with ${wanted}`);
   }
   if (nearest.missing.length > 0) {
-    const missing = nearest.missing.map((field) => `"${field}"`).join(' or ');
+    const missing = nearest.missing.map(([name]) => `"${name}"`).join(' or ');
     throw new Error(`line ${nearest.line} has no column headed ${missing}. It needs ${wanted}`);
   }
   const lists = new Set(rows.filter((row) => row.missing.length === 0).map((row) => row.grid.name));
@@ -54,5 +67,5 @@ export function findHeader(grids: Grid[]): Header {
       `several sheets hold a list (${[...lists].join(', ')}). Save each as its own file`,
     );
   }
-  return nearest;
+  return { ...nearest, columns: columnsOf(nearest.cells, layout) };
 }

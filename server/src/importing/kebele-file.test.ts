@@ -1,6 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
+import writeXlsxFile from 'write-excel-file/node';
 import { scratchFolder } from '../testing/folders';
 import { readKebeleFile } from '.';
 
@@ -85,4 +87,17 @@ test('an unclosed quote that takes in other rows is refused, but a name may span
   await expect(read(swallowing)).rejects.toThrow('a quote on line 2 is not closed');
   const { rows } = await read(`${HEADER}\nA1,"Ambo,\nMesk",M,Z,R\n`);
   expect(rows).toMatchObject([{ name: 'Ambo, Mesk' }]);
+});
+
+test('rows past the size that a sheet claims for itself are read', async () => {
+  const rows = Array.from({ length: 10 }, (_, n) => [`K${n}`, 'A', 'W', 'Z', 'R']);
+  const parts = unzipSync(await writeXlsxFile([HEADER.split(','), ...rows]).toBuffer());
+  const sheet = 'xl/worksheets/sheet1.xml';
+  const claiming = strFromU8(parts[sheet]).replace(
+    /<worksheet[^>]*>/,
+    '$&<dimension ref="A1:E4"/>',
+  );
+  const file = await read(zipSync({ ...parts, [sheet]: strToU8(claiming) }), 'kebeles.xlsx');
+  expect(claiming).toContain('A1:E4');
+  expect(file.rows).toHaveLength(10);
 });
