@@ -17,6 +17,7 @@ export * from './problems';
 export * from './sync/admission';
 export * from './sync/clock';
 export * from './sync/household-set';
+export * from './sync/receipts';
 export * from './sync/results';
 export * from './values/calendar';
 export * from './values/dates';

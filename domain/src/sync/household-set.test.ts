@@ -35,3 +35,9 @@ test('another kebele’s household looks like none', () => {
     problem: 'not_found',
   });
 });
+
+test('a receipt of invisible characters is no receipt', () => {
+  const payment = aPayment({ receiptNumber: '\u200b', amount: 0 });
+  const outcome = new HouseholdSet().submit(anEnrollment({}, { payment }), facts);
+  expect(outcome).toEqual({ ok: false, problem: 'receipt_required' });
+});

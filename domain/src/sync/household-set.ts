@@ -1,36 +1,11 @@
 import { applyAction } from '../actions/apply';
-import { cashOf, createdIdsOf, recordIdsOf, targetIdOf } from '../actions/subjects';
-import { findById } from '../household/members';
-import { validPayments } from '../household/membership';
+import { createdIdsOf, recordIdsOf, targetIdOf } from '../actions/subjects';
 import type { Household, HouseholdUpdate } from '../household/model';
 import { accept, refuse, type Outcome } from '../problems';
-import { referenceKey } from '../values/references';
 import type { HouseholdAction } from '../wire/items';
 import { admit, type Circumstances } from './admission';
 import { yieldToOtherEdits } from './held-edits';
-
-export interface ReceiptUse {
-  periodId: string;
-  receiptKey: string;
-}
-
-function receiptSlot({ periodId, receiptKey }: ReceiptUse): string {
-  return `${periodId} ${receiptKey}`;
-}
-
-/** The receipt that an accepted action added to its household, if any. */
-export function receiptAddedBy(
-  action: HouseholdAction,
-  household: Household,
-): ReceiptUse | undefined {
-  const paymentId = cashOf(action)?.id;
-  for (const membership of household.memberships) {
-    const payment = findById(validPayments(membership), paymentId);
-    if (payment)
-      return { periodId: membership.periodId, receiptKey: referenceKey(payment.receiptNumber) };
-  }
-  return undefined;
-}
+import { receiptAddedBy, receiptUseProblem, type ReceiptUse } from './receipts';
 
 /**
  * The rules that span households, over the part of a scheme that a batch can touch: every household
@@ -39,7 +14,7 @@ export function receiptAddedBy(
 export class HouseholdSet {
   private readonly households = new Map<string, Household>();
   private readonly ownerIds = new Map<string, string>();
-  private readonly receipts: Set<string>;
+  private readonly receipts: ReceiptUse[];
   private readonly temporaryNumbers: Set<string>;
 
   constructor(
@@ -47,7 +22,7 @@ export class HouseholdSet {
     receipts: readonly ReceiptUse[] = [],
     temporaryNumbers: readonly string[] = [],
   ) {
-    this.receipts = new Set(receipts.map(receiptSlot));
+    this.receipts = [...receipts];
     this.temporaryNumbers = new Set(temporaryNumbers);
     households.forEach((household) => this.put(household));
   }
@@ -87,8 +62,9 @@ export class HouseholdSet {
     if (!outcome.ok) return outcome;
 
     const receipt = receiptAddedBy(action, outcome.value.household);
-    if (receipt && this.receipts.has(receiptSlot(receipt))) return refuse('receipt_used');
-    if (receipt) this.receipts.add(receiptSlot(receipt));
+    const problem = receipt && receiptUseProblem(receipt, this.receipts);
+    if (problem) return refuse(problem);
+    if (receipt) this.receipts.push(receipt);
     this.put(outcome.value.household);
     const changes = [...outcome.value.changes, ...(held?.overruled ?? [])];
     return accept({ ...outcome.value, changes });

@@ -11,7 +11,12 @@ const PROVISIONAL = new Set([
   'server_error',
 ]);
 
-/** A failure that is not the item's own fault. Sent again, it is judged afresh, not replayed. */
-export function isProvisional(error: string | null | undefined): boolean {
-  return PROVISIONAL.has(error ?? '');
+/**
+ * A failure that is not the item's own fault. Sent again, it is judged afresh, not replayed.
+ *
+ * So is any failure of an item that was `acknowledged` before a restore. What stands in its way may be
+ * something that the restore undid, such as the void that had freed its receipt number.
+ */
+export function isProvisional(error: string | null | undefined, acknowledged = false): boolean {
+  return !!error && (acknowledged || PROVISIONAL.has(error));
 }

@@ -28,7 +28,7 @@ export async function loadHouseholdSet(
     .filter((key) => key !== '' && textProblem(key, Infinity) === null);
   const receipts = await trx
     .selectFrom('payments')
-    .select(['periodId', 'receiptKey'])
+    .select(['periodId', 'receiptKey', 'id as paymentId'])
     .where('schemeId', '=', schemeId)
     .where('receiptKey', 'in', receiptKeys)
     .where('voidReason', 'is', null)
