@@ -1,3 +1,4 @@
+export * from './accounts';
 export * from './actions/apply';
 export * from './actions/changes';
 export * from './actions/context';
@@ -30,6 +31,7 @@ export * from './wire/api';
 export * from './wire/client';
 export * from './wire/fields';
 export * from './wire/items';
+export * from './wire/officers';
 export * from './wire/packing';
 export * from './wire/read-item';
 export * from './wire/record';

@@ -47,6 +47,11 @@ export const PROBLEMS = [
   'period_in_use',
   'stale_version',
   'already_decided',
+  // An account
+  'display_name_required',
+  'username_invalid',
+  'username_taken',
+  'password_length',
   // Sync
   'invalid_item',
   'unsupported',

@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { LIMITS } from '../limits';
 import { periodSchema, periodSettingsSchema, replyOf } from './api';
 import { idSchema, instantSchema, memberFields, reasonSchema, versionSchema } from './fields';
 import { formatMoney } from '../values/money';
@@ -16,22 +15,6 @@ export const periodUpdateSchema = periodSettingsSchema.extend({
   version: versionSchema.optional(),
 });
 export const periodReplySchema = replyOf({ period: periodSchema });
-
-const officerSchema = z.object({
-  id: idSchema,
-  username: z.string(),
-  displayName: z.string(),
-  active: z.boolean(),
-  kebeleIds: z.array(idSchema),
-});
-export type Officer = z.output<typeof officerSchema>;
-export const officersReplySchema = replyOf({ officers: z.array(officerSchema) });
-
-/** The officer's whole set of kebeles. */
-export const assignmentSchema = z.object({
-  userId: idSchema,
-  kebeleIds: z.array(idSchema).max(LIMITS.kebelesPerUser),
-});
 
 const flaggedMemberSchema = z.object({
   id: idSchema,
