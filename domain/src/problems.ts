@@ -75,6 +75,9 @@ export const PROBLEMS = [
   'bad_reply',
   'offline',
   'insecure_address',
+  'no_browser',
+  'certificate_untrusted',
+  'certificate_date',
 ] as const;
 
 export type Problem = (typeof PROBLEMS)[number];
