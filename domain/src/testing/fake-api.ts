@@ -113,12 +113,13 @@ export class FakeApi implements ApiClient {
     return this.stamp({ households, cursor, more, remaining, epoch: EPOCH });
   }
 
-  async uploadPhoto(token: string, memberId: string, jpeg: Uint8Array): Promise<void> {
+  async uploadPhoto(token: string, memberId: string, jpeg: Uint8Array): Promise<{ ack?: string }> {
     const user = await this.admit(token);
     if (jpeg.length > LIMITS.photoBytes) throw new ApiError('too_large');
     const household = this.register.ownerOf(memberId);
     if (!household || !user.kebeleIds.includes(household.kebeleId)) throw new ApiError('not_found');
     this.photos.set(memberId, jpeg);
+    return {};
   }
 
   private async travel(): Promise<void> {

@@ -24,5 +24,11 @@ export interface ApiClient {
   signOut(token: string): Promise<void>;
   sync(token: string, request: SyncRequest): Promise<SyncReply>;
   pull(token: string, kebeleId: string, since: string): Promise<PageReply>;
-  uploadPhoto(token: string, memberId: string, jpeg: Uint8Array): Promise<void>;
+  /** `ack` is from this photo's earlier upload, when a restore makes the phone send it again. */
+  uploadPhoto(
+    token: string,
+    memberId: string,
+    jpeg: Uint8Array,
+    ack?: string,
+  ): Promise<{ ack?: string }>;
 }

@@ -4,10 +4,12 @@ import {
   isProblem,
   LONGEST_CALL_MS,
   MINUTE_MS,
+  versionHeaders,
   type Problem,
 } from '@cbhi/domain';
 import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { ZodType } from 'zod';
+import { version } from '../../package.json';
 import { parseServerAddress } from './address';
 import { watchForSilence } from './silence';
 
@@ -19,7 +21,6 @@ const LONGEST_WAIT_MS = 10 * MINUTE_MS;
 export const TIMED_OUT = 408;
 
 const PROBLEM_BY_STATUS: Record<number, Problem> = {
-  401: 'unauthorized',
   [TIMED_OUT]: 'rate_limited',
   413: 'too_large',
   429: 'rate_limited',
@@ -29,10 +30,19 @@ export type Request = AxiosRequestConfig & { token?: string };
 /** Makes one call and reads its reply by schema. It rejects only with an `ApiError`. */
 export type Http = <Reply>(reply: ZodType<Reply>, request: Request) => Promise<Reply>;
 
+function problemOf(status: number, code: string | undefined): Problem {
+  const known = PROBLEM_BY_STATUS[status];
+  if (known) return known;
+  if (status >= 500) return 'server_error';
+  // Our server gives a code with every refusal. A bare 404 or 401 is a proxy's, and says nothing of the work.
+  if (code === undefined) return 'bad_reply';
+  if (status === 401) return 'unauthorized';
+  return isProblem(code) ? code : 'invalid_request';
+}
+
 function errorFrom({ status, data, headers }: AxiosResponse): ApiError {
   const body = errorReplySchema.safeParse(data).data;
-  const refusal = isProblem(body?.error) ? body.error : 'invalid_request';
-  return new ApiError(PROBLEM_BY_STATUS[status] ?? (status >= 500 ? 'server_error' : refusal), {
+  return new ApiError(problemOf(status, body?.error), {
     status,
     serverMessage: body?.message,
     retryAfterMs: Math.min(Number(headers['retry-after']) * 1000 || 0, LONGEST_WAIT_MS),
@@ -48,6 +58,7 @@ export function createHttp(
   const instance = create({
     // Android's own limit covers the whole call, so it is only a backstop: timers stop in the background.
     timeout: LONGEST_CALL_MS,
+    headers: versionHeaders(version),
     transitional: { clarifyTimeoutError: true },
   });
 

@@ -2,7 +2,8 @@ import {
   CLIENT_ID,
   emptyReplySchema,
   pageReplySchema,
-  syncReplySchema,
+  photoReplySchema,
+  receivedSyncReplySchema,
   tokenReplySchema,
   type ApiClient,
 } from '@cbhi/domain';
@@ -47,13 +48,19 @@ export function createApiClient(http: Http): ApiClient {
       await http(emptyReplySchema, { method: 'POST', url: API_PATHS.revoke, token, data: {} });
     },
     sync: (token, request) =>
-      http(syncReplySchema, { method: 'POST', url: API_PATHS.sync, token, ...jsonBody(request) }),
+      http(receivedSyncReplySchema, {
+        method: 'POST',
+        url: API_PATHS.sync,
+        token,
+        ...jsonBody(request),
+      }),
     pull: (token, kebele, since) =>
       http(pageReplySchema, { url: API_PATHS.households, token, params: { kebele, since } }),
-    uploadPhoto: async (token, memberId, jpeg) => {
+    uploadPhoto: (token, memberId, jpeg, ack) => {
       const body = { data: bytesOf(jpeg), headers: { 'Content-Type': 'image/jpeg' } };
-      await http(emptyReplySchema, {
+      return http(photoReplySchema, {
         method: 'PUT',
+        params: { ack },
         url: API_PATHS.photo(memberId),
         token,
         ...body,
