@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS, startOfAddisDay, addisDay } from '@cbhi/domain';
 import {
   button,
   changePeriod,
+  doubleTap,
   expect,
   goOffline,
   goOnline,
@@ -184,16 +185,7 @@ test('a double tap on Remove member does not confirm the renewal under it', asyn
   await expect(button(page, 'Renew and record 300 ETB')).toBeEnabled();
   await button(page, 'Remove Abel Kebede').click();
   await page.getByRole('radio', { name: 'Moved away' }).click();
-  // The second tap lands as soon as the renewal shows again.
-  const secondTap = page.waitForFunction(() => {
-    const renew = [...document.querySelectorAll('button')].find(
-      (one) => one.offsetWidth > 0 && one.textContent.startsWith('Renew and record'),
-    );
-    renew?.click();
-    return !!renew;
-  });
-  await button(page, 'Remove member').click();
-  await secondTap;
+  await doubleTap(button(page, 'Remove member'), button(page, 'Renew and record 250 ETB'));
 
   await button(page, 'Renew and record 250 ETB').click();
   await expectSavedAndSynced(page);

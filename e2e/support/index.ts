@@ -5,6 +5,7 @@ import { test as base, type BrowserContext, type Page } from '@playwright/test';
 export { expect } from '@playwright/test';
 export * from './app';
 export * from './seed';
+export * from './taps';
 
 interface Fixtures {
   /** The real server over a fresh database. Its clock stands at the test's start until moved. */

@@ -13,18 +13,20 @@ export default function CashScreen(): ReactElement {
   const { t } = useTranslation();
   const { today } = useWorkspace();
   const [day, setDay] = useState(today);
-  const { data: cash, isPending, isError, refetch } = useDeviceQuery('cash', summariseCash, [day]);
+  const { data: cash, isPending, error, refetch } = useDeviceQuery('cash', summariseCash, [day]);
   return (
     <Page
       scroll={false}
       top={
         <TopRow back>
           <IconButton
+            repeats
             icon="chevron-back"
             label={t('cash.previous')}
             onPress={() => setDay(shiftDate(day, -1, 'day'))}
           />
           <IconButton
+            repeats
             icon="chevron-forward"
             label={t('cash.next')}
             disabled={day >= today}
@@ -34,7 +36,7 @@ export default function CashScreen(): ReactElement {
       }
     >
       {isPending && <LoadingState />}
-      {isError && <ErrorState message={t('problems.storage')} onRetry={() => void refetch()} />}
+      {error && <ErrorState error={error} onRetry={() => void refetch()} />}
       {cash && (
         <PageList
           data={cash.receipts}

@@ -1,4 +1,5 @@
-import { notifyManager, QueryClient } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
+import { logError } from '../platform/log';
 
 /** The first part of the key of every query that reads the device database. */
 export const DEVICE_QUERIES = 'device';
@@ -8,6 +9,8 @@ notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 // Queries read the phone, or say for themselves that they are offline, so none waits for a network.
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onError: (error) => logError('read', error) }),
+  mutationCache: new MutationCache({ onError: (error) => logError('save', error) }),
   defaultOptions: {
     queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false, gcTime: 0 },
     mutations: { networkMode: 'always', gcTime: 0 },

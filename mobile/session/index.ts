@@ -2,8 +2,10 @@ import type { Authorization } from '@cbhi/domain';
 import { eraseUserDatabase, setAsideUserDatabase } from '@/platform/database';
 import { takeInterruptedSignIn } from '@/platform/interruptedSignIn';
 import { isOnline } from '@/platform/network';
+import { logError } from '@/platform/log';
 import { clearCameraFiles, erasePhotosExcept } from '@/platform/photos';
 import { builtInServerUrl } from '@/platform/serverAddress';
+import { eraseSharedFiles } from '@/platform/shareFile';
 import { requestAuthorization } from '@/platform/signIn';
 import { useSession, type SignInNotice } from '@/stores/session';
 import { adoptProfileLanguage, useSettings } from '@/stores/settings';
@@ -39,6 +41,7 @@ function showSignIn(notice: SignInNotice | null): void {
 }
 
 function showFailure(error: unknown): void {
+  logError('session', error);
   showSignIn(noticeOf(error));
 }
 
@@ -166,6 +169,7 @@ export function signOut(): Promise<void> {
       .catch(() => undefined);
     showSignIn(null);
     clearCameraFiles();
+    eraseSharedFiles();
     await erasePhotosExcept(credentials.storeId, async () => []);
     if (!keepsItems) await eraseUserDatabase(credentials.storeId);
   });

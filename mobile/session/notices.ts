@@ -1,5 +1,10 @@
 import { ApiError } from '@cbhi/domain';
-import { DatabaseBusyError, DatabaseKeyLostError, KeyStoreError } from '@/platform/storageErrors';
+import {
+  DatabaseBusyError,
+  DatabaseKeyLostError,
+  KeyStoreError,
+  phoneFaultOf,
+} from '@/platform/storageErrors';
 import type { SignInNotice } from '@/stores/session';
 
 /** What to tell a user whose session could not begin. */
@@ -10,5 +15,5 @@ export function noticeOf(error: unknown): SignInNotice {
   }
   if (error instanceof DatabaseKeyLostError) return { reason: 'key_lost', storeId: error.storeId };
   if (error instanceof KeyStoreError) return { reason: 'key_store' };
-  return { reason: error instanceof DatabaseBusyError ? 'open_elsewhere' : 'storage' };
+  return { reason: error instanceof DatabaseBusyError ? 'open_elsewhere' : phoneFaultOf(error) };
 }

@@ -47,6 +47,7 @@ vi.mock('@/platform/photos', () => ({
 }));
 vi.mock('@/platform/interruptedSignIn', () => ({}));
 vi.mock('@/platform/serverAddress', () => ({ builtInServerUrl: null }));
+vi.mock('@/platform/shareFile', () => ({ eraseSharedFiles: () => {} }));
 vi.mock('@/platform/signIn', () => ({ requestAuthorization: async () => authorization }));
 vi.mock('@/stores/settings', () => ({
   adoptProfileLanguage: vi.fn(),

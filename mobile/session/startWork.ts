@@ -1,6 +1,8 @@
 import { MINUTE_MS } from '@cbhi/domain';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { logError, logEvent } from '@/platform/log';
 import { isOnline, onConnectionRegained, onForeground } from '@/platform/network';
+import { phoneFaultOf } from '@/platform/storageErrors';
 import { useSession } from '@/stores/session';
 import { IDLE_SYNC, useSync } from '@/stores/sync';
 import { createHttp } from '@/services/api/http';
@@ -28,7 +30,7 @@ export function startWork(
 
   const refreshWorkspace = async (): Promise<void> => {
     // A read that fails leaves the last workspace on screen, and the screens' own queries report it.
-    const next = await readWorkspace(device).catch(() => null);
+    const next = await readWorkspace(device).catch((error) => logError('workspace', error));
     if (!working || !next) return;
     if (next.clock.sessionExpired) return onLapse('expired');
     // Nearly every screen reads it, so one that has not changed keeps its identity and redraws none.
@@ -41,10 +43,12 @@ export function startWork(
     try {
       const outcome = await runSync(link, { ...options, onPhase: (phase) => report({ phase }) });
       report({ phase: null, problem: outcome.problem });
+      if (outcome.problem) logEvent('sync.stopped', { problem: outcome.problem });
       if (working && outcome.problem === 'unauthorized') onLapse('revoked');
       return outcome;
-    } catch {
-      report({ phase: null, problem: 'storage' });
+    } catch (error) {
+      logError('sync', error);
+      report({ phase: null, problem: phoneFaultOf(error) });
       return { problem: null };
     }
   };

@@ -17,7 +17,7 @@ export const useQuestions = create<{ waiting: WaitingQuestion[] }>(() => ({ wait
 /** Asks the user. Cancel, Back and Escape all answer false. */
 export function confirm(question: Question): Promise<boolean> {
   const { waiting } = useQuestions.getState();
-  // A double tap asks twice, and only the first may go on to act.
+  // Back pressed twice asks twice, and only the first may go on to act.
   if (
     waiting.some(({ title, message }) => title === question.title && message === question.message)
   ) {

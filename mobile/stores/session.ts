@@ -13,7 +13,7 @@ export interface SignedInUser {
 
 /** Why the officer is at the sign-in screen, when it is not simply that nobody has signed in. */
 export type SignInNotice =
-  | { reason: 'expired' | 'revoked' | 'open_elsewhere' | 'storage' | 'key_store' }
+  | { reason: 'expired' | 'revoked' | 'open_elsewhere' | 'storage' | 'app_fault' | 'key_store' }
   | { reason: 'key_lost'; storeId: string }
   | { reason: 'refused'; problem: Problem; serverMessage?: string };
 

@@ -1,13 +1,14 @@
 import type { Problem } from '@cbhi/domain';
 import { create } from 'zustand';
+import type { PhoneFault } from '@/platform/storageErrors';
 import type { SyncPhase } from '@/services/sync/runSync';
 import type { SyncScheduler, SyncTrigger } from '@/services/sync/scheduler';
 
 interface SyncState {
   /** Null between runs. */
   phase: SyncPhase | null;
-  /** Why the last run stopped short. `storage` is a fault on the phone itself. */
-  problem: Problem | 'storage' | null;
+  /** Why the last run stopped short. */
+  problem: Problem | PhoneFault | null;
   scheduler: SyncScheduler | null;
 }
 

@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { withScreenBoundary } from '@/components/layout/ScreenBoundary';
 import { TabBar, tabOptions } from '@/components/layout/TabBar';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useQueueCounts } from '@/hooks/useQueueCounts';
@@ -10,7 +11,11 @@ export default function TabsLayout(): ReactElement {
   const { profile } = useWorkspace();
   const unsynced = useQueueCounts()?.unsynced;
   return (
-    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tabs
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={withScreenBoundary}
+      screenOptions={{ headerShown: false }}
+    >
       <Tabs.Screen name="index" options={tabOptions(t('tabs.home'), 'home-outline', 'home')} />
       <Tabs.Screen name="find" options={tabOptions(t('tabs.find'), 'search-outline', 'search')} />
       <Tabs.Screen

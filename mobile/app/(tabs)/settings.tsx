@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Hero, Page, TopRow } from '@/components/layout';
 import { AppVersion } from '@/components/settings/AppVersion';
 import { KebeleSheet } from '@/components/settings/KebeleSheet';
+import { ShareLogRow } from '@/components/settings/ShareLogRow';
 import { SignOutButton } from '@/components/settings/SignOutButton';
 import { Card, ChoiceChips, LanguagePicker, ListRow } from '@/components/ui';
 import { useKebele, useWorkspace } from '@/hooks/useDevice';
@@ -55,6 +56,7 @@ export default function SettingsTab(): ReactElement {
           onPress={() => setChoosingKebele(true)}
         />
       )}
+      <ShareLogRow />
       <SignOutButton />
       <AppVersion />
       <KebeleSheet visible={choosingKebele} onClose={() => setChoosingKebele(false)} />

@@ -15,7 +15,7 @@ export default function SyncTab(): ReactElement {
   function withoutRows(): ReactElement {
     if (queue.isPending) return <LoadingState />;
     if (queue.isError)
-      return <ErrorState message={t('problems.storage')} onRetry={() => void queue.refetch()} />;
+      return <ErrorState error={queue.error} onRetry={() => void queue.refetch()} />;
     return (
       <NothingHere
         icon="cloud-done-outline"

@@ -37,7 +37,7 @@ export default function EnrollScreen(): ReactElement {
     <Page top={<TopRow back />}>
       {opening.isPending && <LoadingState />}
       {opening.isError && (
-        <ErrorState message={t('problems.storage')} onRetry={() => void opening.refetch()} />
+        <ErrorState error={opening.error} onRetry={() => void opening.refetch()} />
       )}
       {opening.isSuccess && (
         <NothingHere

@@ -11,11 +11,11 @@ import { viewEntry } from '@/services/queries/queue';
 export default function SyncItemScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data: view, isPending, isError, refetch } = useDeviceQuery('entry', viewEntry, [id]);
+  const { data: view, isPending, error, refetch } = useDeviceQuery('entry', viewEntry, [id]);
   return (
     <Page top={<TopRow back />}>
       {isPending && <LoadingState />}
-      {isError && <ErrorState message={t('problems.storage')} onRetry={() => void refetch()} />}
+      {error && <ErrorState error={error} onRetry={() => void refetch()} />}
       {view === null && (
         <NothingHere
           icon="checkmark-done-outline"

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useFamilyDuplicates } from '@/hooks/member/useDuplicates';
 import { useCashWording } from '@/hooks/membership/useCashWording';
 import { Button, Notice } from '@/components/ui';
-import { usePastDoubleTap } from '@/hooks/usePastDoubleTap';
 import { useProblemText } from '@/hooks/useProblemText';
 import { haptics } from '@/platform/haptics';
+import { logError } from '@/platform/log';
 import { requestSync } from '@/stores/sync';
 import { enrollmentOf, membersOf } from '@/forms/enrollmentDraft';
 import type { Wizard } from '@/hooks/enroll/useWizard';
@@ -20,8 +20,6 @@ export function ConfirmButton({ wizard }: { wizard: Wizard }): ReactElement {
   const { confirmLabel } = useCashWording();
   const { draft, today, cash, blocked, submit, hasEnded } = wizard;
   const { checking } = useFamilyDuplicates(draft.kebeleId, membersOf(draft));
-  // It comes where Next was, and a double tap must not record cash past an unread review.
-  const pastDoubleTap = usePastDoubleTap();
   const [slow, setSlow] = useState(false);
   const [error, setError] = useState<Error | null>(null);
 
@@ -37,6 +35,7 @@ export function ConfirmButton({ wizard }: { wizard: Wizard }): ReactElement {
           void requestSync('saved');
         },
         (failure: Error) => {
+          logError('enroll', failure);
           haptics.error();
           setError(failure);
           setSlow(false);
@@ -50,7 +49,7 @@ export function ConfirmButton({ wizard }: { wizard: Wizard }): ReactElement {
       {error && <Notice tone="danger" title={t('enroll.notSaved')} message={problemText(error)} />}
       <Button
         label={confirmLabel(draft.membership.type === 'paying' ? cash.amount : null)}
-        disabled={blocked || checking || !pastDoubleTap}
+        disabled={blocked || checking}
         busy={slow}
         onPress={confirm}
       />

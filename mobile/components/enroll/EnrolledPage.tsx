@@ -6,7 +6,6 @@ import { Page, TopRow } from '@/components/layout';
 import { PrintSlipButton } from '@/components/slip';
 import { Button, NothingHere } from '@/components/ui';
 import { useDeviceQuery, useWorkspace } from '@/hooks/useDevice';
-import { usePastDoubleTap } from '@/hooks/usePastDoubleTap';
 import { viewHousehold } from '@/services/queries/household';
 import { SavedHousehold } from './SavedHousehold';
 
@@ -16,13 +15,10 @@ export function EnrolledPage({ saved }: { saved: Household }): ReactElement {
   const { openPeriod } = useWorkspace();
   const { data: view } = useDeviceQuery('household', viewHousehold, [saved.id]);
   const household = view?.household ?? saved;
-  // The buttons come where Confirm was, and a double tap must not skip the family's number.
-  const offersActions = usePastDoubleTap();
   return (
     <Page
       top={<TopRow back={() => router.dismissTo('/')} backLabel={t('common.done')} />}
       footer={
-        offersActions &&
         openPeriod && (
           <Button
             icon="add"
@@ -37,7 +33,7 @@ export function EnrolledPage({ saved }: { saved: Household }): ReactElement {
       ) : (
         <SavedHousehold household={household} syncState={view?.syncState ?? 'pending'} />
       )}
-      {offersActions && view !== null && (
+      {view !== null && (
         <>
           <PrintSlipButton household={household} />
           <Button

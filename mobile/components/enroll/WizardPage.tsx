@@ -9,7 +9,6 @@ import { type MemberFieldsHandle } from '@/components/member';
 import { CashFields, PremiumCard, TypeFields } from '@/components/membership';
 import { Button, NothingHere, IconButton, Notice } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
-import { usePastDoubleTap } from '@/hooks/usePastDoubleTap';
 import { ConfirmButton } from './ConfirmButton';
 import { CorrectionNotices } from './CorrectionNotices';
 import { DependentsStep } from './DependentsStep';
@@ -35,19 +34,10 @@ function NextButton({
 }): ReactElement {
   const { t } = useTranslation();
   const revealProblem = useRevealProblem();
-  const { step, dependents } = wizard.draft;
-  // No missing field stops a double tap here, and it would enroll the head alone.
-  const wouldSkipFamily = !usePastDoubleTap() && step === 'dependents' && dependents.length === 0;
   async function next(): Promise<void> {
     if (!(await wizard.next()) && !fields.current?.focusProblem()) revealProblem();
   }
-  return (
-    <Button
-      label={t('common.next')}
-      disabled={wizard.blocked || wouldSkipFamily}
-      onPress={() => void next()}
-    />
-  );
+  return <Button label={t('common.next')} disabled={wizard.blocked} onPress={() => void next()} />;
 }
 
 function CurrentStep({ opened }: { opened: OpenedDraft }): ReactElement {

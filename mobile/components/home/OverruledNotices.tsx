@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/components/ui';
-import { toast } from '@/stores/toast';
+import { useFailureToast } from '@/hooks/useFailureToast';
 import { useDevice, useDeviceQuery } from '@/hooks/useDevice';
 import { useFormat } from '@/hooks/useFormat';
 import { dismissNotice, listNotices } from '@/services/database/notices';
@@ -20,7 +20,7 @@ export function OverruledNotices(): ReactElement {
   const notices = useDeviceQuery('notices', listNotices, []).data ?? [];
   const dismiss = useMutation({
     mutationFn: (id: number) => dismissNotice(device, id),
-    onError: () => toast(t('problems.storage'), 'danger'),
+    onError: useFailureToast(),
   });
 
   function describe(difference: MembershipDifference): string {

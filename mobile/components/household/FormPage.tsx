@@ -1,5 +1,4 @@
 import { headOf, type Household } from '@cbhi/domain';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Hero, Page, TopRow } from '@/components/layout';
@@ -7,7 +6,6 @@ import { useRevealProblem } from '@/hooks/useField';
 import { EntryProblem } from '@/components/sync/EntryProblem';
 import { Button, Notice } from '@/components/ui';
 import type { ButtonProps } from '@/components/ui/Button';
-import { usePastDoubleTap } from '@/hooks/usePastDoubleTap';
 import { useProblemText } from '@/hooks/useProblemText';
 import type { Subject } from '@/services/queries/subject';
 
@@ -23,13 +21,11 @@ interface FormPageProps {
 }
 
 /** A field that stops the save may be out of sight, and the button would seem dead. */
-function SubmitButton({ onPress, disabled, ...button }: ButtonProps): ReactElement {
+function SubmitButton({ onPress, ...button }: ButtonProps): ReactElement {
   const revealProblem = useRevealProblem();
-  const pastDoubleTap = usePastDoubleTap();
   return (
     <Button
       {...button}
-      disabled={disabled || !pastDoubleTap}
       onPress={() => {
         onPress();
         revealProblem();
@@ -49,14 +45,12 @@ export function FormPage({
 }: FormPageProps): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
-  const focused = useIsFocused();
   const footer = action && (
     <>
       {error && (
         <Notice tone="danger" title={t('household.notSaved')} message={problemText(error)} />
       )}
-      {/* A form that closes over this one has its button in the same place, so the wait starts again. */}
-      <SubmitButton key={String(focused)} {...action} />
+      <SubmitButton {...action} />
     </>
   );
   return (

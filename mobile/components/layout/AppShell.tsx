@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { DialogHost, ToastHost } from '@/components/ui';
+import { DialogHost, DoubleTapGuard, ToastHost } from '@/components/ui';
 import { useTheme } from '@/hooks/useTheme';
 import { i18n } from '@/i18n';
 
@@ -23,6 +23,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
         {children}
         <ToastHost />
         <DialogHost />
+        <DoubleTapGuard />
       </ThemeProvider>
     </I18nextProvider>
   );

@@ -1,9 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useContext, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/constants/theme';
 import { createStyles, useTheme } from '@/hooks/useTheme';
+import { blockLastTap } from '@/stores/lastTap';
 import { AboveKeyboard } from './AboveKeyboard';
 import { Disc } from './Disc';
 import { ScrollBody } from './ScrollBody';
@@ -17,6 +19,15 @@ interface PageProps {
   /** False when the body holds a list that scrolls by itself. */
   scroll?: boolean;
   testID?: string;
+}
+
+/** A component of its own, so that a change of focus redraws no page. */
+function BlockTapOnArrival(): null {
+  const focused = useIsFocused();
+  useLayoutEffect(() => {
+    if (focused) blockLastTap();
+  }, [focused]);
+  return null;
 }
 
 export function Page({ top, children, footer, scroll = true, testID }: PageProps): ReactElement {
@@ -39,6 +50,7 @@ export function Page({ top, children, footer, scroll = true, testID }: PageProps
 
   return (
     <AboveKeyboard inset={bottom} style={styles.page}>
+      <BlockTapOnArrival />
       <View style={styles.backdrop}>
         <Disc color={teal} diameter={220} top={-70} right={-50} />
         <Disc color={blue} diameter={220} top={280} left={-110} />

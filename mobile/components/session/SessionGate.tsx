@@ -1,5 +1,6 @@
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { withScreenBoundary } from '@/components/layout/ScreenBoundary';
 import { resumeSession } from '@/session';
 import { dismissQuestions } from '@/stores/dialog';
 import { useSession } from '@/stores/session';
@@ -19,7 +20,7 @@ export function SessionGate(): ReactElement | null {
 
   if (phase === 'starting') return null;
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack screenLayout={withScreenBoundary} screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={phase === 'signedIn'}>
         {SIGNED_IN_ROUTES.map((name) => (
           <Stack.Screen key={name} name={name} />

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '@/stores/dialog';
-import { Notice } from '@/components/ui';
+import { Button, Notice } from '@/components/ui';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useShareLog } from '@/hooks/useShareLog';
 import { resumeSession, startOver } from '@/session';
 import { useSession, type SignInNotice } from '@/stores/session';
 
@@ -33,6 +34,7 @@ function LostKey({ storeId }: { storeId: string }): ReactElement {
 function Reason({ notice }: { notice: SignInNotice }): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
+  const shareLog = useShareLog();
   const retry = { label: t('common.retry'), onPress: () => void resumeSession() };
   switch (notice.reason) {
     case 'expired':
@@ -61,6 +63,17 @@ function Reason({ notice }: { notice: SignInNotice }): ReactElement {
           message={t('signIn.storageHelp')}
           action={retry}
         />
+      );
+    case 'app_fault':
+      return (
+        <Notice
+          tone="danger"
+          title={t('signIn.storage')}
+          message={t('signIn.faultHelp')}
+          action={retry}
+        >
+          <Button kind="link" label={t('fault.shareLog')} onPress={shareLog} />
+        </Notice>
       );
     case 'key_store':
       return (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { confirm } from '@/stores/dialog';
-import { toast } from '@/stores/toast';
+import { useFailureToast } from '@/hooks/useFailureToast';
 import { useDevice } from '@/hooks/useDevice';
 import { ENROLLMENT_DRAFT } from '@/forms/enrollmentDraft';
 import { loadDraft } from '@/services/database/drafts';
@@ -53,7 +53,7 @@ export function SignOutButton(): ReactElement {
     mutationFn: async () => {
       if (await ask()) await signOut();
     },
-    onError: () => toast(t('problems.storage'), 'danger'),
+    onError: useFailureToast(),
   });
 
   return (

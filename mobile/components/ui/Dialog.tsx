@@ -6,6 +6,7 @@ import { radius, size, space } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
 import { answerQuestion, useQuestions } from '@/stores/dialog';
 import { Button } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconBadge } from './Icon';
 import { Text } from './Text';
 
@@ -49,6 +50,7 @@ export function DialogHost(): ReactElement | null {
           </ScrollView>
         </View>
       </SafeAreaView>
+      <DoubleTapGuard />
     </Modal>
   );
 }

@@ -10,6 +10,7 @@ interface IconButtonProps {
   onPress: () => void;
   danger?: boolean;
   disabled?: boolean;
+  repeats?: boolean;
   testID?: string;
 }
 

@@ -6,6 +6,8 @@ import { FieldsContext } from '@/hooks/useField';
 import { radius, size, space } from '@/constants/theme';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { createStyles, SurfacePalette } from '@/hooks/useTheme';
+import { onFirstTap } from '@/stores/lastTap';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -33,6 +35,7 @@ export function Sheet({ visible, ...panel }: SheetProps): ReactElement | null {
           <Panel {...panel} />
         </FieldsContext>
       </SurfacePalette>
+      <DoubleTapGuard />
     </Modal>
   );
 }
@@ -51,7 +54,7 @@ function Panel({ title, onClose, children }: Omit<SheetProps, 'visible'>): React
       <View
         style={StyleSheet.absoluteFill}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={onFirstTap(onClose)}
       />
       <View style={[styles.panel, { paddingBottom: bottom }]}>
         <View style={styles.head}>

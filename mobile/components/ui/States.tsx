@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { space, type Tone } from '@/constants/theme';
+import { useProblemText } from '@/hooks/useProblemText';
 import { useTheme } from '@/hooks/useTheme';
 import { Button, type ButtonProps } from './Button';
 import { IconBadge, type IconName } from './Icon';
@@ -57,10 +58,13 @@ export function LoadingState({ label }: { label?: string }): ReactElement {
 interface ErrorStateProps {
   title?: string;
   message?: string;
+  /** Worded for the user, when there is no `message`. */
+  error?: Error | null;
   onRetry?: () => void;
 }
 
-export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactElement {
+export function ErrorState({ title, message, error, onRetry }: ErrorStateProps): ReactElement {
+  const problemText = useProblemText();
   const { t } = useTranslation();
   return (
     <View role="alert">
@@ -68,7 +72,7 @@ export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactE
         icon="alert-circle-outline"
         tone="danger"
         title={title ?? t('common.somethingWrong')}
-        message={message}
+        message={message ?? problemText(error)}
         action={onRetry && { label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
       />
     </View>

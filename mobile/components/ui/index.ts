@@ -5,6 +5,7 @@ export { ChoiceChips, type Choice } from './ChoiceChips';
 export { DateField, type DateFieldHandle } from './DateField';
 export { DialogHost } from './Dialog';
 export { Divider } from './Divider';
+export { DoubleTapGuard } from './DoubleTapGuard';
 export { FieldNote } from './FieldNote';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';

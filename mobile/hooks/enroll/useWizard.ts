@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useCashCheck, type CashCheck } from '@/hooks/membership/useCashCheck';
 import { useCashWording } from '@/hooks/membership/useCashWording';
 import { confirm } from '@/stores/dialog';
-import { toast } from '@/stores/toast';
+import { useFailureToast } from '@/hooks/useFailureToast';
 import { useWorkspace } from '@/hooks/useDevice';
 import { haptics } from '@/platform/haptics';
 import { keepsCaptureTime } from '@/services/capture/capture';
@@ -41,6 +41,7 @@ export interface Wizard extends Omit<DraftState, 'discard' | 'saved'> {
 
 export function useWizard({ store, corrected }: OpenedDraft): Wizard {
   const { t } = useTranslation();
+  const showFailure = useFailureToast();
   const { draft, unsaved, update, updateMember, discard, submit, hasEnded } = useStore(store);
   const workspace = useWorkspace();
   const { acceptAmount } = useCashWording();
@@ -103,7 +104,7 @@ export function useWizard({ store, corrected }: OpenedDraft): Wizard {
         danger: true,
       }));
     if (!agreed) return;
-    await discard().catch(() => toast(t('problems.storage'), 'danger'));
+    await discard().catch(showFailure);
     exit();
   }
 

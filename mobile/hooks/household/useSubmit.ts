@@ -40,7 +40,7 @@ export function useSubmit<Input>(
     else leaveScreen({ pathname: '/household/[id]', params: { id } });
   }, [isSuccess, corrects, id]);
 
-  // A second tap can land before the button is redrawn as busy.
+  // A second press, by key or at the button's other end, can land before the button is redrawn as busy.
   const started = useRef(false);
   const submit = (input: Input): void => {
     if (started.current) return;

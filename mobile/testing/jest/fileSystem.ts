@@ -31,6 +31,8 @@ export class File {
   };
 
   bytes = async (): Promise<Uint8Array> => new Uint8Array(fs.readFileSync(this.uri));
+  textSync = (): string => fs.readFileSync(this.uri, 'utf8');
+  write = (content: string | Uint8Array): void => fs.writeFileSync(this.uri, content);
   delete = (): void => fs.rmSync(this.uri);
   move = (target: File): void => fs.renameSync(this.uri, target.uri);
 }

@@ -1,0 +1,4 @@
+export function onUncaughtError(listener: (error: unknown) => void): void {
+  window.addEventListener('error', (event) => listener(event.error));
+  window.addEventListener('unhandledrejection', (event) => listener(event.reason));
+}
