@@ -5,6 +5,7 @@ export * from './actions/context';
 export * from './actions/merge';
 export * from './actions/subjects';
 export * from './actions/supervision';
+export * from './entry';
 export * from './household/billing';
 export * from './household/members';
 export * from './household/membership';

@@ -1,0 +1,5 @@
+export * from './amounts';
+export * from './birth-year';
+export * from './family-ages';
+export * from './name-proposals';
+export * from './receipt-order';

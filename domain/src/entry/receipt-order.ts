@@ -1,0 +1,58 @@
+import { referenceKey } from '../values/references';
+
+/** A receipt number as the part that counts up through a book, and the text around it. */
+interface Serial {
+  before: string;
+  digits: string;
+  after: string;
+}
+
+// Longer numbers are not exact in a double, and no receipt book has them.
+const MOST_DIGITS = 15;
+
+/** The longest number counts, so that 004101/19 is receipt 4101 of the year 19. */
+function serialOf(receiptNumber: string): Serial | null {
+  const text = receiptNumber.normalize('NFKC').trim();
+  const [longest] = [...text.matchAll(/\d+/g)].reverse().sort((a, b) => b[0].length - a[0].length);
+  if (!longest || longest[0].length > MOST_DIGITS) return null;
+  const [digits] = longest;
+  return {
+    before: text.slice(0, longest.index),
+    digits,
+    after: text.slice(longest.index + digits.length),
+  };
+}
+
+const bookOf = ({ before, after }: Serial): string => referenceKey(`${before}0${after}`);
+
+/** The following receipt of the same book, written the same way: R-0099 gives R-0100. */
+export function nextReceipt(receiptNumber: string): string | null {
+  const serial = serialOf(receiptNumber);
+  if (!serial) return null;
+  const { before, digits, after } = serial;
+  return before + String(Number(digits) + 1).padStart(digits.length, '0') + after;
+}
+
+/**
+ * How many receipts lie between two: 0 when the second follows the first, and below 0 when it does not
+ * come after it. Null when they are numbered in different ways, and so are from different books.
+ */
+export function receiptGap(earlier: string, later: string): number | null {
+  const [from, to] = [serialOf(earlier), serialOf(later)];
+  if (!from || !to || bookOf(from) !== bookOf(to)) return null;
+  return Number(to.digits) - Number(from.digits) - 1;
+}
+
+/** The first unwritten receipt after the last one written. `written` is the latest first. */
+export function proposeReceipt(written: readonly string[]): string | null {
+  const taken = new Set(written.map(referenceKey));
+  let next = nextReceipt(written[0] ?? '');
+  while (next && taken.has(referenceKey(next))) next = nextReceipt(next);
+  return next;
+}
+
+/** Whether a receipt is numbered like the last one written, yet follows none of those written. */
+export function isOutOfOrder(receiptNumber: string, written: readonly string[]): boolean {
+  const gaps = written.map((earlier) => receiptGap(earlier, receiptNumber));
+  return typeof gaps[0] === 'number' && !gaps.includes(0);
+}
