@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { CLIENT_ID, LANGUAGES, type Language } from '@cbhi/domain';
+import { CLIENT_ID, LANGUAGES, usernameKey, type Language } from '@cbhi/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import type { Feature, Services } from '../http/feature';
 import { allowOnPage } from '../http/protection';
-import { findUser, usernameKey, verifyPassword } from '../users';
+import { findUser, verifyPassword } from '../users';
 import { issueCode } from './codes';
 import { admitGuess, forgetGuesses, GUESS_WINDOW_MS } from '../users/guesses';
 import type { Notice } from './labels';
@@ -40,6 +40,8 @@ type OAuthParameters = z.output<typeof parametersSchema>;
 const credentialsSchema = z.object({
   username: z.string().catch(''),
   password: z.string().catch(''),
+  /** Sent by the form that follows the notice of a closed account. */
+  handOver: z.stringbool().catch(false),
 });
 
 /** OAuth allows its parameters in the query or the form. */
@@ -66,7 +68,7 @@ function parametersOf(
 
 async function checkCredentials(
   { db, now }: Services,
-  { username, password }: z.output<typeof credentialsSchema>,
+  { username, password, handOver }: z.output<typeof credentialsSchema>,
   parameters: OAuthParameters,
   address: string,
 ): Promise<{ code: string } | { notice: Notice }> {
@@ -75,7 +77,7 @@ async function checkCredentials(
   const user = await findUser(db, account);
   const verified = await verifyPassword(user?.passwordHash, password);
   if (!user || !verified) return { notice: 'wrongPassword' };
-  if (user.deactivatedAt) return { notice: 'deactivated' };
+  if (user.deactivatedAt && !handOver) return { notice: 'deactivated' };
 
   await forgetGuesses(db, account);
   const request = {

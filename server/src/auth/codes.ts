@@ -6,15 +6,13 @@ import { openSession } from '../users/sessions';
 export const CODE_LIFETIME_MS = 5 * MINUTE_MS;
 
 /** Locks the user's row, so that a password reset or deactivation is wholly before or after. */
-async function lockActiveUser(trx: Database, userId: string): Promise<string | undefined> {
-  const user = await trx
+function lockUser(trx: Database, userId: string): Promise<UsersTable> {
+  return trx
     .updateTable('users')
-    .set({ deactivatedAt: null })
+    .set((eb) => ({ passwordHash: eb.ref('passwordHash') }))
     .where('id', '=', userId)
-    .where('deactivatedAt', 'is', null)
-    .returning('passwordHash')
-    .executeTakeFirst();
-  return user?.passwordHash;
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
 /** Gives no code if the account was closed or its password reset while the old one was checked. */
@@ -25,7 +23,9 @@ export function issueCode(
   now: number,
 ): Promise<string | undefined> {
   return inTransaction(db, async (trx) => {
-    if ((await lockActiveUser(trx, user.id)) !== user.passwordHash) return undefined;
+    const { passwordHash, deactivatedAt } = await lockUser(trx, user.id);
+    if (passwordHash !== user.passwordHash || deactivatedAt !== user.deactivatedAt)
+      return undefined;
     await trx
       .deleteFrom('authorizationCodes')
       .where('userId', '=', user.id)
@@ -55,7 +55,7 @@ export async function redeemCode(
     .executeTakeFirstOrThrow(() => new RefusedError('invalid_grant'));
 
   const session = await inTransaction(db, async (trx) => {
-    const active = await lockActiveUser(trx, issued.userId);
+    await lockUser(trx, issued.userId);
     const unused = await trx
       .deleteFrom('authorizationCodes')
       .where('codeHash', '=', codeHash)
@@ -65,7 +65,7 @@ export async function redeemCode(
       issued.expiresAt > toInstant(now) &&
       issued.redirectUri === redirectUri &&
       issued.codeChallenge === digest(codeVerifier);
-    return active && unused && matches ? openSession(trx, issued.userId, now) : undefined;
+    return unused && matches ? openSession(trx, issued.userId, now) : undefined;
   });
   if (!session) throw new RefusedError('invalid_grant');
   return session;

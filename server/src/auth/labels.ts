@@ -11,7 +11,9 @@ const en = {
   forgotten: 'Forgot your password? Ask your woreda office for a new one.',
   wrongPassword: 'The username or password is wrong. Check both and try again.',
   tooManyGuesses: 'Too many attempts. Wait {minutes} minutes, then try again.',
-  deactivated: 'This account has been closed. Ask your supervisor.',
+  deactivated:
+    'This account has been closed. If this phone has unsent work, enter the password again to hand it to your supervisor.',
+  handOver: 'Hand over unsent work',
   badLink: 'This sign-in link is not valid. Go back to the app and start again.',
 };
 
@@ -32,7 +34,8 @@ export const LABELS: Record<Language, Labels> = {
     forgotten: 'የይለፍ ቃልዎን ረሱ? ከወረዳዎ ጽሕፈት ቤት አዲስ ይጠይቁ።',
     wrongPassword: 'የተጠቃሚ ስሙ ወይም የይለፍ ቃሉ ትክክል አይደለም። ሁለቱንም አረጋግጠው እንደገና ይሞክሩ።',
     tooManyGuesses: 'ሙከራ በዝቷል። {minutes} ደቂቃ ቆይተው እንደገና ይሞክሩ።',
-    deactivated: 'ይህ መለያ ተዘግቷል። ተቆጣጣሪዎን ያነጋግሩ።',
+    deactivated: 'ይህ መለያ ተዘግቷል። በዚህ ስልክ ያልተላከ ሥራ ካለ ለተቆጣጣሪዎ ለማስረከብ የይለፍ ቃሉን እንደገና ያስገቡ።',
+    handOver: 'ያልተላከ ሥራ አስረክብ',
     badLink: 'ይህ የመግቢያ አገናኝ አይሠራም። ወደ መተግበሪያው ተመልሰው እንደገና ይጀምሩ።',
   },
   om: {
@@ -47,7 +50,9 @@ export const LABELS: Record<Language, Labels> = {
     wrongPassword:
       "Maqaan fayyadamaa yookiin jechi darbii sirrii miti. Mirkaneessaatii irra deebi'aa yaalaa.",
     tooManyGuesses: "Yaaliin baay'ateera. Daqiiqaa {minutes} eegaatii irra deebi'aa yaalaa.",
-    deactivated: "Herregni kun cufameera. To'ataa keessan gaafadhaa.",
+    deactivated:
+      "Herregni kun cufameera. Bilbila kana irra hojiin hin ergamne yoo jiraate, to'ataa keessanitti dabarsuuf jecha darbii irra deebi'aa galchaa.",
+    handOver: 'Hojii hin ergamne dabarsi',
     badLink: "Liinkiin seensaa kun hin hojjetu. Gara appiitti deebi'aatii ammas jalqabaa.",
   },
   ti: {
@@ -61,7 +66,8 @@ export const LABELS: Record<Language, Labels> = {
     forgotten: 'መሕልፍ ቃል ረሲዕኩም ዶ? ካብ ቤት ፅሕፈት ወረዳኹም ሓድሽ ሕተቱ።',
     wrongPassword: 'ሽም ተጠቃሚ ወይ መሕልፍ ቃል ትኽክል ኣይኮነን። ክልቲኡ ኣረጋጊፅኩም ደጊምኩም ፈትኑ።',
     tooManyGuesses: 'ፈተነ በዚሑ። {minutes} ደቒቕ ፀኒሕኩም ደጊምኩም ፈትኑ።',
-    deactivated: 'እዚ መለለዪ ተዓፅዩ እዩ። ንተቖፃፃሪኹም ሕተቱ።',
+    deactivated: 'እዚ መለለዪ ተዓፅዩ እዩ። ኣብዚ ስልኪ ዘይተልኣኸ ስራሕ እንተሃልዩ ንተቖፃፃሪኹም ንምርካብ መሕልፍ ቃል ደጊምኩም ኣእትዉ።',
+    handOver: 'ዘይተልኣኸ ስራሕ ኣረክብ',
     badLink: 'እዚ መእተዊ መላግቦ ኣይሰርሕን። ናብቲ መተግበሪ ተመሊስኩም ደጊምኩም ጀምሩ።',
   },
 };

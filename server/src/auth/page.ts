@@ -25,6 +25,13 @@ function noticeOf(labels: Labels, notice: Notice | undefined): string {
   return `<p class="notice" role="alert">${text}</p>`;
 }
 
+/** A closed account can still sign in on purpose, for a token that only hands over unsent work. */
+function submitButton(labels: Labels, notice: Notice | undefined): string {
+  return notice === 'deactivated'
+    ? `<button type="submit" name="handOver" value="true">${labels.handOver}</button>`
+    : `<button type="submit">${labels.submit}</button>`;
+}
+
 function form(
   { language, username = '', notice }: PageState,
   parameters: Record<string, string>,
@@ -43,7 +50,7 @@ ${noticeOf(labels, notice)}
 <div><label for="password">${labels.password}</label>
 <input id="password" name="password" type="password" autocomplete="current-password"
  enterkeyhint="go" maxlength="200" required${username ? ' autofocus' : ''}></div>
-<button type="submit">${labels.submit}</button>
+${submitButton(labels, notice)}
 <p class="help">${labels.forgotten}</p>
 </form>
 <nav>${links.join('')}</nav>`;

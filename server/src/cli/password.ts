@@ -1,15 +1,5 @@
-import { randomInt } from 'node:crypto';
 import { createInterface } from 'node:readline';
 import type { Shell } from './shell';
-
-/** Nothing that is misread from paper, or that needs a second page of a phone's keyboard. */
-const ALPHABET = 'abcdefghjkmnpqrstuvwxyz';
-const GENERATED_LENGTH = 14;
-
-export function generatePassword(): string {
-  const letter = (): string => ALPHABET.charAt(randomInt(ALPHABET.length));
-  return Array.from({ length: GENERATED_LENGTH }, letter).join('');
-}
 
 /** Asks twice at a terminal, or takes the first line of a pipe. An argument would show in `ps`. */
 export async function readPassword({ stdin, stderr }: Shell): Promise<string> {

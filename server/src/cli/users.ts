@@ -5,11 +5,12 @@ import {
   addUser,
   deactivateUser,
   findUser,
+  generatePassword,
   listUsers,
   reactivateUser,
   resetPassword,
 } from '../users';
-import { generatePassword, readPassword } from './password';
+import { readPassword } from './password';
 import { allKebeles, kebeleByCode, woredaName } from './places';
 import { print, printTable, withDatabase, type Shell } from './shell';
 

@@ -13,6 +13,7 @@ const STATUSES: Partial<Record<Problem, number>> = {
   period_in_use: 409,
   receipt_used: 409,
   stale_version: 409,
+  username_taken: 409,
   windows_overlap: 409,
   too_large: 413,
   rate_limited: 429,

@@ -46,6 +46,9 @@ const requests = (ids) => ({
   'PUT /periods/:id': [`/periods/${ids.period}`, { status: 'closed' }],
   'PUT /assignments': ['/assignments', { userId: ids.officer, kebeleIds: [] }],
   'POST /officers/:id/deactivate': [`/officers/${ids.officer}/deactivate`, {}],
+  'POST /officers/:id/reactivate': [`/officers/${ids.officer}/reactivate`, {}],
+  'POST /officers/:id/reset-password': [`/officers/${ids.officer}/reset-password`, {}],
+  'POST /officers': ['/officers', { username: 'new', displayName: 'New', kebeleIds: [ids.kebele] }],
   // These two name no record, and act only on the caller's own scheme and sign-in.
   'POST /periods': [
     '/periods',

@@ -1,7 +1,12 @@
+import { randomInt } from 'node:crypto';
+import { passwordProblem } from '@cbhi/domain';
 import { hash, verify } from '@node-rs/argon2';
+import { AccountRefusal } from './refusals';
 import { newSecret } from './secrets';
 
-const PASSWORD_LENGTH = { min: 8, max: 200 } as const;
+/** Nothing that is misread from paper, or that needs a second page of a phone's keyboard. */
+const ALPHABET = 'abcdefghjkmnpqrstuvwxyz';
+const GENERATED_LENGTH = 14;
 
 /** OWASP's settings for Argon2id, which is the library's default algorithm. */
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
@@ -11,11 +16,14 @@ function normalized(password: string): string {
   return password.normalize('NFKC');
 }
 
+export function generatePassword(): string {
+  const letter = (): string => ALPHABET.charAt(randomInt(ALPHABET.length));
+  return Array.from({ length: GENERATED_LENGTH }, letter).join('');
+}
+
 export async function hashPassword(password: string): Promise<string> {
-  const { min, max } = PASSWORD_LENGTH;
-  if (password.length < min || password.length > max) {
-    throw new Error(`A password must have ${min} to ${max} characters.`);
-  }
+  const problem = passwordProblem(password);
+  if (problem) throw new AccountRefusal(problem);
   return hash(normalized(password), COST);
 }
 

@@ -22,8 +22,9 @@ export interface Caller {
   revision: number;
 }
 
-export function profileOf({ userId, displayName, role, kebeleIds, language }: Caller): Profile {
-  return { id: userId, displayName, role, kebeleIds, language };
+export function profileOf(caller: Caller): Profile {
+  const { userId, displayName, role, kebeleIds, language, deactivated } = caller;
+  return { id: userId, displayName, role, kebeleIds: deactivated ? [] : kebeleIds, language };
 }
 
 export async function findCaller(
@@ -38,7 +39,8 @@ export async function findCaller(
     .select(['sessions.id as sessionId', 'userId', 'schemeId', 'revision'])
     .select(['role', 'displayName', 'language', 'deactivatedAt'])
     .where('tokenHash', '=', digest(token))
-    .where('expiresAt', '>', toInstant(now))
+    // A deactivated user's token reads nothing, and the cash on that phone may come in very late.
+    .where((eb) => eb('expiresAt', '>', toInstant(now)).or('deactivatedAt', 'is not', null))
     .executeTakeFirst();
   if (!row) return undefined;
   const { deactivatedAt, ...user } = row;

@@ -1,12 +1,19 @@
-import { LIMITS, RefusedError, tidyText, toInstant } from '@cbhi/domain';
+import {
+  accountProblems,
+  firstProblem,
+  RefusedError,
+  tidyText,
+  toInstant,
+  usernameKey,
+  usernameProblem,
+} from '@cbhi/domain';
 import type { Language, Officer, Role } from '@cbhi/domain';
 import { forgetGuesses } from './guesses';
 import { bumpRevision, inScheme, inTransaction, repeatableIds, readSnapshot } from '../db';
 import type { Database, UsersTable } from '../db';
 import { setAssignments } from '../reference/assignments';
 import { hashPassword } from './passwords';
-
-const USERNAME = /^[a-z0-9][a-z0-9._@-]{1,63}$/;
+import { AccountRefusal } from './refusals';
 
 export type NewUser = {
   schemeId: string;
@@ -23,28 +30,19 @@ export interface UserSummary extends Officer {
   role: Role;
 }
 
-/** Phone keyboards add capitals and trailing spaces. */
-export function usernameKey(typed: string): string {
-  return typed.trim().toLowerCase();
-}
-
 export async function findUser(db: Database, username: string): Promise<UsersTable | undefined> {
+  if (usernameProblem(username)) return undefined;
   const key = usernameKey(username);
-  if (!USERNAME.test(key)) return undefined;
   return db.selectFrom('users').selectAll().where('username', '=', key).executeTakeFirst();
 }
 
-/** Returns the new user's id. Its errors are worded for the operator. */
+/** Returns the new user's id. */
 export async function addUser(db: Database, user: NewUser, now: number): Promise<string> {
   const { schemeId, role, language = 'en', kebeleIds = [] } = user;
+  const problem = firstProblem(accountProblems(user));
+  if (problem) throw new AccountRefusal(problem);
   const username = usernameKey(user.username);
-  if (!USERNAME.test(username)) {
-    throw new Error('A username has 2 to 64 Latin letters, digits or . _ @ - and no spaces.');
-  }
-  const displayName = tidyText(user.displayName);
-  if (!displayName || displayName.length > LIMITS.shortText) {
-    throw new Error(`A display name has 1 to ${LIMITS.shortText} characters.`);
-  }
+  const displayName = tidyText(user.displayName) as string;
   const passwordHash = 'password' in user ? await hashPassword(user.password) : user.passwordHash;
 
   return inScheme(db, schemeId, async (trx) => {
@@ -65,7 +63,7 @@ export async function addUser(db: Database, user: NewUser, now: number): Promise
       .onConflict((conflict) => conflict.column('username').doNothing())
       .returning('id')
       .executeTakeFirst();
-    if (!added) throw new Error(`The username "${username}" is taken.`);
+    if (!added) throw new AccountRefusal('username_taken');
     await bumpRevision(trx, schemeId);
     if (role === 'officer') await setAssignments(trx, schemeId, { userId: id, kebeleIds }, now);
     return id;
@@ -106,7 +104,7 @@ function userOrRefusal(db: Database, userId: string): Promise<UsersTable> {
     .executeTakeFirstOrThrow(() => new RefusedError('not_found'));
 }
 
-/** Stops new sign-ins. Tokens stay, so that the phone can still hand over its last queue. */
+/** Tokens stay, good only for handing over the phone's unsent work. */
 export async function deactivateUser(db: Database, userId: string, now: number): Promise<void> {
   const { schemeId } = await userOrRefusal(db, userId);
   await inScheme(db, schemeId, async (trx) => {
@@ -117,7 +115,9 @@ export async function deactivateUser(db: Database, userId: string, now: number):
       .where('deactivatedAt', 'is', null)
       .returning('id')
       .executeTakeFirst();
-    if (changed) await bumpRevision(trx, schemeId);
+    if (!changed) return;
+    await trx.deleteFrom('authorizationCodes').where('userId', '=', userId).execute();
+    await bumpRevision(trx, schemeId);
   });
 }
 
@@ -147,8 +147,12 @@ export async function reactivateUser(db: Database, userId: string): Promise<bool
   });
 }
 
-/** Signs the user out everywhere, and lifts a lock-out. */
-export async function resetPassword(db: Database, userId: string, password: string): Promise<void> {
+/** Signs the user out everywhere, and lifts a lock-out. Returns their username. */
+export async function resetPassword(
+  db: Database,
+  userId: string,
+  password: string,
+): Promise<string> {
   const { username } = await userOrRefusal(db, userId);
   const passwordHash = await hashPassword(password);
   await inTransaction(db, async (trx) => {
@@ -156,4 +160,5 @@ export async function resetPassword(db: Database, userId: string, password: stri
     await signOutEverywhere(trx, userId);
     await forgetGuesses(trx, username);
   });
+  return username;
 }
