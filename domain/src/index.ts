@@ -22,6 +22,7 @@ export * from './sync/household-set';
 export * from './sync/receipts';
 export * from './sync/results';
 export * from './values/calendar';
+export * from './values/card-number';
 export * from './values/dates';
 export * from './values/ids';
 export * from './values/language';

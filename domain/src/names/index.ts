@@ -1,6 +1,10 @@
-export { birthRange, createDuplicateIndex, findDuplicates } from './duplicates';
+export { birthRange } from './births';
+export { createDuplicateIndex, findDuplicates } from './duplicates';
 export type { Duplicate, DuplicateIndex, Person } from './duplicates';
+export { isOneFamily, pairPeople, personSimilarity } from './families';
+export type { PersonPair } from './families';
+export { nameKeys } from './keys';
 export { searchPrefixes, searchTerms } from './search';
-export { nameSimilarity } from './similarity';
+export { nameOpening, nameSimilarity } from './similarity';
 export { nameProblem, offeredChildSurname, tidyName } from './typed';
 export type { NameProblem } from './typed';

@@ -15,15 +15,17 @@ const CONSONANTS =
     ' ',
   );
 const VOWELS = ['e', 'u', 'i', 'a', 'e', FAINT_VOWEL, 'o', 'wa'];
-/** Rows whose first order is said like their fourth: ሀ as ሃ, አ as ኣ. */
+/** Amharic says the first order of these like their fourth: ሀ as ha. Tigrinya says he. */
 const THROAT_ROWS = 'ሀሐኀአዐ';
 
-function romanizeSyllable(syllable: string): string {
+function romanizeSyllable(syllable: string, throatVowel: string): string {
   const code = syllable.charCodeAt(0);
-  const order = code % 8;
   const consonant = CONSONANTS[(code - BLOCK_START) >> 3];
-  const vowel = THROAT_ROWS.includes(syllable) ? 'a' : VOWELS[order];
-  return `${consonant === '-' ? '' : consonant}${vowel}`;
+  const vowel = THROAT_ROWS.includes(syllable) ? throatVowel : VOWELS[code % 8];
+  // The rounded rows (ጐ, ቍ) are said, and often written, as plain ones with o or u (ጎ, ቁ).
+  return `${consonant === '-' ? '' : consonant}${vowel}`
+    .replace(/^(.)we$/, '$1o')
+    .replace(/^(.)wə$/, '$1u');
 }
 
 export function isGeez(word: string): boolean {
@@ -31,26 +33,9 @@ export function isGeez(word: string): boolean {
 }
 
 /** A lower-case word in Latin letters, without accents or apostrophes. Other scripts pass through. */
-export function romanize(word: string): string {
+export function romanize(word: string, throatVowel: 'a' | 'e' = 'a'): string {
   return word
     .normalize('NFD')
     .replace(/[^\p{L}]|[ʻʼ]/gu, '')
-    .replace(SYLLABLE, romanizeSyllable);
-}
-
-/** One spelling for each sound that everyday Latin and Afaan Oromo's Qubee write in several ways. */
-export function foldSpelling(roman: string): string {
-  return roman
-    .replace(/ck|q/g, 'k')
-    .replace(/x/g, 't')
-    .replace(/v/g, 'b')
-    .replace(/p/g, 'f')
-    .replace(/t[sz]/g, 's')
-    .replace(/t?ch/g, 'c')
-    .replace(/kh/g, SOFT_K)
-    .replace(/([tdfg])h/g, '$1')
-    .replace(/gn|ny/g, 'n')
-    .replace(/(.)\1+/g, '$1')
-    .replace(/(sh)\1/g, '$1')
-    .replace(/wo/g, 'we');
+    .replace(SYLLABLE, (syllable) => romanizeSyllable(syllable, throatVowel));
 }

@@ -21,6 +21,8 @@ test.each([
   ['Berhanu', 'Birhanu Kassa'],
   ['Gammachuu', 'ገመቹ ቶሎሳ'],
   ['Ghebremedhin', 'ገብረመድህን'],
+  ['Ahmed', 'Axmed Cali'],
+  ['አብዲ', 'Cabdi Xasan'],
   ['محمد', 'محمد علي'],
 ])('typing %s finds %s', (typed, stored) =>
   expect(findsAtEveryKeystroke(typed, stored)).toBe(true),

@@ -1,5 +1,6 @@
+import { readingsOf } from './readings';
 import { remember } from './remember';
-import { foldSpelling, isGeez, romanize, SOFT_K } from './romanize';
+import { isGeez, romanize, SOFT_K } from './romanize';
 import { foldCase, wordsOf } from './typed';
 
 /** Keeps a script that we cannot sound out searchable, letter by letter. */
@@ -22,17 +23,22 @@ function vowelKeys(sound: string): string[] {
   );
 }
 
-function keysOf(roman: string): string[] {
-  // ው is written wu as often as wi.
-  const sound = foldSpelling(roman).replace(/wu/g, 'w');
-  const sounds = sound.includes(SOFT_K)
-    ? ['k', 'h'].map((as) => sound.replaceAll(SOFT_K, as))
-    : [sound];
-  return sounds.flatMap(vowelKeys);
+/** Rarer readings would list too many other names. */
+const MAX_READING_COST = 2;
+
+function keysOf(word: string): string[] {
+  return (
+    readingsOf(word)
+      .filter(({ cost }) => cost <= MAX_READING_COST)
+      // ው is written wu as often as wi.
+      .map(({ sound }) => sound.replace(/wu/g, 'w').replace(/^ä/, 'a').replace(/ä/g, 'e'))
+      .flatMap((sound) => ['k', 'h'].map((as) => sound.replaceAll(SOFT_K, as)))
+      .flatMap(vowelKeys)
+  );
 }
 
 /** Borrowed names keep an o where Ge'ez has its first order: Solomon is ሰለሞን, Mohammed መሐመድ. */
-function borrowedReadings(roman: string): string[] {
+function borrowedSpellings(roman: string): string[] {
   return [roman.replace(/(.)o/g, '$1e'), roman.replace(/(.)o(?=.*o)/g, '$1e')];
 }
 
@@ -44,9 +50,13 @@ function distinct(keys: string[]): string[] {
 const MIN_BORROWED_LETTERS = 7;
 
 const termsOfWord = remember((word) => {
-  const roman = romanize(foldCase(word));
-  const mayBeBorrowed = !isGeez(word) && roman.length >= MIN_BORROWED_LETTERS;
-  return distinct([roman, ...(mayBeBorrowed ? borrowedReadings(roman) : [])].flatMap(keysOf));
+  const typed = foldCase(word);
+  const mayBeBorrowed = !isGeez(word) && typed.length >= MIN_BORROWED_LETTERS;
+  const keys = distinct(
+    [typed, ...(mayBeBorrowed ? borrowedSpellings(typed) : [])].flatMap(keysOf),
+  );
+  // Whatever finds a term also finds a longer one that starts with it.
+  return keys.filter((key) => !keys.some((other) => other !== key && other.startsWith(key)));
 });
 
 /** What a name is found by: lower-case ASCII terms, to be stored joined by spaces. */
@@ -55,13 +65,14 @@ export function searchTerms(name: string): string[] {
 }
 
 /** How a word that is still being typed may be meant. */
-function readingsOf(word: string): string[] {
-  const roman = romanize(foldCase(word));
+function completionsOf(word: string): string[] {
+  const typed = foldCase(word);
+  const roman = romanize(typed);
   // Ge'ez keyboards show a letter in its first or sixth order until its vowel is chosen.
-  if (isGeez(word)) return [roman, roman.replace(/(.)e$|(h)a$/, '$1$2')];
+  if (isGeez(word)) return [typed, roman.replace(/(.)e$|(h)a$/, '$1$2')];
   // A last t or g may be half of ts or gn.
   const completed = roman.replace(/t$/, 'ts').replace(/g$/, 'gn');
-  return [roman, completed, ...borrowedReadings(roman)];
+  return [roman, completed, ...borrowedSpellings(roman)];
 }
 
 /**
@@ -70,6 +81,6 @@ function readingsOf(word: string): string[] {
  */
 export function searchPrefixes(typed: string): string[][] {
   return wordsOf(typed)
-    .map((word) => distinct(readingsOf(word).flatMap(keysOf)))
+    .map((word) => distinct(completionsOf(word).flatMap(keysOf)))
     .filter((prefixes) => prefixes.length > 0);
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { AMHARIC, OROMO, TIGRINYA } from '../testing/sample-names';
+import { nameKeys } from './keys';
 import { nameSimilarity } from './similarity';
 
 const names = [AMHARIC, OROMO, TIGRINYA].flatMap(({ M, F }) => [...M, ...F]);
@@ -36,7 +37,40 @@ test.each([
   ['Abebe Kassa Alemu', 'Kassa Alemu'],
   ['Abebe Kassa', 'Abebe'],
   ['Gebre Mariam', 'Gebremariam Hagos'],
+  ['G/Mariam Kassa Alemu', 'Woldemariam Kassa Alemu'],
+  ['G/Mariam Kassa Alemu', 'Gebremedhin Kassa Alemu'],
+  ['Caaltuu Baqqalaa Tolaa', 'Caalaa Baqqalaa Tolaa'],
 ])('%s is not %s', (a, b) => expect(nameSimilarity(a, b)).toBe(0));
+
+test.each([
+  ['Tigrinya says ሀ as he', 'አፅብሀ', 'አፅብሄ'],
+  ['a first order takes on a later o', 'ሮቶም', 'ረቶም'],
+  ['a rounded row is a plain one', 'ጐበና', 'ጎበና'],
+  ['a Qubee name ends in a long vowel', 'Zallaqaa', 'ዘለቀ'],
+  ['Qubee drops a last h', 'Bizuunaa', 'ብዙነህ'],
+  ['Qubee may say ጠ for ጸ', 'Xahaay', 'ፀሐይ'],
+  ['Somali writes ሐ as x', 'Maxamed', 'መሐመድ'],
+  ['Somali writes ዐ as c', 'Cismaan', 'Osman'],
+  ["Somali ends a woman's name in o", 'Xaliimo', 'Halima'],
+  ['Somali softens t', 'Faadumo', 'ፋጡማ'],
+  ['ie is the fifth order', 'Mengistie', 'መንግስቴ'],
+  ['a Bible name keeps its letters', 'Jacob', 'ያዕቆብ'],
+  ['n is m before b', 'Ambessa', 'አንበሳ'],
+  ['a stroke shortens a compound', 'W/Giorgis', 'ወልደጊዮርጊስ'],
+])('%s: %s is %s', (_, a, b) =>
+  expect(nameSimilarity(`${a} ካሳ አለሙ`, `${b} Kassa Alemu`)).toBeGreaterThan(0),
+);
+
+test('spellings of one name share a key, with or without the grandfather', () => {
+  const shareKey = ([a, b]) => nameKeys(a).some((key) => nameKeys(b).includes(key));
+  const pairs = [
+    ['Gebre Mariam Hagos', 'ገብረማርያም ሓጎስ'],
+    ['Axmed Cali', 'አህመድ አሊ ሁሴን'],
+    ...names.map(({ geez, latin }) => [`${geez} ካሳ አለሙ`, `${latin} Kassa`]),
+  ];
+  expect(pairs.filter((pair) => !shareKey(pair))).toEqual([]);
+  expect(shareKey(['Abebe Kassa', 'Abebe Girma'])).toBe(false);
+});
 
 test('every sample name matches itself in the other script', () => {
   const missed = names.filter(

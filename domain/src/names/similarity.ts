@@ -1,6 +1,6 @@
 import { UNRELATED } from './spelling-cost';
 import { wordsOf } from './typed';
-import { endInOtherVowels, nearlyCovers, readWord, wordCost, type Word } from './word';
+import { differInLastVowel, nearlyCovers, readWord, wordCost, type Word } from './word';
 
 export interface Name {
   words: Word[];
@@ -22,6 +22,11 @@ export function readName(fullName: string): Name {
   return { words, letterCount, opening: words[0]?.opening ?? 0 };
 }
 
+/** Bits for the sounds that a name may start with. Names that share none are never alike. */
+export function nameOpening(fullName: string): number {
+  return readWord(wordsOf(fullName)[0] ?? '').opening;
+}
+
 function withoutSpaces({ words }: Name): string {
   return words.map((word) => word.typed).join('');
 }
@@ -31,8 +36,8 @@ function compoundCost(whole: Word, first: Word, second: Word | undefined): numbe
   const isPossible =
     second !== undefined &&
     whole.sound.length > Math.max(first.sound.length, second.sound.length) &&
-    nearlyCovers(whole.consonants, first.consonants | second.consonants) &&
-    nearlyCovers(first.consonants | second.consonants, whole.consonants);
+    nearlyCovers(whole.consonants, first.sureConsonants | second.sureConsonants) &&
+    nearlyCovers(first.consonants | second.consonants, whole.sureConsonants);
   if (!isPossible) return UNRELATED;
   const cost = wordCost(whole, readWord(first.typed + second.typed));
   return cost <= MAX_COMPOUND_COST ? cost : UNRELATED;
@@ -61,8 +66,7 @@ function remainingCost(a: Word[], b: Word[], i: number, j: number, matched: numb
  * differently, that vowel is meant, and no mere habit of spelling.
  */
 function areSiblings([ownA, ...restA]: Word[], [ownB, ...restB]: Word[]): boolean {
-  if (!ownA || !ownB || !endInOtherVowels(ownA, ownB)) return false;
-  if (ownA.sound.slice(0, -1) !== ownB.sound.slice(0, -1)) return false;
+  if (!ownA || !ownB || !differInLastVowel(ownA, ownB)) return false;
   return restA.every((word, at) => {
     const other = restB[at] ?? word;
     return word.typed === other.typed || word.geez || other.geez;

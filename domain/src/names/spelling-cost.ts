@@ -1,18 +1,25 @@
+import { SHORT_A } from './readings';
 import { FAINT_VOWEL } from './romanize';
 
 /** The cost of a change that no way of spelling explains. */
 export const UNRELATED = 100;
+export const SLIP_COST = 6;
 
-const VOWELS = `aeiou${FAINT_VOWEL}`;
+export const VOWELS = `aeiou${FAINT_VOWEL}${SHORT_A}`;
 /** Letters that one spelling of a name has and another leaves out. */
-const GAP_COSTS: Record<string, number> = { ə: 0, y: 1, e: 2, i: 2, h: 3, a: 3, u: 4, o: 4 };
+const GAP_COSTS: Record<string, number> = { ə: 0, y: 1, e: 2, i: 2, ä: 2, h: 3, a: 3, u: 4, o: 4 };
 const SWAPS: [letters: string, cost: number][] = [
   ['əi', 0],
   ['əe', 0],
+  ['äe', 0],
+  ['äa', 0],
   ['iy', 0],
   ['χk', 0],
   ['χh', 0],
   ['ei', 1],
+  ['äə', 2],
+  ['äo', 3],
+  ['äi', 3],
   ['eo', 3],
   ['əu', 2],
   ['ae', 2],
@@ -20,14 +27,14 @@ const SWAPS: [letters: string, cost: number][] = [
   ['uw', 2],
   ['ck', 3],
   ['kh', 4],
-  ['sz', 4],
+  ['sz', 3],
   ['jz', 4],
 ];
 const OTHER_VOWEL = 4;
 
 /** The letters above, numbered so that the inner loop reads arrays. All others come after them. */
 const LETTERS = [...new Set([...VOWELS, ...SWAPS.flatMap(([letters]) => [...letters])])];
-const GAP_TABLE = LETTERS.map((letter) => GAP_COSTS[letter] ?? UNRELATED);
+const GAP_TABLE = LETTERS.map((letter) => GAP_COSTS[letter]);
 const SWAP_TABLE = LETTERS.map((a) =>
   LETTERS.map((b) => {
     const listed = SWAPS.find(([letters]) => letters === a + b || letters === b + a);
@@ -41,16 +48,12 @@ export function numberLetters(sound: string): number[] {
   );
 }
 
-function gapCost(letter: number): number {
-  return letter < LETTERS.length ? GAP_TABLE[letter]! : UNRELATED;
-}
-
 function swapCost(a: number, b: number): number {
   if (a === b) return 0;
   return a < LETTERS.length && b < LETTERS.length ? SWAP_TABLE[a]![b]! : UNRELATED;
 }
 
-const INTERCHANGEABLE_STARTS = ['aeiə', 'ou', 'ck', 'khχ'];
+const INTERCHANGEABLE_STARTS = ['aeiəä', 'ou', 'ck', 'khχ', 'sz'];
 
 /** The letters that another spelling of this word may start with. Alem and Lemma are two names. */
 export function startingLetters(sound: string): string {
@@ -59,10 +62,12 @@ export function startingLetters(sound: string): string {
 }
 
 /**
- * An edit distance in which vowels are cheap and consonants, which carry a name, are not.
- * Past `limit` it is `UNRELATED`.
+ * An edit distance in which vowels are cheap and consonants, which carry a name, are not: a
+ * consonant that one side lacks costs `strayCost`. Past `limit` the distance is `UNRELATED`.
  */
-export function spellingCost(a: number[], b: number[], limit: number): number {
+export function spellingCost(a: number[], b: number[], limit: number, strayCost: number): number {
+  const gapCost = (letter: number): number =>
+    (letter < LETTERS.length ? GAP_TABLE[letter] : undefined) ?? strayCost;
   const row = [0];
   for (let j = 0; j < b.length; j++) row.push(row[j]! + gapCost(b[j]!));
   for (const letter of a) {

@@ -1,46 +1,80 @@
+import { readingsOf, type Reading } from './readings';
 import { remember } from './remember';
-import { foldSpelling, isGeez, romanize } from './romanize';
+import { FAINT_VOWEL, isGeez } from './romanize';
 import { isOneSlipApart } from './slip';
-import { numberLetters, spellingCost, startingLetters, UNRELATED } from './spelling-cost';
+import {
+  numberLetters,
+  SLIP_COST,
+  spellingCost,
+  startingLetters,
+  UNRELATED,
+} from './spelling-cost';
 import { foldCase } from './typed';
+
+interface PreparedReading extends Reading {
+  letters: number[];
+  /** Without the faint vowels. */
+  length: number;
+  starts: string;
+}
 
 /** One part of a name, prepared for comparing. */
 export interface Word {
   typed: string;
   geez: boolean;
+  /** The most usual reading's. */
   sound: string;
-  letters: number[];
-  starts: string;
-  /** One bit for each firm consonant in the word. */
+  readings: PreparedReading[];
+  /** One bit for each firm consonant that some reading has. */
   consonants: number;
+  /** The same for those that every reading has. */
+  sureConsonants: number;
   /** Bits for the letters that the word may start with. Spellings of one name share a bit. */
   opening: number;
+  /** What follows the stroke of a shortened compound, as in G/Mariam. */
+  ending: Word | undefined;
 }
 
 const MAX_SPELLING_COST = 6;
 /** Ge'ez writes its vowels exactly, so less may differ between two Ge'ez words. */
-const MAX_GEEZ_COST = 2;
-const SLIP_COST = 6;
+const MAX_GEEZ_COST = 4;
 /** In a shorter word, one letter makes another name. */
 const MIN_SLIP_LETTERS = 4;
+/** A word this long is still known after a slip in another script. */
+const MIN_STRAY_LETTERS = 6;
+/** A word this long is still known after both a slip and another spelling. */
+const LONG_WORD_LETTERS = 8;
+const MAX_LONG_WORD_COST = 8;
+const SHORTENED = /^\p{L}{1,2}[/\\.](\p{L}.+)$/u;
+const SHORTENED_COST = 2;
+const MAX_ENDING_COST = 4;
+/** The least that a stroke stands for, as Abd in A/Kadir. */
+const MIN_LEFT_OUT_LETTERS = 3;
 
 function letterBits(letters: string): number {
   return [...letters].reduce((bits, letter) => bits | (1 << (letter.charCodeAt(0) % 31)), 0);
 }
 
-/** Qubee doubles its long vowels, and its short a is the e of other spellings (Baqqalaa, Bekele). */
-function readQubee(roman: string): string {
-  return /([aeiou])\1/.test(roman) ? roman.replace(/([^a])a(?=[^a])/g, '$1e') : roman;
+function prepare({ sound, cost }: Reading): PreparedReading {
+  const length = sound.replaceAll(FAINT_VOWEL, '').length;
+  return { sound, cost, letters: numberLetters(sound), length, starts: startingLetters(sound) };
 }
 
-export const readWord = remember((word): Word => {
+export const readWord: (word: string) => Word = remember((word): Word => {
   const typed = foldCase(word);
-  const geez = isGeez(typed);
-  const sound = foldSpelling(geez ? romanize(typed) : readQubee(romanize(typed)));
-  const consonants = letterBits(sound.replace(/[aeiouəyhχ]/g, ''));
-  const starts = startingLetters(sound);
-  const opening = letterBits(typed.charAt(0) + starts);
-  return { typed, geez, sound, letters: numberLetters(sound), starts, consonants, opening };
+  const readings = readingsOf(typed).map(prepare);
+  const consonants = readings.map(({ sound }) => letterBits(sound.replace(/[aeiouəäyhχ]/g, '')));
+  const ending = SHORTENED.exec(typed)?.[1];
+  return {
+    typed,
+    geez: isGeez(typed),
+    sound: readings[0]!.sound,
+    readings,
+    consonants: ending ? ~0 : consonants.reduce((all, bits) => all | bits),
+    sureConsonants: consonants.reduce((all, bits) => all & bits),
+    opening: letterBits(typed.charAt(0) + readings.map(({ starts }) => starts).join('')),
+    ending: ending ? readWord(ending) : undefined,
+  };
 });
 
 /** Whether `whole` has all the consonants of `part` but for one: a quick test before a slow one. */
@@ -49,22 +83,69 @@ export function nearlyCovers(whole: number, part: number): boolean {
   return (missing & (missing - 1)) === 0;
 }
 
+function costLimit(length: number, bothGeez: boolean): number {
+  if (length >= LONG_WORD_LETTERS) return bothGeez ? MAX_SPELLING_COST : MAX_LONG_WORD_COST;
+  return bothGeez ? MAX_GEEZ_COST : MAX_SPELLING_COST;
+}
+
+function soundCost(a: Word, b: Word): number {
+  const bothGeez = a.geez && b.geez;
+  let best = UNRELATED;
+  for (const left of a.readings) {
+    for (const right of b.readings) {
+      if (!left.starts.includes(right.sound.charAt(0))) continue;
+      const length = Math.min(left.length, right.length);
+      const limit = costLimit(length, bothGeez);
+      const rarity = left.cost + right.cost;
+      const stray = length >= MIN_STRAY_LETTERS ? SLIP_COST : UNRELATED;
+      best = Math.min(
+        best,
+        rarity + spellingCost(left.letters, right.letters, limit - rarity, stray),
+      );
+    }
+  }
+  return best;
+}
+
+/** The cost of `short` standing for `whole`, as G/Mariam does for Gebremariam. */
+function shortenedCost(short: Word, whole: Word): number {
+  if (!short.ending || whole.ending) return UNRELATED;
+  let best = UNRELATED;
+  for (const { letters } of whole.readings) {
+    for (let at = MIN_LEFT_OUT_LETTERS; at < letters.length; at++) {
+      for (const ending of short.ending.readings) {
+        const cost = spellingCost(ending.letters, letters.slice(at), MAX_ENDING_COST, UNRELATED);
+        best = Math.min(best, SHORTENED_COST + cost);
+      }
+    }
+  }
+  return best;
+}
+
 /** 0 for the same sound, a few points for another spelling, `UNRELATED` for another name. */
 export function wordCost(a: Word, b: Word): number {
   if (a.sound === b.sound) return 0;
-  if (!nearlyCovers(a.consonants, b.consonants) || !nearlyCovers(b.consonants, a.consonants)) {
-    return UNRELATED;
-  }
-  if (a.starts.includes(b.sound.charAt(0))) {
-    const limit = a.geez && b.geez ? MAX_GEEZ_COST : MAX_SPELLING_COST;
-    const cost = spellingCost(a.letters, b.letters, limit);
-    if (cost !== UNRELATED) return cost;
-  }
-  const isLongEnough = Math.max(a.typed.length, b.typed.length) >= MIN_SLIP_LETTERS;
-  return isLongEnough && isOneSlipApart(a.typed, b.typed) ? SLIP_COST : UNRELATED;
+  const mayAgree =
+    (a.opening & b.opening) !== 0 &&
+    nearlyCovers(a.consonants, b.sureConsonants) &&
+    nearlyCovers(b.consonants, a.sureConsonants);
+  if (!mayAgree) return UNRELATED;
+  const isSlip =
+    Math.max(a.typed.length, b.typed.length) >= MIN_SLIP_LETTERS &&
+    isOneSlipApart(a.typed, b.typed);
+  return Math.min(
+    soundCost(a, b),
+    shortenedCost(a, b),
+    shortenedCost(b, a),
+    isSlip ? SLIP_COST : UNRELATED,
+  );
 }
 
-/** Whether two words end in different vowels, as Abebe and Abeba or Haile and Hailu do. */
-export function endInOtherVowels(a: Word, b: Word): boolean {
-  return /^(?:[ei][aou]|a[eiou]|[ou][aei])$/.test(a.sound.slice(-1) + b.sound.slice(-1));
+/** Whether two words differ only in their last vowel, as Abebe and Abeba or Haile and Hailu do. */
+export function differInLastVowel(a: Word, b: Word): boolean {
+  return (
+    a.sound.slice(0, -1) === b.sound.slice(0, -1) &&
+    /^(?:[ei][aou]|a[eiou]|[ou][aeiä]|ä[ou])$/.test(a.sound.slice(-1) + b.sound.slice(-1)) &&
+    !a.readings.some((left) => b.readings.some((right) => left.sound === right.sound))
+  );
 }

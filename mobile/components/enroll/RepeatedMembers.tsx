@@ -11,7 +11,9 @@ export function RepeatedMembers({ wizard }: { wizard: Wizard }): ReactElement[] 
   const { t } = useTranslation();
   const people = comparablePeople(membersOf(wizard.draft));
   return people
-    .filter((person, place) => findDuplicates(person, people.slice(0, place)).length > 0)
+    .filter(
+      (person, place) => findDuplicates(person, people.slice(0, place), wizard.today).length > 0,
+    )
     .map(({ id, fullName }) => (
       <Notice
         key={id}

@@ -9,16 +9,19 @@ import type { MemberForm } from '@/forms/memberForm';
 const MOST_SHOWN = 3;
 
 /** A saved member's id keeps them from matching their own record. */
-export type CheckedMember = Pick<MemberForm, 'fullName' | 'sex' | 'dateOfBirth'> & { id: string };
+export type CheckedMember = Pick<
+  MemberForm,
+  'fullName' | 'sex' | 'dateOfBirth' | 'dobEstimated'
+> & { id: string };
 export type Duplicate = PossibleDuplicate<Person & { id: string }>;
 
 const fewest = (found: Duplicate[]): Duplicate[] => found.slice(0, MOST_SHOWN);
 
 /** Those of whom enough has been typed to compare. */
 export function comparablePeople(members: CheckedMember[]): Duplicate['person'][] {
-  return members.flatMap(({ id, fullName: typed, sex, dateOfBirth }) => {
+  return members.flatMap(({ id, fullName: typed, sex, dateOfBirth, dobEstimated }) => {
     const fullName = tidyName(typed);
-    return fullName && sex && dateOfBirth ? { id, fullName, sex, dateOfBirth } : [];
+    return fullName && sex && dateOfBirth ? { id, fullName, sex, dateOfBirth, dobEstimated } : [];
   });
 }
 

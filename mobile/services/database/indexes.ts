@@ -1,9 +1,11 @@
 import {
   addisDayOf,
   birthRange,
+  cardKey,
   headOf,
   isActive,
   isLive,
+  nameOpening,
   referenceKey,
   searchTextOf,
   type Household,
@@ -26,33 +28,51 @@ export const lookupKeys = {
     `receipt ${referenceKey(receipt)} ${periodId}`,
   indigent: (periodId: string, reference: string): string =>
     `indigent ${referenceKey(reference)} ${periodId}`,
+  card: (cardNumber: string): string => `card ${cardKey(cardNumber)}`,
   /** A day on which this phone's user enrolled the household or took its cash. */
   workday: (day: IsoDate): string => `workday ${day}`,
 };
 
-/** Names by sex, birth and place, as in `F1990-03-01 0`, so that possible duplicates are a range of keys. */
+/**
+ * Names by sex, birth, whether it is estimated, the name's opening and the member's place, as in
+ * `F1990-03-01 0 4104 2`, so that SQL can pick the few people worth comparing.
+ */
 function peopleOf({ members }: Household): Record<string, string> {
-  const names = members.flatMap((member, place) =>
-    isActive(member) ? [[`${member.sex}${member.dateOfBirth} ${place}`, member.fullName]] : [],
-  );
+  const names = members.flatMap((member, place) => {
+    if (!isActive(member)) return [];
+    const { sex, dateOfBirth, dobEstimated, fullName } = member;
+    const key = `${sex}${dateOfBirth} ${Number(dobEstimated)} ${nameOpening(fullName)} ${place}`;
+    return [[key, fullName]];
+  });
   return Object.fromEntries(names);
 }
 
-/** The kebele's people of this one's sex and about their age. */
-export function readPeers(sql: Sql, kebeleId: string, person: Person): Promise<ListedPerson[]> {
-  const { from, to } = birthRange(person.dateOfBirth);
-  return sql.all<ListedPerson>(
-    `SELECT householdId, value AS fullName, substr(key, 1, 1) AS sex, substr(key, 2, 10) AS dateOfBirth,
-       CAST(substr(key, 13) AS INTEGER) AS place
-     FROM listings, json_each(people) WHERE kebeleId = ? AND key BETWEEN ? AND ?`,
+/** The kebele's people of this one's sex and about their age, whose names may start alike. */
+export async function readPeers(
+  sql: Sql,
+  kebeleId: string,
+  person: Person,
+  today: IsoDate,
+): Promise<ListedPerson[]> {
+  const { sex, dateOfBirth, fullName } = person;
+  const { from, to } = birthRange(dateOfBirth, today);
+  const rows = await sql.all<{ householdId: string; key: string; value: string }>(
+    `SELECT householdId, key, value FROM listings, json_each(people)
+     WHERE kebeleId = ? AND key BETWEEN ? AND ? AND CAST(substr(key, 15) AS INTEGER) & ?`,
     kebeleId,
-    person.sex + from,
-    `${person.sex}${to}~`,
+    sex + from,
+    `${sex}${to}~`,
+    nameOpening(fullName),
   );
+  return rows.map(({ householdId, key, value }) => {
+    const [born = '', estimated, , place] = key.slice(1).split(' ');
+    const birth = { dateOfBirth: born, dobEstimated: estimated === '1' };
+    return { householdId, place: Number(place), fullName: value, sex, ...birth };
+  });
 }
 
 function lookupsOf(household: Household, userId: string): string[] {
-  const keys: string[] = [];
+  const keys = household.cardNumber ? [lookupKeys.card(household.cardNumber)] : [];
   for (const membership of household.memberships) {
     const { periodId, indigentRef, enrolledBy, enrolledAt } = membership;
     if (indigentRef && isLive(membership)) keys.push(lookupKeys.indigent(periodId, indigentRef));

@@ -1,4 +1,4 @@
-import { findDuplicates, type Household, type Member, type Person } from '@cbhi/domain';
+import { addisDay, findDuplicates, type Household, type Member, type Person } from '@cbhi/domain';
 import { readHouseholds } from '../database/households';
 import { lookUp, lookupKeys, readPeers } from '../database/indexes';
 import type { Device } from '../device';
@@ -16,10 +16,11 @@ export function findPossibleDuplicates<P extends Person & { id: string }>(
   people: P[],
 ): Promise<PossibleDuplicate<P>[]> {
   return device.db.read(async (sql) => {
+    const today = addisDay(device.phoneTime());
     const found: PossibleDuplicate<P>[] = [];
     for (const person of people) {
-      const candidates = await readPeers(sql, kebeleId, person);
-      for (const { match: candidate } of findDuplicates(person, candidates)) {
+      const candidates = await readPeers(sql, kebeleId, person, today);
+      for (const { match: candidate } of findDuplicates(person, candidates, today)) {
         const [household] = await readHouseholds(sql, [candidate.householdId]);
         const match = household?.members[candidate.place];
         if (household && match && match.id !== person.id) found.push({ person, match, household });

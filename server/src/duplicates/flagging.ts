@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   activeMembers,
+  addisDay,
   birthRange,
   createDuplicateIndex,
   SEXES,
@@ -20,12 +21,12 @@ function identityOf({ id, fullName, sex, dateOfBirth }: Member): string {
 }
 
 /** The fewest date ranges that cover every birth within a year of one of these people. */
-function birthRangesOf(people: readonly Person[]): { from: string; to: string }[] {
+function birthRangesOf(people: readonly Person[], today: string): { from: string; to: string }[] {
   const merged: { from: string; to: string }[] = [];
   for (const range of people
     .map((person) => person.dateOfBirth)
     .sort()
-    .map(birthRange)) {
+    .map((born) => birthRange(born, today))) {
     const last = merged.at(-1);
     if (last && range.from <= last.to) last.to = range.to;
     else merged.push(range);
@@ -38,21 +39,26 @@ async function loadCandidates(
   schemeId: string,
   kebeleId: string,
   people: Person[],
+  today: string,
 ): Promise<Candidate[]> {
   const found: Candidate[][] = [];
   for (const sex of SEXES) {
-    for (const { from, to } of birthRangesOf(people.filter((person) => person.sex === sex))) {
+    for (const { from, to } of birthRangesOf(
+      people.filter((person) => person.sex === sex),
+      today,
+    )) {
       found.push(
         await trx
           .selectFrom('members')
-          .select(['id', 'fullName', 'sex', 'dateOfBirth'])
+          .select(['id', 'fullName', 'sex', 'dateOfBirth', 'dobEstimated'])
           .where('schemeId', '=', schemeId)
           .where('kebeleId', '=', kebeleId)
           .where('sex', '=', sex)
           .where('dateOfBirth', '>=', from)
           .where('dateOfBirth', '<=', to)
           .where('removedReason', 'is', null)
-          .execute(),
+          .execute()
+          .then((rows) => rows.map((row) => ({ ...row, dobEstimated: row.dobEstimated === 1 }))),
       );
     }
   }
@@ -77,11 +83,14 @@ export async function flagDuplicates(
     const outdated = new Set(
       households.flatMap((household) => household.members.map((member) => member.id)),
     );
-    const stored = await loadCandidates(trx, schemeId, kebeleId, arrivals);
-    const index = createDuplicateIndex<Candidate>([
-      ...stored.filter((candidate) => !outdated.has(candidate.id)),
-      ...members.filter((member) => known.has(identityOf(member))),
-    ]);
+    const stored = await loadCandidates(trx, schemeId, kebeleId, arrivals, addisDay(now));
+    const index = createDuplicateIndex<Candidate>(
+      [
+        ...stored.filter((candidate) => !outdated.has(candidate.id)),
+        ...members.filter((member) => known.has(identityOf(member))),
+      ],
+      addisDay(now),
+    );
     for (const member of arrivals) {
       for (const { match, score } of index.find(member).slice(0, MAX_FLAGS_PER_MEMBER)) {
         const pair = {
