@@ -24,6 +24,7 @@ export * from './sync/results';
 export * from './values/calendar';
 export * from './values/card-number';
 export * from './values/dates';
+export * from './values/digits';
 export * from './values/ids';
 export * from './values/language';
 export * from './values/money';
