@@ -1,41 +1,59 @@
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
-export interface Question {
+interface Wording {
   title: string;
   message?: string;
-  confirmLabel: string;
-  /** Null leaves only the confirming button, for a message that needs no decision. */
+  /** Null leaves it out, for a message that needs no decision. */
   cancelLabel?: string | null;
+}
+
+export interface Question extends Wording {
+  confirmLabel: string;
   danger?: boolean;
 }
 
-type WaitingQuestion = Question & { settle: (confirmed: boolean) => void };
+export interface Answer<Value extends string = string> {
+  value: Value;
+  label: string;
+  kind: 'main' | 'second' | 'danger';
+}
+
+type WaitingQuestion = Wording & { answers: Answer[]; settle: (value: string | null) => void };
 
 export const useQuestions = create<{ waiting: WaitingQuestion[] }>(() => ({ waiting: [] }));
 
-/** Asks the user. Cancel, Back and Escape all answer false. */
-export function confirm(question: Question): Promise<boolean> {
+/** Asks the user to pick an answer. Cancel, Back and Escape all give null. */
+export async function choose<Value extends string>(
+  question: Wording & { answers: Answer<Value>[] },
+): Promise<Value | null> {
   const { waiting } = useQuestions.getState();
   // Back pressed twice asks twice, and only the first may go on to act.
   if (
     waiting.some(({ title, message }) => title === question.title && message === question.message)
   ) {
-    return Promise.resolve(false);
+    return null;
   }
   Keyboard.dismiss();
-  return new Promise((settle) =>
+  const chosen = await new Promise<string | null>((settle) =>
     useQuestions.setState({ waiting: [...waiting, { ...question, settle }] }),
   );
+  return chosen as Value | null;
+}
+
+/** Asks the user. Cancel, Back and Escape all answer false. */
+export async function confirm({ confirmLabel, danger, ...wording }: Question): Promise<boolean> {
+  const yes: Answer = { value: 'yes', label: confirmLabel, kind: danger ? 'danger' : 'main' };
+  return (await choose({ ...wording, answers: [yes] })) !== null;
 }
 
 export function dismissQuestions(): void {
-  for (const question of useQuestions.getState().waiting) answerQuestion(question, false);
+  for (const question of useQuestions.getState().waiting) answerQuestion(question, null);
 }
 
-export function answerQuestion(question: WaitingQuestion, confirmed: boolean): void {
+export function answerQuestion(question: WaitingQuestion, value: string | null): void {
   useQuestions.setState(({ waiting }) => ({
     waiting: waiting.filter((other) => other !== question),
   }));
-  question.settle(confirmed);
+  question.settle(value);
 }

@@ -10,15 +10,16 @@ import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconBadge } from './Icon';
 import { Text } from './Text';
 
-/** Draws the questions asked through `confirm`, one at a time. */
+/** Draws the questions asked through `confirm` and `choose`, one at a time. */
 export function DialogHost(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const question = useQuestions((state) => state.waiting[0]);
   if (!question) return null;
 
-  const { title, message, confirmLabel, cancelLabel = t('common.cancel'), danger } = question;
-  const decline = () => answerQuestion(question, false);
+  const { title, message, answers, cancelLabel = t('common.cancel') } = question;
+  const danger = answers.some(({ kind }) => kind === 'danger');
+  const decline = () => answerQuestion(question, null);
   return (
     <Modal
       transparent
@@ -41,11 +42,9 @@ export function DialogHost(): ReactElement | null {
               {cancelLabel !== null && (
                 <Button kind="second" label={cancelLabel} onPress={decline} />
               )}
-              <Button
-                kind={danger ? 'danger' : 'main'}
-                label={confirmLabel}
-                onPress={() => answerQuestion(question, true)}
-              />
+              {[...answers].reverse().map(({ value, ...button }) => (
+                <Button key={value} {...button} onPress={() => answerQuestion(question, value)} />
+              ))}
             </View>
           </ScrollView>
         </View>
