@@ -11,6 +11,7 @@ import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } fro
 import type { ZodType } from 'zod';
 import { version } from '../../package.json';
 import { parseServerAddress } from './address';
+import { causeOfFailure } from './failedCall';
 import { watchForSilence } from './silence';
 
 // For the request to go up and the reply to begin, and then between the reply's pieces.
@@ -78,9 +79,10 @@ export function createHttp(
     } catch (error) {
       if (!isAxiosError(error)) throw error;
       if (error.response && error.response.status >= 400) throw errorFrom(error.response);
-      if (silence.signal.aborted || error.code === 'ETIMEDOUT')
+      const cause = causeOfFailure(error.request);
+      if (silence.signal.aborted || error.code === 'ETIMEDOUT' || cause === 'timeout')
         throw new ApiError('offline', { status: TIMED_OUT });
-      throw new ApiError((await isOnline()) ? 'network_error' : 'offline');
+      throw new ApiError(cause ?? ((await isOnline()) ? 'network_error' : 'offline'));
     } finally {
       silence.stop();
     }
