@@ -12,6 +12,7 @@ export * from './household/membership';
 export * from './household/model';
 export * from './household/premium';
 export * from './household/validation';
+export * from './indigent-list';
 export * from './limits';
 export * from './names';
 export * from './period';
