@@ -18,6 +18,7 @@ export * from './names';
 export * from './period';
 export * from './problems';
 export * from './sync/admission';
+export * from './sync/capture-terms';
 export * from './sync/clock';
 export * from './sync/household-set';
 export * from './sync/receipts';

@@ -9,7 +9,10 @@ import { eraseSharedFiles } from '@/platform/shareFile';
 import { requestAuthorization } from '@/platform/signIn';
 import { useSession, type SignInNotice } from '@/stores/session';
 import { adoptProfileLanguage, useSettings } from '@/stores/settings';
-import { eraseWork, hasRecordedSignIn, listPhotoFiles, recordSignIn } from '@/services/account';
+import { eraseWork } from '@/services/account/eraseWork';
+import { noteTimeSeen } from '@/services/account/noteTimeSeen';
+import { listPhotoFiles } from '@/services/account/photoFiles';
+import { hasRecordedSignIn, recordSignIn } from '@/services/account/signIn';
 import { parseServerAddress } from '@/services/api/address';
 import { createHttp } from '@/services/api/http';
 import { createApiClient } from '@/services/api/officer';
@@ -70,13 +73,16 @@ async function enter(
   try {
     await prepare?.(device);
     if (!(await hasRecordedSignIn(device))) return showSignIn(null);
+    await noteTimeSeen(device);
     const workspace = await readWorkspace(device);
     if (workspace.clock.sessionExpired) return showSignIn({ reason: 'expired' });
     const stop = startWork(device, credentials, workspace, (reason) => void lapse(device, reason));
     current = { device, credentials, stop };
     entered = true;
     // Retaken photos and those of abandoned forms. What cannot go now goes at the next launch.
-    erasePhotosExcept(credentials.storeId, () => listPhotoFiles(device)).catch(() => undefined);
+    erasePhotosExcept(credentials.storeId, () => device.db.read(listPhotoFiles)).catch(
+      () => undefined,
+    );
   } finally {
     if (!entered) await device.db.close();
   }

@@ -5,6 +5,7 @@ import { isOnline, onConnectionRegained, onForeground } from '@/platform/network
 import { phoneFaultOf } from '@/platform/storageErrors';
 import { useSession } from '@/stores/session';
 import { IDLE_SYNC, useSync } from '@/stores/sync';
+import { noteTimeSeen } from '@/services/account/noteTimeSeen';
 import { createHttp } from '@/services/api/http';
 import { createApiClient } from '@/services/api/officer';
 import { createSupervisorApi } from '@/services/api/supervisor';
@@ -29,6 +30,7 @@ export function startWork(
   let shown = workspace;
 
   const refreshWorkspace = async (): Promise<void> => {
+    await noteTimeSeen(device).catch((error) => logError('clock', error));
     // A read that fails leaves the last workspace on screen, and the screens' own queries report it.
     const next = await readWorkspace(device).catch((error) => logError('workspace', error));
     if (!working || !next) return;

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { createIdSource, toInstant, type ApiClient, type TokenReply } from '@cbhi/domain';
-import { recordSignIn } from '../services/account';
+import { recordSignIn } from '../services/account/signIn';
 import { createHttp } from '../services/api/http';
 import { createApiClient } from '../services/api/officer';
 import { DeviceDatabase, type SqlDriver } from '../services/database/connection';
-import { readDeviceState, type DeviceState } from '@/services/database/deviceState';
+import { readDeviceState, type DeviceState } from '../services/database/deviceState';
 import { migrate } from '../services/database/migrations';
-import { readQueue, type QueueEntry } from '../services/database/queue';
+import { readEveryEntry, type QueueEntry } from '../services/database/queue';
 import type { Device } from '../services/device';
 import { runSync, type SyncOptions, type SyncOutcome } from '../services/sync/runSync';
 import { openSqliteDriver } from './sqliteDriver';
@@ -92,7 +92,7 @@ export class Phone implements Device {
 
   /** Every entry, oldest first. */
   queue(): Promise<QueueEntry[]> {
-    return this.db.read((sql) => readQueue(sql, 'TRUE'));
+    return this.db.read(readEveryEntry);
   }
 
   state(): Promise<DeviceState> {

@@ -10,7 +10,7 @@ import {
 import { expect, onTestFinished, test } from 'vitest';
 import * as expected from '../../fixtures/release-1.0/expected';
 import { restoreBackup } from '../../server/src/backup';
-import { listPhotoFiles } from '../services/account';
+import { listPhotoFiles } from '../services/account/photoFiles';
 import { loadDraft } from '../services/database/drafts';
 import { summariseCash } from '../services/queries/cashSummary';
 import { countQueue } from '../services/queries/queue';
@@ -123,7 +123,7 @@ test("1.0's phone database opens offline with its people, cash, queue, draft and
   expect(await unsyncedOn(phone)).toMatchObject(expected.UNACCEPTED);
   expect(await countQueue(phone)).toMatchObject({ failed: 2, photosWaiting: 1 });
   expect(await loadDraft(phone, 'enrollment')).toMatchObject(expected.DRAFT);
-  expect((await listPhotoFiles(phone)).sort()).toEqual(photoFiles);
+  expect((await phone.db.read(listPhotoFiles)).sort()).toEqual(photoFiles);
 });
 
 test("1.0's queue arrives exactly once, under its old sign-in, even from a second copy", async () => {

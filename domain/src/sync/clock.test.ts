@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { NOW } from '../testing/factories';
 import { DAY_MS, HOUR_MS } from '../values/dates';
-import { clockAtContact, readClock } from './clock';
+import { clockAtContact, clockAtUntimedContact, readClock, timeAgreedBetween } from './clock';
 
 const exact = clockAtContact(NOW, NOW);
 
@@ -41,14 +41,53 @@ test('setting right a clock that was a month slow locks nobody out, but leaves t
   expect(reading).toMatchObject({ now: NOW + HOUR_MS, uncertain: true, sessionExpired: false });
 });
 
-test('a session lasts seven days offline, and winding the clock back does not revive it', () => {
+test('a session lasts seven days offline, and a clock from before the last contact does not revive it', () => {
   const end = NOW + 7 * DAY_MS;
   expect(readClock(exact, end - 1).sessionExpired).toBe(false);
   expect(readClock(exact, end).sessionExpired).toBe(true);
-  expect(readClock({ ...exact, latestSeen: end }, NOW).sessionExpired).toBe(true);
+  expect(readClock({ ...exact, latestSeen: end }, NOW - HOUR_MS).sessionExpired).toBe(true);
 });
 
-test('time never runs backwards, whatever the phone says', () => {
+test.each([3, 8, 365])('a clock that was %i days ahead is followed back, as uncertain', (days) => {
+  const memory = { ...exact, latestSeen: NOW + days * DAY_MS };
+  expect(readClock(memory, NOW + HOUR_MS)).toEqual({
+    now: NOW + HOUR_MS,
+    uncertain: true,
+    warning: true,
+    sessionExpired: false,
+  });
+});
+
+test('a time before the latest one seen is always uncertain', () => {
+  const hours = fc.integer({ min: -500, max: 500 }).map((n) => n * HOUR_MS);
+  fc.assert(
+    fc.property(hours, hours, hours, (drift, seen, later) => {
+      const latestSeen = NOW + Math.abs(seen);
+      const reading = readClock({ ...clockAtContact(NOW, NOW + drift), latestSeen }, NOW + later);
+      expect(reading.uncertain || reading.now >= latestSeen).toBe(true);
+    }),
+    { seed: 1 },
+  );
+});
+
+test.each([
+  ['both clocks', 2, 2, 2],
+  ['the server alone', 730, 2, 2],
+  ['the phone alone', 2, 730, 2],
+  ['a server that was set back', -730, 2, 0],
+  ['both, past belief', 730, 730, 30],
+])('days that passed on %s', (_who, onServer, onPhone, days) => {
+  const later = clockAtContact(NOW + onServer * DAY_MS, NOW + onPhone * DAY_MS);
+  expect(timeAgreedBetween(exact, later)).toBe(days * DAY_MS);
+});
+
+test('contact with a server that doubts its clock renews the session and teaches no offset', () => {
+  const memory = clockAtUntimedContact(exact, NOW + 6 * DAY_MS);
+  const later = NOW + 12 * DAY_MS;
+  expect(readClock(memory, later)).toMatchObject({ now: later, sessionExpired: false });
+});
+
+test('time never runs back past the last contact, whatever the phone says', () => {
   const time = fc.integer({ min: -500, max: 500 }).map((days) => NOW + days * DAY_MS);
   fc.assert(
     fc.property(time, time, (atContact, later) => {

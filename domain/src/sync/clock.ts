@@ -5,18 +5,21 @@ const DRIFT_WARNING_MS = DAY_MS;
 // Phones nudge their own clocks by this much when they find a network.
 const NUDGE_MS = 5 * MINUTE_MS;
 const IMPLAUSIBLE_LEAP_MS = 400 * DAY_MS;
+// Both clocks can be wrong together, as when they follow the same mobile network.
+const LONGEST_AGREED_MS = 30 * DAY_MS;
 
 /** What a phone remembers about time. Moments are on the server's scale. */
 export interface ClockMemory {
   /** Server time minus phone time at the last contact. */
   offset: number;
   lastContact: number;
+  /** The latest that it has been since then, by the phone's clock. */
   latestSeen: number;
 }
 
 export interface ClockReading {
   now: number;
-  /** The phone's clock cannot be trusted, so `now` is only the earliest that the time can be. */
+  /** The phone's clock cannot be trusted, so `now` is a guess. */
   uncertain: boolean;
   /** Uncertain, or more than a day from the server's. */
   warning: boolean;
@@ -28,7 +31,30 @@ export function clockAtContact(serverTime: number, phoneTime: number): ClockMemo
   return { offset: serverTime - phoneTime, lastContact: serverTime, latestSeen: serverTime };
 }
 
-/** Time never runs backwards here, so winding the clock back reopens neither a window nor a session. */
+/** For a contact with a server that doubts its own clock. The session goes on by the phone's time. */
+export function clockAtUntimedContact(memory: ClockMemory, phoneTime: number): ClockMemory {
+  const { now } = readClock(memory, phoneTime);
+  return { ...clockAfterSeeing(memory, now), lastContact: now };
+}
+
+export function clockAfterSeeing(memory: ClockMemory, now: number): ClockMemory {
+  return { ...memory, latestSeen: Math.max(memory.latestSeen, now) };
+}
+
+/** How much time both the server's clock and the phone's saw pass between two contacts. */
+export function timeAgreedBetween(earlier: ClockMemory, later: ClockMemory): number {
+  const onServer = later.lastContact - earlier.lastContact;
+  const onPhone = onServer - (later.offset - earlier.offset);
+  return Math.max(0, Math.min(onServer, onPhone, LONGEST_AGREED_MS));
+}
+
+/**
+ * The time as well as the phone can tell it.
+ *
+ * A clock that ran ahead and was corrected looks just like one that was set back to reopen a window.
+ * Both are followed, so that nobody is locked out, but as uncertain: the supervisor then decides on
+ * the work. A clock that is behind the last contact, or far ahead, is wrong for certain and is ignored.
+ */
 export function readClock(
   { offset, lastContact, latestSeen }: ClockMemory,
   phoneTime: number,
@@ -36,16 +62,16 @@ export function readClock(
   const drifted = Math.abs(offset) > DRIFT_WARNING_MS;
   // An officer who was warned of drift may since have set the clock right, which voids the offset.
   const candidates = drifted ? [phoneTime + offset, phoneTime] : [phoneTime + offset];
-  const plausible = candidates.filter(
-    (candidate) =>
-      candidate >= latestSeen - NUDGE_MS && candidate <= latestSeen + IMPLAUSIBLE_LEAP_MS,
+  const possible = candidates.filter(
+    (time) => time >= lastContact - NUDGE_MS && time <= latestSeen + IMPLAUSIBLE_LEAP_MS,
   );
+  const onward = possible.filter((time) => time >= latestSeen - NUDGE_MS);
   // Setting a very slow clock right looks just like a long absence. Believing the absence would lock
   // the officer out in the field, so work goes on, and the supervisor judges it.
-  const ambiguous = plausible.length > 1 && offset >= OFFLINE_SESSION_MS;
-  const time = ambiguous ? phoneTime : plausible[0];
-  const now = Math.max(time ?? latestSeen, latestSeen);
-  const uncertain = time === undefined || ambiguous;
+  const ambiguous = onward.length > 1 && offset >= OFFLINE_SESSION_MS;
+  const time = ambiguous ? phoneTime : (onward[0] ?? possible[0] ?? latestSeen);
+  const now = Math.max(time, onward.length > 0 ? latestSeen : lastContact);
+  const uncertain = onward.length === 0 || ambiguous;
   return {
     now,
     uncertain,

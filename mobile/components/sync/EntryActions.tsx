@@ -11,7 +11,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useProblemText } from '@/hooks/useProblemText';
 import { recordPayment, type PaymentInput } from '@/services/capture/recordPayment';
 import { withdrawItem } from '@/services/capture/withdrawItem';
-import { isUndelivered } from '@/services/database/queue';
 import type { EntryView } from '@/services/queries/queue';
 import { requestSync, useSync } from '@/stores/sync';
 import { correctionRoute } from './correctionRoute';
@@ -81,7 +80,7 @@ export function EntryActions({ view }: { view: EntryView }): ReactElement {
           onPress={() => router.replace(form)}
         />
       )}
-      {isUndelivered(entry) && (
+      {entry.status === 'undelivered' && (
         <Button
           icon="sync-outline"
           label={t('sync.now')}

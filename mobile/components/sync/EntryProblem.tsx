@@ -1,4 +1,3 @@
-import { isHoldReason } from '@cbhi/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
@@ -10,7 +9,7 @@ export function EntryProblem({ entry }: { entry: QueueEntry }): ReactElement | n
   const { t } = useTranslation();
   const reason = useProblemText()(entry.error);
   if (!reason) return null;
-  const needsOfficer = entry.state === 'failed' && !isHoldReason(entry.error);
+  const needsOfficer = entry.state === 'failed' && entry.status !== 'held';
   return (
     <Notice
       tone={needsOfficer ? 'danger' : 'warning'}

@@ -1,4 +1,4 @@
-import { openPeriod, quotePremium, type IsoDate, type Period, type Santim } from '@cbhi/domain';
+import { captureTerms, quotePremium, type IsoDate, type Period, type Santim } from '@cbhi/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -8,7 +8,6 @@ import { confirm } from '@/stores/dialog';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useWorkspace } from '@/hooks/useDevice';
 import { haptics } from '@/platform/haptics';
-import { keepsCaptureTime } from '@/services/capture/capture';
 import {
   draftProblems,
   filledDependents,
@@ -49,9 +48,7 @@ export function useWizard({ store, corrected }: OpenedDraft): Wizard {
   const [opening] = useState(draft);
   const exit = useWizardExit(() => back());
 
-  const kept = corrected && keepsCaptureTime(corrected, workspace) ? corrected : undefined;
-  const today = kept?.day ?? workspace.today;
-  const period = kept?.period ?? openPeriod(workspace.periods, today);
+  const { day: today, period } = captureTerms(workspace.periods, workspace.today, corrected);
   const memberCount = draft.dependents.length + 1;
   const due = period
     ? quotePremium(period, draft.membership.type ?? 'paying', memberCount).total

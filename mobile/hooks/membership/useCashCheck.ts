@@ -1,6 +1,8 @@
 import {
   fieldProblems,
   firstProblem,
+  receiptsOf,
+  receiptUseProblem,
   referenceKey,
   type Household,
   type Santim,
@@ -49,7 +51,10 @@ export function useCashCheck(
     enabled: key !== '',
   });
   const ownId = own && referenceKey(own.receiptNumber) === key ? own.householdId : undefined;
-  const holder = holders.data?.find((household) => household.id !== ownId);
+  const use = { periodId, receiptKey: key };
+  const holder = holders.data?.find(
+    (household) => household.id !== ownId && receiptUseProblem(use, receiptsOf(household)),
+  );
   const offer = offerOf(form, { amount: due, memberCount });
   const problems: CashProblems = {
     ...cashProblems(form, offer),

@@ -1,17 +1,19 @@
 import {
+  addisDay,
   applyAction,
+  captureTerms,
   cashOf,
+  clockAfterSeeing,
   contextAt,
   findById,
   headOf,
   makeItem,
-  openPeriod,
   readClock,
   receiptAddedBy,
   RefusedError,
-  validPayments,
+  receiptsOf,
+  receiptUseProblem,
   valueOrThrow,
-  referenceKey,
   type Action,
   type Household,
   type HouseholdAction,
@@ -24,17 +26,18 @@ import { readDeviceState, updateDeviceState, type DeviceState } from '../databas
 import {
   readHousehold,
   readHouseholdBefore,
+  readHouseholds,
   rebuildHouseholds,
   showHousehold,
 } from '../database/households';
+import type { PhoneHousehold } from '../database/householdView';
 import { lookUp, lookupKeys } from '../database/indexes';
 import { putPhotos } from '../database/photos';
 import {
   actionOf,
+  addEntries,
   isWithdrawable,
-  putEntries,
-  readQueue,
-  UNTRIED,
+  readEntry,
   type QueueEntry,
 } from '../database/queue';
 import type { Device } from '../device';
@@ -84,32 +87,23 @@ function required<T>(value: T | undefined, problem: RefusedError['problem']): T 
 }
 
 export async function readWithdrawable(sql: Sql, itemId: string): Promise<QueueEntry> {
-  const [entry] = await readQueue(sql, 'id = ?', itemId);
+  const entry = await readEntry(sql, itemId);
   return required(entry && isWithdrawable(entry) ? entry : undefined, 'already_decided');
 }
 
-/** A correction is judged as of its first capture, unless that moment is the very thing that was refused. */
-export function keepsCaptureTime(entry: QueueEntry, state: Pick<DeviceState, 'periods'>): boolean {
-  const periodLost = entry.period !== null && !findById(state.periods, entry.period.id);
-  return entry.error !== 'window_closed' && !periodLost;
-}
-
-async function refuseUsedReceipt(
+/** `household` is as the action leaves it. Returns the period that the action's cash is for. */
+async function checkReceipt(
   sql: Sql,
   action: HouseholdAction,
   household: Household,
 ): Promise<string | undefined> {
   const receipt = receiptAddedBy(action, household);
   if (!receipt) return undefined;
-  const { periodId, receiptKey } = receipt;
-  const holders = await lookUp(sql, lookupKeys.receipt(periodId, receiptKey));
-  const ownUses = household.memberships
-    .filter((membership) => membership.periodId === periodId)
-    .flatMap(validPayments)
-    .filter((payment) => referenceKey(payment.receiptNumber) === receiptKey);
-  if (ownUses.length > 1 || holders.some((id) => id !== household.id))
-    throw new RefusedError('receipt_used');
-  return periodId;
+  const holderIds = await lookUp(sql, lookupKeys.receipt(receipt.periodId, receipt.receiptKey));
+  const holders = holderIds.length > 0 ? await readHouseholds(sql, holderIds) : [];
+  const problem = receiptUseProblem(receipt, [household, ...holders].flatMap(receiptsOf));
+  if (problem) throw new RefusedError(problem);
+  return receipt.periodId;
 }
 
 /**
@@ -127,8 +121,9 @@ export function capture(
     const clock = readClock(state.clock, device.phoneTime());
     const entry = options.corrects ? await readWithdrawable(sql, options.corrects) : undefined;
     const corrected = entry && { entry, action: actionOf(entry) };
-    const kept = entry && keepsCaptureTime(entry, state) ? entry : undefined;
-    const before = entry
+    const terms = captureTerms(state.periods, addisDay(clock.now), entry);
+    const kept = terms.keepsTime ? entry : undefined;
+    const before: PhoneHousehold | undefined = entry
       ? await readHouseholdBefore(sql, entry, device.userId)
       : await readHousehold(sql, householdId);
     const context = contextAt(
@@ -142,23 +137,24 @@ export function capture(
       known: before !== undefined,
       corrected,
       household: () => required(before, 'not_found'),
-      period: () =>
-        required(kept?.period ?? openPeriod(state.periods, context.day), 'window_closed'),
+      period: () => required(terms.period, 'window_closed'),
       paymentId: () => (corrected && cashOf(corrected.action)?.id) ?? device.newId(),
     });
     if (options.draft) await deleteDraft(sql, options.draft);
     if (!composed) return required(before, 'not_found');
 
-    // A correction names one item only, and a restore could bring back the one before that.
-    if (entry?.sent && entry.item.replaces)
-      await putEntries(sql, [discardOf(device, entry, entry.item.replaces, clock.now)]);
+    // Say A was corrected by B, and this corrects B. It can name only B, and after a restore the
+    // server might know only A and go on listing its cash. So A is discarded by name.
+    const serverKnows = entry !== undefined && entry.status !== 'unsent';
+    if (serverKnows && entry.item.replaces)
+      await addEntries(sql, [discardOf(device, entry, entry.item.replaces, clock.now)]);
 
     const timeUncertain = kept ? kept.item.payload.timeUncertain : clock.uncertain || undefined;
     const item = makeItem(composed.kind, {
       id: device.newId(),
       recordId: composed.recordId,
       baseVersion: before?.version ?? 0,
-      replaces: entry?.sent ? entry.id : entry?.item.replaces,
+      replaces: serverKnows ? entry.id : entry?.item.replaces,
       payload: { capturedAt: context.at, timeUncertain, ...composed.payload },
     } as SyncItem<HouseholdAction['kind']>);
     const action = actionOf({ item }) as HouseholdAction;
@@ -167,11 +163,10 @@ export function capture(
     );
     if (!kept && !state.profile.kebeleIds.includes(household.kebeleId))
       throw new RefusedError('kebele_not_assigned');
-    const paidPeriodId = await refuseUsedReceipt(sql, action, household);
+    const paidPeriodId = await checkReceipt(sql, action, household);
 
-    await putEntries(sql, [
+    await addEntries(sql, [
       {
-        ...UNTRIED,
         position: entry?.position ?? null,
         id: item.id,
         householdId: household.id,
@@ -187,10 +182,10 @@ export function capture(
     await putPhotos(sql, household.id, composed.photos ?? []);
     await updateDeviceState(sql, {
       ...composed.state,
-      clock: { ...state.clock, latestSeen: clock.now },
+      clock: clockAfterSeeing(state.clock, clock.now),
     });
-    // A correction may have later entries on top of it.
-    if (entry) await rebuildHouseholds(sql, device.userId, [household.id]);
+    // A correction may have later entries on top of it, and a setback has a second view to update.
+    if (entry || before?.setback) await rebuildHouseholds(sql, device.userId, [household.id]);
     else await showHousehold(sql, device.userId, household, before);
     return household;
   });

@@ -1,5 +1,5 @@
 import { makeItem, toInstant } from '@cbhi/domain';
-import { UNTRIED, type NewEntry, type QueueEntry } from '../database/queue';
+import type { NewEntry, QueueEntry } from '../database/queue';
 import type { Device } from '../device';
 
 /** Tells the server that the officer has given up `recordId`: this entry, or the item it corrected. */
@@ -11,5 +11,5 @@ export function discardOf(
 ): NewEntry {
   const payload = { capturedAt: toInstant(now) };
   const item = makeItem('discard', { id: device.newId(), recordId, payload });
-  return { ...entry, ...UNTRIED, position: null, id: item.id, kind: 'discard', item, period: null };
+  return { ...entry, position: null, id: item.id, kind: 'discard', item, period: null };
 }

@@ -1,8 +1,8 @@
 import { findById, temporaryNumber, type Household, type HouseholdDetails } from '@cbhi/domain';
-import { IN_LIST, type Sql } from '../database/connection';
+import type { Sql } from '../database/connection';
 import type { DeviceState } from '../database/deviceState';
 import { forgetPhotos } from '../database/photos';
-import { UNSYNCED } from '../database/queue';
+import { deleteEntries, readUnsyncedOf } from '../database/queue';
 import type { Device } from '../device';
 import { capture, type CaptureOptions, type CaptureContext } from './capture';
 import { wireMembership, type MembershipInput, type NewMemberInput } from './inputs';
@@ -31,11 +31,16 @@ function nextNumber({ state, corrected }: CaptureContext): {
 }
 
 /** The server will never know these members, so it could only refuse their edits. */
-async function forgetUnsentEdits(sql: Sql, memberIds: string[]): Promise<void> {
-  await sql.run(
-    `DELETE FROM queue WHERE ${UNSYNCED} AND sent = 0 AND item ->> 'recordId' ${IN_LIST}`,
-    JSON.stringify(memberIds),
+async function forgetUnsentEdits(
+  sql: Sql,
+  householdId: string,
+  memberIds: string[],
+): Promise<void> {
+  const entries = await readUnsyncedOf(sql, householdId);
+  const edits = entries.filter(
+    ({ status, item }) => status === 'unsent' && memberIds.includes(item.recordId),
   );
+  await deleteEntries(sql, edits);
 }
 
 export function enrollHousehold(
@@ -52,7 +57,7 @@ export function enrollHousehold(
       const dropped = earlierIds.filter((id) => !findById(members, id));
       const withoutPhoto = earlierIds.filter((id) => !findById(members, id)?.photoUri);
       await forgetPhotos(context.sql, withoutPhoto);
-      await forgetUnsentEdits(context.sql, dropped);
+      await forgetUnsentEdits(context.sql, householdId, dropped);
     }
     const period = context.period();
     const membershipId =

@@ -1,9 +1,8 @@
 import { readClock } from '@cbhi/domain';
-import { IN_LIST } from '../database/connection';
 import { readDeviceState } from '../database/deviceState';
 import { rebuildHouseholds } from '../database/households';
-import { forgetPhotos, ORPHANED, removePhotos } from '../database/photos';
-import { putEntries, readQueue, UNSYNCED } from '../database/queue';
+import { forgetPhotos, removeOrphanedPhotos } from '../database/photos';
+import { addEntries, deleteEntries, readUnsyncedOf } from '../database/queue';
 import type { Device } from '../device';
 import { readWithdrawable } from './capture';
 import { discardOf } from './discards';
@@ -13,31 +12,23 @@ import { discardOf } from './discards';
  * with it. The server is told of each one that it may have seen.
  */
 export async function withdrawItem(device: Device, itemId: string): Promise<void> {
-  await device.db.write(async (sql) => {
+  const householdId = await device.db.write(async (sql) => {
     const entry = await readWithdrawable(sql, itemId);
     const entries =
-      entry.kind === 'enroll'
-        ? await readQueue(
-            sql,
-            `${UNSYNCED} AND kind <> 'discard' AND householdId = ?`,
-            entry.householdId,
-          )
-        : [entry];
+      entry.kind === 'enroll' ? await readUnsyncedOf(sql, entry.householdId) : [entry];
     const { now } = readClock((await readDeviceState(sql)).clock, device.phoneTime());
     // The item that it corrected goes too, since a restore could bring that one back alone.
     const discards = entries.flatMap((one) =>
-      [one.sent ? one.id : undefined, one.item.replaces].flatMap((recordId) =>
+      [one.status === 'unsent' ? undefined : one.id, one.item.replaces].flatMap((recordId) =>
         recordId ? discardOf(device, one, recordId, now) : [],
       ),
     );
-    await sql.run(
-      `DELETE FROM queue WHERE id ${IN_LIST}`,
-      JSON.stringify(entries.map(({ id }) => id)),
-    );
-    await putEntries(sql, discards);
+    await deleteEntries(sql, entries);
+    await addEntries(sql, discards);
     // Its file goes with the next launch's sweep.
     if (entry.kind === 'addMember') await forgetPhotos(sql, [entry.item.recordId]);
     await rebuildHouseholds(sql, device.userId, [entry.householdId]);
+    return entry.householdId;
   });
-  await removePhotos(device, ORPHANED);
+  await removeOrphanedPhotos(device, (photo) => photo.householdId === householdId);
 }

@@ -1,4 +1,4 @@
-import { LIMITS, type ClockMemory, type Kebele, type Period, type Profile } from '@cbhi/domain';
+import { clockAtContact, LIMITS, timeAgreedBetween, UNNAMED_FORMAT, type ClockMemory, type Kebele, type Period, type Profile } from '@cbhi/domain';
 import { putRows, type Sql } from './connection';
 
 export interface PullState {
@@ -14,14 +14,25 @@ export interface DeviceState {
   profile: Profile;
   clock: ClockMemory;
   numbering: { deviceNumber: number; issued: number };
+  /** Changes when the server is restored from a backup. */
   epoch: string | null;
+  /** Of the profile, kebeles and periods. The server sends them again when its own differs. */
   revision: number;
+  /** The sync format in which they and the households were pulled. */
+  format: number;
+  /** Which side must be updated before the phone can receive anything again. */
+  outdated: 'app' | 'server' | null;
+  /**
+   * Ages archived items. It advances only by time that both clocks saw pass, so one wrong clock
+   * cannot make the phone drop what a restore would need.
+   */
+  retentionClock: number;
   kebeles: Kebele[];
   periods: Period[];
   pulls: Record<string, PullState>;
   lastSyncAt: number | null;
   deactivated: boolean;
-  /** How many batches have held an item that was sent before. */
+  /** How many batches have included an item that was sent before. */
   resends: number;
   /** Lowered by a timeout, until a whole sync gets through. */
   batchSize: number;
@@ -30,6 +41,9 @@ export interface DeviceState {
 const BEFORE_FIRST_SYNC: Omit<DeviceState, 'profile' | 'clock' | 'numbering'> = {
   epoch: null,
   revision: 0,
+  format: UNNAMED_FORMAT,
+  outdated: null,
+  retentionClock: 0,
   kebeles: [],
   periods: [],
   pulls: {},
@@ -48,4 +62,15 @@ export async function readDeviceState(sql: Sql): Promise<DeviceState> {
 export async function updateDeviceState(sql: Sql, changes: Partial<DeviceState>): Promise<void> {
   const rows = Object.entries(changes).map(([name, value]) => [name, JSON.stringify(value)]);
   await putRows(sql, 'facts', ['name', 'value'], rows);
+}
+
+/** What to store on hearing the server's time. `known` has no clock before the first sign-in. */
+export function clocksAtContact(
+  known: Pick<DeviceState, 'retentionClock'> & { clock?: ClockMemory },
+  serverTime: number,
+  phoneTime: number,
+): Pick<DeviceState, 'clock' | 'retentionClock'> {
+  const clock = clockAtContact(serverTime, phoneTime);
+  const passed = known.clock ? timeAgreedBetween(known.clock, clock) : 0;
+  return { clock, retentionClock: known.retentionClock + passed };
 }

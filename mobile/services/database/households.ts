@@ -1,11 +1,13 @@
-import { applyAction, contextAt, type Household } from '@cbhi/domain';
+import type { Household } from '@cbhi/domain';
 import { IN_LIST, putRows, type Sql } from './connection';
 import { readDeviceState } from './deviceState';
+import { applyEntries, viewOf, type PhoneHousehold } from './householdView';
 import { indexHouseholds, unindexHouseholds } from './indexes';
-import { actionOf, readQueue, type QueueEntry } from './queue';
+import { readUnarchivedOf, type QueueEntry } from './queue';
 
 interface Row {
   id: string;
+  /** Pulled before the last restore, and not since. */
   stale: 0 | 1;
   base: string | null;
   view: string | null;
@@ -16,7 +18,7 @@ function parse(json: string | null | undefined): Household | undefined {
 }
 
 /** Households as the officer sees them, in the order asked for. */
-export async function readHouseholds(sql: Sql, ids: string[]): Promise<Household[]> {
+export async function readHouseholds(sql: Sql, ids: string[]): Promise<PhoneHousehold[]> {
   const rows = await sql.all<{ json: string }>(
     `SELECT coalesce(view, base) AS json
      FROM json_each(?) AS wanted JOIN households ON households.id = wanted.value ORDER BY wanted.key`,
@@ -26,31 +28,9 @@ export async function readHouseholds(sql: Sql, ids: string[]): Promise<Household
 }
 
 /** Follows a merge to the household that the family is in now. */
-export async function readHousehold(sql: Sql, id: string): Promise<Household | undefined> {
+export async function readHousehold(sql: Sql, id: string): Promise<PhoneHousehold | undefined> {
   const [household] = await readHouseholds(sql, [id]);
   return household?.mergedInto ? readHousehold(sql, household.mergedInto) : household;
-}
-
-/** Lays entries over the server's copy. One that no longer fits, or is in it already, is passed over. */
-function replay(
-  base: Household | undefined,
-  entries: QueueEntry[],
-  userId: string,
-): Household | undefined {
-  return entries.reduce((household, entry) => {
-    const action = actionOf(entry);
-    if (action.kind === 'discard') return household;
-    const context = contextAt(userId, Date.parse(action.payload.capturedAt));
-    const outcome = applyAction(household, action, {
-      ...context,
-      period: entry.period ?? undefined,
-    });
-    if (!outcome.ok) return household;
-    const applied = outcome.value.household;
-    return action.kind === 'enroll'
-      ? { ...applied, householdNumber: entry.householdNumber }
-      : applied;
-  }, base);
 }
 
 /** The household as it would be without this entry and those after it. */
@@ -61,13 +41,9 @@ export async function readHouseholdBefore(
 ): Promise<Household | undefined> {
   const { householdId, position } = entry;
   const [row] = await sql.all<Row>('SELECT base FROM households WHERE id = ?', householdId);
-  const earlier = await readQueue(
-    sql,
-    'settled = 0 AND householdId = ? AND position < ?',
-    householdId,
-    position,
-  );
-  return replay(parse(row?.base), earlier, userId);
+  const entries = await readUnarchivedOf(sql, [householdId]);
+  const earlier = entries.filter((other) => other.position < position);
+  return applyEntries(parse(row?.base), earlier, userId);
 }
 
 export interface Rebuilt {
@@ -96,7 +72,7 @@ export async function rebuildHouseholds(
   );
   const storedById = new Map(stored.map((row) => [row.id, row]));
   const entriesById = new Map<string, QueueEntry[]>();
-  for (const entry of await readQueue(sql, `settled = 0 AND householdId ${IN_LIST}`, list)) {
+  for (const entry of await readUnarchivedOf(sql, ids)) {
     entriesById.set(entry.householdId, [...(entriesById.get(entry.householdId) ?? []), entry]);
   }
 
@@ -106,7 +82,7 @@ export async function rebuildHouseholds(
   for (const id of ids) {
     const row = storedById.get(id);
     const base = pulledById.get(id) ?? parse(row?.base);
-    const household = replay(base, entriesById.get(id) ?? [], userId);
+    const household = viewOf(base, entriesById.get(id) ?? [], userId);
     if (!household) {
       goneIds.push(id);
       continue;
@@ -160,15 +136,22 @@ export async function showHousehold(
   await indexHouseholds(sql, [household], userId);
 }
 
-/** Drops the server's copy of the households that match. Those with unsent work keep that work. */
-export async function forgetServerCopies(
-  sql: Sql,
-  condition: string,
-  ...params: string[]
-): Promise<string[]> {
+/** Drops the server's copy of each. A household stays only if the phone's own work makes one. */
+export async function forgetServerCopies(sql: Sql, userId: string, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  const list = JSON.stringify(ids);
+  await sql.run(`UPDATE households SET base = NULL, stale = 0 WHERE id ${IN_LIST}`, list);
+  await rebuildHouseholds(sql, userId, ids);
+}
+
+export async function markEveryHouseholdStale(sql: Sql): Promise<void> {
+  await sql.run('UPDATE households SET stale = 1');
+}
+
+export async function listStaleHouseholds(sql: Sql, kebeleIds: string[]): Promise<string[]> {
   const rows = await sql.all<{ id: string }>(
-    `UPDATE households SET base = NULL, stale = 0 WHERE ${condition} RETURNING id`,
-    ...params,
+    `SELECT id FROM households WHERE stale = 1 AND kebeleId ${IN_LIST}`,
+    JSON.stringify(kebeleIds),
   );
   return rows.map((row) => row.id);
 }

@@ -45,6 +45,33 @@ export const MIGRATIONS: readonly Migration[] = [
   ) WITHOUT ROWID;
   CREATE INDEX lookups_key ON lookups (key);
   `,
+  `
+  -- One status takes the place of three columns that implied it.
+  ALTER TABLE queue ADD COLUMN status TEXT NOT NULL DEFAULT 'unsent';
+  UPDATE queue SET status = CASE
+    WHEN state = 'synced' THEN iif(settled, 'archived', 'accepted')
+    WHEN state = 'pending' AND NOT sent THEN 'unsent'
+    WHEN state = 'pending' THEN iif(error IS 'blocked', 'blocked', 'sent')
+    WHEN attempts >= 5 THEN 'undelivered'
+    WHEN error GLOB 'held_*' THEN 'held'
+    WHEN error = 'rejected' THEN 'rejected'
+    WHEN error IN ('unsupported', 'server_clock') THEN 'deferred'
+    ELSE 'refused' END;
+  DROP INDEX queue_unsettled;
+  ALTER TABLE queue DROP COLUMN state;
+  ALTER TABLE queue DROP COLUMN sent;
+  ALTER TABLE queue DROP COLUMN settled;
+  CREATE INDEX queue_open ON queue (householdId) WHERE status <> 'archived';
+
+  ALTER TABLE photos ADD COLUMN ack TEXT;
+
+  -- The server tells a 1.0 app to update by adding a notice to the user's name.
+  UPDATE facts SET value = json_set(value, '$.displayName',
+    substr(value ->> 'displayName', 1, instr(value ->> 'displayName', ' ⚠ ') - 1))
+  WHERE name = 'profile' AND instr(value ->> 'displayName', ' ⚠ ') > 0;
+
+  INSERT INTO facts SELECT 'retentionClock', value ->> 'lastContact' FROM facts WHERE name = 'clock';
+  `,
 ];
 
 /** All steps or none: a failed update leaves the database as the previous version of the app had it. */

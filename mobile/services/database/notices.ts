@@ -1,6 +1,6 @@
 import { headOf, membershipDifferences, type MembershipDifference } from '@cbhi/domain';
 import type { Device } from '../device';
-import { putRows, type Sql } from './connection';
+import { IN_LIST, putRows, type Sql } from './connection';
 import type { Rebuilt } from './households';
 
 /** Tells the officer that the server overruled a membership they had worked on. */
@@ -18,6 +18,10 @@ export async function noteDifferences(sql: Sql, rebuilt: Rebuilt[]): Promise<voi
     return differences.length > 0 ? [[household.id, { headName, differences }]] : [];
   });
   await putRows(sql, 'notices', ['householdId', 'notice'], rows);
+}
+
+export async function forgetNotices(sql: Sql, householdIds: string[]): Promise<void> {
+  await sql.run(`DELETE FROM notices WHERE householdId ${IN_LIST}`, JSON.stringify(householdIds));
 }
 
 export async function listNotices(device: Device): Promise<Notice[]> {

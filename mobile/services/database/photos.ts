@@ -1,5 +1,6 @@
 import type { Device } from '../device';
 import { IN_LIST, putRows, type Sql } from './connection';
+import { householdsInQueue, MAX_ATTEMPTS } from './queue';
 
 export interface Photo {
   memberId: string;
@@ -7,6 +8,13 @@ export interface Photo {
   uri: string;
   state: 'waiting' | 'sent' | 'missing';
   attempts: number;
+  /** From its upload. Sent back after a restore, so that it cannot replace a later photo. */
+  ack: string | null;
+}
+
+export interface PhotoCounts {
+  photosWaiting: number;
+  photosMissing: number;
 }
 
 /** Queues each photo that is new or retaken. */
@@ -34,14 +42,69 @@ export function readPhotos(sql: Sql, householdId: string): Promise<Photo[]> {
   return sql.all<Photo>('SELECT * FROM photos WHERE householdId = ?', householdId);
 }
 
-/** Files go after their rows have gone for good, so that no row is ever left without its file. */
-export async function removePhotos(device: Device, condition: string): Promise<void> {
-  const removed = await device.db.writeQuietly((sql) =>
-    sql.all<{ uri: string }>(`DELETE FROM photos WHERE ${condition} RETURNING uri`),
+export async function countPhotos(sql: Sql): Promise<PhotoCounts> {
+  const [counts] = await sql.all<PhotoCounts>(
+    `SELECT count(*) FILTER (WHERE state = 'waiting') AS photosWaiting,
+       count(*) FILTER (WHERE state = 'missing') AS photosMissing FROM photos`,
   );
-  for (const { uri } of removed) await device.files.remove(uri);
+  return counts as PhotoCounts;
 }
 
-/** The household has left the phone, and no kept item could bring it back after a restore. */
-export const ORPHANED = `householdId NOT IN (SELECT id FROM households)
-  AND householdId NOT IN (SELECT householdId FROM queue WHERE kind <> 'discard')`;
+export function readPhotosToSend(sql: Sql): Promise<Photo[]> {
+  return sql.all(`SELECT * FROM photos WHERE state = 'waiting' AND attempts < ${MAX_ATTEMPTS}`);
+}
+
+export async function recordUpload(
+  sql: Sql,
+  { memberId, uri }: Photo,
+  { state, ack }: Pick<Photo, 'state' | 'ack'>,
+): Promise<void> {
+  // A photo retaken meanwhile has another address, and stays waiting.
+  await sql.run(
+    'UPDATE photos SET state = ?, ack = ?, attempts = attempts + 1 WHERE memberId = ? AND uri = ?',
+    state,
+    ack,
+    memberId,
+    uri,
+  );
+}
+
+export async function restartPhotoAttempts(sql: Sql): Promise<void> {
+  await sql.run('UPDATE photos SET attempts = 0 WHERE attempts > 0');
+}
+
+export async function sendPhotosAgain(sql: Sql): Promise<void> {
+  await sql.run("UPDATE photos SET state = 'waiting', attempts = 0 WHERE state = 'sent'");
+}
+
+export async function movePhotos(sql: Sql, fromId: string, toId: string): Promise<void> {
+  await sql.run('UPDATE photos SET householdId = ? WHERE householdId = ?', toId, fromId);
+}
+
+/**
+ * Removes the chosen photos among those whose household has left the phone, with no item left that
+ * could bring it back after a restore.
+ */
+export async function removeOrphanedPhotos(
+  device: Device,
+  isChosen: (photo: Photo) => boolean,
+): Promise<void> {
+  const removed = await device.db.writeQuietly(async (sql) => {
+    const homeless = await sql.all<Photo>(
+      'SELECT * FROM photos WHERE householdId NOT IN (SELECT id FROM households)',
+    );
+    if (homeless.length === 0) return [];
+    const queued = await householdsInQueue(
+      sql,
+      homeless.map((photo) => photo.householdId),
+    );
+    const orphans = homeless.filter((photo) => !queued.has(photo.householdId) && isChosen(photo));
+    await forgetPhotos(
+      sql,
+      orphans.map((photo) => photo.memberId),
+    );
+    return orphans;
+  });
+  // Only after the commit, so that no row is ever left without its file.
+  for (const { uri } of removed) await device.files.remove(uri);
+}

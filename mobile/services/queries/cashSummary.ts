@@ -8,9 +8,10 @@ import {
   type IsoDate,
   type Santim,
 } from '@cbhi/domain';
+import type { Sql } from '../database/connection';
 import { readHouseholds } from '../database/households';
 import { lookUp, lookupKeys } from '../database/indexes';
-import { actionOf, readQueue, type SyncState } from '../database/queue';
+import { actionOf, readEntriesOfDay, type QueueEntry, type SyncState } from '../database/queue';
 import type { Device } from '../device';
 
 export interface CashReceipt {
@@ -34,6 +35,19 @@ export interface CashSummary {
   receipts: CashReceipt[];
 }
 
+/** The server dates a payment itself when the phone's clock was wrong, and it then counts on that day alone. */
+async function paymentsOfOtherDays(
+  sql: Sql,
+  entries: QueueEntry[],
+  day: IsoDate,
+): Promise<Set<string>> {
+  const ids = [...new Set(entries.map((entry) => entry.householdId))];
+  const payments = (await readHouseholds(sql, ids))
+    .flatMap((household) => household.memberships)
+    .flatMap((membership) => membership.payments);
+  return new Set(payments.filter((one) => addisDayOf(one.receivedAt) !== day).map(({ id }) => id));
+}
+
 export function summariseCash(device: Device, day: IsoDate): Promise<CashSummary> {
   const isOwn = (userId: string, at: Instant): boolean =>
     userId === device.userId && addisDayOf(at) === day;
@@ -41,9 +55,11 @@ export function summariseCash(device: Device, day: IsoDate): Promise<CashSummary
     const receipts = new Map<string, CashReceipt>();
     // The queue comes first, since it also holds cash that is on no household here: that of a refused
     // renewal, or of a kebele that has left the phone.
-    for (const entry of await readQueue(sql, 'day = ?', day)) {
+    const entries = await readEntriesOfDay(sql, day);
+    const redated = await paymentsOfOtherDays(sql, entries, day);
+    for (const entry of entries) {
       const cash = cashOf(actionOf(entry));
-      if (!cash) continue;
+      if (!cash || redated.has(cash.id)) continue;
       const { householdId, householdNumber, headName, state } = entry;
       const receipt = {
         receiptNumber: cash.receiptNumber ?? '',

@@ -1,11 +1,11 @@
-import type { Household } from '@cbhi/domain';
 import { readHousehold } from '../database/households';
+import type { PhoneHousehold } from '../database/householdView';
 import { readPhotos, type Photo } from '../database/photos';
-import { readQueue, UNSYNCED, type QueueEntry, type SyncState } from '../database/queue';
+import { readUnsyncedOf, type QueueEntry, type SyncState } from '../database/queue';
 import type { Device } from '../device';
 
 export interface HouseholdView {
-  household: Household;
+  household: PhoneHousehold;
   syncState: SyncState;
   unsynced: QueueEntry[];
   photos: Photo[];
@@ -15,11 +15,7 @@ export function viewHousehold(device: Device, id: string): Promise<HouseholdView
   return device.db.read(async (sql) => {
     const household = await readHousehold(sql, id);
     if (!household) return null;
-    const unsynced = await readQueue(
-      sql,
-      `${UNSYNCED} AND kind <> 'discard' AND householdId = ?`,
-      household.id,
-    );
+    const unsynced = await readUnsyncedOf(sql, household.id);
     const failed = unsynced.some((entry) => entry.state === 'failed');
     const syncState = failed ? 'failed' : unsynced.length > 0 ? 'pending' : 'synced';
     return { household, syncState, unsynced, photos: await readPhotos(sql, household.id) };

@@ -3,38 +3,43 @@ import {
   findById,
   liveMembership,
   type Action,
+  type ActionKind,
   type Household,
   type IsoDate,
 } from '@cbhi/domain';
 import { cashInputOf } from '../capture/inputs';
 import type { PaymentInput } from '../capture/recordPayment';
 import { readHouseholdBefore } from '../database/households';
-import { readPhotos, type Photo } from '../database/photos';
-import { actionOf, isWithdrawable, readQueue, UNSYNCED, type QueueEntry } from '../database/queue';
+import { countPhotos, readPhotos, type Photo, type PhotoCounts } from '../database/photos';
+import {
+  actionOf,
+  isWithdrawable,
+  MEANINGS,
+  readEntry,
+  readLatestSynced,
+  readUnsynced,
+  setbackOf,
+  summariseDay,
+  summariseUnsynced,
+  type QueueEntry,
+} from '../database/queue';
 import type { Device } from '../device';
 
 const RECENT_SYNCED = 50;
-// A discard is a note to the server, not a record that the officer made.
-const RECORDS = "kind <> 'discard'";
+const UPDATES: ActionKind[] = ['addMember', 'updateMember', 'removeMember', 'updateHousehold'];
 
-export interface QueueCounts {
-  /** Pending and failed together. */
+export interface QueueCounts extends PhotoCounts {
+  /** Pending and failed together. A discard counts until the server has heard of it. */
   unsynced: number;
   failed: number;
-  photosWaiting: number;
-  photosMissing: number;
 }
 
-export async function countQueue(device: Device): Promise<QueueCounts> {
-  const [counts] = await device.db.read((sql) =>
-    sql.all<QueueCounts>(
-      `SELECT count(*) AS unsynced, count(*) FILTER (WHERE state = 'failed') AS failed,
-         (SELECT count(*) FROM photos WHERE state = 'waiting') AS photosWaiting,
-         (SELECT count(*) FROM photos WHERE state = 'missing') AS photosMissing
-       FROM queue WHERE ${UNSYNCED} AND ${RECORDS}`,
-    ),
-  );
-  return counts as QueueCounts;
+export function countQueue(device: Device): Promise<QueueCounts> {
+  return device.db.read(async (sql) => {
+    const entries = await summariseUnsynced(sql);
+    const failed = entries.filter(({ status }) => MEANINGS[status].state === 'failed');
+    return { unsynced: entries.length, failed: failed.length, ...(await countPhotos(sql)) };
+  });
 }
 
 export interface DayCounts {
@@ -44,29 +49,25 @@ export interface DayCounts {
   updated: number;
 }
 
+/** Households that were worked on that day, leaving out work that is held, refused or rejected. */
 export async function countDay(device: Device, kebeleId: string, day: IsoDate): Promise<DayCounts> {
-  const [counts] = await device.db.read((sql) =>
-    sql.all<DayCounts>(
-      `SELECT count(*) FILTER (WHERE kind = 'enroll') AS new, count(*) FILTER (WHERE kind = 'renew') AS renewed,
-         count(DISTINCT householdId)
-           FILTER (WHERE kind IN ('addMember', 'updateMember', 'removeMember', 'updateHousehold')) AS updated
-       FROM queue WHERE day = ? AND kebeleId = ?`,
-      day,
-      kebeleId,
-    ),
-  );
-  return counts as DayCounts;
+  const entries = await device.db.read((sql) => summariseDay(sql, kebeleId, day));
+  const householdsWith = (kinds: ActionKind[]): number => {
+    const counting = entries.filter((entry) => kinds.includes(entry.kind) && !setbackOf(entry));
+    return new Set(counting.map((entry) => entry.householdId)).size;
+  };
+  return {
+    new: householdsWith(['enroll']),
+    renewed: householdsWith(['renew']),
+    updated: householdsWith(UPDATES),
+  };
 }
 
 /** Failed records first, then pending ones, then the latest that synced. */
 export function listQueue(device: Device): Promise<QueueEntry[]> {
   return device.db.read(async (sql) => {
-    const unsynced = await readQueue(sql, `${UNSYNCED} AND ${RECORDS}`);
-    const synced = await readQueue(
-      sql,
-      `state = 'synced' AND ${RECORDS} ORDER BY position DESC LIMIT ?`,
-      RECENT_SYNCED,
-    );
+    const unsynced = await readUnsynced(sql);
+    const synced = await readLatestSynced(sql, RECENT_SYNCED);
     return [
       ...unsynced.filter((entry) => entry.state === 'failed'),
       ...unsynced.filter((entry) => entry.state === 'pending'),
@@ -103,12 +104,12 @@ function movablePaymentOf(
 
 export function viewEntry(device: Device, itemId: string): Promise<EntryView | null> {
   return device.db.read(async (sql) => {
-    const [entry] = await readQueue(sql, 'id = ?', itemId);
+    const entry = await readEntry(sql, itemId);
     if (!entry) return null;
     const action = actionOf(entry);
     const before = await readHouseholdBefore(sql, entry, device.userId);
     const canWithdraw = isWithdrawable(entry);
-    const correctable = canWithdraw && entry.error !== 'rejected';
+    const correctable = canWithdraw && entry.status !== 'rejected';
     const beaten =
       action.kind === 'renew' && before && liveMembership(before, action.payload.periodId);
     return {

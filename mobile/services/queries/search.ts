@@ -1,6 +1,7 @@
 import { searchQueryOf, type Household } from '@cbhi/domain';
 import { IN_LIST, type SqlValue } from '../database/connection';
 import { readHouseholds } from '../database/households';
+import { readLastEnrollment } from '../database/queue';
 import type { Device } from '../device';
 
 export interface Search {
@@ -58,13 +59,13 @@ export function searchHouseholds(
 
 /** The kebele's villages, the one that this officer used last and then the most used. */
 export async function listVillages(device: Device, kebeleId: string): Promise<string[]> {
-  const rows = await device.db.read((sql) =>
+  const rows = await device.db.read(async (sql) =>
     sql.all<{ village: string }>(
       `SELECT village FROM listings WHERE kebeleId = ? GROUP BY village
-       ORDER BY village IS (SELECT village FROM listings WHERE householdId =
-         (SELECT householdId FROM queue WHERE kind = 'enroll' ORDER BY position DESC LIMIT 1)) DESC,
+       ORDER BY village IS (SELECT village FROM listings WHERE householdId = ?) DESC,
          count(*) DESC, village`,
       kebeleId,
+      (await readLastEnrollment(sql))?.householdId ?? null,
     ),
   );
   return rows.map((row) => row.village);

@@ -1,18 +1,17 @@
 import {
   addisDay,
-  MINUTE_MS,
   openPeriod,
   readClock,
   type ClockReading,
   type IsoDate,
   type Period,
 } from '@cbhi/domain';
-import { readDeviceState, updateDeviceState, type DeviceState } from '../database/deviceState';
+import { readDeviceState, type DeviceState } from '../database/deviceState';
 import type { Device } from '../device';
 
 export interface Workspace extends Pick<
   DeviceState,
-  'profile' | 'kebeles' | 'periods' | 'pulls' | 'lastSyncAt' | 'deactivated'
+  'profile' | 'kebeles' | 'periods' | 'pulls' | 'lastSyncAt' | 'deactivated' | 'outdated'
 > {
   /** False between the first sign-in and the first reply: kebeles and periods are not known yet. */
   loaded: boolean;
@@ -22,15 +21,12 @@ export interface Workspace extends Pick<
   openPeriod: Period | undefined;
 }
 
-/** Who is working, where, and when. Looking at the time also marks it as seen. */
+/** Who is working, where, and when. */
 export async function readWorkspace(device: Device): Promise<Workspace> {
   return device.db.read(async (sql) => {
     const state = await readDeviceState(sql);
     const { now, ...clock } = readClock(state.clock, device.phoneTime());
-    if (now > state.clock.latestSeen + MINUTE_MS) {
-      await updateDeviceState(sql, { clock: { ...state.clock, latestSeen: now } });
-    }
-    const { profile, periods, pulls, lastSyncAt, deactivated } = state;
+    const { profile, periods, pulls, lastSyncAt, deactivated, outdated } = state;
     const today = addisDay(now);
     return {
       profile,
@@ -39,6 +35,7 @@ export async function readWorkspace(device: Device): Promise<Workspace> {
       pulls,
       lastSyncAt,
       deactivated,
+      outdated,
       loaded: state.epoch !== null && (state.revision > 0 || deactivated),
       clock,
       today,

@@ -1,71 +1,84 @@
-import { clockAtContact, membersSentIn, type SyncReply } from '@cbhi/domain';
+import { membersSentIn, SYNC_FORMAT, type SyncReply, type SyncRequest } from '@cbhi/domain';
 import type { Sql } from '../database/connection';
 import { readDeviceState, updateDeviceState, type DeviceState } from '../database/deviceState';
-import { openPage, receive, releaseFormerKebeles, startEpoch, type Page } from './inbox';
+import { recordNoAnswer, recordResults } from '../database/queue';
+import { releaseFormerKebeles } from './formerKebeles';
 import type { Link } from './link';
-import { recordAttempt, recordResults, type Batch } from './outbox';
+import type { Batch } from './outbox';
+import { clocksIn, outdatedSideIn, referenceIn } from './replyState';
+import { startEpoch } from './startEpoch';
+import { openPage, storePages, type Page } from './storePages';
 
 export interface Exchange {
-  /** The server was restored, took nothing, and everything is pending again. */
+  /** The server was restored, took nothing, and everything must go again. */
   restored: boolean;
   unanswered: number;
   /** The first page, not stored yet, of each kebele that has more to pull. */
   behind: Page[];
 }
 
-function referenceIn(reply: SyncReply, known: DeviceState): Partial<DeviceState> {
-  if (reply.deactivated) return { deactivated: true, profile: { ...known.profile, kebeleIds: [] } };
-  if (!reply.reference) return {};
-  const { user, kebeles, periods } = reply.reference;
-  return { profile: user, kebeles, periods, revision: reply.revision ?? 0, deactivated: false };
+function requestFor(batch: Batch, { epoch, revision, format, pulls }: DeviceState): SyncRequest {
+  // What an older app pulled lacks what this one needs, so it asks as if it had nothing.
+  const current = format === SYNC_FORMAT;
+  const cursors = current ? Object.entries(pulls).map(([id, { cursor }]) => [id, cursor]) : [];
+  return {
+    items: batch.items,
+    epoch: epoch ?? undefined,
+    revision: current ? revision : 0,
+    cursors: batch.last ? Object.fromEntries(cursors) : undefined,
+  };
+}
+
+/** Returns how many entries the server gave no result for. */
+async function takeResults(sql: Sql, { entries }: Batch, { results }: SyncReply, state: DeviceState): Promise<number> {
+  const byId = new Map(results.map((result) => [result.id, result]));
+  const answered = entries.flatMap(({ id }) => byId.get(id) ?? []);
+  const unanswered = entries.filter(({ id }) => !byId.has(id));
+  await recordResults(sql, answered, state.retentionClock);
+  await recordNoAnswer(sql, unanswered, 'bad_reply');
+  return unanswered.length;
 }
 
 async function takeReply(
   sql: Sql,
   { device }: Link,
   batch: Batch,
-  reply: SyncReply,
+  whole: SyncReply,
   receivedAt: number,
 ): Promise<Exchange> {
   const known = await readDeviceState(sql);
-  const serverTime = Date.parse(reply.serverTime);
-  const clock = clockAtContact(serverTime, receivedAt);
-  if (known.epoch !== null && known.epoch !== reply.epoch) {
-    await updateDeviceState(sql, { clock });
-    await startEpoch(sql, reply.epoch);
+  const clocks = clocksIn(whole, known, receivedAt);
+  if (known.epoch !== null && known.epoch !== whole.epoch) {
+    await updateDeviceState(sql, clocks);
+    await startEpoch(sql, whole.epoch);
     return { restored: true, unanswered: 0, behind: [] };
   }
-  const learnt = { clock, epoch: reply.epoch, ...referenceIn(reply, known) };
+  const outdated = outdatedSideIn(whole);
+  // Terms and pages in another format could be misread. Results mean the same in every format.
+  const reply = outdated ? { ...whole, reference: undefined, pages: undefined } : whole;
+  const learnt = { ...clocks, epoch: reply.epoch, outdated, ...referenceIn(reply, known) };
   await updateDeviceState(sql, learnt);
   const state = { ...known, ...learnt };
 
-  const unanswered = await recordResults(sql, batch.entries, reply.results, serverTime);
-  await recordAttempt(sql, unanswered, 'bad_reply');
+  const unanswered = await takeResults(sql, batch, reply, state);
   const sent = membersSentIn(batch.items);
   const pages = (reply.pages ?? []).map((page) => openPage(page, sent));
   const behind = pages.filter((page) => page.more);
-  await receive(sql, device.userId, state, {
+  await storePages(sql, device.userId, state, {
     pages: pages.filter((page) => !page.more),
     currentKebeleIds: reply.pages
       ? state.profile.kebeleIds.filter((id) => !behind.some((page) => page.kebeleId === id))
       : [],
     changedIds: batch.entries.map((entry) => entry.householdId),
   });
-  await releaseFormerKebeles(sql, device.userId, await readDeviceState(sql));
-  return { restored: false, unanswered: unanswered.length, behind };
+  await releaseFormerKebeles(sql, device.userId);
+  return { restored: false, unanswered, behind };
 }
 
 /** One request: a batch goes up, and with the last batch the server's changes come down. */
 export async function exchange(link: Link, batch: Batch): Promise<Exchange> {
   const { device, api, token } = link;
-  const { epoch, revision, pulls } = await device.db.read(readDeviceState);
-  const cursors = Object.fromEntries(Object.entries(pulls).map(([id, { cursor }]) => [id, cursor]));
-  const reply = await api.sync(token, {
-    items: batch.items,
-    epoch: epoch ?? undefined,
-    revision,
-    cursors: batch.last ? cursors : undefined,
-  });
+  const reply = await api.sync(token, requestFor(batch, await device.db.read(readDeviceState)));
   const receivedAt = device.phoneTime();
   return device.db.write((sql) => takeReply(sql, link, batch, reply, receivedAt));
 }

@@ -1,14 +1,12 @@
 import { ApiError } from '@cbhi/domain';
 import { readDeviceState } from '../database/deviceState';
-import { openPage, receive, type Page } from './inbox';
 import type { Link } from './link';
+import { openPage, storePages, type Page } from './storePages';
 
 async function store({ device }: Link, page: Page): Promise<void> {
-  // Lets the request for the next page leave before this thread gets busy.
-  await new Promise((resolve) => setTimeout(resolve));
   const currentKebeleIds = page.more ? [] : [page.kebeleId];
   await device.db.write(async (sql) =>
-    receive(sql, device.userId, await readDeviceState(sql), {
+    storePages(sql, device.userId, await readDeviceState(sql), {
       pages: [page],
       currentKebeleIds,
       changedIds: [],

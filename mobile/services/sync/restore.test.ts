@@ -5,7 +5,7 @@ import { editHead, enroll, find, startField, syncThrough, verdicts } from '@/tes
 import { memberInput, startPhone } from '@/testing/phone';
 import { addKebeles, savePeriod, selectKebeles } from '../../../server/src/reference';
 import { addUser } from '../../../server/src/users';
-import { eraseWork } from '../account';
+import { eraseWork } from '../account/eraseWork';
 import { updateHousehold } from '../capture/updateHousehold';
 import { updateMember } from '../capture/updateMember';
 

@@ -1,12 +1,14 @@
 import { ApiError, LIMITS, type Problem } from '@cbhi/domain';
 import { TIMED_OUT } from '../api/http';
+import type { Sql } from '../database/connection';
 import { readDeviceState, updateDeviceState } from '../database/deviceState';
-import { ORPHANED, removePhotos } from '../database/photos';
+import { restartPhotoAttempts } from '../database/photos';
+import { deleteOldArchived, MAX_ATTEMPTS, recordNoAnswer, restartAttempts } from '../database/queue';
 import { exchange } from './exchange';
-import { pruneAcknowledged, type Page } from './inbox';
 import type { Link } from './link';
-import { recordAttempt, restartAttempts, takeBatch, type Batch } from './outbox';
+import { takeBatch, type Batch } from './outbox';
 import { pullKebele } from './pull';
+import type { Page } from './storePages';
 import { uploadPhotos } from './uploadPhotos';
 
 export type SyncPhase = 'sending' | 'receiving' | 'photos';
@@ -29,9 +31,9 @@ export const WORTH_RETRYING: Problem[] = ['server_error', 'network_error', 'bad_
 
 async function chargeAttempt({ device }: Link, batch: Batch, { problem }: ApiError): Promise<void> {
   if (USES_NO_ATTEMPT.includes(problem)) return;
-  await device.db.write((sql) =>
-    recordAttempt(sql, batch.entries, problem, !WORTH_RETRYING.includes(problem)),
-  );
+  // The server refused the whole request, and would at once refuse it again.
+  const tries = WORTH_RETRYING.includes(problem) ? 1 : MAX_ATTEMPTS;
+  await device.db.write((sql) => recordNoAnswer(sql, batch.entries, problem, tries));
 }
 
 /** Sends every item that is ready, at most once each. */
@@ -63,31 +65,38 @@ async function push(link: Link): Promise<{ behind: Page[]; unanswered: number }>
   }
 }
 
+async function exchangeRecords(link: Link, { onPhase }: SyncOptions): Promise<void> {
+  onPhase?.('sending');
+  const { behind, unanswered } = await push(link);
+  onPhase?.('receiving');
+  for (const firstPage of behind) await pullKebele(link, firstPage);
+  if (unanswered > 0) throw new ApiError('bad_reply');
+}
+
+/** Returns whether the queue has undelivered items, which deserve new tries now that the server answers. */
+async function recordSuccess(sql: Sql): Promise<boolean> {
+  const { clock, retentionClock } = await readDeviceState(sql);
+  await updateDeviceState(sql, { lastSyncAt: clock.lastContact, batchSize: LIMITS.batchItems });
+  await deleteOldArchived(sql, retentionClock);
+  return restartAttempts(sql);
+}
+
 /** One whole sync: records up, changes down, then photos. It is safe to kill at any point. */
 export async function runSync(link: Link, options: SyncOptions = {}): Promise<SyncOutcome> {
-  const { device } = link;
-  // Checked first so that work captured offline is not frozen by a request that cannot leave.
+  const { db } = link.device;
+  // Checked first, so that work captured offline stays editable.
   if (!(await link.isOnline())) return { problem: 'offline' };
-  if (options.restart) await device.db.write(restartAttempts);
-  try {
-    options.onPhase?.('sending');
-    const { behind, unanswered } = await push(link);
-    options.onPhase?.('receiving');
-    for (const firstPage of behind) await pullKebele(link, firstPage);
-    if (unanswered > 0) return { problem: 'bad_reply' };
-
-    const { deactivated } = await device.db.write(async (sql) => {
-      const state = await readDeviceState(sql);
-      await updateDeviceState(sql, {
-        lastSyncAt: state.clock.lastContact,
-        batchSize: LIMITS.batchItems,
-      });
-      await pruneAcknowledged(sql, state.clock.lastContact);
-      return state;
+  if (options.restart) {
+    await db.write(async (sql) => {
+      await restartAttempts(sql);
+      await restartPhotoAttempts(sql);
     });
+  }
+  try {
+    await exchangeRecords(link, options);
+    if (await db.write(recordSuccess)) await exchangeRecords(link, options);
     options.onPhase?.('photos');
-    await removePhotos(device, ORPHANED);
-    if (!deactivated) await uploadPhotos(link, options.shouldYield ?? (() => false));
+    await uploadPhotos(link, options.shouldYield ?? (() => false));
     return { problem: null };
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;

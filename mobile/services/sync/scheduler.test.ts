@@ -1,4 +1,4 @@
-import { ApiError, DAY_MS } from '@cbhi/domain';
+import { ApiError, DAY_MS, MINUTE_MS } from '@cbhi/domain';
 import { afterEach, expect, test, vi } from 'vitest';
 import { enroll, startField, verdicts } from '@/testing/field';
 import { SyncScheduler } from './scheduler';
@@ -29,21 +29,34 @@ async function failingWith(error) {
   return { phone, scheduler, seconds, mend };
 }
 
-test.each(['manual', 'reconnected'])(
+test.each(['manual', 'reconnected', 'foreground'])(
   'five attempts back off and end with the reason, and a %s sync starts again',
   async (trigger) => {
     const { phone, scheduler, seconds, mend } = await failingWith(new ApiError('server_error'));
-    await vi.advanceTimersByTimeAsync(DAY_MS);
+    await vi.advanceTimersByTimeAsync(10 * MINUTE_MS);
     expect(seconds).toEqual([0, 2, 6, 14, 30]);
     expect(await phone.queue()).toMatchObject([{ state: 'failed', error: 'server_error' }]);
 
     await scheduler.request(trigger);
     expect(await phone.queue()).toMatchObject([{ state: 'pending', attempts: 1 }]);
-    await vi.advanceTimersByTimeAsync(DAY_MS);
+    await vi.advanceTimersByTimeAsync(10 * MINUTE_MS);
     expect(seconds).toHaveLength(10);
     mend();
     await scheduler.request(trigger);
     expect(await verdicts(phone)).toEqual(['synced']);
+  },
+);
+
+test.each(['server_error', 'invalid_request'])(
+  'after %s the tries start again by themselves in 15 minutes',
+  async (problem) => {
+    const { scheduler, seconds } = await failingWith(new ApiError(problem));
+    await vi.advanceTimersByTimeAsync(MINUTE_MS);
+    const made = seconds.length;
+    await vi.advanceTimersByTimeAsync(15 * MINUTE_MS);
+    scheduler.stop();
+    expect(seconds).toHaveLength(2 * made);
+    expect(seconds[made] - seconds[made - 1]).toBe(900);
   },
 );
 

@@ -2,10 +2,14 @@ import { MINUTE_MS } from '@cbhi/domain';
 import { MAX_ATTEMPTS } from '../database/queue';
 import { WORTH_RETRYING, type SyncOptions, type SyncOutcome } from './runSync';
 
-export type SyncTrigger = 'manual' | 'reconnected' | 'foreground' | 'saved' | 'retry';
+export type SyncTrigger = 'manual' | 'reconnected' | 'foreground' | 'saved' | 'retry' | 'slowTimer';
 
 const FIRST_DELAY_MS = 2000;
 const LONGEST_DELAY_MS = 5 * MINUTE_MS;
+const SLOW_TIMER_MS = 15 * MINUTE_MS;
+
+/** These give work that has used its five tries five more. */
+const RESTARTS: SyncTrigger[] = ['manual', 'reconnected', 'foreground', 'slowTimer'];
 
 /** Decides when to sync: one run at a time, again if asked meanwhile, and later after a failure. */
 export class SyncScheduler {
@@ -26,7 +30,7 @@ export class SyncScheduler {
   request(trigger: SyncTrigger): Promise<void> {
     if (this.stopped) return Promise.resolve();
     if (this.toldToWait && trigger !== 'manual' && trigger !== 'retry') return Promise.resolve();
-    const restart = trigger === 'manual' || trigger === 'reconnected';
+    const restart = RESTARTS.includes(trigger);
     this.wanted = { restart: restart || (this.wanted?.restart ?? false) };
     this.running ??= this.drain();
     return this.running;
@@ -56,13 +60,14 @@ export class SyncScheduler {
     this.failures = problem ? this.failures + 1 : 0;
     this.toldToWait = problem === 'rate_limited';
     if (this.toldToWait && !this.wanted?.restart) this.wanted = null;
-    const patient = problem === 'offline' || problem === 'rate_limited';
-    const hasAttempts =
-      problem !== null && WORTH_RETRYING.includes(problem) && this.failures < MAX_ATTEMPTS;
-    if (this.stopped || !(patient || hasAttempts)) return;
+    if (this.stopped || problem === null || problem === 'unauthorized') return;
+    const usesNoAttempt = problem === 'offline' || problem === 'rate_limited';
+    const hasAttempts = WORTH_RETRYING.includes(problem) && this.failures < MAX_ATTEMPTS;
     const backoff = Math.min(FIRST_DELAY_MS * 2 ** (this.failures - 1), LONGEST_DELAY_MS);
+    const [trigger, wait] =
+      usesNoAttempt || hasAttempts ? (['retry', backoff] as const) : (['slowTimer', SLOW_TIMER_MS] as const);
     // Jitter keeps the phones of a woreda from coming back all at once.
-    const delay = retryAfterMs + backoff * (0.5 + this.random());
-    this.timer = setTimeout(() => void this.request('retry'), delay);
+    const delay = retryAfterMs + wait * (0.5 + this.random());
+    this.timer = setTimeout(() => void this.request(trigger), delay);
   }
 }

@@ -1,46 +1,53 @@
-import { ApiError } from '@cbhi/domain';
-import type { Photo } from '../database/photos';
-import { MAX_ATTEMPTS, UNSYNCED } from '../database/queue';
+import { ApiError, createdIdsOf, type Problem } from '@cbhi/domain';
+import type { Sql } from '../database/connection';
+import { readPhotosToSend, recordUpload, removeOrphanedPhotos, type Photo } from '../database/photos';
+import { actionOf, readUnsynced } from '../database/queue';
 import type { Link } from './link';
 
-const STOPS_THE_QUEUE = ['offline', 'network_error', 'rate_limited', 'unauthorized'];
+const STOPS_THE_QUEUE: Problem[] = ['offline', 'network_error', 'rate_limited', 'unauthorized'];
 
-async function upload(
-  { device, api, token }: Link,
-  { memberId, uri }: Photo,
-): Promise<Photo['state']> {
-  const jpeg = await device.files.read(uri);
-  if (!jpeg) return 'missing';
+/**
+ * A photo goes once the server knows its member, from an accepted item or a held one. It cannot wait
+ * for the supervisor's decision, since a deactivated officer may never sync again.
+ */
+async function readReadyPhotos(sql: Sql): Promise<Photo[]> {
+  const photos = await readPhotosToSend(sql);
+  if (photos.length === 0) return [];
+  const unknownIds = new Set(
+    (await readUnsynced(sql)).flatMap((entry) => {
+      const action = actionOf(entry);
+      return entry.status === 'held' || action.kind === 'discard' ? [] : createdIdsOf(action);
+    }),
+  );
+  return photos.filter(({ memberId }) => !unknownIds.has(memberId));
+}
+
+/** Returns the server's reason if it did not take the photo. */
+async function upload({ device, api, token }: Link, photo: Photo): Promise<Problem | undefined> {
+  const record = (state: Photo['state'], ack = photo.ack): Promise<void> =>
+    device.db.write((sql) => recordUpload(sql, photo, { state, ack }));
+  const jpeg = await device.files.read(photo.uri);
+  if (!jpeg) return void (await record('missing'));
   try {
-    await api.uploadPhoto(token, memberId, jpeg);
-    return 'sent';
+    const { ack } = await api.uploadPhoto(token, photo.memberId, jpeg, photo.ack ?? undefined);
+    return void (await record('sent', ack));
   } catch (error) {
     if (!(error instanceof ApiError) || STOPS_THE_QUEUE.includes(error.problem)) throw error;
-    return 'waiting';
+    await record('waiting');
+    return error.problem;
   }
 }
 
 /** Photos go last and give way to records, so that none ever delays a household's number. */
 export async function uploadPhotos(link: Link, shouldYield: () => boolean): Promise<void> {
-  const { db } = link.device;
-  const photos = await db.read((sql) =>
-    sql.all<Photo>(
-      `SELECT * FROM photos WHERE state = 'waiting' AND attempts < ? AND householdId NOT IN
-         (SELECT householdId FROM queue WHERE ${UNSYNCED} AND kind IN ('enroll', 'addMember'))`,
-      MAX_ATTEMPTS,
-    ),
-  );
-  for (const photo of photos) {
-    if (shouldYield()) return;
-    const state = await upload(link, photo);
-    // A photo retaken meanwhile has another address, and stays waiting.
-    await db.write((sql) =>
-      sql.run(
-        'UPDATE photos SET state = ?, attempts = attempts + 1 WHERE memberId = ? AND uri = ?',
-        state,
-        photo.memberId,
-        photo.uri,
-      ),
-    );
+  const unwantedIds = new Set<string>();
+  for (const photo of await link.device.db.read(readReadyPhotos)) {
+    if (shouldYield()) break;
+    if ((await upload(link, photo)) === 'not_found') unwantedIds.add(photo.memberId);
   }
+  // A waiting photo outlives its household on the phone, as when the officer is moved, until it is sent.
+  await removeOrphanedPhotos(
+    link.device,
+    ({ state, memberId }) => state !== 'waiting' || unwantedIds.has(memberId),
+  );
 }

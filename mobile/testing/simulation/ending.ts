@@ -10,7 +10,7 @@ const MOST_ROUNDS = 60;
 /** The epoch counts too: a phone that resends all after a restore ends with the queue that it began with. */
 async function queueStates({ officers }: World): Promise<string> {
   const states = officers.map(({ phone }) =>
-    phone.db.read((sql) => sql.all('SELECT id, state, error, settled FROM queue')),
+    phone.db.read((sql) => sql.all('SELECT id, status, error FROM queue')),
   );
   const standings = officers.map(async ({ phone }) => [phone.token, (await phone.state()).epoch]);
   return JSON.stringify(await Promise.all([...states, ...standings]));

@@ -2,7 +2,7 @@ import { liveMembership, openPeriod, addisDay, RefusedError, type Household } fr
 import { recordPayment } from '../../services/capture/recordPayment';
 import { withdrawItem } from '../../services/capture/withdrawItem';
 import { readHouseholds } from '../../services/database/households';
-import { isWithdrawable, readQueue, UNSYNCED } from '../../services/database/queue';
+import { isWithdrawable, readUnsynced } from '../../services/database/queue';
 import { viewEntry } from '../../services/queries/queue';
 import { HOUSEHOLD_PLANS, planEnrollment } from './plans';
 import type { Officer, Plan, World } from './world';
@@ -45,7 +45,7 @@ async function carryOut(
 
 export async function discard(officer: Officer, itemId: string): Promise<void> {
   const { phone, battery, deeds } = officer;
-  const unsynced = await phone.db.read((sql) => readQueue(sql, UNSYNCED));
+  const unsynced = await phone.db.read(readUnsynced);
   const entry = unsynced.find(({ id }) => id === itemId);
   if (!entry) return;
   // The officer is warned that an enrollment takes its household's later work with it.
@@ -65,7 +65,7 @@ export async function discard(officer: Officer, itemId: string): Promise<void> {
 async function mend(world: World, officer: Officer): Promise<string | undefined> {
   const { phone, deeds } = officer;
   const { random } = world;
-  const unsynced = await phone.db.read((sql) => readQueue(sql, UNSYNCED));
+  const unsynced = await phone.db.read(readUnsynced);
   const open = unsynced.filter((entry) => entry.kind !== 'discard' && isWithdrawable(entry));
   const refused = open.filter(({ state }) => state === 'failed');
   const entry = random.pick(refused) ?? (random.chance(0.3) ? random.pick(open) : undefined);

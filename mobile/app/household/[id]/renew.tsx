@@ -1,4 +1,4 @@
-import { liveMembership } from '@cbhi/domain';
+import { captureTerms, liveMembership } from '@cbhi/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormPage } from '@/components/household/FormPage';
@@ -9,16 +9,13 @@ import { RenewalForm } from '@/components/household/RenewalForm';
 import { Notice } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useFormat } from '@/hooks/useFormat';
-import { keepsCaptureTime } from '@/services/capture/capture';
 
 function Renewal({ subject }: { subject: Subject }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const workspace = useWorkspace();
+  const { periods, today } = useWorkspace();
   const { household, corrected } = subject;
-  const kept =
-    corrected && keepsCaptureTime(corrected.entry, workspace) ? corrected.entry.period : null;
-  const period = kept ?? workspace.openPeriod;
+  const { period } = captureTerms(periods, today, corrected?.entry);
   const existing = period && liveMembership(household, period.id);
   if (period && !existing) return <RenewalForm subject={subject} period={period} />;
 

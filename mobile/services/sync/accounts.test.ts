@@ -2,7 +2,7 @@ import { DAY_MS } from '@cbhi/domain';
 import { expect, test } from 'vitest';
 import { enroll, find, startField, verdicts } from '@/testing/field';
 import { memberInput, startPhone } from '@/testing/phone';
-import { eraseWork } from '../account';
+import { eraseWork } from '../account/eraseWork';
 import { readWorkspace } from '../queries/workspace';
 
 test('a moved officer delivers all unsent work before the old kebele leaves', async () => {
