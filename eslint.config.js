@@ -60,6 +60,7 @@ const APP_LAYERS = [
 ];
 const SERVER_LAYERS = [
   'db',
+  'clock',
   'reference',
   'users',
   'households',

@@ -41,6 +41,7 @@ export * from './wire/packing';
 export * from './wire/read-item';
 export * from './wire/record';
 export * from './wire/sent-members';
+export * from './wire/server-status';
 export * from './wire/supervision';
 export * from './wire/versions';
 export { tidyDetails } from './actions/members';

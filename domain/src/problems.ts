@@ -71,6 +71,7 @@ export const PROBLEMS = [
   'too_large',
   'rate_limited',
   'server_error',
+  'server_full',
   'network_error',
   'bad_reply',
   'offline',

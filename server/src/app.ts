@@ -7,12 +7,15 @@ import { loggerOptions, logRequests, type LogStream } from './http/logging';
 import { describeRoutes } from './http/meta';
 import { DEFAULT_RATE_LIMIT, gzipBothWays, limitRates, secureHeaders } from './http/protection';
 import { refuseUnreadable, refuseUnroutable, shapeReplies } from './http/replies';
+import { startWatches, systemUptime } from './http/watches';
 
 /** Long enough to send a full batch over a weak signal. */
 const REQUEST_TIMEOUT_MS = 3 * MINUTE_MS;
 const SILENCE_TIMEOUT_MS = 2 * MINUTE_MS;
 
-export interface AppOptions extends Services {
+export interface AppOptions extends Omit<Services, 'clock' | 'disk'> {
+  /** Milliseconds that pass evenly, whatever `now` is set to. By default the computer's. */
+  uptime?: () => number;
   tls?: { cert: Buffer; key: Buffer };
   /** Addresses or ranges of the TLS proxies whose forwarding headers are believed. */
   trustedProxy?: string[];
@@ -24,7 +27,7 @@ export interface AppOptions extends Services {
 }
 
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
-  const { tls, trustedProxy, rateLimit, log, features = FEATURES, ...services } = options;
+  const { tls, trustedProxy, rateLimit, log, features = FEATURES, uptime, ...given } = options;
   const serverOptions: FastifyServerOptions = {
     trustProxy: trustedProxy,
     logger: loggerOptions(log),
@@ -38,15 +41,16 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     onConstructorPoisoning: 'remove',
     // Fastify's own 503 has neither our error code nor the time.
     return503OnClosing: false,
-    frameworkErrors: (_error, _request, reply) => refuseUnroutable(reply, services.now()),
-    clientErrorHandler: (error, socket) => refuseUnreadable(error, socket, services.now()),
+    frameworkErrors: (_error, _request, reply) => refuseUnroutable(reply, given.now()),
+    clientErrorHandler: (error, socket) => refuseUnreadable(error, socket, given.now()),
     ...(tls && { https: tls }),
   };
   const app = Fastify(serverOptions);
+  const services = { ...given, ...startWatches(given, uptime ?? systemUptime, app.log) };
 
   recordRoutes(app);
   logRequests(app);
-  shapeReplies(app, services.now);
+  shapeReplies(app, services);
   await secureHeaders(app);
   await gzipBothWays(app);
   await describeRoutes(app);

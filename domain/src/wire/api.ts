@@ -43,6 +43,8 @@ export const tokenReplySchema = replyOf({
    * open that database by pointing the phone at a server of their own.
    */
   storeId: idSchema,
+  /** The phone must not set its own time by this reply's. */
+  clockDoubted: z.boolean().optional(),
 });
 export type TokenReply = z.output<typeof tokenReplySchema>;
 

@@ -1,6 +1,7 @@
 import { CLIENT_ID, tokenReplySchema } from '@cbhi/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
+import { phoneTimeOf } from '../http/access';
 import { explain } from '../http/errors';
 import type { Feature } from '../http/feature';
 import { TOKEN_LIFETIME_MS } from '../users';
@@ -52,7 +53,7 @@ function refuse(error: FastifyError, request: FastifyRequest, reply: FastifyRepl
   reply.code(status).send({ ...body, error_description: description });
 }
 
-export const tokenRoute: Feature = (app, { db, now }) => {
+export const tokenRoute: Feature = (app, { db, now, clock }) => {
   app.post(
     '/auth/token',
     {
@@ -66,11 +67,14 @@ export const tokenRoute: Feature = (app, { db, now }) => {
       },
       errorHandler: refuse,
     },
-    async ({ body: { code, code_verifier: codeVerifier, redirect_uri: redirectUri } }, reply) => {
+    async (request, reply) => {
+      const { code, code_verifier: codeVerifier, redirect_uri: redirectUri } = request.body;
       const session = await redeemCode(db, { code, codeVerifier, redirectUri }, now());
+      const doubted = await clock.hear(session.user.id, phoneTimeOf(request));
       reply.header('pragma', 'no-cache');
       return {
         ...session,
+        clockDoubted: doubted || undefined,
         access_token: session.accessToken,
         token_type: 'Bearer' as const,
         expires_in: TOKEN_LIFETIME_MS / 1000,

@@ -1,4 +1,5 @@
 export * from './database';
+export * from './disk';
 export * from './installation';
 export * from './rows';
 export type * from './tables';

@@ -28,6 +28,11 @@ export interface InstallationTable {
   /** Signs acknowledgements. */
   secret: string;
   isDemo: Bit;
+  /** The latest time that both the server and some phone have reached. */
+  reachedAt: string | null;
+  backedUpAt: string | null;
+  /** Filled and emptied to learn whether the disk has room again. */
+  writeProbe: Buffer | null;
 }
 
 export interface CountersTable {

@@ -1,5 +1,6 @@
-import { RefusedError } from '@cbhi/domain';
+import { PHONE_TIME_HEADER, RefusedError } from '@cbhi/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { readReachedAt } from '../clock';
 import { findCaller, type Caller } from '../users/sessions';
 import type { Services } from './feature';
 
@@ -19,6 +20,8 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Set on every route but a public one. */
     caller: Caller;
+    /** The server's clock may be wrong, so nothing final may be decided by it. */
+    clockDoubted: boolean;
   }
   interface FastifyInstance {
     routeTable: RouteEntry[];
@@ -46,12 +49,24 @@ export function recordRoutes(app: FastifyInstance): void {
   });
 }
 
-export function identifyCallers(app: FastifyInstance, { db, now }: Services): void {
+export function phoneTimeOf(request: FastifyRequest): number | undefined {
+  const given = String(request.headers[PHONE_TIME_HEADER]);
+  return /^\d{1,15}$/.test(given) ? Number(given) : undefined;
+}
+
+export function identifyCallers(app: FastifyInstance, { db, now, clock }: Services): void {
   app.decorateRequest('caller');
+  app.decorateRequest('clockDoubted', false);
   app.addHook('onRequest', async (request) => {
     if (accessOf(request) === 'public') return;
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const caller = token && (await findCaller(db, token, now()));
+    if (!token) return;
+    const caller = await findCaller(db, token, now());
+    // A clock that is far ahead expires every token, and their phones must still be heard.
+    const holder = caller ?? (await findCaller(db, token, await readReachedAt(db)));
+    if (!holder) return;
+    const phoneTime = holder.deactivated ? undefined : phoneTimeOf(request);
+    request.clockDoubted = await clock.hear(holder.userId, phoneTime);
     if (caller) request.caller = caller;
   });
 }
@@ -62,10 +77,14 @@ export function enforceAccess(app: FastifyInstance): void {
     const access = accessOf(request);
     if (access === 'public') return;
     const caller = callerOf(request);
+    if (!caller && request.clockDoubted) throw new RefusedError('server_clock');
     if (!caller || (caller.deactivated && access !== 'sync'))
       throw new RefusedError('unauthorized');
     if (access === 'supervisor' && caller.role !== 'supervisor')
       throw new RefusedError('forbidden');
+    // A supervisor's changes are dated, and later work is judged by those dates.
+    if (access === 'supervisor' && request.method !== 'GET' && request.clockDoubted)
+      throw new RefusedError('server_clock');
   });
 }
 

@@ -1,5 +1,6 @@
 import { problemOf, RefusedError, type Problem } from '@cbhi/domain';
 import type { FastifyError } from 'fastify';
+import { isDiskFull } from '../db';
 
 /** Any other refusal is a 400. */
 const STATUSES: Partial<Record<Problem, number>> = {
@@ -18,6 +19,8 @@ const STATUSES: Partial<Record<Problem, number>> = {
   too_large: 413,
   rate_limited: 429,
   server_error: 500,
+  server_clock: 503,
+  server_full: 503,
 };
 
 /** For people who call the API by hand. The app translates the code instead. */
@@ -35,6 +38,8 @@ const MESSAGES: Partial<Record<Problem, string>> = {
   too_large: 'The request is too large. Send less at a time.',
   rate_limited: 'Too many requests. Wait, then try again.',
   server_error: 'The server failed. Try again later.',
+  server_clock: "The server's clock looks wrong. Check its date and time, then try again.",
+  server_full: "The server's disk is full. Free some space, then try again.",
 };
 
 export interface Failure {
@@ -50,6 +55,7 @@ export function failureOf(problem: Problem, status = STATUSES[problem] ?? 400): 
 /** Nothing of an unexpected error reaches the client, since it may quote SQL or its values. */
 export function explain(error: FastifyError): Failure {
   if (error instanceof RefusedError) return failureOf(error.problem);
+  if (isDiskFull(error)) return failureOf('server_full');
   if (error.validation) {
     const { status, body } = failureOf(problemOf(error.validation, 'invalid_request'));
     const [issue] = error.validation;

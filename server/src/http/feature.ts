@@ -7,7 +7,8 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type * as z from 'zod';
-import type { Database } from '../db';
+import type { ClockWatch } from '../clock';
+import type { Database, DiskWatch } from '../db';
 
 /** Handlers see decoded values both ways, and leave `serverTime` to the app. */
 interface WireTypeProvider extends FastifyTypeProvider {
@@ -28,6 +29,8 @@ export type App = FastifyInstance<
 export interface Services {
   db: Database;
   now: () => number;
+  clock: ClockWatch;
+  disk: DiskWatch;
   /** The origin at which users reach the server. By default, the one that each request names. */
   publicUrl?: string;
   /** The folder of the web build. Without it, none is served. */

@@ -1,4 +1,4 @@
-import { errorReplySchema, ITEM_TYPES, replyOf, syncRequestSchema } from '@cbhi/domain';
+import { errorReplySchema, ITEM_TYPES, syncRequestSchema } from '@cbhi/domain';
 import swagger from '@fastify/swagger';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import * as z from 'zod';
@@ -39,16 +39,6 @@ export async function describeRoutes(app: FastifyInstance): Promise<void> {
 }
 
 export const metaRoutes: Feature = (app) => {
-  app.get(
-    '/health',
-    {
-      config: { access: 'public' },
-      exposeHeadRoute: true,
-      schema: { summary: 'Liveness', response: { 200: replyOf({ status: z.literal('ok') }) } },
-    },
-    async () => ({ status: 'ok' as const }),
-  );
-
   // Sent as text, since OpenAPI has no place for `serverTime`.
   app.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, (_, reply) =>
     reply.type('application/json').send(JSON.stringify(app.swagger())),

@@ -1,4 +1,4 @@
-import { RefusedError } from '@cbhi/domain';
+import { HOUR_MS, RefusedError } from '@cbhi/domain';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
@@ -51,6 +51,11 @@ export async function gzipBothWays(app: FastifyInstance): Promise<void> {
   });
 }
 
+/** The limiter times its minute by the clock, so each setting of the clock needs counts of its own. */
+function clockSetting(): number {
+  return Math.round((Date.now() - performance.timeOrigin - performance.now()) / HOUR_MS);
+}
+
 /** Counted in each process, by user once signed in and otherwise by address. */
 export async function limitRates(app: FastifyInstance, perUser: number): Promise<void> {
   const noHeaders = {
@@ -61,7 +66,7 @@ export async function limitRates(app: FastifyInstance, perUser: number): Promise
   await app.register(rateLimit, {
     global: false,
     timeWindow: '1 minute',
-    keyGenerator: (request) => callerOf(request)?.userId ?? request.ip,
+    keyGenerator: (request) => `${callerOf(request)?.userId ?? request.ip} ${clockSetting()}`,
     max: (request) => (callerOf(request) ? perUser : perUser * USERS_PER_ADDRESS),
     addHeaders: noHeaders,
     addHeadersOnExceeding: noHeaders,

@@ -4,7 +4,11 @@ import { toInstant } from '@cbhi/domain';
 import type { ConnectionError, FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import * as z from 'zod';
+import { isDiskFull } from '../db';
 import { explain, failureOf } from './errors';
+import type { Services } from './feature';
+
+const RETRY_AFTER_SECONDS = 60;
 
 const STATUS_BY_NODE_CODE: Record<string, number> = {
   ERR_HTTP_REQUEST_TIMEOUT: 408,
@@ -16,7 +20,7 @@ function stamped(body: unknown, now: number): object {
 }
 
 /** Requests are decoded and replies encoded by their zod schemas, and every failure has one shape. */
-export function shapeReplies(app: FastifyInstance, now: () => number): void {
+export function shapeReplies(app: FastifyInstance, { now, disk }: Services): void {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler<z.ZodType>(
     ({ schema }) =>
@@ -34,7 +38,9 @@ export function shapeReplies(app: FastifyInstance, now: () => number): void {
   app.setNotFoundHandler((_request, reply) => reply.code(404).send(failureOf('not_found').body));
   app.setErrorHandler<FastifyError>((error, request, reply) => {
     const { status, body } = explain(error);
-    if (status >= 500) request.log.error({ err: error }, 'request failed');
+    if (isDiskFull(error)) disk.noteFailedWrite();
+    if (status >= 500) request.log.error({ err: error }, body.message);
+    if (status === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
     if (status === 401) reply.header('www-authenticate', 'Bearer');
     return reply.code(status).type('application/json').send(body);
   });

@@ -31,6 +31,7 @@ const requests = (ids) => ({
   'GET /households/:number': [`/households/${ids.number}`],
   'GET /photos/:memberId': [`/photos/${ids.member}`],
   'GET /duplicate-flags': ['/duplicate-flags'],
+  'GET /server-status': ['/server-status'],
   'GET /held-items': ['/held-items'],
   'GET /periods/:id/totals': [`/periods/${ids.period}/totals`],
   'POST /sync': ['/sync', { items: [], revision: 0, cursors: { [ids.kebele]: '' } }],

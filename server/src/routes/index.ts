@@ -6,6 +6,7 @@ import { photoRoutes } from './photos';
 import { kebeleRoutes } from './kebeles';
 import { officerRoutes } from './officers';
 import { periodRoutes } from './periods';
+import { statusRoutes } from './status';
 import { syncRoutes } from './sync';
 import type { Feature } from '../http/feature';
 import { metaRoutes } from '../http/meta';
@@ -13,6 +14,7 @@ import { webRoutes } from '../http/web';
 
 export const FEATURES: readonly Feature[] = [
   metaRoutes,
+  statusRoutes,
   webRoutes,
   authRoutes,
   kebeleRoutes,

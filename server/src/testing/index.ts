@@ -15,7 +15,7 @@ export * from './snapshot';
 
 export const TEST_START = Date.parse('2027-01-06T07:00:00Z');
 
-export interface TestServerOptions extends Omit<AppOptions, 'db' | 'now'> {
+export interface TestServerOptions extends Omit<AppOptions, 'db' | 'now' | 'uptime'> {
   /** Where the clock stands until it is moved. */
   startAt?: number;
 }
@@ -24,6 +24,9 @@ export interface TestClock {
   now(): number;
   set(time: number): void;
   advance(ms: number): void;
+  /** Puts the server's clock this far ahead of the true time, which `now` goes on telling. */
+  setError(ms: number): void;
+  serverNow(): number;
 }
 
 export type TestServer = RunningServer & Seed;
@@ -51,10 +54,13 @@ export interface RunningServer {
 
 function createClock(start: number): TestClock {
   let time = start;
+  let error = 0;
   return {
     now: () => time,
     set: (to) => void (time = to),
     advance: (ms) => void (time += ms),
+    setError: (ms) => void (error = ms),
+    serverNow: () => time + error,
   };
 }
 
@@ -71,7 +77,13 @@ export async function serveDatabase(
 ): Promise<RunningServer> {
   const clock = createClock(startAt);
   const db = await openDatabase(target);
-  const app = await buildApp({ rateLimit: 1_000_000, ...settings, db, now: clock.now });
+  const app = await buildApp({
+    rateLimit: 1_000_000,
+    ...settings,
+    db,
+    now: clock.serverNow,
+    uptime: clock.now,
+  });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
   const server: RunningServer = {
@@ -83,7 +95,7 @@ export async function serveDatabase(
     async session(username) {
       const user = await findUser(db, username);
       if (!user) throw new Error(`No user is named ${username}`);
-      return openSession(db, user.id, clock.now());
+      return openSession(db, user.id, clock.serverNow());
     },
     token: async (username) => (await server.session(username)).accessToken,
     authorize: (username, password = TEST_PASSWORD) => authorize(url, username, password),

@@ -38,6 +38,6 @@ export async function takeSnapshot({ db, clock }: TestServer): Promise<() => Pro
     inTransaction(db, async (trx) => {
       for (const table of [...tables].reverse()) await trx.deleteFrom(table).execute();
       for (const { table, rows } of copies) await insertRows(trx, table, rows);
-      await beginEpoch(trx, clock.now());
+      await beginEpoch(trx, clock.serverNow());
     });
 }

@@ -36,7 +36,12 @@ export async function admitGuess(
   address: string,
   now: number,
 ): Promise<boolean> {
-  await db.deleteFrom('signInAttempts').where('expiresAt', '<=', toInstant(now)).execute();
+  // A count that ends too far ahead was dated by a clock that has since been set back.
+  const latest = toInstant(now + 2 * GUESS_WINDOW_MS);
+  await db
+    .deleteFrom('signInAttempts')
+    .where((eb) => eb('expiresAt', '<=', toInstant(now)).or('expiresAt', '>', latest))
+    .execute();
   return (
     (await count(db, keyOf(username, address), now)) <= GUESSES.fromOneAddress &&
     (await count(db, keyOf(username), now)) <= GUESSES.fromAllAddresses

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, toInstant } from '@cbhi/domain';
 import type { Language, Profile, Role, TokenReply } from '@cbhi/domain';
+import { readReachedAt } from '../clock';
 import { inTransaction, takeSerials, type Database } from '../db';
 import { loadKebeleIds } from '../reference/assignments';
 import { recordDelivery } from '../reference/deliveries';
@@ -56,10 +57,12 @@ export function openSession(
   return inTransaction(db, async (trx) => {
     const accessToken = newSecret();
     const expiresAt = toInstant(now + TOKEN_LIFETIME_MS);
+    // By a time that a phone has confirmed, so that a clock that is ahead deletes no good token.
+    const past = Math.min(now, await readReachedAt(trx));
     await trx
       .deleteFrom('sessions')
       .where('userId', '=', userId)
-      .where('expiresAt', '<=', toInstant(now))
+      .where('expiresAt', '<=', toInstant(past))
       .execute();
     await trx
       .insertInto('sessions')

@@ -9,7 +9,7 @@ import {
 } from '@cbhi/domain';
 import type { Language, Officer, Role } from '@cbhi/domain';
 import { forgetGuesses } from './guesses';
-import { bumpRevision, inScheme, inTransaction, repeatableIds, readSnapshot } from '../db';
+import { bumpRevision, inScheme, repeatableIds, readSnapshot } from '../db';
 import type { Database, UsersTable } from '../db';
 import { setAssignments } from '../reference/assignments';
 import { hashPassword } from './passwords';
@@ -153,9 +153,9 @@ export async function resetPassword(
   userId: string,
   password: string,
 ): Promise<string> {
-  const { username } = await userOrRefusal(db, userId);
+  const { username, schemeId } = await userOrRefusal(db, userId);
   const passwordHash = await hashPassword(password);
-  await inTransaction(db, async (trx) => {
+  await inScheme(db, schemeId, async (trx) => {
     await trx.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
     await signOutEverywhere(trx, userId);
     await forgetGuesses(trx, username);
