@@ -1,8 +1,8 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { device, wipeDevice } from '@/testing/jest/device';
 import { eraseUserDatabase, openUserDatabase, setAsideUserDatabase } from './database';
-import { DatabaseKeyLostError } from './storageErrors';
+import { DatabaseKeyLostError, KeyStoreError } from './storageErrors';
 
 const FOLDER = join(device.documents, 'SQLite');
 
@@ -38,6 +38,7 @@ test('each user has their own database and key, and erasing one leaves the other
 test('a database whose key is lost is never given a new one', async () => {
   await saveNote('a');
   device.keychain.clear();
+  await expect(openUserDatabase('a')).rejects.toThrow(KeyStoreError);
   await expect(openUserDatabase('a')).rejects.toThrow(DatabaseKeyLostError);
   expect(device.keychain.size).toBe(0);
 });
@@ -48,6 +49,7 @@ test('a database without a key is set aside whole, and outlasts the one that fol
   const contents = () => readdirSync(FOLDER).map((name) => readFileSync(join(FOLDER, name)));
   const before = contents();
   device.keychain.clear();
+  await expect(setAsideUserDatabase('a')).rejects.toThrow(KeyStoreError);
 
   await setAsideUserDatabase('a');
   await saveNote('a');
@@ -59,4 +61,49 @@ test('a database that has its key is never set aside', async () => {
   await saveNote('a');
   await setAsideUserDatabase('a');
   expect(readdirSync(FOLDER)).toEqual(['a.db']);
+});
+
+/** As expo-secure-store behaves on Android while the Keystore cannot find its keys. */
+const loseWhatIsRead = () =>
+  jest.spyOn(device.keychain, 'get').mockImplementation((key) => void device.keychain.delete(key));
+
+async function readNotes(storeId) {
+  const database = await openUserDatabase(storeId);
+  return database.getAllAsync('SELECT text FROM notes').finally(() => database.closeAsync());
+}
+
+test('a fault that deletes what is read costs nothing, however often the app tries during it', async () => {
+  await saveNote('a');
+  const before = new Map(device.keychain);
+  for (let faults = 0; faults < 2; faults++) {
+    const fault = loseWhatIsRead();
+    for (let tries = 0; tries < 3; tries++)
+      await expect(openUserDatabase('a')).rejects.toThrow(KeyStoreError);
+    fault.mockRestore();
+    expect(await readNotes('a')).toEqual([{ text: 'a' }]);
+    expect(device.keychain).toEqual(before);
+  }
+});
+
+test('a key that 1.0 stored gains its spare at the first opening', async () => {
+  const key = 'ab'.repeat(32);
+  device.keychain.set('cbhi.databaseKey.a', key);
+  await saveNote('a');
+  device.keychain.delete('cbhi.databaseKey.a');
+  await expect(openUserDatabase('a')).rejects.toThrow(KeyStoreError);
+  expect(await readNotes('a')).toEqual([{ text: 'a' }]);
+  expect(device.keychain.get('cbhi.databaseKey.a')).toBe(key);
+});
+
+test('no database is begun under a key that does not read back', async () => {
+  const fault = loseWhatIsRead();
+  await expect(openUserDatabase('a')).rejects.toThrow(KeyStoreError);
+  fault.mockRestore();
+  expect(existsSync(join(FOLDER, 'a.db'))).toBe(false);
+});
+
+test('an erased database leaves no copy of its key', async () => {
+  await saveNote('a');
+  await eraseUserDatabase('a');
+  expect(device.keychain.size).toBe(0);
 });

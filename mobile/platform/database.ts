@@ -1,4 +1,4 @@
-import { getRandomBytes } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { DATABASE_SETTINGS } from './databaseSettings';
@@ -22,7 +22,8 @@ async function databaseKey(storeId: string): Promise<string> {
   if (stored) return stored;
   if (databaseFile(storeId).exists) throw new DatabaseKeyLostError(storeId);
 
-  const key = Array.from(getRandomBytes(KEY_BYTES), (byte) =>
+  // Not getRandomBytes, which in a debug build falls back to Math.random.
+  const key = Array.from(getRandomValues(new Uint8Array(KEY_BYTES)), (byte) =>
     byte.toString(16).padStart(2, '0'),
   ).join('');
   await secureStorage.set(keyName(storeId), key);

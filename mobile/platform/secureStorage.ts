@@ -1,26 +1,71 @@
-import * as SecureStore from 'expo-secure-store';
+import { Directory, File, Paths } from 'expo-file-system';
+import { keyStore } from './keyStore';
 import { KeyStoreError } from './storageErrors';
 
-function optionsFor(key: string): SecureStore.SecureStoreOptions {
-  return {
-    // Never copied to a backup or another phone, and still readable by a sync as the screen locks.
-    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-    // Android has one Keystore key for each service, and a write replaces one that it cannot find.
-    // Shared, it would let one user's sign-in cost every user their database.
-    keychainService: key,
-  };
+// On Android a read deletes its value if the Keystore misplaces or misuses its key, even for a
+// moment. So each value has a spare, which is left unread until that fault has passed.
+
+const NOTES = 'spares';
+const PROBE = 'probe';
+
+const spareOf = (key: string): string => `${key}.spare`;
+// Empty files, since what is known about the Keystore must outlast its faults.
+const spareKept = (key: string): File => new File(Paths.document, NOTES, `${key}.kept`);
+const foundMissing = (key: string): File => new File(Paths.document, NOTES, `${key}.missing`);
+
+function note(file: File): void {
+  new Directory(Paths.document, NOTES).create({ idempotent: true });
+  file.create({ overwrite: true });
 }
 
-function fail(cause: unknown): never {
-  throw new KeyStoreError('Secure storage failed', { cause });
+function forget(...files: File[]): void {
+  for (const file of files) if (file.exists) file.delete();
+}
+
+async function keepSpare(key: string, value: string): Promise<void> {
+  try {
+    await keyStore.set(spareOf(key), value);
+    note(spareKept(key));
+  } catch {
+    // The value itself is in hand, and the next read tries again.
+  }
+}
+
+async function restore(key: string): Promise<string | null> {
+  if (!foundMissing(key).exists) {
+    note(foundMissing(key));
+    throw new KeyStoreError('A value has gone from secure storage');
+  }
+  // Throws while the fault lasts, however soon the officer tries again.
+  await keyStore.set(PROBE, PROBE);
+  await keyStore.remove(PROBE);
+
+  const spare = await keyStore.get(spareOf(key));
+  if (spare === null) forget(spareKept(key));
+  else await keyStore.set(key, spare);
+  forget(foundMissing(key));
+  return spare;
 }
 
 /** Keys may hold letters, digits, ".", "-" and "_". Null means that the value is gone for good. */
 export const secureStorage = {
-  get: (key: string): Promise<string | null> =>
-    SecureStore.getItemAsync(key, optionsFor(key)).catch(fail),
-  set: (key: string, value: string): Promise<void> =>
-    SecureStore.setItemAsync(key, value, optionsFor(key)).catch(fail),
-  remove: (key: string): Promise<void> =>
-    SecureStore.deleteItemAsync(key, optionsFor(key)).catch(fail),
+  async get(key: string): Promise<string | null> {
+    const value = await keyStore.get(key);
+    if (value === null) return spareKept(key).exists ? restore(key) : null;
+    forget(foundMissing(key));
+    if (!spareKept(key).exists) await keepSpare(key, value);
+    return value;
+  },
+
+  async set(key: string, value: string): Promise<void> {
+    forget(spareKept(key), foundMissing(key));
+    await keyStore.set(key, value);
+    await keepSpare(key, value);
+  },
+
+  async remove(key: string): Promise<void> {
+    forget(spareKept(key), foundMissing(key));
+    await keyStore.remove(spareOf(key));
+    await keyStore.remove(key);
+  },
 };

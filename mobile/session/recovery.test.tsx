@@ -76,7 +76,9 @@ test("a user whose key is lost starts over after confirming, and a colleague's w
   await switchTo(HAILU);
   await killApp();
   device.keychain.delete(`cbhi.databaseKey.${HAILU.id}`);
+  device.keychain.delete(`cbhi.databaseKey.${HAILU.id}.spare`);
   await launchApp();
+  await press('Try again');
   expect(screen.getByText(KEY_LOST)).toBeOnTheScreen();
 
   await press('Start over');
@@ -105,6 +107,14 @@ test('a Keystore that fails for a while is named, and no starting over is offere
   expect(screen.queryByText('Start over')).toBeNull();
 
   read.mockRestore();
+  await press('Try again');
+  expect(await loadDraft(phone(), 'note')).toEqual({ by: 'Tigist' });
+});
+
+test('a token that a faulty read deleted comes back with no new sign-in', async () => {
+  await killApp();
+  device.keychain.delete('credentials');
+  await launchApp();
   await press('Try again');
   expect(await loadDraft(phone(), 'note')).toEqual({ by: 'Tigist' });
 });
