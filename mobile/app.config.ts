@@ -3,8 +3,8 @@ import { require as requireTypeScript } from 'tsx/cjs/api';
 import { version } from './package.json';
 
 // Expo compiles this file, but not the TypeScript that it imports.
-const { withPrivateData }: typeof import('./plugins/withPrivateData') = requireTypeScript(
-  './plugins/withPrivateData.ts',
+const { withNativeSettings }: typeof import('./plugins') = requireTypeScript(
+  './plugins/index.ts',
   __filename,
 );
 
@@ -28,6 +28,7 @@ const config: ExpoConfig = {
       'android.permission.RECORD_AUDIO',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   ios: {
@@ -48,6 +49,9 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-localization',
     'expo-web-browser',
+    'expo-background-task',
+    // The app only asks whether the phone has a screen lock.
+    ['expo-local-authentication', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
     ['expo-sqlite', { useSQLCipher: true }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
@@ -83,4 +87,4 @@ const config: ExpoConfig = {
   },
 };
 
-export default withPrivateData(config);
+export default withNativeSettings(config);

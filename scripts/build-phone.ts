@@ -2,15 +2,22 @@ import assert from 'node:assert/strict';
 import { cpSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { mobileRoot, repoRoot, runExpo } from './expo';
+import { checkRelease } from './phone/checkRelease';
+import { mergedPermissions } from './phone/permissions';
 
 const BUNDLES = join(repoRoot, 'dist/phone');
 const HERMES_MAGIC = 'c61fbc03c103191f';
 const CONFIG_INPUTS = ['app.config.ts', 'package.json', 'assets', 'plugins'];
-// The libraries' own manifests add only the network-state permissions to these.
+// docs/phones.md gives the reason for each.
 const ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',
+  'ACCESS_NETWORK_STATE',
+  'ACCESS_WIFI_STATE',
+  'CAMERA',
   'INTERNET',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
   'VIBRATE',
   'WRITE_EXTERNAL_STORAGE',
 ];
@@ -49,15 +56,8 @@ function checkAndroid(read: Read): void {
   assert.match(manifest, /android:scheme="cbhi"/);
   assert.match(manifest, /android:usesCleartextTraffic="false"/);
   assert.match(manifest, /android:networkSecurityConfig="@xml\/network_security_config"/);
-  assert.match(manifest, /RECORD_AUDIO" tools:node="remove"/);
-  assert.doesNotMatch(manifest, /CAMERA" tools:node="remove"/);
-  assert.deepEqual(
-    captures(
-      manifest,
-      /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g,
-    ),
-    ANDROID_PERMISSIONS,
-  );
+  assert.match(manifest, /android:configChanges="[^"]*uiMode[^"]*\|fontScale\|density"/);
+  assert.deepEqual(mergedPermissions(manifest), ANDROID_PERMISSIONS);
 
   const network = read('android/app/src/main/res/xml/network_security_config.xml');
   assert.match(network, /<base-config cleartextTrafficPermitted="false"/);
@@ -69,11 +69,22 @@ function checkIos(read: Read): void {
   assert.match(read('ios/Podfile.properties.json'), /"expo\.sqlite\.useSQLCipher": "true"/);
   assert.match(read('ios/CBHIEnrollment/AppDelegate.swift'), /isExcludedFromBackup = true/);
   assert.match(info, /<string>cbhi<\/string>/);
+  assert.match(info, /<key>UIBackgroundModes<\/key>\s*<array>[^]*?<string>processing</);
   assert.doesNotMatch(info, /<key>NSAllows\w+<\/key>\s*<true\/>/);
   assert.deepEqual(captures(info, /<key>NS(\w+)UsageDescription<\/key>/g), [
     'Camera',
     'LocationWhenInUse',
   ]);
+}
+
+function checkBuildNumbers(read: Read): void {
+  const [major, minor, patch] = JSON.parse(read('package.json')).version.split('.');
+  const expected = [major + minor.padStart(3, '0') + patch.padStart(3, '0')];
+  assert.deepEqual(captures(read('android/app/build.gradle'), /versionCode (\d+)/g), expected);
+  assert.deepEqual(
+    captures(read('ios/CBHIEnrollment/Info.plist'), /CFBundleVersion<\/key>\s*<string>(\d+)/g),
+    expected,
+  );
 }
 
 /** Generates the native projects from a copy of the config, so that a developer's own are untouched. */
@@ -86,12 +97,15 @@ function checkNativeProjects(): void {
     const read: Read = (path) => readFileSync(join(copy, path), 'utf8');
     checkAndroid(read);
     checkIos(read);
+    checkBuildNumbers(read);
+    checkRelease(copy);
   } finally {
     rmSync(copy, { recursive: true, force: true });
   }
   console.log(
     'Native config: SQLCipher on, no backups, expected permissions, cleartext to loopback only',
   );
+  console.log('Release command: right up to Gradle, which was not run');
 }
 
 mkdirSync(join(mobileRoot, '.expo'), { recursive: true });
