@@ -1,3 +1,5 @@
+import type { AxiosError } from 'axios';
+
 export type FailureCause = 'timeout' | 'certificate_date' | 'certificate_untrusted';
 
 // React Native reports all of these as one network error, and passes on only the system's words.
@@ -13,8 +15,9 @@ const CAUSES: [FailureCause, RegExp][] = [
 ];
 
 /** Why a call got no reply, where the phone says so. A browser never does. */
-export function causeOfFailure(request: { response?: unknown } | undefined): FailureCause | null {
-  const words = request?.response;
-  if (typeof words !== 'string') return null;
+export function causeOfFailure({ code, request }: AxiosError): FailureCause | null {
+  // Reading the text of a call that asked for bytes throws.
+  if (code !== 'ERR_NETWORK' || request?.responseType) return null;
+  const words: string = request?.responseText ?? '';
   return CAUSES.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
 }

@@ -79,7 +79,7 @@ export function createHttp(
     } catch (error) {
       if (!isAxiosError(error)) throw error;
       if (error.response && error.response.status >= 400) throw errorFrom(error.response);
-      const cause = causeOfFailure(error.request);
+      const cause = causeOfFailure(error);
       if (silence.signal.aborted || error.code === 'ETIMEDOUT' || cause === 'timeout')
         throw new ApiError('offline', { status: TIMED_OUT });
       throw new ApiError(cause ?? ((await isOnline()) ? 'network_error' : 'offline'));
