@@ -1,33 +1,40 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
+import { firstGoodFix, type NoPosition, type Position } from './position';
 
-export type LocationResult = { lat: number; lng: number } | 'denied' | 'unavailable';
+const CAUSE_BY_CODE: Record<string, NoPosition> = {
+  ERR_LOCATION_SETTINGS_UNSATISFIED: 'off',
+  ERR_LOCATION_UNAUTHORIZED: 'denied',
+};
 
-// A first satellite fix with no data connection is slow.
-const FIX_TIMEOUT_MS = 30_000;
-// An "approximate" permission or a cell tower gives a point kilometres from the house.
-const WORST_ACCURACY_METRES = 200;
+async function search(): Promise<Position | NoPosition> {
+  const isOn = await Location.hasServicesEnabledAsync();
+  // Android can offer to turn it on. iOS cannot, and would call it a refused permission.
+  if (!isOn && Platform.OS === 'ios') return 'off';
+  const { granted, android, ios } = await Location.requestForegroundPermissionsAsync();
+  if (!granted) return 'denied';
+  if (android?.accuracy === 'coarse' || ios?.accuracy === 'reduced') return 'approximate';
 
-export async function captureLocation(): Promise<LocationResult> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  try {
-    if (!(await Location.requestForegroundPermissionsAsync()).granted) return 'denied';
-    // With only GPS on, Android would ask for network location, and take a no as a failure.
-    const mayShowUserSettingsDialog = !(await Location.hasServicesEnabledAsync());
-    const position = await Promise.race([
-      Location.getCurrentPositionAsync({
+  const started = Date.now();
+  // Not getCurrentPositionAsync, which takes the first fix however rough, and has its own short limit.
+  return firstGoodFix(async (onFix) => {
+    const subscription = await Location.watchPositionAsync(
+      {
         accuracy: Location.Accuracy.High,
-        mayShowUserSettingsDialog,
-      }),
-      new Promise<null>((resolve) => {
-        timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
-      }),
-    ]);
-    return position && (position.coords.accuracy ?? 0) <= WORST_ACCURACY_METRES
-      ? { lat: position.coords.latitude, lng: position.coords.longitude }
-      : 'unavailable';
-  } catch {
-    return 'unavailable';
-  } finally {
-    clearTimeout(timer);
-  }
+        distanceInterval: 0,
+        // With only GPS on, Android would ask for network location, and take a no as a failure.
+        mayShowUserSettingsDialog: !isOn,
+      },
+      ({ coords, timestamp }) => {
+        // iOS begins with the last position it knew, which is the last household's.
+        // Android's stamp may be the satellites' time, and cannot be held against the phone's.
+        if (Platform.OS !== 'ios' || timestamp >= started) onFix(coords);
+      },
+    );
+    return () => subscription.remove();
+  });
+}
+
+export function captureLocation(): Promise<Position | NoPosition> {
+  return search().catch((error: { code?: string }) => CAUSE_BY_CODE[error.code ?? ''] ?? 'failed');
 }

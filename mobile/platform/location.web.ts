@@ -1,12 +1,13 @@
-import type { LocationResult } from './location';
+import { firstGoodFix, type NoPosition, type Position } from './position';
 
 // expo-location's browser version accepts a cached position of any age: the last household's.
-export function captureLocation(): Promise<LocationResult> {
-  return new Promise((resolve) => {
-    navigator.geolocation.getCurrentPosition(
-      ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
-      (error) => resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable'),
-      { enableHighAccuracy: true, timeout: 30_000 },
+export function captureLocation(): Promise<Position | NoPosition> {
+  return firstGoodFix(async (onFix, onFailure) => {
+    const watch = navigator.geolocation.watchPosition(
+      ({ coords }) => onFix(coords),
+      (error) => onFailure(error.code === error.PERMISSION_DENIED ? 'denied' : 'failed'),
+      { enableHighAccuracy: true },
     );
+    return () => navigator.geolocation.clearWatch(watch);
   });
 }

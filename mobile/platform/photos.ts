@@ -1,6 +1,6 @@
-import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { clearCameraFiles, expectShotOf, findShotOf, keepPhoto } from './photoFiles';
+import { shrink } from './shrink';
 
 export {
   clearCameraFiles,
@@ -19,12 +19,9 @@ export interface Photo {
 const LONGEST_SIDE = 400;
 
 /** Drawing the picture anew leaves its EXIF, and so the home's position, behind. */
-async function shrinkAndKeep(uri: string, wide = false): Promise<Photo> {
+async function shrinkAndKeep(uri: string): Promise<Photo> {
   try {
-    const small = await ImageManipulator.manipulate(uri)
-      .resize(wide ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE })
-      .renderAsync();
-    return { uri: await keepPhoto(small, uri) };
+    return { uri: await keepPhoto(await shrink(uri, LONGEST_SIDE), uri) };
   } finally {
     clearCameraFiles();
   }
@@ -43,7 +40,7 @@ export async function takePhoto(memberId?: string): Promise<Photo | 'denied' | n
       cameraType: ImagePicker.CameraType.back,
     });
     const shot = assets?.[0];
-    return shot ? await shrinkAndKeep(shot.uri, shot.width > shot.height) : null;
+    return shot ? await shrinkAndKeep(shot.uri) : null;
   } catch (error) {
     // Android 9 and older also ask for storage, as the camera opens.
     if ((error as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS') return 'denied';

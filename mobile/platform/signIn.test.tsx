@@ -31,6 +31,14 @@ test('a reply to another request is refused', async () => {
   await expect(signIn()).rejects.toThrow('invalid_grant');
 });
 
+test.each(['ERR_NO_MATCHING_ACTIVITY', 'PREFERRED_PACKAGE_NOT_FOUND'])(
+  'a phone with no browser is told so (%s)',
+  async (code) => {
+    openAuthSessionAsync.mockRejectedValueOnce({ code });
+    await expect(signIn()).rejects.toThrow('no_browser');
+  },
+);
+
 test('leaving the page is not an error', async () => {
   openAuthSessionAsync.mockResolvedValueOnce({ type: 'cancel' });
   expect(await signIn()).toBeNull();

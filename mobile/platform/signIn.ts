@@ -7,6 +7,14 @@ function refuse(): never {
   throw new ApiError('invalid_grant');
 }
 
+// What expo-web-browser throws on Android when every browser is removed or disabled.
+const NO_BROWSER = ['ERR_NO_MATCHING_ACTIVITY', 'PREFERRED_PACKAGE_NOT_FOUND'];
+
+function failToOpen({ code = '' }: { code?: string }): never {
+  if (NO_BROWSER.includes(code)) throw new ApiError('no_browser');
+  refuse();
+}
+
 /** Opens the server's sign-in page. Null when the user leaves it; throws when it gives no code. */
 export async function requestAuthorization(
   serverUrl: string,
@@ -25,7 +33,7 @@ export async function requestAuthorization(
   const { state, codeVerifier = refuse() } = request;
   const result = await rememberDuring({ serverUrl, state, codeVerifier }, () =>
     // Phones are shared between officers, so the page must not remember the last one.
-    request.promptAsync(endpoints, { preferEphemeralSession: true }).catch(refuse),
+    request.promptAsync(endpoints, { preferEphemeralSession: true }).catch(failToOpen),
   );
   if (result.type === 'error') refuse();
   if (result.type !== 'success') return null;

@@ -77,7 +77,11 @@ export function HeadStep({
           </Row>
         )}
       </MemberFields>
-      <LocationField position={draft.position} onChange={(position) => void update({ position })} />
+      <LocationField
+        householdId={draft.householdId}
+        position={draft.position}
+        onChange={(position) => void update({ position })}
+      />
       <TextField
         label={t('enroll.cardNumber')}
         hint={t('enroll.cardHint')}

@@ -1,31 +1,25 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layout';
 import { Button, FieldNote, IconButton, ListRow } from '@/components/ui';
 import { positionText } from '@/i18n/format';
-import { captureLocation } from '@/platform/location';
+import { searchLocation, useLocationSearch } from '@/stores/locationSearch';
 import type { Draft } from '@/forms/enrollmentDraft';
 
 interface LocationFieldProps {
+  householdId: string;
   position: Draft['position'];
   /** A slow fix may arrive after the officer has moved to a later step. */
   onChange: (position: Draft['position']) => void;
 }
 
-export function LocationField({ position, onChange }: LocationFieldProps): ReactElement {
+export function LocationField({
+  householdId,
+  position,
+  onChange,
+}: LocationFieldProps): ReactElement {
   const { t } = useTranslation();
-  const [note, setNote] = useState<'locating' | 'locationDenied' | 'locationUnavailable' | null>(
-    null,
-  );
-
-  async function locate(): Promise<void> {
-    setNote('locating');
-    const found = await captureLocation();
-    if (typeof found === 'string')
-      return setNote(found === 'denied' ? 'locationDenied' : 'locationUnavailable');
-    setNote(null);
-    onChange(found);
-  }
+  const search = useLocationSearch((searches) => searches[householdId]);
 
   if (position) {
     return (
@@ -52,10 +46,10 @@ export function LocationField({ position, onChange }: LocationFieldProps): React
         kind="second"
         icon="location-outline"
         label={t('enroll.addLocation')}
-        busy={note === 'locating'}
-        onPress={() => void locate()}
+        busy={search === 'searching'}
+        onPress={() => void searchLocation(householdId, onChange)}
       />
-      {note && <FieldNote hint={t(`enroll.${note}`)} />}
+      {search && <FieldNote hint={t(`location.${search}`)} />}
     </Column>
   );
 }

@@ -24,5 +24,12 @@ const image = { saveAsync: async () => ({ uri: newPicture('ImageManipulator') })
 
 export const imageManipulator = {
   SaveFormat: { JPEG: 'jpeg' },
-  ImageManipulator: { manipulate: () => ({ resize: () => ({ renderAsync: async () => image }) }) },
+  ImageManipulator: { manipulate: () => ({ renderAsync: async () => image }) },
+};
+
+export const imageDecoder = {
+  Image: {
+    loadAsync: jest.fn(async () => ({ width: 300, height: 400 })),
+    clearDiskCache: jest.fn(async () => true),
+  },
 };

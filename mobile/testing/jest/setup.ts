@@ -11,6 +11,7 @@ jest.mock(
 );
 jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: async () => null }));
 jest.mock('expo-file-system', () => require('./fileSystem'));
+jest.mock('expo-image', () => require('./camera').imageDecoder);
 jest.mock('expo-image-picker', () => require('./camera').imagePicker);
 jest.mock('expo-image-manipulator', () => require('./camera').imageManipulator);
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
@@ -35,7 +36,15 @@ jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
   hasServicesEnabledAsync: jest.fn(async () => true),
-  getCurrentPositionAsync: jest.fn(async () => ({ coords: { latitude: 11.7, longitude: 37.6 } })),
+  watchPositionAsync: jest.fn(async (_options, report) => {
+    report({ coords: { latitude: 11.7, longitude: 37.6 }, timestamp: Date.now() });
+    return { remove: () => {} };
+  }),
+}));
+
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0, SECRET: 1 },
+  getEnrolledLevelAsync: jest.fn(async () => 1),
 }));
 
 jest.mock('expo-crypto', () => {
@@ -44,7 +53,6 @@ jest.mock('expo-crypto', () => {
     CryptoDigestAlgorithm: { SHA256: 'sha256' },
     CryptoEncoding: { BASE64: 'base64', HEX: 'hex' },
     randomUUID: () => crypto.randomUUID(),
-    getRandomBytes: (length: number) => new Uint8Array(crypto.randomBytes(length)),
     getRandomValues: (array: Uint8Array) => crypto.randomFillSync(array),
     digestStringAsync: async (algorithm: string, text: string, options?: { encoding: string }) =>
       crypto
