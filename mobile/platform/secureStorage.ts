@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { keyStore } from './keyStore';
+import { logError } from './log';
 import { KeyStoreError } from './storageErrors';
 
 // On Android a read deletes its value if the Keystore misplaces or misuses its key, even for a
@@ -26,8 +27,9 @@ async function keepSpare(key: string, value: string): Promise<void> {
   try {
     await keyStore.set(spareOf(key), value);
     note(spareKept(key));
-  } catch {
+  } catch (error) {
     // The value itself is in hand, and the next read tries again.
+    logError('secret.spare', error);
   }
 }
 
