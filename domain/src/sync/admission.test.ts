@@ -1,14 +1,14 @@
 import { expect, test } from 'vitest';
 import { anEnrollment, aPeriod, NOW } from '../testing/factories';
 import { DAY_MS, HOUR_MS, startOfAddisDay, toInstant } from '../values/dates';
-import { admit, GRACE_MS, type Circumstances } from './admission';
+import { admit, GRACE_MS, trueArrival, type AdmissionInput } from './admission';
 
 const WINDOW_END = startOfAddisDay('2025-07-01');
 const opened = { ...aPeriod(), revision: 1, savedAt: NOW - 9 * DAY_MS };
 const revised = { ...opened, version: 2, revision: 2, savedAt: NOW - HOUR_MS };
 const told = (subject: 'periods' | 'kebeles') => [{ subject, revision: 2, at: NOW - 1 }];
 
-function judge(facts: Partial<Circumstances>, capturedAt = NOW, timeUncertain = false) {
+function judge(input: Partial<AdmissionInput>, capturedAt = NOW, timeUncertain = false) {
   const action = anEnrollment({ capturedAt: toInstant(capturedAt), timeUncertain });
   const outcome = admit(action, 'kebele', {
     userId: 'officer',
@@ -17,7 +17,7 @@ function judge(facts: Partial<Circumstances>, capturedAt = NOW, timeUncertain = 
     assignments: [{ kebeleId: 'kebele', ended: null }],
     periodVersions: [opened],
     deliveries: [],
-    ...facts,
+    ...input,
   });
   return outcome.ok ? outcome.value : outcome.problem;
 }
@@ -31,7 +31,7 @@ test('work that arrives after the window is late for 14 days, and then held', ()
   expect(judge({ arrivedAt: WINDOW_END + GRACE_MS })).toMatchObject({ late: true });
   const arrivedAt = WINDOW_END + GRACE_MS + 1;
   expect(judge({ arrivedAt })).toBe('held_late');
-  expect(judge({ arrivedAt, vouched: 'supervisor' })).toMatchObject({ late: true });
+  expect(judge({ arrivedAt, approvedBy: 'supervisor' })).toMatchObject({ late: true });
 });
 
 test('a period closed early refuses only what was captured after the phone was told', () => {
@@ -56,12 +56,28 @@ test('a moved officer’s work counts until their phone is told of the move', ()
   expect(judge({ assignments })).toMatchObject({ userId: 'officer' });
   expect(judge({ assignments, deliveries: told('kebeles') })).toBe('kebele_not_assigned');
   expect(judge({ assignments, arrivedAt: NOW + GRACE_MS })).toBe('held_late');
-  expect(judge({ assignments: [], vouched: 'supervisor' })).toBe('kebele_not_assigned');
+  expect(judge({ assignments: [], approvedBy: 'supervisor' })).toBe('kebele_not_assigned');
 });
 
 test('work with an impossible or doubted time is held, and dated on arrival once accepted', () => {
   expect(judge({}, NOW, true)).toBe('held_clock');
   expect(judge({ arrivedAt: NOW }, 0)).toBe('held_clock');
   expect(judge({ arrivedAt: NOW }, NOW + 2 * DAY_MS)).toBe('held_clock');
-  expect(judge({ arrivedAt: NOW, vouched: 'supervisor' }, 0)).toMatchObject({ at: toInstant(NOW) });
+  expect(judge({ arrivedAt: NOW, approvedBy: 'supervisor' }, 0)).toMatchObject({
+    at: toInstant(NOW),
+  });
+});
+
+test('when only the phone’s clock says that the window has opened, a supervisor decides', () => {
+  const opensAt = startOfAddisDay(opened.windowStart);
+  expect(judge({ arrivedAt: opensAt - HOUR_MS }, opensAt + HOUR_MS)).toBe('held_clock');
+  expect(judge({}, opensAt - HOUR_MS)).toBe('window_closed');
+});
+
+test('an arrival that was noted under a wrong server clock is put right, and no other', () => {
+  const later = NOW + 5 * DAY_MS;
+  expect(trueArrival(NOW + 730 * DAY_MS, NOW, later)).toBe(later);
+  expect(trueArrival(NOW - 730 * DAY_MS, NOW, later)).toBe(NOW);
+  expect(trueArrival(NOW, NOW + 3 * DAY_MS, later)).toBe(NOW);
+  expect(trueArrival(NOW, NOW + 60 * DAY_MS, later)).toBe(NOW);
 });

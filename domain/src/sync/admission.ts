@@ -22,14 +22,15 @@ export interface Assignment {
   ended: { at: number; revision: number } | null;
 }
 
-/** The moment at which one sign-in was told of the scheme's state as of a revision. */
+/** When one sign-in was sent the scheme's periods or kebeles, as of a revision. */
 export interface Delivery {
   subject: 'periods' | 'kebeles';
   revision: number;
   at: number;
 }
 
-export interface Circumstances {
+/** What decides whether an officer was allowed to do a piece of work at the time that they did it. */
+export interface AdmissionInput {
   userId: string;
   /** When this work first reached the server, in this item or in one that it corrects. */
   arrivedAt: number;
@@ -40,30 +41,32 @@ export interface Circumstances {
   /** Every version of the scheme's periods, oldest first. */
   periodVersions: readonly PeriodVersion[];
   deliveries: readonly Delivery[];
-  /** A supervisor accepted it, or the server did before a restore: it is not judged by its time again. */
-  vouched?: 'supervisor' | 'acknowledgement';
+  /** A supervisor accepted it, or the server did before a restore. Its timing is not questioned again. */
+  approvedBy?: 'supervisor' | 'acknowledgement';
 }
 
+/** The newest revision that the phone had been sent by `time`. */
 function revisionKnown(
   subject: Delivery['subject'],
   time: number,
-  { deliveries }: Circumstances,
+  { deliveries }: AdmissionInput,
 ): number {
   const known = deliveries.filter((one) => one.subject === subject && one.at <= time);
   return known.reduce((highest, one) => Math.max(highest, one.revision), 0);
 }
 
-function assignmentProblem(kebeleId: string, time: number, facts: Circumstances): Problem | null {
+function assignmentProblem(kebeleId: string, time: number, input: AdmissionInput): Problem | null {
   // A restore may have lost the kebele itself, and the work then waits for it to be added again.
-  if (facts.vouched === 'acknowledgement')
-    return facts.kebeleIds.includes(kebeleId) ? null : 'not_found';
-  const held = facts.assignments.filter((assignment) => assignment.kebeleId === kebeleId);
-  const ends = held.flatMap((assignment) => assignment.ended ?? []);
-  if (held.length === 0) return 'kebele_not_assigned';
-  if (ends.length < held.length || facts.vouched) return null;
+  if (input.approvedBy === 'acknowledgement')
+    return input.kebeleIds.includes(kebeleId) ? null : 'not_found';
+  const assignments = input.assignments.filter((one) => one.kebeleId === kebeleId);
+  const ends = assignments.flatMap((assignment) => assignment.ended ?? []);
+  if (assignments.length === 0) return 'kebele_not_assigned';
+  if (ends.length < assignments.length || input.approvedBy) return null;
+  // An officer who was moved while offline worked in good faith until the phone was told.
   const last = ends.reduce((a, b) => (a.revision > b.revision ? a : b));
-  if (revisionKnown('kebeles', time, facts) >= last.revision) return 'kebele_not_assigned';
-  return facts.arrivedAt > last.at + GRACE_MS ? 'held_late' : null;
+  if (revisionKnown('kebeles', time, input) >= last.revision) return 'kebele_not_assigned';
+  return input.arrivedAt > last.at + GRACE_MS ? 'held_late' : null;
 }
 
 /** The end of the window's last day, or the moment at which the period stopped being open. */
@@ -75,48 +78,63 @@ function windowEndedAt(versions: readonly PeriodVersion[], latest: PeriodVersion
 
 function judgeTerms(
   claim: { periodId: string; periodVersion: number },
-  time: number,
-  facts: Circumstances,
+  capturedAt: number,
+  input: AdmissionInput,
 ): Outcome<{ period: Period; late: boolean }> {
-  const versions = facts.periodVersions.filter((version) => version.id === claim.periodId);
-  const known = revisionKnown('periods', time, facts);
-  const held = versions
+  const time = Math.min(capturedAt, input.arrivedAt);
+  const versions = input.periodVersions.filter((version) => version.id === claim.periodId);
+  // A phone that had been sent a new price cannot go on claiming the old one.
+  const known = revisionKnown('periods', time, input);
+  const onPhone = versions
     .filter((one) => one.version <= claim.periodVersion || one.revision <= known)
     .pop();
   const latest = versions[versions.length - 1];
-  if (!held || !latest) return refuse('not_found');
+  if (!onPhone || !latest) return refuse('not_found');
   const endedAt = windowEndedAt(versions, latest);
-  if (!facts.vouched) {
+  if (!input.approvedBy) {
     // If a restore lost the version that opened the window, the work waits for it to be opened again.
     const lost = claim.periodVersion > latest.version;
-    if (!isWindowOpen(held, addisDay(time))) return refuse(lost ? 'not_found' : 'window_closed');
-    if (facts.arrivedAt > endedAt + GRACE_MS) return refuse('held_late');
+    if (!isWindowOpen(onPhone, addisDay(time))) {
+      if (lost) return refuse('not_found');
+      // By the phone's clock the window had opened, and the server's may be the one that is wrong.
+      return refuse(isWindowOpen(onPhone, addisDay(capturedAt)) ? 'held_clock' : 'window_closed');
+    }
+    if (input.arrivedAt > endedAt + GRACE_MS) return refuse('held_late');
   }
   // The price is the one the family was told, but everyone in a period has the same coverage.
-  const period = { ...held, coverageStart: latest.coverageStart, coverageEnd: latest.coverageEnd };
-  return accept({ period, late: facts.arrivedAt >= endedAt });
+  const { coverageStart, coverageEnd } = latest;
+  const period = { ...onPhone, coverageStart, coverageEnd };
+  return accept({ period, late: input.arrivedAt >= endedAt });
 }
 
-/** Judges work by when it was captured, under the terms and assignment that its phone then held. */
+/**
+ * When work that has been waiting really arrived. The server's clock may have been wrong when it noted
+ * `recordedAt`, and a payment would then be dated in the wrong year.
+ */
+export function trueArrival(recordedAt: number, capturedAt: number, now: number): number {
+  const serverWasBehind = capturedAt > recordedAt + GRACE_MS && capturedAt <= now;
+  return serverWasBehind ? capturedAt : Math.min(recordedAt, now);
+}
+
+/** Judges work by when it was captured, under the terms and assignment that its phone then knew. */
 export function admit(
   action: HouseholdAction,
   kebeleId: string,
-  facts: Circumstances,
+  input: AdmissionInput,
 ): Outcome<ActionContext> {
-  const { arrivedAt, vouched } = facts;
+  const { arrivedAt, approvedBy } = input;
   const claimed = Date.parse(action.payload.capturedAt);
   const plausible =
     claimed <= arrivedAt + MAX_CAPTURE_LEAD_MS && claimed >= arrivedAt - MAX_CAPTURE_AGE_MS;
   const capturedAt = plausible ? claimed : arrivedAt;
-  const judgedAt = Math.min(capturedAt, arrivedAt);
 
-  const problem = assignmentProblem(kebeleId, judgedAt, facts);
+  const problem = assignmentProblem(kebeleId, Math.min(capturedAt, arrivedAt), input);
   if (problem) return refuse(problem);
-  if (!vouched && (!plausible || action.payload.timeUncertain)) return refuse('held_clock');
+  if (!approvedBy && (!plausible || action.payload.timeUncertain)) return refuse('held_clock');
 
-  const context = contextAt(facts.userId, capturedAt);
+  const context = contextAt(input.userId, capturedAt);
   const claim = claimedTermsOf(action);
   if (!claim) return accept(context);
-  const terms = judgeTerms(claim, judgedAt, facts);
+  const terms = judgeTerms(claim, capturedAt, input);
   return terms.ok ? accept({ ...context, ...terms.value }) : terms;
 }

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { aHousehold, anAddition, anEnrollment, aPayment, aPeriod, NOW } from '../testing/factories';
 import { HouseholdSet } from './household-set';
 
-const facts = {
+const input = {
   userId: 'officer',
   arrivedAt: NOW,
   assignments: [{ kebeleId: 'kebele', ended: null }],
@@ -15,22 +15,22 @@ test('a receipt is used once in a period, however it is typed, and its refusal l
   const paidWith = (receiptNumber: string) =>
     anEnrollment({}, { payment: aPayment({ receiptNumber }) });
   const second = paidWith(' r- 0012');
-  expect(householdSet.submit(paidWith('R-0012'), facts).ok).toBe(true);
-  expect(householdSet.submit(second, facts)).toEqual({ ok: false, problem: 'receipt_used' });
+  expect(householdSet.submit(paidWith('R-0012'), input).ok).toBe(true);
+  expect(householdSet.submit(second, input)).toEqual({ ok: false, problem: 'receipt_used' });
   expect(householdSet.ownerOf(second.recordId)).toBeUndefined();
 });
 
 test('work on a household that was merged away lands on the one that was kept', () => {
   const kept = aHousehold();
   const spare = aHousehold({ mergedInto: kept.id, members: [], memberships: [] });
-  expect(new HouseholdSet([kept, spare]).submit(anAddition(spare), facts)).toMatchObject({
+  expect(new HouseholdSet([kept, spare]).submit(anAddition(spare), input)).toMatchObject({
     value: { household: { id: kept.id, members: { length: 2 } } },
   });
 });
 
 test('another kebele’s household looks like none', () => {
   const household = aHousehold({ kebeleId: 'other' });
-  expect(new HouseholdSet([household]).submit(anAddition(household), facts)).toEqual({
+  expect(new HouseholdSet([household]).submit(anAddition(household), input)).toEqual({
     ok: false,
     problem: 'not_found',
   });
@@ -38,6 +38,6 @@ test('another kebele’s household looks like none', () => {
 
 test('a receipt of invisible characters is no receipt', () => {
   const payment = aPayment({ receiptNumber: '\u200b', amount: 0 });
-  const outcome = new HouseholdSet().submit(anEnrollment({}, { payment }), facts);
+  const outcome = new HouseholdSet().submit(anEnrollment({}, { payment }), input);
   expect(outcome).toEqual({ ok: false, problem: 'receipt_required' });
 });

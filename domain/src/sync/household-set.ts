@@ -1,10 +1,11 @@
 import { applyAction } from '../actions/apply';
 import { createdIdsOf, recordIdsOf, targetIdOf } from '../actions/subjects';
 import type { Household, HouseholdUpdate } from '../household/model';
+import { textProblem } from '../household/validation';
 import { accept, refuse, type Outcome } from '../problems';
 import type { HouseholdAction } from '../wire/items';
-import { admit, type Circumstances } from './admission';
-import { yieldToOtherEdits } from './held-edits';
+import { admit, type AdmissionInput } from './admission';
+import { withoutFields } from './edits';
 import { receiptAddedBy, receiptUseProblem, type ReceiptUse } from './receipts';
 
 /**
@@ -39,26 +40,31 @@ export class HouseholdSet {
     return household?.mergedInto ? this.ownerOf(household.mergedInto) : household;
   }
 
-  /** Accepts the action whole, or changes nothing. */
-  submit(action: HouseholdAction, facts: Circumstances): Outcome<HouseholdUpdate> {
+  /** Accepts the action whole, or changes nothing. An edit leaves its `overruledFields` as they are. */
+  submit(
+    action: HouseholdAction,
+    input: AdmissionInput,
+    overruledFields: readonly string[] = [],
+  ): Outcome<HouseholdUpdate> {
     const enrolls = action.kind === 'enroll';
     const household = enrolls ? undefined : this.ownerOf(targetIdOf(action));
     const kebeleId = enrolls ? action.payload.kebeleId : household?.kebeleId;
     if (!kebeleId) return refuse('not_found');
     // To a stranger, another kebele's household must look like one that does not exist.
-    const stranger = !facts.assignments.some((assignment) => assignment.kebeleId === kebeleId);
-    if (household && stranger && facts.vouched !== 'acknowledgement') return refuse('not_found');
+    const stranger = !input.assignments.some((assignment) => assignment.kebeleId === kebeleId);
+    if (household && stranger && input.approvedBy !== 'acknowledgement') return refuse('not_found');
 
-    const context = admit(action, kebeleId, facts);
+    const context = admit(action, kebeleId, input);
     if (!context.ok) return context;
     if (createdIdsOf(action).some((id) => this.ownerIds.has(id))) return refuse('id_in_use');
     if (enrolls && this.temporaryNumbers.has(action.payload.temporaryNumber)) {
       return refuse('temporary_number_taken');
     }
-    // Work with an uncertain time was held once, even if it now comes back after a restore.
-    const wasHeld = facts.vouched === 'supervisor' || action.payload.timeUncertain;
-    const held = household && wasHeld ? yieldToOtherEdits(action, household) : undefined;
-    const outcome = applyAction(household, held?.action ?? action, context.value);
+    const { action: applied, overruled } = withoutFields(action, household, overruledFields);
+    // No rule sees an overruled value, but the log keeps it, and PostgreSQL cannot store a NUL.
+    if (overruled.some((change) => textProblem(change.oldValue, Infinity)))
+      return refuse('text_invalid');
+    const outcome = applyAction(household, applied, context.value);
     if (!outcome.ok) return outcome;
 
     const receipt = receiptAddedBy(action, outcome.value.household);
@@ -66,7 +72,6 @@ export class HouseholdSet {
     if (problem) return refuse(problem);
     if (receipt) this.receipts.push(receipt);
     this.put(outcome.value.household);
-    const changes = [...outcome.value.changes, ...(held?.overruled ?? [])];
-    return accept({ ...outcome.value, changes });
+    return accept({ ...outcome.value, changes: [...outcome.value.changes, ...overruled] });
   }
 }

@@ -2,10 +2,11 @@ import type { Household } from '../household/model';
 import { LIMITS } from '../limits';
 import type { Period } from '../period';
 import type { Problem } from '../problems';
-import type { Circumstances } from '../sync/admission';
+import type { AdmissionInput } from '../sync/admission';
 import { DAY_MS, toInstant } from '../values/dates';
 import type { Kebele, PageReply, Profile, SyncReply, SyncRequest, TokenReply } from '../wire/api';
 import { ApiError, type ApiClient, type Authorization } from '../wire/client';
+import { SYNC_FORMAT } from '../wire/versions';
 import { FakeRegister } from './fake-register';
 
 const EPOCH = 'fake';
@@ -89,11 +90,11 @@ export class FakeApi implements ApiClient {
     const user = await this.admit(token);
     const { items, epoch = EPOCH, revision = REVISION, cursors } = request;
     if (items.length > LIMITS.batchItems) throw new ApiError('too_large');
-    if (epoch !== EPOCH) return this.stamp({ results: [], epoch: EPOCH });
+    if (epoch !== EPOCH) return this.stamp({ results: [], epoch: EPOCH, format: SYNC_FORMAT });
 
-    const facts = this.circumstancesOf(user);
+    const input = this.admissionInputOf(user);
     const results = items.map((item) =>
-      this.register.take(item, facts, () => this.refusals.shift()),
+      this.register.take(item, input, () => this.refusals.shift()),
     );
     const kebeles = this.options.kebeles.filter(({ id }) => user.kebeleIds.includes(id));
     const periods = this.options.periods.filter(({ status }) => status !== 'draft');
@@ -103,7 +104,14 @@ export class FakeApi implements ApiClient {
       user.kebeleIds
         .map((id) => this.register.page(id, cursors[id] ?? ''))
         .filter((page) => page.cursor !== cursors[page.kebeleId]);
-    return this.stamp({ results, epoch, revision: REVISION, reference, pages });
+    return this.stamp({
+      results,
+      epoch,
+      format: SYNC_FORMAT,
+      revision: REVISION,
+      reference,
+      pages,
+    });
   }
 
   async pull(token: string, kebeleId: string, since: string): Promise<PageReply> {
@@ -135,7 +143,7 @@ export class FakeApi implements ApiClient {
     return session.user;
   }
 
-  private circumstancesOf(user: Profile): Circumstances {
+  private admissionInputOf(user: Profile): AdmissionInput {
     return {
       userId: user.id,
       arrivedAt: this.options.now(),

@@ -1,6 +1,6 @@
 import type { Household } from '../household/model';
 import type { Problem } from '../problems';
-import type { Circumstances } from '../sync/admission';
+import type { AdmissionInput } from '../sync/admission';
 import { HouseholdSet } from '../sync/household-set';
 import { isProvisional } from '../sync/results';
 import { permanentNumber } from '../values/references';
@@ -33,15 +33,15 @@ export class FakeRegister {
   }
 
   /** Judges an item once, and from then on replays the result. `refusal` overrules the rules. */
-  take(item: unknown, facts: Circumstances, refusal: () => Problem | undefined): ItemResult {
+  take(item: unknown, input: AdmissionInput, refusal: () => Problem | undefined): ItemResult {
     const id = String(Object(item).id);
-    const key = `${facts.userId} ${id}`;
+    const key = `${input.userId} ${id}`;
     const earlier = this.results.get(key);
     if (earlier && !isProvisional(earlier.error)) return earlier;
     const action = readItem(item);
     const problem = action.ok ? refusal() : action.problem;
     const result =
-      action.ok && !problem ? this.apply(action.value, facts) : failed(id, problem as Problem);
+      action.ok && !problem ? this.apply(action.value, input) : failed(id, problem as Problem);
     this.results.set(key, result);
     return result;
   }
@@ -60,12 +60,12 @@ export class FakeRegister {
     };
   }
 
-  private apply(action: Action, facts: Circumstances): ItemResult {
+  private apply(action: Action, input: AdmissionInput): ItemResult {
     const { id, after } = action;
     if (action.kind === 'discard') return { id, state: 'synced' };
-    if (after && this.results.get(`${facts.userId} ${after}`)?.state !== 'synced')
+    if (after && this.results.get(`${input.userId} ${after}`)?.state !== 'synced')
       return failed(id, 'blocked');
-    const outcome = this.householdSet.submit(action, facts);
+    const outcome = this.householdSet.submit(action, input);
     if (!outcome.ok) return failed(id, outcome.problem);
     let { household } = outcome.value;
     if (action.kind === 'enroll') {

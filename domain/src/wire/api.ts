@@ -129,8 +129,8 @@ const resultsPart = {
   results: z.array(itemResultSchema),
   epoch: z.string(),
   /**
-   * The server's sync format, present only when the request named another or none. There are then no
-   * pages. A higher number than the app's means "update the app", a lower one "update the server".
+   * The server's sync format. A 1.0 server names none. When it is not the request's, there are no
+   * pages: a higher number than the app's means "update the app", a lower one "update the server".
    */
   format: z.int().optional(),
   /** The server doubts its own clock, so `serverTime` must not be learnt from. */

@@ -16,7 +16,7 @@ describe('several phones and a server, with faults', () => {
       seed: 1,
       actions: 200,
       tamper: ({ server }) =>
-        server.db.deleteFrom('syncItems').where('state', '=', 'synced').execute(),
+        server.db.deleteFrom('syncItems').where('state', '=', 'accepted').execute(),
     });
     expect(violations).toContainEqual(expect.stringMatching(/^(unexplained|doubled): /));
   });

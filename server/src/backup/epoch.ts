@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { HOUR_MS, toInstant } from '@cbhi/domain';
 import { inTransaction, type CountersTable, type Database } from '../db';
-import { reopenHeldItems } from '../sync/reopen-held';
+import { reopenHeldItems } from '../sync';
 
 export type CounterValues = Partial<Record<CountersTable['name'], number>>;
 

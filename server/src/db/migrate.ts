@@ -2,11 +2,12 @@ import { sql } from 'kysely';
 import type { Database } from './database';
 import { createTables } from './migrations/0001-tables';
 import { addServerState } from './migrations/0002-server-state';
+import { nameItemStates } from './migrations/0003-item-states';
 
 export type Engine = 'postgres' | 'sqlite';
 
 /** Append only: a migration's place here is its version. */
-const MIGRATIONS = [createTables, addServerState];
+const MIGRATIONS = [createTables, addServerState, nameItemStates];
 const MIGRATION_LOCK = 0x63626869;
 
 /**

@@ -1,5 +1,4 @@
 import {
-  isHoldReason,
   isProblem,
   isProvisional,
   RefusedError,
@@ -7,8 +6,7 @@ import {
   type UnacceptedItem,
 } from '@cbhi/domain';
 import { inScheme, readSnapshot, type Database } from '../db';
-import { receiveItems } from '../sync';
-import { Journal } from '../sync/journal';
+import { ItemStore, readIncoming, receiveBatch, sentAs } from '../sync';
 import type { Caller } from '../users';
 import { loadUnaccepted } from './unaccepted';
 
@@ -19,7 +17,7 @@ export async function listHeldItems(
   schemeId: string,
 ): Promise<{ items: UnacceptedItem[]; more: boolean }> {
   const { items } = await readSnapshot(db, (trx) =>
-    loadUnaccepted(trx, schemeId, { heldOnly: true, limit: ITEMS_PER_PAGE + 1 }),
+    loadUnaccepted(trx, schemeId, { state: 'held', limit: ITEMS_PER_PAGE + 1 }),
   );
   return {
     items: items.slice(0, ITEMS_PER_PAGE).map((item) => item.summary),
@@ -39,31 +37,23 @@ export async function decideHeldItem(
   now: number,
 ): Promise<void> {
   const refusal = await inScheme(db, schemeId, async (trx) => {
-    const journal = await Journal.open(trx, { schemeId, userId: officerId }, [itemId]);
-    const held = journal.get(itemId);
-    if (!held) throw new RefusedError('not_found');
-    if (!isHoldReason(held.error)) throw new RefusedError('already_decided');
+    const officer = { schemeId, userId: officerId };
+    const store = await ItemStore.load(trx, officer, [itemId]);
+    const item = store.get(itemId);
+    if (!item) throw new RefusedError('not_found');
+    if (item.state !== 'held') throw new RefusedError('already_decided');
     if (decision.action === 'reject') {
-      journal.amend(itemId, {
-        error: 'rejected',
-        decidedBy: supervisorId,
-        note: decision.reason.trim(),
-      });
-      return journal.save(trx);
+      store.reject(itemId, supervisorId, decision.reason.trim());
+      return store.save(trx);
     }
     const { role } = await trx
       .selectFrom('users')
       .select('role')
       .where('id', '=', officerId)
       .executeTakeFirstOrThrow();
-    const [result] = await receiveItems(
-      trx,
-      { schemeId, userId: officerId, role },
-      [JSON.parse(held.body ?? 'null')],
-      now,
-      supervisorId,
-    );
-    // It waits on other work, so it stays held and can be accepted later.
+    const incoming = readIncoming(sentAs(item), item.position);
+    const [result] = await receiveBatch(trx, { ...officer, role }, [incoming], now, supervisorId);
+    // It waits on other work. Throwing here undoes the attempt, so that it can be accepted later.
     if (isProblem(result?.error) && isProvisional(result.error))
       throw new RefusedError(result.error);
     return result?.error;

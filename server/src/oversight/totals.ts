@@ -84,11 +84,12 @@ export function readTotals(db: Database, caller: Caller, periodId: string): Prom
     const periods = await loadPeriods(trx, caller);
     if (!findById(periods, periodId)) throw new RefusedError('not_found');
     const { items, householdSet } = await loadUnaccepted(trx, caller.schemeId);
-    const unacceptedCash = items.filter(({ action }) => {
-      const cash = action && cashOf(action);
-      if (!action || !cash || cash.amount === 0 || householdSet.ownerOf(cash.id)) return false;
+    const unacceptedCash = items.filter(({ action, summary }) => {
+      if (summary.amount === 0) return false;
+      if (action && householdSet.ownerOf(cashOf(action)?.id ?? '')) return false;
       // Cash that names no known period shows in every period, so that it is never out of sight.
-      return (findById(periods, periodIdOf(action, householdSet))?.id ?? periodId) === periodId;
+      const named = action && findById(periods, periodIdOf(action, householdSet));
+      return (named?.id ?? periodId) === periodId;
     });
     return {
       rows: await sumPeriod(trx, caller, periodId),

@@ -1,19 +1,34 @@
 import {
-  HOLD_REASONS,
+  cashClaimedIn,
   cashOf,
+  findById,
   headOf,
   HouseholdSet,
-  readItem,
+  knownPartOf,
   targetIdOf,
   type Action,
   type UnacceptedItem,
 } from '@cbhi/domain';
 import type { Database } from '../db';
 import { loadOwners } from '../households';
+import { selectUnaccepted, sentAs, type ItemState } from '../sync';
+import { listUsers } from '../users';
+
+// Wide enough to show what a wrong clock said. At the ends of the calendar, such as 9999-12-31,
+// converting a date to Addis Ababa time fails, and would take the whole list with it.
+const SHOWN_CAPTURE_TIMES = { from: Date.UTC(1900, 0), to: Date.UTC(2200, 0) };
 
 export interface Unaccepted {
   summary: UnacceptedItem;
+  /** Undefined when too little of the item can be read. */
   action: Action | undefined;
+}
+
+function captureTimeOf(action: Action | undefined): string | null {
+  if (!action) return null;
+  const time = Date.parse(action.payload.capturedAt);
+  const { from, to } = SHOWN_CAPTURE_TIMES;
+  return time >= from && time < to ? action.payload.capturedAt : null;
 }
 
 function subjectOf(action: Action | undefined, householdSet: HouseholdSet): string | null {
@@ -26,29 +41,16 @@ function subjectOf(action: Action | undefined, householdSet: HouseholdSet): stri
   return household ? `${headOf(household)?.fullName} · ${household.householdNumber}` : null;
 }
 
-/** A scheme's failed items that nothing has replaced, oldest first, and the households that they name. */
+/** A scheme's items that are neither accepted nor corrected, and the households that they name. */
 export async function loadUnaccepted(
   db: Database,
   schemeId: string,
-  { heldOnly = false, limit = 2 ** 31 - 1 } = {},
+  only: { state?: ItemState; userId?: string; limit?: number } = {},
 ): Promise<{ items: Unaccepted[]; householdSet: HouseholdSet }> {
-  const rows = await db
-    .selectFrom('syncItems')
-    .innerJoin('users', (join) =>
-      join.onRef('users.id', '=', 'syncItems.userId').on('users.schemeId', '=', schemeId),
-    )
-    .select(['syncItems.id', 'userId', 'displayName', 'error', 'body', 'receivedAt', 'discardedAt'])
-    .where('syncItems.schemeId', '=', schemeId)
-    .where('state', '=', 'failed')
-    .where('replacedBy', 'is', null)
-    .$if(heldOnly, (query) => query.where('error', 'in', HOLD_REASONS))
-    .orderBy('receivedAt')
-    .orderBy('position')
-    .limit(limit)
-    .execute();
-  const read = rows.map((row) => {
-    const outcome = readItem(JSON.parse(row.body ?? 'null'));
-    return { row, action: outcome.ok ? outcome.value : undefined };
+  const users = await listUsers(db, schemeId);
+  const read = (await selectUnaccepted(db, schemeId, only)).map((row) => {
+    const sent = sentAs(row);
+    return { row, sent, action: knownPartOf(sent) };
   });
   const recordIds = read.flatMap(({ action }) =>
     action && action.kind !== 'discard'
@@ -56,20 +58,20 @@ export async function loadUnaccepted(
       : [],
   );
   const householdSet = new HouseholdSet(await loadOwners(db, schemeId, recordIds));
-  const items = read.map(({ row, action }) => {
-    const cash = action && cashOf(action);
+  const items = read.map(({ row, sent, action }) => {
+    const cash = cashClaimedIn(sent?.payload);
     const summary = {
       id: row.id,
       officerId: row.userId,
-      officerName: row.displayName,
+      officerName: findById(users, row.userId)?.displayName ?? '',
       kind: action?.kind ?? null,
       subject: subjectOf(action, householdSet),
       error: row.error ?? '',
-      capturedAt: action?.payload.capturedAt ?? null,
+      capturedAt: captureTimeOf(action),
       receivedAt: row.receivedAt,
-      receiptNumber: cash?.receiptNumber ?? null,
-      amount: cash?.amount ?? 0,
-      discarded: row.discardedAt !== null,
+      receiptNumber: cash.receiptNumber,
+      amount: cash.amount,
+      discarded: row.state === 'discarded',
     };
     return { summary, action };
   });

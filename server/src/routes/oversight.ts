@@ -65,11 +65,11 @@ export const oversightRoutes: Feature = (app, { db, now }) => {
         inScheme(db, caller.schemeId, async (trx, scheme) => {
           const [household] = await loadOwners(trx, caller.schemeId, [params.id]);
           if (!household) throw new RefusedError('not_found');
-          const revision = valueOrThrow(
+          const update = valueOrThrow(
             reverse(household, params.id, body.reason, contextAt(caller.userId, now())),
           );
-          await saveHouseholds(trx, scheme, [household], [revision.household]);
-          await logChanges(trx, caller, revision.changes, now());
+          await saveHouseholds(trx, scheme, [household], [update.household]);
+          await logChanges(trx, caller, update.changes, now());
           return {};
         }),
     );

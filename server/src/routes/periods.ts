@@ -36,10 +36,11 @@ export const periodRoutes: Feature = (app, { db, now }) => {
         response: { 200: periodsReplySchema },
       },
     },
-    async ({ caller, query }) => {
+    async ({ caller, query, clockDoubted }) => {
       if (query.kebele) requireKebele(caller, query.kebele);
       const periods = await loadPeriods(db, caller);
-      await recordDelivery(db, caller.sessionId, ['periods'], caller.revision, now());
+      if (!clockDoubted)
+        await recordDelivery(db, caller.sessionId, ['periods'], caller.revision, now());
       return { periods };
     },
   );

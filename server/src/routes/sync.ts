@@ -1,72 +1,70 @@
-import { LONGEST_CALL_MS, membersSentIn, syncReplySchema, syncRequestSchema } from '@cbhi/domain';
-import { readInstallation, readSnapshot, type Database } from '../db';
-import { readFirstPages } from '../households/pages';
+import {
+  APP_VERSION_HEADER,
+  SYNC_FORMAT,
+  SYNC_FORMAT_HEADER,
+  syncReplySchema,
+  syncRequestSchema,
+  UNNAMED_FORMAT,
+} from '@cbhi/domain';
+import * as z from 'zod';
+import { readInstallation } from '../db';
 import type { Feature } from '../http/feature';
-import { loadReference } from '../users/load-reference';
-import { recordDelivery } from '../reference';
-import { receiveItems } from '../sync/receive-items';
+import {
+  asKnownResult,
+  forgetLostDeliveries,
+  readDownloads,
+  receiveItems,
+  recordSync,
+} from '../sync';
 
-// Results must not wait behind a long download on a weak link.
-const FIRST_PAGES_SIZE = 400;
-// The phone may be capturing while a reply is still on its way to it.
-const REPLY_TRANSIT_MS = LONGEST_CALL_MS;
+/** A header that makes no sense must not stop a phone from handing over its work. */
+const headers = z.looseObject({
+  [APP_VERSION_HEADER]: z
+    .string()
+    .regex(/^[\w.+-]{1,40}$/)
+    .optional()
+    .catch(undefined),
+  [SYNC_FORMAT_HEADER]: z
+    .string()
+    .regex(/^\d{1,6}$/)
+    .optional()
+    .catch('0'),
+});
 
-/** A phone that still names an older revision never got the reply that carried a newer one. */
-async function forgetLostDeliveries(
-  db: Database,
-  sessionId: string,
-  heldRevision: number,
-): Promise<void> {
-  await db
-    .deleteFrom('deliveries')
-    .where('sessionId', '=', sessionId)
-    .where('revision', '>', heldRevision)
-    .execute();
-}
-
-export const syncRoutes: Feature = (app, { db, now }) => {
+export const syncRoutes: Feature = (app, { db, now, clock }) => {
   app.post(
     '/sync',
     {
       config: { access: 'sync' },
       schema: {
         summary: "Send a batch of an officer's actions, and learn what has changed",
+        headers,
         body: syncRequestSchema,
         response: { 200: syncReplySchema },
       },
     },
-    async ({ caller, body }) => {
+    async ({ caller, body, headers, clockDoubted, log }) => {
+      const appVersion = headers[APP_VERSION_HEADER] ?? null;
+      const format = Number(headers[SYNC_FORMAT_HEADER] ?? UNNAMED_FORMAT);
       const { epoch } = await readInstallation(db);
+      const status = { epoch, format: SYNC_FORMAT, clockDoubted: clockDoubted || undefined };
       // After a restore, the phone's older items must go in before its newer ones.
-      if (body.epoch !== undefined && body.epoch !== epoch) return { results: [], epoch };
-      const { schemeId, sessionId, kebeleIds, revision } = caller;
-      const { items, cursors, revision: held = revision } = body;
-      if (held < revision) await forgetLostDeliveries(db, sessionId, held);
+      if (body.epoch !== undefined && body.epoch !== epoch) return { ...status, results: [] };
+      if (!clockDoubted) await recordSync(db, caller, { appVersion, format }, now());
+      await forgetLostDeliveries(db, caller, body.revision);
+      await clock.noteItems(body.items);
 
-      const results = await receiveItems(db, caller, items, now());
-      if (caller.deactivated) return { results, epoch, deactivated: true };
+      const received = await receiveItems(db, caller, body.items, now(), {
+        clockDoubted,
+        onItemError: (err) => log.error({ err }, 'A sync item could not be handled'),
+      });
+      // An outside client names no format either, but only a phone names a revision.
+      const isRelease1 = format === UNNAMED_FORMAT && body.revision !== undefined;
+      const results = isRelease1 ? received.map(asKnownResult) : received;
+      if (caller.deactivated) return { ...status, results, deactivated: true };
 
-      const reference = held === revision ? undefined : await loadReference(db, caller);
-      if (reference)
-        await recordDelivery(
-          db,
-          sessionId,
-          ['periods', 'kebeles'],
-          revision,
-          now() + REPLY_TRANSIT_MS,
-        );
-      const pages =
-        cursors &&
-        (await readSnapshot(db, (trx) =>
-          readFirstPages(
-            trx,
-            { schemeId, epoch, sent: membersSentIn(items) },
-            kebeleIds,
-            cursors,
-            FIRST_PAGES_SIZE,
-          ),
-        ));
-      return { results, epoch, revision, reference, pages };
+      const download = { request: body, format, epoch, now: clockDoubted ? undefined : now() };
+      return { ...status, results, ...(await readDownloads(db, caller, download)) };
     },
   );
 };

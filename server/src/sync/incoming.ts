@@ -3,16 +3,19 @@ import { idSchema, readItem, refuse, type Action, type Outcome, type SyncItem } 
 // Several times an enrollment of the largest household allowed.
 const MAX_ITEM_LENGTH = 100_000;
 const MAX_ITEM_DEPTH = 8;
+const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/gi;
 
+/** One element of a request's `items`, which may be anything. */
 export interface Incoming {
   /** Echoed in the result, whatever it is. */
   sentId: string;
-  /** What the result is stored under. */
+  /** What the result is stored under. Empty when the item has no proper id, and so cannot be stored. */
   id: string;
-  /** Without a proper id there is nothing to store the result under. */
-  storable: boolean;
-  /** Only as trustworthy as `action` says. */
+  /** Its place in the request. */
+  position: number;
+  /** It may not fit this type, unless `action` is ok. */
   item: SyncItem;
+  /** The item as JSON, or null when it is too large to keep. */
   body: string | null;
   action: Outcome<Action>;
 }
@@ -23,17 +26,37 @@ function nestsDeeperThan(value: unknown, depth: number): boolean {
 }
 
 /** Never throws, whatever was sent. */
-export function readIncoming(sent: unknown): Incoming {
+export function readIncoming(sent: unknown, position: number): Incoming {
   const item = Object(sent) as SyncItem;
   const json = nestsDeeperThan(item, MAX_ITEM_DEPTH) ? null : JSON.stringify(item);
   const body = json !== null && json.length <= MAX_ITEM_LENGTH ? json : null;
-  const id = idSchema.safeParse(item.id);
   return {
     sentId: typeof item.id === 'string' ? item.id : '',
-    id: id.data ?? '',
-    storable: id.success,
+    id: idSchema.safeParse(item.id).data ?? '',
+    position,
     item,
     body,
     action: body === null ? refuse('invalid_item') : readItem(item),
   };
+}
+
+/** The ids of other items that this one names. They are read even from an item that is unsupported. */
+export function linksOf({ item, action }: Incoming): { replaces?: string; after?: string } {
+  return action.ok ? action.value : { replaces: idSchema.safeParse(item.replaces).data };
+}
+
+function keysIn(value: unknown, keys: Set<string>): Set<string> {
+  if (typeof value !== 'object' || value === null) return keys;
+  for (const [key, inner] of Object.entries(value)) keysIn(inner, keys.add(key));
+  return keys;
+}
+
+/**
+ * What an item says, as text that does not depend on the order of its fields or the case of its UUIDs.
+ * It leaves out `after`, `ack` and `resend`, which change between honest copies.
+ */
+export function contentOf({ id, table, op, recordId, payload }: SyncItem): string {
+  const content = [id, table, op, recordId, payload];
+  const sortedKeys = [...keysIn(payload, new Set())].sort();
+  return JSON.stringify(content, sortedKeys).replace(UUID, (uuid) => uuid.toLowerCase());
 }

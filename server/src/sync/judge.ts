@@ -1,154 +1,139 @@
 import {
-  isHoldReason,
+  fieldsChangedSinceSeen,
+  isEdit,
   isProvisional,
   refuse,
-  toInstant,
-  type Action,
-  type Circumstances,
+  trueArrival,
+  type AdmissionInput,
+  type EditAction,
   type HouseholdAction,
   type HouseholdSet,
-  type Outcome,
   type HouseholdUpdate,
+  type Outcome,
+  type Problem,
 } from '@cbhi/domain';
-import type { SyncItemsTable } from '../db';
-import type { Acknowledged } from './acknowledgements';
+import type { Acknowledgement, Acknowledgements } from './acknowledgements';
+import { isOutdatedCopy, isSameItem } from './copies';
+import { firstArrivalOf, itemsReplacedBy, originalOf } from './corrections';
+import type { EditOrder, EditPlace } from './edit-order';
 import type { Incoming } from './incoming';
-import type { Journal } from './journal';
+import type { Arrival, ItemStore } from './item-store';
 
-export interface Court {
-  journal: Journal;
+/** Everything that the items of one request are judged against. It is loaded before the first. */
+export interface BatchContext {
+  store: ItemStore;
   householdSet: HouseholdSet;
-  facts: Omit<Circumstances, 'arrivedAt' | 'vouched'>;
+  editOrder: EditOrder;
+  acknowledgements: Acknowledgements;
+  admission: Omit<AdmissionInput, 'arrivedAt' | 'approvedBy'>;
   now: number;
   deactivated: boolean;
   /** The supervisor who is accepting held items. */
   acceptedBy: string | undefined;
-  acknowledgementOf(incoming: Incoming): Acknowledged | null;
 }
 
-export interface Accepted {
+export interface AcceptedItem {
   incoming: Incoming;
   action: HouseholdAction;
-  revision: HouseholdUpdate;
+  update: HouseholdUpdate;
   arrivedAt: number;
+  edit: EditPlace | undefined;
+  /** The household's number before a restore. */
   formerNumber: string | undefined;
 }
 
-function isOpenToJudgement(stored: SyncItemsTable | undefined, court: Court): boolean {
-  if (!stored) return true;
-  if (stored.replacedBy || stored.discardedAt) return false;
-  return (
-    isProvisional(stored.error) || (court.acceptedBy !== undefined && isHoldReason(stored.error))
-  );
+/** `stored`: the result is the one in the store. `changed`: that one belongs to other content. */
+export type Verdict = AcceptedItem | 'stored' | 'changed';
+
+function placeOfEdit(
+  action: EditAction,
+  ack: Acknowledgement | null,
+  approvedBy: AdmissionInput['approvedBy'],
+  { editOrder, householdSet, now }: BatchContext,
+): EditPlace {
+  const household = householdSet.ownerOf(action.recordId);
+  // An edit that was held may be weeks old, so it must not undo what was changed in the meantime.
+  const wasHeld = approvedBy === 'supervisor' || action.payload.timeUncertain;
+  const lost =
+    ack?.edit?.overruledFields ??
+    (wasHeld && household ? fieldsChangedSinceSeen(action, household) : []);
+  const order = ack ? (ack.edit?.order ?? ack.arrivedAt) : editOrder.next(action, now);
+  const overruledFields = [...new Set([...lost, ...editOrder.fieldsEditedAfter(action, order)])];
+  return { order, overruledFields };
 }
 
-/** A copy that was slow on the way. The officer may already have acted on a later copy's refusal. */
-function isOvertaken({ item }: Incoming, stored: SyncItemsTable | undefined): boolean {
-  if (!stored || !isProvisional(stored.error)) return false;
-  const latest: unknown = JSON.parse(stored.body ?? '{}').resend;
-  return typeof latest === 'number' && !(typeof item.resend === 'number' && item.resend > latest);
+function isBlocked({ after }: HouseholdAction, { store, acceptedBy }: BatchContext): boolean {
+  const earlier = store.get(after)?.state;
+  // A supervisor may accept this item after rejecting the one before it, but not before deciding on it.
+  return acceptedBy ? earlier === 'held' : after !== undefined && earlier !== 'accepted';
 }
 
-function isRefused(stored: SyncItemsTable | undefined): stored is SyncItemsTable {
-  return stored?.state === 'failed' && !isHoldReason(stored.error);
+function arrivalOf(incoming: Incoming, { store, now }: BatchContext): Arrival {
+  const { id, body, position } = incoming;
+  return { id, body, position, arrivedAt: firstArrivalOf(incoming, store) ?? now };
 }
 
-/** The refused item that this one corrects, if it kept that one's moment and so inherits its standing. */
-function originalOf(action: Action, { journal }: Court): SyncItemsTable | undefined {
-  const replaced = journal.get(action.replaces);
-  if (!isRefused(replaced) || replaced.error === 'rejected') return undefined;
-  const capturedAt: unknown = JSON.parse(replaced.body ?? '{}').payload?.capturedAt;
-  return capturedAt === action.payload.capturedAt ? replaced : undefined;
+/** For an item that the rules were never asked about. */
+function failUnread(incoming: Incoming, problem: Problem, context: BatchContext): void {
+  const { store } = context;
+  // Storing it again would replace a time of arrival that can be trusted.
+  if (problem === 'server_clock' && store.get(incoming.id)) return;
+  const replaced = isProvisional(problem) ? itemsReplacedBy(incoming, store) : null;
+  store.fail(arrivalOf(incoming, context), problem);
+  replaced?.forEach((item) => store.markCorrected(item.id, incoming.id));
 }
 
-/**
- * The refused items that this one takes the place of: the one that it names, and any earlier correction
- * of that. Null when another item stands for that work, whose cash must not count twice.
- */
-function replacedItemsOf(action: Action, { journal }: Court): SyncItemsTable[] | null {
-  const named = journal.get(action.replaces);
-  const items = [named, journal.get(named?.replacedBy ?? undefined)].flatMap((stored) =>
-    stored && stored.id !== action.id ? [stored] : [],
-  );
-  const successorId = items.at(-1)?.replacedBy ?? action.id;
-  return successorId === action.id && items.every(isRefused) ? items : null;
-}
+function judgeAction(incoming: Incoming, action: HouseholdAction, context: BatchContext): Verdict {
+  const { store, deactivated } = context;
+  const ack = context.acknowledgements.read(incoming.item, action.ack);
+  // What a supervisor accepted and a rule then refused is not held a second time once it is corrected.
+  const inherited = deactivated ? null : originalOf(incoming, store)?.decidedBy;
+  const decidedBy = context.acceptedBy ?? inherited;
+  const approvedBy = ack ? 'acknowledgement' : decidedBy ? 'supervisor' : undefined;
+  const arrival = arrivalOf(incoming, context);
+  const capturedAt = Date.parse(action.payload.capturedAt);
+  const arrivedAt = ack?.arrivedAt ?? trueArrival(arrival.arrivedAt, capturedAt, context.now);
+  const replaced = itemsReplacedBy(incoming, store);
+  const edit = isEdit(action) ? placeOfEdit(action, ack, approvedBy, context) : undefined;
 
-function decide(
-  action: HouseholdAction,
-  standing: Pick<Circumstances, 'arrivedAt' | 'vouched'>,
-  court: Court,
-): Outcome<HouseholdUpdate> {
-  const { journal, acceptedBy } = court;
-  // Before any look-up, so that a closed account learns nothing from the answer.
-  if (court.deactivated && !standing.vouched) return refuse('held_deactivated');
-  const earlier = journal.get(action.after);
-  const waits = acceptedBy
-    ? isHoldReason(earlier?.error)
-    : action.after && earlier?.state !== 'synced';
-  return waits
-    ? refuse('blocked')
-    : court.householdSet.submit(action, { ...court.facts, ...standing });
-}
-
-function discard(id: string, position: number, { journal, now }: Court): void {
-  const at = toInstant(now);
-  // A discard can overtake a slow copy of its item, which must then find itself decided.
-  if (!journal.get(id)) {
-    const error = 'already_decided';
-    journal.record({ id, position, state: 'failed', error, body: null, receivedAt: at });
-  }
-  if (isRefused(journal.get(id))) journal.amend(id, { discardedAt: at });
-}
-
-/** Puts one item's result in the journal, unless it has one already. Returns it if it changed a household. */
-export function judge(incoming: Incoming, position: number, court: Court): Accepted | undefined {
-  const { journal, now } = court;
-  const { id, body } = incoming;
-  const stored = journal.get(id);
-  if (!isOpenToJudgement(stored, court) || isOvertaken(incoming, stored)) return undefined;
-  const record = (error: string | null, receivedAt: number): void =>
-    journal.record({
-      id,
-      position,
-      error,
-      state: error ? 'failed' : 'synced',
-      body: error ? body : null,
-      receivedAt: toInstant(receivedAt),
-    });
-
-  if (!incoming.action.ok) return void record(incoming.action.problem, now);
-  const action = incoming.action.value;
-  if (action.kind === 'discard') {
-    discard(action.recordId, position, court);
-    return void record(null, now);
-  }
-
-  const acknowledged = court.acknowledgementOf(incoming);
-  const original = originalOf(action, court);
-  // Only the same content may claim an earlier arrival under the same id.
-  const waiting =
-    stored && JSON.parse(stored.body ?? '{}').payload?.capturedAt === action.payload.capturedAt
-      ? stored
-      : undefined;
-  const firstSeen = waiting ?? original;
-  const arrivedAt = acknowledged?.arrivedAt ?? (firstSeen ? Date.parse(firstSeen.receivedAt) : now);
-  const decidedBy = court.acceptedBy ?? (court.deactivated ? null : original?.decidedBy) ?? null;
-  const vouched = acknowledged ? 'acknowledgement' : decidedBy ? 'supervisor' : undefined;
-  const replaced = replacedItemsOf(action, court);
-  const outcome = replaced
-    ? decide(action, { arrivedAt, vouched }, court)
-    : refuse('already_decided');
-
-  record(outcome.ok ? null : outcome.problem, arrivedAt);
-  journal.amend(id, { decidedBy });
-  replaced?.forEach((item) => journal.amend(item.id, { replacedBy: id }));
-  if (!outcome.ok) return undefined;
-  return {
-    incoming,
-    action,
-    revision: outcome.value,
-    arrivedAt,
-    formerNumber: acknowledged?.issuedNumber,
+  const decide = (): Outcome<HouseholdUpdate> => {
+    if (!replaced) return refuse('already_decided');
+    // Before any look-up, so that a closed account learns nothing from the answer.
+    if (deactivated && !approvedBy) return refuse('held_deactivated');
+    if (isBlocked(action, context)) return refuse('blocked');
+    const input = { ...context.admission, arrivedAt, approvedBy } as const;
+    return context.householdSet.submit(action, input, edit?.overruledFields);
   };
+  const outcome = decide();
+
+  replaced?.forEach((item) => store.markCorrected(item.id, incoming.id));
+  if (!outcome.ok) {
+    store.fail({ ...arrival, arrivedAt, decidedBy }, outcome.problem, ack !== null);
+    return 'stored';
+  }
+  store.accept({ ...arrival, arrivedAt, decidedBy });
+  if (edit && isEdit(action)) context.editOrder.record(action, edit);
+  const formerNumber = ack?.issuedNumber;
+  return { incoming, action, update: outcome.value, arrivedAt, edit, formerNumber };
+}
+
+/** Decides one item in memory, unless it has been decided already. */
+export function judge(incoming: Incoming, context: BatchContext): Verdict {
+  const { store } = context;
+  const stored = store.get(incoming.id);
+  if (stored?.state === 'waiting') {
+    if (isOutdatedCopy(incoming, stored)) return 'stored';
+  } else if (stored && !(stored.state === 'held' && context.acceptedBy)) {
+    return isSameItem(incoming, stored, context.acknowledgements) ? 'stored' : 'changed';
+  }
+
+  if (!incoming.action.ok) {
+    failUnread(incoming, incoming.action.problem, context);
+    return 'stored';
+  }
+  const action = incoming.action.value;
+  if (action.kind !== 'discard') return judgeAction(incoming, action, context);
+  store.accept(arrivalOf(incoming, context));
+  store.discard(action.recordId, incoming.position, context.now);
+  return 'stored';
 }

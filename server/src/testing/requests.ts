@@ -1,4 +1,4 @@
-import { CLIENT_ID, type Authorization, type TokenReply } from '@cbhi/domain';
+import { CLIENT_ID, versionHeaders, type Authorization, type TokenReply } from '@cbhi/domain';
 import { digest, newSecret } from '../users/secrets';
 
 export interface TestReply<Body> {
@@ -13,12 +13,14 @@ export interface CallOptions {
   /** Bytes and forms go as they are, anything else as JSON. */
   body?: unknown;
   headers?: Record<string, string>;
+  /** Leaves out the headers that name the app's version, as release 1.0 and outside clients do. */
+  unnamed?: boolean;
 }
 
 export async function call<Body = Record<string, unknown>>(
   url: string,
   method: string,
-  { token, body, headers }: CallOptions = {},
+  { token, body, headers, unnamed }: CallOptions = {},
 ): Promise<TestReply<Body>> {
   const asIs = body === undefined || body instanceof Uint8Array || body instanceof URLSearchParams;
   const response = await fetch(url, {
@@ -27,6 +29,7 @@ export async function call<Body = Record<string, unknown>>(
     headers: {
       ...(token && { authorization: `Bearer ${token}` }),
       ...(!asIs && { 'content-type': 'application/json' }),
+      ...(!unnamed && versionHeaders('2.0.0')),
       ...headers,
     },
     body: asIs ? (body as RequestInit['body']) : JSON.stringify(body),

@@ -23,6 +23,9 @@ const TABLES: Record<keyof Tables, true> = {
   duplicateFlags: true,
   syncItems: true,
   photos: true,
+  waitingPhotos: true,
+  fieldEdits: true,
+  lastSyncs: true,
 };
 
 /** Backs up either kind of database in memory. Returns what restores it, under a new epoch. */

@@ -1,0 +1,82 @@
+import {
+  LONGEST_CALL_MS,
+  membersSentIn,
+  SYNC_FORMAT,
+  UNNAMED_FORMAT,
+  type Delivery,
+  type SyncReply,
+  type SyncRequest,
+} from '@cbhi/domain';
+import { readSnapshot, type Database } from '../db';
+import { readFirstPages } from '../households/pages';
+import { recordDelivery } from '../reference';
+import type { Caller } from '../users';
+import { loadReference } from '../users/load-reference';
+import { withoutNewTerms, withUpdateNotice } from './release-1';
+
+// Results must not wait behind a long download on a weak link.
+const FIRST_PAGES_SIZE = 400;
+// The officer may be enrolling under the old terms while the reply is still on its way.
+const REPLY_TRANSIT_MS = LONGEST_CALL_MS;
+
+export interface Download {
+  request: SyncRequest;
+  /** The sync format that the phone reads. */
+  format: number;
+  epoch: string;
+  /** Undefined while the server doubts its clock. */
+  now: number | undefined;
+}
+
+/** A phone that still names an older revision never got the reply that carried a newer one. */
+export async function forgetLostDeliveries(
+  db: Database,
+  { sessionId, revision }: Caller,
+  phoneRevision: number | undefined,
+): Promise<void> {
+  if (phoneRevision === undefined || phoneRevision >= revision) return;
+  await db
+    .deleteFrom('deliveries')
+    .where('sessionId', '=', sessionId)
+    .where('revision', '>', phoneRevision)
+    .execute();
+}
+
+async function deliverReference(
+  db: Database,
+  caller: Caller,
+  { request, format, now }: Download,
+): Promise<SyncReply['reference']> {
+  const isRelease1 = format === UNNAMED_FORMAT;
+  const asksForPagesInVain = isRelease1 && request.cursors !== undefined;
+  const isCurrent = (request.revision ?? caller.revision) === caller.revision;
+  if (isCurrent && !asksForPagesInVain) return undefined;
+
+  const whole = await loadReference(db, caller);
+  const sent = isRelease1 ? withoutNewTerms(whole) : whole;
+  // Later work is judged by what was delivered, so a period that was withheld must not count.
+  const subjects: Delivery['subject'][] =
+    sent.periods.length === whole.periods.length ? ['periods', 'kebeles'] : ['kebeles'];
+  if (now !== undefined && !isCurrent)
+    await recordDelivery(db, caller.sessionId, subjects, caller.revision, now + REPLY_TRANSIT_MS);
+  return asksForPagesInVain ? withUpdateNotice(sent) : sent;
+}
+
+/** The part of a sync's reply that follows the results: only what this phone is sure to read right. */
+export async function readDownloads(
+  db: Database,
+  caller: Caller,
+  download: Download,
+): Promise<Pick<SyncReply, 'revision' | 'reference' | 'pages'>> {
+  const { format, epoch } = download;
+  if (format !== SYNC_FORMAT && format !== UNNAMED_FORMAT) return {};
+  const { schemeId, kebeleIds, revision } = caller;
+  const { items, cursors } = download.request;
+  const reference = await deliverReference(db, caller, download);
+  if (format !== SYNC_FORMAT || !cursors) return { revision, reference };
+  const scope = { schemeId, epoch, sent: membersSentIn(items) };
+  const pages = await readSnapshot(db, (trx) =>
+    readFirstPages(trx, scope, kebeleIds, cursors, FIRST_PAGES_SIZE),
+  );
+  return { revision, reference, pages };
+}
