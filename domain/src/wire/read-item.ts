@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import type * as z from 'zod';
 import { accept, isProblem, refuse, type Outcome, type Problem } from '../problems';
 import { ITEM_TYPES, type Action } from './items';
 
@@ -13,28 +13,40 @@ const DERIVED_FIELDS = new Set([
 /** Whether `value` has, at any depth, a field or a choice that `schema` does not name. */
 function hasUnknownPart(schema: z.core.$ZodType, value: unknown): boolean {
   if (value === undefined || value === null) return false;
-  if (schema instanceof z.ZodObject) {
-    if (typeof value !== 'object' || Array.isArray(value)) return false;
-    const { shape, catchall } = schema.def;
-    return Object.entries(value).some(([field, inner]) =>
-      Object.hasOwn(shape, field)
-        ? hasUnknownPart(shape[field], inner)
-        : inner !== undefined && (catchall !== undefined || !DERIVED_FIELDS.has(field)),
-    );
+  // Zod's documented way to walk a schema.
+  const def = (schema as z.core.$ZodTypes)._zod.def;
+  switch (def.type) {
+    case 'object':
+      return (
+        typeof value === 'object' &&
+        !Array.isArray(value) &&
+        hasUnknownField(def, value as Record<string, unknown>)
+      );
+    case 'optional':
+    case 'nullable':
+    case 'default':
+      return hasUnknownPart(def.innerType, value);
+    case 'array':
+      return Array.isArray(value) && value.some((inner) => hasUnknownPart(def.element, inner));
+    case 'union':
+      return def.options.every((option) => hasUnknownPart(option, value));
+    case 'enum':
+      return typeof value === 'string' && !Object.values(def.entries).includes(value);
+    case 'literal':
+      return typeof value === 'string' && !def.values.includes(value);
+    default:
+      return false;
   }
-  if (
-    schema instanceof z.ZodOptional ||
-    schema instanceof z.ZodNullable ||
-    schema instanceof z.ZodDefault
-  )
-    return hasUnknownPart(schema.unwrap(), value);
-  if (schema instanceof z.ZodArray)
-    return Array.isArray(value) && value.some((inner) => hasUnknownPart(schema.element, inner));
-  if (schema instanceof z.ZodUnion)
-    return schema.options.every((option) => hasUnknownPart(option, value));
-  if (schema instanceof z.ZodEnum || schema instanceof z.ZodLiteral)
-    return typeof value === 'string' && !schema.safeParse(value).success;
-  return false;
+}
+
+function hasUnknownField(def: z.core.$ZodObjectDef, fields: Record<string, unknown>): boolean {
+  // An edit's list of changes is strict: an edit of a derived field would be lost.
+  const isStrict = def.catchall !== undefined;
+  return Object.keys(fields).some((name) =>
+    Object.hasOwn(def.shape, name)
+      ? hasUnknownPart(def.shape[name] as z.core.$ZodType, fields[name])
+      : fields[name] !== undefined && (isStrict || !DERIVED_FIELDS.has(name)),
+  );
 }
 
 /** The first of our own codes among a schema's complaints. */

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { SyncItem } from '@cbhi/domain';
 import type { Acknowledgements } from './acknowledgements';
 import { contentOf, type Incoming } from './incoming';
@@ -15,7 +16,7 @@ export function isSameItem(
   acknowledgements: Acknowledgements,
 ): boolean {
   const first = sentAs(stored);
-  if (first) return body !== null && contentOf(first) === contentOf(item);
+  if (first) return body !== null && isDeepStrictEqual(contentOf(first), contentOf(item));
   if (stored.ack) return body !== null && acknowledgements.read(item, stored.ack) !== null;
   // Release 1.0 kept nothing of a discard but its result.
   return stored.state !== 'accepted' || (action.ok && action.value.kind === 'discard');

@@ -3,7 +3,7 @@ import { idSchema, readItem, refuse, type Action, type Outcome, type SyncItem } 
 // Several times an enrollment of the largest household allowed.
 const MAX_ITEM_LENGTH = 100_000;
 const MAX_ITEM_DEPTH = 8;
-const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/gi;
+const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/i;
 
 /** One element of a request's `items`, which may be anything. */
 export interface Incoming {
@@ -45,18 +45,21 @@ export function linksOf({ item, action }: Incoming): { replaces?: string; after?
   return action.ok ? action.value : { replaces: idSchema.safeParse(item.replaces).data };
 }
 
-function keysIn(value: unknown, keys: Set<string>): Set<string> {
-  if (typeof value !== 'object' || value === null) return keys;
-  for (const [key, inner] of Object.entries(value)) keysIn(inner, keys.add(key));
-  return keys;
+function normalized(value: unknown): unknown {
+  if (typeof value === 'string') return UUID.test(value) ? value.toLowerCase() : value;
+  if (typeof value !== 'object' || value === null) return value;
+  if (Array.isArray(value)) return value.map(normalized);
+  const fields = value as Record<string, unknown>;
+  const names = Object.keys(fields)
+    .filter((name) => fields[name] !== undefined)
+    .sort();
+  return { names, values: names.map((name) => normalized(fields[name])) };
 }
 
 /**
- * What an item says, as text that does not depend on the order of its fields or the case of its UUIDs.
+ * What an item says, in a form that does not depend on the order of its fields or the case of its UUIDs.
  * It leaves out `after`, `ack` and `resend`, which change between honest copies.
  */
-export function contentOf({ id, table, op, recordId, payload }: SyncItem): string {
-  const content = [id, table, op, recordId, payload];
-  const sortedKeys = [...keysIn(payload, new Set())].sort();
-  return JSON.stringify(content, sortedKeys).replace(UUID, (uuid) => uuid.toLowerCase());
+export function contentOf({ id, table, op, recordId, payload }: SyncItem): unknown {
+  return normalized([id, table, op, recordId, payload]);
 }
