@@ -2,7 +2,10 @@ import {
   fieldProblems,
   firstProblem,
   membershipProblems,
-  childSurnameIn,
+  ageDoubtKey,
+  ageDoubts,
+  surnameProposals,
+  type AgeDoubt,
   rosterProblem,
   textProblem,
   villageProblem,
@@ -18,12 +21,13 @@ import {
   memberFormOf,
   memberFormProblems,
   shownMemberProblems,
-  type MemberForm,
+  type DraftMember,
 } from './memberForm';
 import {
   cashFormOf,
   EMPTY_CASH,
   EMPTY_TYPE,
+  isBlankCash,
   membershipOf,
   type CashForm,
   type CashProblems,
@@ -33,15 +37,10 @@ import type { EnrollmentInput } from '@/services/capture/enrollHousehold';
 import { membershipInputOf, type CashInput } from '@/services/capture/inputs';
 import type { Photo } from '@/services/database/photos';
 
-export const ENROLLMENT_DRAFT = 'enrollment';
-
 const STEPS = ['head', 'dependents', 'type', 'premium', 'review'] as const;
 export type Step = (typeof STEPS)[number];
 
-export interface DraftMember extends MemberForm {
-  id: string;
-}
-
+/** Stored as JSON, so a field that release 1.0 did not have is optional. */
 export interface Draft {
   householdId: string;
   kebeleId: string;
@@ -50,9 +49,13 @@ export interface Draft {
   dependents: DraftMember[];
   /** The dependent whose fields are open. */
   openId: string | null;
-  /** The member for whom the camera was last opened. */
+  /** The member for whom the camera is open. */
   cameraFor: string | null;
   village: string;
+  /** The last household's village, which this draft began with. */
+  proposedVillage?: string;
+  /** The `ageDoubtKey` of each unlikely age that the officer has said is right. */
+  acceptedAges?: string[];
   cardNumber: string;
   position: { lat: number; lng: number } | null;
   membership: TypeForm;
@@ -61,7 +64,7 @@ export interface Draft {
   corrects: { itemId: string; photoUris: string[] } | null;
 }
 
-export function newDraft(kebeleId: string, newId: () => string): Draft {
+export function newDraft(kebeleId: string, newId: () => string, village = ''): Draft {
   return {
     householdId: newId(),
     kebeleId,
@@ -70,10 +73,11 @@ export function newDraft(kebeleId: string, newId: () => string): Draft {
     dependents: [],
     openId: null,
     cameraFor: null,
-    village: '',
+    village,
+    proposedVillage: village,
     cardNumber: '',
     position: null,
-    membership: EMPTY_TYPE,
+    membership: { ...EMPTY_TYPE, type: 'paying' },
     cash: EMPTY_CASH,
     corrects: null,
   };
@@ -109,9 +113,16 @@ export function photosOf(draft: Draft): string[] {
   return membersOf(draft).flatMap((member) => member.photoUri ?? []);
 }
 
+export function hasProposedVillage({ village, proposedVillage }: Draft): boolean {
+  return village !== '' && village === proposedVillage;
+}
+
 export function isBlankDraft(draft: Draft): boolean {
+  const village = draft.village !== '' && !hasProposedVillage(draft);
   return (
-    membersOf(draft).every(isBlankMember) && !(draft.village || draft.cardNumber || draft.position)
+    membersOf(draft).every(isBlankMember) &&
+    isBlankCash(draft.cash) &&
+    !(village || draft.cardNumber || draft.position)
   );
 }
 
@@ -124,8 +135,21 @@ export function filledDependents(draft: Draft): DraftMember[] {
   return draft.dependents.filter((member) => !isBlankMember(member));
 }
 
-export function childSurname(draft: Draft): string | undefined {
-  return childSurnameIn(membersOf(draft));
+/** The fathers' and grandfathers' names to offer for a dependent. One with no relationship yet came by "Other". */
+export function surnamesFor(draft: Draft, { id, relationship }: DraftMember): string[] {
+  const others = membersOf(draft).filter((member) => member.id !== id);
+  return surnameProposals(relationship ?? 'other', others);
+}
+
+/** The unlikely ages that the officer has not yet been asked about. */
+export function openAgeDoubts(
+  draft: Draft,
+  today: IsoDate,
+): AgeDoubt<DraftMember & { dateOfBirth: IsoDate }>[] {
+  const family = draft.step === 'head' ? [draft.head] : membersOf(draft);
+  return ageDoubts(family, today).filter(
+    (doubt) => !draft.acceptedAges?.includes(ageDoubtKey(doubt)),
+  );
 }
 
 export function homeProblems(

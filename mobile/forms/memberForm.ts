@@ -16,7 +16,7 @@ import {
   type Relationship,
   type Sex,
 } from '@cbhi/domain';
-import type { DateFault } from './dateEntry';
+import { NO_DIGITS, type DateFault, type TypedDate } from './dateEntry';
 
 const PHONE_DIGITS = 10;
 
@@ -30,10 +30,16 @@ export interface MemberForm {
   dobEstimated: boolean;
   /** The date boxes hold digits that make no day. */
   dateFault: DateFault | null;
+  /** The date boxes as typed. Absent while they show a saved date, and when an age is asked for. */
+  typedBirth?: TypedDate;
   age: string;
   ageUnit: AgeUnit;
   phone: string;
   photoUri: string | null;
+}
+
+export interface DraftMember extends MemberForm {
+  id: string;
 }
 
 export type MemberProblems = FieldProblems<keyof MemberInput>;
@@ -79,7 +85,18 @@ export function estimatedBirth(age: string, ageUnit: AgeUnit, today: IsoDate): P
   const dateOfBirth = /^\d{1,3}$/.test(age.trim())
     ? estimateDateOfBirth(Number(age), ageUnit, today)
     : null;
-  return { age, ageUnit, dateOfBirth, dobEstimated: true, dateFault: null };
+  return { age, ageUnit, dateOfBirth, dobEstimated: true, dateFault: null, typedBirth: undefined };
+}
+
+/** How the family gives this person's birth. */
+export function birthKindOf({ dobEstimated, typedBirth }: MemberForm): 'date' | 'year' | 'age' {
+  if (!dobEstimated) return 'date';
+  return typedBirth ? 'year' : 'age';
+}
+
+/** An empty birth of the same kind and calendar, since a family tends to give them all one way. */
+export function birthLike({ dobEstimated, typedBirth }: MemberForm): Partial<MemberForm> {
+  return { dobEstimated, typedBirth: typedBirth && { ...typedBirth, digits: NO_DIGITS } };
 }
 
 export function memberFormProblems(form: MemberForm, today: IsoDate): MemberProblems {

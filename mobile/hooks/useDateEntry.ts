@@ -1,47 +1,67 @@
-import type { Calendar } from '@cbhi/domain';
+import type { IsoDate } from '@cbhi/domain';
 import { useState } from 'react';
 import { useCalendar } from '@/stores/settings';
-import { dateOf, digitsOf, faultOf, type DateDigits, type DateFault } from '@/forms/dateEntry';
+import {
+  digitsOf,
+  readDate,
+  type DateDigits,
+  type DateReading,
+  type TypedDate,
+} from '@/forms/dateEntry';
 
-/** Empty boxes give neither a date nor a fault. */
-export type DateChange = (date: string | null, fault: DateFault | null) => void;
+export interface DateValue {
+  /** A Gregorian YYYY-MM-DD, whichever calendar it is typed in. */
+  value: IsoDate | null;
+  /** The digits that `onChange` last gave, from a form that keeps them in a draft. */
+  typed?: TypedDate;
+  /** Today, for a birth. Its year may then stand alone, or be typed as two digits. */
+  bornBy?: IsoDate;
+  onChange: (date: IsoDate | null, how: Omit<DateReading, 'date'> & { typed?: TypedDate }) => void;
+}
 
-interface DateEntry {
-  calendar: Calendar;
-  digits: DateDigits;
-  date: string | null;
+interface DateEntry extends TypedDate, DateReading {
   /** Reports the digits to the form, and returns the date that they make. */
-  enter: (digits: DateDigits, calendar?: Calendar) => string | null;
+  enter: (digits: DateDigits) => IsoDate | null;
+  pick: (date: IsoDate) => void;
   switchCalendar: () => void;
 }
 
-/** Holds half-typed digits, which the form's ISO value cannot. */
-export function useDateEntry(value: string | null, onChange: DateChange): DateEntry {
+/** Holds the digits, which the form's ISO value cannot while they are half typed. */
+export function useDateEntry({ value, typed: kept, bornBy, onChange }: DateValue): DateEntry {
   const usual = useCalendar();
-  const [{ calendar, digits }, setEntry] = useState(() => ({
-    calendar: usual,
-    digits: digitsOf(value, usual),
-  }));
-  const date = dateOf(digits, calendar);
+  const [calendar, setCalendar] = useState(kept?.calendar ?? usual);
+  /** Undefined while the boxes show a date that was saved or picked. */
+  const [typedDigits, setTypedDigits] = useState(kept?.digits);
+  const digits = typedDigits ?? digitsOf(value, calendar);
+  const reading = readDate({ calendar, digits }, bornBy);
 
   const [lastValue, setLastValue] = useState(value);
   if (value !== lastValue) {
     setLastValue(value);
-    if (value !== date) setEntry({ calendar, digits: digitsOf(value, calendar) });
+    if (value !== reading.date) setTypedDigits(undefined);
   }
 
-  function enter(typed: DateDigits, typedIn = calendar): string | null {
-    const entered = dateOf(typed, typedIn);
-    setEntry({ calendar: typedIn, digits: typed });
-    onChange(entered, faultOf(typed, typedIn));
-    return entered;
+  function report(typed: TypedDate): IsoDate | null {
+    const { date, ...how } = readDate(typed, bornBy);
+    setTypedDigits(typed.digits);
+    onChange(date, { ...how, typed });
+    return date;
   }
 
-  function switchCalendar(): void {
-    const other = calendar === 'gregorian' ? 'ethiopian' : 'gregorian';
-    // A whole date stays the same day. Other digits may have been meant for the other calendar.
-    enter(date ? digitsOf(date, other) : digits, other);
-  }
-
-  return { calendar, digits, date, enter, switchCalendar };
+  return {
+    calendar,
+    digits,
+    ...reading,
+    enter: (entered) => report({ calendar, digits: entered }),
+    pick(date) {
+      setTypedDigits(undefined);
+      onChange(date, { estimated: false, fault: null });
+    },
+    switchCalendar() {
+      const other = calendar === 'gregorian' ? 'ethiopian' : 'gregorian';
+      setCalendar(other);
+      // Typed digits were meant for the other calendar. A saved date stays the same day.
+      if (typedDigits) report({ calendar: other, digits: typedDigits });
+    },
+  };
 }

@@ -1,10 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '@/stores/dialog';
+import { useFailureToast } from './useFailureToast';
 
 /** Asks before a form's unsaved changes are left behind. */
-export function useDiscardGuard(unsaved: boolean): void {
+export function useDiscardGuard(unsaved: boolean, onDiscard?: () => Promise<void>): void {
   const { t } = useTranslation();
+  const showFailure = useFailureToast();
   const navigation = useNavigation();
   usePreventRemove(unsaved, async ({ data }) => {
     const discard = await confirm({
@@ -14,6 +16,8 @@ export function useDiscardGuard(unsaved: boolean): void {
       cancelLabel: t('household.keepEditing'),
       danger: true,
     });
-    if (discard) navigation.dispatch(data.action);
+    if (!discard) return;
+    await onDiscard?.().catch(showFailure);
+    navigation.dispatch(data.action);
   });
 }

@@ -146,6 +146,33 @@ test('the system back button goes back one step at a time and keeps what was typ
   expect(screen.getByLabelText('Village or gote')).toHaveDisplayValue('Gote 1');
 });
 
+test.each([
+  ['added', 'Add dependent', 'Add dependent', 'Yonas Abebe Kebede'],
+  ['edited', `Edit ${SON.name}`, 'Save', 'Dawit Abebe Kebed'],
+])('a member being %s keeps the form and photo through a kill', async (_, open, save, name) => {
+  await enterFamily();
+  await payAndConfirm();
+  await press('Open household');
+  await press(open);
+  await enterPerson({ name, year: '2020' });
+  await press('Male', 'radio');
+  await press('Child', 'radio');
+  launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
+  await press('Take photo (optional)');
+
+  await killApp();
+  await launchCameraAsync();
+  await launchApp();
+  await press('Continue');
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue(name);
+  expect(screen.getByLabelText('Member’s photo')).toBeOnTheScreen();
+
+  await press(save);
+  const photographed = api.households[0].members.filter(({ id }) => api.photos.has(id));
+  expect(photographed).toMatchObject([{ fullName: name, dateOfBirth: '2020-03-12' }]);
+  expect(screen.queryByText(/not finished/)).toBeNull();
+});
+
 test('a photo taken while the system killed the app lands on the member it was taken of', async () => {
   await enterFamily();
   await press(new RegExp(`^${SON.name}`));

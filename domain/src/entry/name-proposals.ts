@@ -1,6 +1,8 @@
 import type { Relationship, Sex } from '../household/model';
 import { foldCase, offeredChildSurname, tidyName, wordsOf } from '../names/typed';
 
+export { wordsOf };
+
 /** Own name, father's name and grandfather's name. */
 export const WORDS_IN_FULL_NAME = 3;
 

@@ -1,36 +1,44 @@
-import { useQuery } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
-import { useId, useState, type ReactElement } from 'react';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { openDraft, type OpenedDraft } from '@/stores/enrollmentDraft';
 import { EnrolledPage } from '@/components/enroll/EnrolledPage';
 import { WizardPage } from '@/components/enroll/WizardPage';
 import { Page, TopRow } from '@/components/layout';
 import { NothingHere, ErrorState, LoadingState } from '@/components/ui';
+import { enrollmentDraftName, isEnrollmentDraft } from '@/forms/draftNames';
 import { useDevice, useKebele } from '@/hooks/useDevice';
+import { useOpenDraft } from '@/hooks/useDrafts';
+import { openCorrection, openEnrollment, type OpenedDraft } from '@/stores/enrollmentDraft';
 
 /** Success is drawn in the wizard's route, since a change of route costs more than the save. */
 function Enrollment({ opened }: { opened: OpenedDraft }): ReactElement {
-  const saved = useStore(opened.store, (state) => state.saved);
+  const saved = useStore(opened.saved);
   return saved ? <EnrolledPage saved={saved} /> : <WizardPage opened={opened} />;
 }
 
+/** Starts a household, resumes `?draft=`, or corrects the queued item `?corrects=`. */
 export default function EnrollScreen(): ReactElement {
   const { t } = useTranslation();
-  const { corrects } = useLocalSearchParams<{ corrects?: string }>();
+  const { corrects, draft } = useLocalSearchParams<{ corrects?: string; draft?: string }>();
   const device = useDevice();
+  const navigation = useNavigation<{ setParams: (params: { draft: string }) => void }>();
   // The first one known: a sync that takes it away must not take the open page with it.
   const kebele = useKebele();
   const [kebeleId, setKebeleId] = useState(kebele?.id);
   if (kebele && !kebeleId) setKebeleId(kebele.id);
-  const visit = useId();
-  // Read once a visit: from then on the store is ahead of the database.
-  const opening = useQuery({
-    queryKey: ['wizard', visit, corrects, kebeleId],
-    queryFn: () => openDraft(device, kebeleId, corrects),
-    staleTime: 'static',
-  });
+  const [name] = useState(() =>
+    draft && isEnrollmentDraft(draft) ? draft : enrollmentDraftName(device.newId()),
+  );
+  const opening = useOpenDraft(
+    () => (corrects ? openCorrection(device, corrects) : openEnrollment(device, name, kebeleId)),
+    corrects ?? kebeleId,
+  );
+
+  // In the address, so that a browser's reload returns to this family.
+  useEffect(() => {
+    if (opening.data && !corrects && draft !== name) navigation.setParams({ draft: name });
+  }, [opening.data, corrects, draft, name, navigation]);
 
   if (opening.data) return <Enrollment opened={opening.data} />;
   return (

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFamilyDuplicates } from '@/hooks/member/useDuplicates';
-import { useCashWording } from '@/hooks/membership/useCashWording';
+import { useFormat } from '@/hooks/useFormat';
 import { Button, Notice } from '@/components/ui';
 import { useProblemText } from '@/hooks/useProblemText';
 import { haptics } from '@/platform/haptics';
@@ -17,9 +17,10 @@ const SPINNER_AFTER_MS = 150;
 export function ConfirmButton({ wizard }: { wizard: Wizard }): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
-  const { confirmLabel } = useCashWording();
+  const { money } = useFormat();
   const { draft, today, cash, blocked, submit, hasEnded } = wizard;
   const { checking } = useFamilyDuplicates(draft.kebeleId, membersOf(draft));
+  const received = draft.membership.type === 'paying' ? cash.amount : null;
   const [slow, setSlow] = useState(false);
   const [error, setError] = useState<Error | null>(null);
 
@@ -48,7 +49,11 @@ export function ConfirmButton({ wizard }: { wizard: Wizard }): ReactElement {
     <>
       {error && <Notice tone="danger" title={t('enroll.notSaved')} message={problemText(error)} />}
       <Button
-        label={confirmLabel(draft.membership.type === 'paying' ? cash.amount : null)}
+        label={
+          received
+            ? t('membership.confirmCash', { amount: money(received) })
+            : t('membership.confirm')
+        }
         disabled={blocked || checking}
         busy={slow}
         onPress={confirm}

@@ -1,11 +1,9 @@
-import { cashOf } from '@cbhi/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntryProblem } from '@/components/sync/EntryProblem';
 import { Notice, Text } from '@/components/ui';
 import { useDeviceQuery } from '@/hooks/useDevice';
-import { useFormat } from '@/hooks/useFormat';
-import { actionOf, type QueueEntry } from '@/services/database/queue';
+import type { QueueEntry } from '@/services/database/queue';
 import { viewHousehold } from '@/services/queries/household';
 import type { Draft } from '@/forms/enrollmentDraft';
 
@@ -16,17 +14,12 @@ interface CorrectionNoticesProps {
 
 export function CorrectionNotices({ entry, draft }: CorrectionNoticesProps): ReactElement {
   const { t } = useTranslation();
-  const { money } = useFormat();
   const { data: view } = useDeviceQuery('household', viewHousehold, [draft.householdId]);
   // A correction shows the enrollment alone, so a later payment or dependent would seem lost.
   const later = view?.unsynced.filter(({ kind }) => kind !== 'enroll') ?? [];
-  const refund = draft.membership.type === 'indigent' && cashOf(actionOf(entry))?.amount;
   return (
     <>
       {entry.state === 'failed' && <EntryProblem entry={entry} />}
-      {!!refund && (
-        <Notice tone="warning" title={t('household.deleteCash', { amount: money(refund) })} />
-      )}
       {later.length > 0 && (
         <Notice
           testID="later-work"

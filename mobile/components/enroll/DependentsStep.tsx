@@ -4,12 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout';
 import { DuplicateWarning, MemberFields, type MemberFieldsHandle } from '@/components/member';
-import { emptyMemberForm, isBlankMember, type MemberForm } from '@/forms/memberForm';
+import {
+  birthLike,
+  emptyMemberForm,
+  isBlankMember,
+  type DraftMember,
+  type MemberForm,
+} from '@/forms/memberForm';
 import { Button, Card, FieldNote, IconButton, Subheading, Text } from '@/components/ui';
 import { confirm } from '@/stores/dialog';
 import { useDevice } from '@/hooks/useDevice';
 import { useProblemText } from '@/hooks/useProblemText';
-import { childSurname, filledDependents, type DraftMember } from '@/forms/enrollmentDraft';
+import { filledDependents, surnamesFor } from '@/forms/enrollmentDraft';
 import { MemberSummary } from './MemberSummary';
 import type { Wizard } from '@/hooks/enroll/useWizard';
 
@@ -42,8 +48,11 @@ export function DependentsStep({ wizard, fields }: DependentsStepProps): ReactEl
     const unfinished = !!problemOf(draft.openId);
     setAttempted(unfinished);
     if (unfinished) return void fields.current?.focusProblem();
-    const member = { ...emptyMemberForm(presetOf(starter, draft.head)), id: device.newId() };
-    void update({ dependents: [...filledDependents(draft), member], openId: member.id });
+    const dependents = filledDependents(draft);
+    const previous = dependents[dependents.length - 1] ?? draft.head;
+    const preset = { ...presetOf(starter, draft.head), ...birthLike(previous) };
+    const member = { ...emptyMemberForm(preset), id: device.newId() };
+    void update({ dependents: [...dependents, member], openId: member.id });
   }
 
   async function remove(member: DraftMember): Promise<void> {
@@ -86,10 +95,10 @@ export function DependentsStep({ wizard, fields }: DependentsStepProps): ReactEl
                 today={today}
                 attempted={attempted && !isBlankMember(member)}
                 autoFocus={member.fullName === ''}
-                surname={childSurname(draft)}
+                kebeleId={draft.kebeleId}
+                surnames={surnamesFor(draft, member)}
                 onChange={(change) => updateMember(member.id, change)}
-                memberId={member.id}
-                beforeCamera={() => update({ cameraFor: member.id })}
+                noteCamera={wizard.noteCamera}
               >
                 <DuplicateWarning kebeleId={draft.kebeleId} member={member} />
               </MemberFields>

@@ -1,17 +1,13 @@
 import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
-import { Row } from '@/components/layout';
 import { DuplicateWarning, MemberFields, type MemberFieldsHandle } from '@/components/member';
-import { Pill, TextField } from '@/components/ui';
-import { useDeviceQuery } from '@/hooks/useDevice';
+import { TextField } from '@/components/ui';
 import { useProblemText } from '@/hooks/useProblemText';
-import { listVillages } from '@/services/queries/search';
 import { homeProblems } from '@/forms/enrollmentDraft';
 import { LocationField } from './LocationField';
+import { VillageField } from './VillageField';
 import type { Wizard } from '@/hooks/enroll/useWizard';
-
-const MOST_SUGGESTED = 4;
 
 export function HeadStep({
   wizard,
@@ -27,11 +23,6 @@ export function HeadStep({
   const { draft, today, attempted, update, updateMember } = wizard;
   const { head } = draft;
   const shown = homeProblems(draft, attempted);
-  const { data: villages = [] } = useDeviceQuery('villages', listVillages, [draft.kebeleId]);
-  const typed = draft.village.trim().toLowerCase();
-  const suggested = villages
-    .filter((name) => name !== draft.village && name.toLowerCase().includes(typed))
-    .slice(0, MOST_SUGGESTED);
 
   useImperativeHandle(ref, () => ({
     focusProblem: () => {
@@ -49,33 +40,17 @@ export function HeadStep({
         attempted={attempted}
         autoFocus={head.fullName === ''}
         onChange={(change) => updateMember(head.id, change)}
-        memberId={head.id}
-        beforeCamera={() => update({ cameraFor: head.id })}
+        kebeleId={draft.kebeleId}
+        noteCamera={wizard.noteCamera}
         onBirthDone={() => village.current?.focus()}
       >
         <DuplicateWarning kebeleId={draft.kebeleId} member={head} />
-        <TextField
+        <VillageField
           ref={village}
-          label={t('enroll.village')}
+          draft={draft}
           error={problemText(shown.village)}
-          value={draft.village}
-          autoCapitalize="words"
-          returnKeyType="done"
-          onChangeText={(text) => void update({ village: text })}
-          onSubmitEditing={Keyboard.dismiss}
+          onChange={(text) => void update({ village: text })}
         />
-        {suggested.length > 0 && (
-          <Row>
-            {suggested.map((name) => (
-              <Pill
-                key={name}
-                icon="home-outline"
-                label={name}
-                onPress={() => void update({ village: name })}
-              />
-            ))}
-          </Row>
-        )}
       </MemberFields>
       <LocationField
         householdId={draft.householdId}

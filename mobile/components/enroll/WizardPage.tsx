@@ -12,7 +12,7 @@ import { useWorkspace } from '@/hooks/useDevice';
 import { ConfirmButton } from './ConfirmButton';
 import { CorrectionNotices } from './CorrectionNotices';
 import { DependentsStep } from './DependentsStep';
-import { isBlankDraft, membersOf, stepsOf } from '@/forms/enrollmentDraft';
+import { membersOf, stepsOf } from '@/forms/enrollmentDraft';
 import type { OpenedDraft } from '@/stores/enrollmentDraft';
 import { HeadStep } from './HeadStep';
 import { ReviewStep } from './ReviewStep';
@@ -37,7 +37,13 @@ function NextButton({
   async function next(): Promise<void> {
     if (!(await wizard.next()) && !fields.current?.focusProblem()) revealProblem();
   }
-  return <Button label={t('common.next')} disabled={wizard.blocked} onPress={() => void next()} />;
+  return (
+    <Button
+      label={wizard.cash.withReceipt(t('common.next'))}
+      disabled={wizard.blocked}
+      onPress={() => void next()}
+    />
+  );
 }
 
 function CurrentStep({ opened }: { opened: OpenedDraft }): ReactElement {
@@ -63,7 +69,7 @@ function CurrentStep({ opened }: { opened: OpenedDraft }): ReactElement {
           title={t('enroll.cannotEnroll')}
           message={t('problems.window_closed')}
         />
-        {!draft.corrects && !isBlankDraft(draft) && (
+        {!draft.corrects && !wizard.blank && (
           <Notice tone="warning" title={t('enroll.notEnrolled')} message={t('enroll.draftKept')} />
         )}
       </Page>
@@ -104,6 +110,7 @@ function CurrentStep({ opened }: { opened: OpenedDraft }): ReactElement {
           attempted={wizard.attempted}
           periodId={period.id}
           householdId={draft.householdId}
+          dropCash={cash.drop}
           onChange={(change) => {
             if (change.type) wizard.setAttempted(false);
             void update({ membership: { ...draft.membership, ...change } });
@@ -113,12 +120,7 @@ function CurrentStep({ opened }: { opened: OpenedDraft }): ReactElement {
       {step === 'premium' && (
         <>
           <PremiumCard terms={period} memberCount={draft.dependents.length + 1} />
-          <CashFields
-            form={draft.cash}
-            check={cash}
-            autoFocus={draft.cash.receiptNumber === ''}
-            onChange={(change) => void update({ cash: { ...draft.cash, ...change } })}
-          />
+          <CashFields cash={cash} autoFocus={draft.cash.receiptNumber === ''} />
         </>
       )}
       {step === 'review' && <ReviewStep wizard={wizard} period={period} />}

@@ -1,18 +1,16 @@
-import { findById } from '@cbhi/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import { useKebele, useWorkspace } from '@/hooks/useDevice';
-import { useWaitingDraft } from '@/hooks/useWaitingDraft';
 import { useQueueCounts } from '@/hooks/useQueueCounts';
+import { DraftsNotice } from './DraftsNotice';
 
 /** What the officer should know before the next family, so it stands above the tiles. */
 export function HomeNotices(): ReactElement {
   const { t } = useTranslation();
-  const { clock, deactivated, kebeles, pulls, openPeriod } = useWorkspace();
+  const { clock, deactivated, pulls } = useWorkspace();
   const kebele = useKebele();
-  const draft = useWaitingDraft();
   const failed = useQueueCounts()?.failed ?? 0;
   const openSync = { label: t('home.openSync'), onPress: () => router.navigate('/sync') };
   return (
@@ -44,16 +42,7 @@ export function HomeNotices(): ReactElement {
           action={openSync}
         />
       )}
-      {draft && kebele && openPeriod && (
-        <Notice
-          icon="create-outline"
-          title={t('home.draft')}
-          message={[draft.head.fullName.trim(), findById(kebeles, draft.kebeleId)?.name]
-            .filter(Boolean)
-            .join(' · ')}
-          action={{ label: t('home.resume'), onPress: () => router.push('/enroll') }}
-        />
-      )}
+      {kebele && <DraftsNotice />}
     </>
   );
 }

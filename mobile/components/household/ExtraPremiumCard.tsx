@@ -8,8 +8,8 @@ import { useFormat } from '@/hooks/useFormat';
 export function ExtraPremiumCard({
   charge,
   otherCharges,
-  when,
-  setWhen,
+  pays,
+  setPays,
   cash,
 }: ExtraPremium): ReactElement | null {
   const { t } = useTranslation();
@@ -24,13 +24,13 @@ export function ExtraPremiumCard({
           { value: 'now', label: t('addMember.payNow') },
           { value: 'later', label: t('addMember.payLater') },
         ]}
-        value={when}
-        onChange={setWhen}
+        value={pays}
+        onChange={(when) => void setPays(when)}
       />
       {owedBefore > 0 && (
         <ValueRow label={t('addMember.owedBefore')} value={format.money(owedBefore)} />
       )}
-      {when === 'now' && <CashFields {...cash.fields} />}
+      {pays === 'now' && <CashFields cash={cash} />}
       {otherCharges.map(({ membership, amount }) => (
         <Text key={membership.id} variant="small" color="warning">
           {t('addMember.alsoOwed', {

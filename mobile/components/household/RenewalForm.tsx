@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CashFields, PremiumCard, TypeFields } from '@/components/membership';
 import { EMPTY_TYPE, membershipOf, type TypeForm } from '@/forms/membershipForm';
-import { useCashWording } from '@/hooks/membership/useCashWording';
 import { Card, Notice, Text } from '@/components/ui';
 import { useCashForm } from '@/hooks/household/useCashForm';
 import { useSubmit } from '@/hooks/household/useSubmit';
@@ -24,7 +23,6 @@ export function RenewalForm({
   const { household, photos, corrected } = subject;
   const { t } = useTranslation();
   const format = useFormat();
-  const { acceptAmount } = useCashWording();
   const history = membershipHistory(household);
   const previous = history.find(isLive) ?? history[0];
   // The reference is left empty, since the indigent list is drawn up anew each year.
@@ -41,8 +39,7 @@ export function RenewalForm({
   const paying = typeForm.type === 'paying';
   const memberCount = activeMembers(household).length;
   const due = quotePremium(period, 'paying', memberCount).total;
-  const cash = useCashForm(subject, { due, periodId: period.id, attempted });
-  const { check } = cash.fields;
+  const cash = useCashForm(subject, { due, periodId: period.id, attempted, proposes: paying });
   const { submit, busy, error } = useSubmit(renewMembership, {
     dirty: cash.dirty || typeForm !== initial,
     doneMessage: t('renew.done'),
@@ -50,16 +47,13 @@ export function RenewalForm({
 
   const renew = async (): Promise<void> => {
     setAttempted(true);
-    const membership = membershipOf(typeForm, check.input);
-    if (!membership) return;
-    if (!(await acceptAmount(membership.amount, due))) return;
-    cash.claimReceipt();
-    submit({ householdId: household.id, membership });
+    const membership = membershipOf(typeForm, paying ? await cash.accept() : null);
+    if (membership) submit({ householdId: household.id, membership });
   };
   const label =
-    paying && check.amount
-      ? t('renew.confirmCash', { amount: format.money(check.amount) })
-      : t(paying && check.amount === 0 ? 'renew.confirmUnpaid' : 'renew.confirm');
+    paying && cash.amount
+      ? cash.withReceipt(t('renew.confirmCash', { amount: format.money(cash.amount) }))
+      : t(paying && cash.amount === 0 ? 'renew.confirmUnpaid' : 'renew.confirm');
   const lastRef = typeForm.type === 'indigent' && !typeForm.indigentRef && previous?.indigentRef;
 
   return (
@@ -88,8 +82,9 @@ export function RenewalForm({
           attempted={attempted}
           periodId={period.id}
           householdId={household.id}
+          dropCash={cash.drop}
         />
-        {paying && <CashFields {...cash.fields} autoFocus />}
+        {paying && <CashFields cash={cash} autoFocus />}
       </Card>
       {paying && <PremiumCard terms={period} memberCount={memberCount} />}
       {!corrected && (

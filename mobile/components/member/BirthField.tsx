@@ -5,7 +5,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { Column } from '@/components/layout';
 import { Button, ChoiceChips, DateField, TextField, type DateFieldHandle } from '@/components/ui';
 import { useAgeText } from '@/hooks/useAgeText';
-import { estimatedBirth, type MemberForm } from '@/forms/memberForm';
+import { birthKindOf, estimatedBirth, type MemberForm } from '@/forms/memberForm';
 
 const AGE_UNITS = ['years', 'months'] as const;
 
@@ -18,7 +18,7 @@ interface BirthFieldProps {
   ref: Ref<DateFieldHandle>;
 }
 
-/** A date of birth, or an age for the many who know no date. */
+/** A date of birth, or its year or an age for the many who know no date. */
 export function BirthField({
   form,
   today,
@@ -33,18 +33,23 @@ export function BirthField({
   const age = useRef<TextInput>(null);
   const switched = useRef(false);
   const { dateOfBirth, dobEstimated } = form;
+  const kind = birthKindOf(form);
+  const asksAge = kind === 'age';
   const ageError = error && !dateOfBirth && form.age.trim() ? t('member.wholeAge') : error;
 
-  useImperativeHandle(ref, () => ({ focus: () => (age.current ?? date.current)?.focus() }), []);
+  useImperativeHandle(ref, () => ({
+    focus: () =>
+      asksAge ? age.current?.focus() : date.current?.focus(kind === 'year' ? 'year' : undefined),
+  }));
   useEffect(() => {
-    if (switched.current) (dobEstimated ? age : date).current?.focus();
-  }, [dobEstimated]);
+    if (switched.current) (asksAge ? age : date).current?.focus();
+  }, [asksAge]);
 
   function switchKind(): void {
     switched.current = true;
     // An estimate must never pass for a known date, so the date boxes start empty.
     onChange(
-      dobEstimated
+      asksAge
         ? { dobEstimated: false, dateOfBirth: null }
         : estimatedBirth(form.age, form.ageUnit, today),
     );
@@ -52,7 +57,7 @@ export function BirthField({
 
   return (
     <View>
-      {dobEstimated ? (
+      {asksAge ? (
         <Column>
           <TextField
             ref={age}
@@ -78,15 +83,24 @@ export function BirthField({
           ref={date}
           label={t('member.dateOfBirth')}
           value={dateOfBirth}
+          typed={form.typedBirth}
+          bornBy={today}
           error={error}
-          hint={dateOfBirth && !error ? ageText({ dateOfBirth, dobEstimated }) : undefined}
-          onChange={(typed, dateFault) => onChange({ dateOfBirth: typed, dateFault })}
+          hint={dateOfBirth ? ageText({ dateOfBirth, dobEstimated }) : t('member.yearAlone')}
+          onChange={(born, { estimated, fault, typed }) =>
+            onChange({
+              dateOfBirth: born,
+              dobEstimated: estimated,
+              dateFault: fault,
+              typedBirth: typed,
+            })
+          }
           onDone={onDone}
         />
       )}
       <Button
         kind="link"
-        label={t(dobEstimated ? 'member.useDate' : 'member.useAge')}
+        label={t(asksAge ? 'member.useDate' : 'member.useAge')}
         onPress={switchKind}
         style={styles.switch}
       />

@@ -1,13 +1,19 @@
-import { RELATIONSHIPS, SEXES, tidyName, type IsoDate } from '@cbhi/domain';
+import { RELATIONSHIPS, SEXES, type IsoDate } from '@cbhi/domain';
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
-import { Column, Row } from '@/components/layout';
+import { Column } from '@/components/layout';
 import { useRevealProblem } from '@/hooks/useField';
-import { ChoiceChips, Pill, TextField, type DateFieldHandle } from '@/components/ui';
+import { ChoiceChips, TextField, type DateFieldHandle } from '@/components/ui';
 import { useProblemText } from '@/hooks/useProblemText';
 import { BirthField } from './BirthField';
-import { memberFormProblems, shownMemberProblems, type MemberForm } from '@/forms/memberForm';
+import {
+  memberFormProblems,
+  shownMemberProblems,
+  type DraftMember,
+  type MemberForm,
+} from '@/forms/memberForm';
+import { NameField } from './NameField';
 import { PhotoField } from './PhotoField';
 
 const DEPENDENT_RELATIONSHIPS = RELATIONSHIPS.filter((one) => one !== 'head');
@@ -18,18 +24,17 @@ export interface MemberFieldsHandle {
 }
 
 interface MemberFieldsProps {
-  form: MemberForm;
+  form: DraftMember;
   onChange: (change: Partial<MemberForm>) => void;
   today: IsoDate;
   /** The officer has tried to go on, so missing fields are pointed out too. */
   attempted: boolean;
   autoFocus?: boolean;
-  /** The father's names, offered for a child. */
-  surname?: string;
-  withoutPhoto?: boolean;
+  kebeleId: string;
+  /** Fathers' and grandfathers' names, offered after the person's own. */
+  surnames?: string[];
   photoSent?: boolean;
-  memberId?: string;
-  beforeCamera?: () => Promise<void>;
+  noteCamera: (memberId: string | null) => Promise<unknown>;
   /** Fields that follow the date of birth. `onBirthDone` moves the focus to them. */
   children?: ReactNode;
   onBirthDone?: () => void;
@@ -42,11 +47,10 @@ export function MemberFields({
   today,
   attempted,
   autoFocus,
-  surname,
-  withoutPhoto,
+  kebeleId,
+  surnames = [],
   photoSent,
-  memberId,
-  beforeCamera,
+  noteCamera,
   children,
   onBirthDone,
   ref,
@@ -58,8 +62,6 @@ export function MemberFields({
   const phone = useRef<TextInput>(null);
   const revealProblem = useRevealProblem();
   const shown = shownMemberProblems(form, today, attempted);
-  const typedName = tidyName(form.fullName);
-  const offersSurname = !!surname && form.relationship === 'child' && /^\S+$/.test(typedName);
 
   useImperativeHandle(ref, () => ({
     focusProblem: () => {
@@ -76,30 +78,16 @@ export function MemberFields({
 
   return (
     <Column gap="md">
-      <TextField
+      <NameField
         ref={name}
-        label={t('member.fullName')}
-        hint={t('member.nameHint')}
+        form={form}
+        kebeleId={kebeleId}
+        surnames={surnames}
         error={problemText(shown.fullName)}
-        value={form.fullName}
         autoFocus={autoFocus}
-        autoCapitalize="words"
-        returnKeyType="next"
-        onChangeText={(fullName) => onChange({ fullName })}
-        onSubmitEditing={() => birth.current?.focus()}
+        onChange={(fullName) => onChange({ fullName })}
+        onDone={() => birth.current?.focus()}
       />
-      {offersSurname && (
-        <Row>
-          <Pill
-            icon="add"
-            label={t('member.addSurname', { names: surname })}
-            onPress={() => {
-              onChange({ fullName: `${typedName} ${surname}` });
-              birth.current?.focus();
-            }}
-          />
-        </Row>
-      )}
       <ChoiceChips
         label={t('member.sex')}
         options={SEXES.map((value) => ({ value, label: t(`sex.${value}`) }))}
@@ -107,7 +95,7 @@ export function MemberFields({
         error={problemText(shown.sex)}
         onChange={(sex) => {
           onChange({ sex });
-          if (!form.dateOfBirth) (typedName ? birth : name).current?.focus();
+          if (!form.dateOfBirth) (form.fullName.trim() ? birth : name).current?.focus();
         }}
       />
       <BirthField
@@ -142,15 +130,13 @@ export function MemberFields({
         onChangeText={(typed) => onChange({ phone: typed })}
         onSubmitEditing={Keyboard.dismiss}
       />
-      {!withoutPhoto && (
-        <PhotoField
-          uri={form.photoUri}
-          sent={photoSent}
-          onChange={(photoUri) => onChange({ photoUri })}
-          memberId={memberId}
-          beforeCamera={beforeCamera}
-        />
-      )}
+      <PhotoField
+        uri={form.photoUri}
+        sent={photoSent}
+        onChange={(photoUri) => onChange({ photoUri })}
+        memberId={form.id}
+        noteCamera={noteCamera}
+      />
     </Column>
   );
 }

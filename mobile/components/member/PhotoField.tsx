@@ -11,10 +11,9 @@ interface PhotoFieldProps {
   /** The server has a photo, which can be replaced but not removed. */
   sent?: boolean;
   onChange: (uri: string | null) => void;
-  /** Given by a form with a draft, which can take the photo up again after a kill. */
-  memberId?: string;
-  /** Awaited before the camera opens, since Android may then end the app. */
-  beforeCamera?: () => Promise<void>;
+  memberId: string;
+  /** Writes in the draft whom the camera is open for, since Android may end the app behind it. */
+  noteCamera: (memberId: string | null) => Promise<unknown>;
 }
 
 export function PhotoField({
@@ -22,14 +21,14 @@ export function PhotoField({
   sent,
   onChange,
   memberId,
-  beforeCamera,
+  noteCamera,
 }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
   const [trouble, setTrouble] = useState<'cameraDenied' | 'cameraFailed' | null>(null);
 
   async function take(): Promise<void> {
     setTrouble(null);
-    if (beforeCamera) await beforeCamera();
+    await noteCamera(memberId);
     const photo = await takePhoto(memberId);
     if (photo === 'denied') setTrouble('cameraDenied');
     else if (photo) onChange(photo.uri);
@@ -43,7 +42,11 @@ export function PhotoField({
           kind="second"
           icon="camera-outline"
           label={t(uri ? 'member.retakePhoto' : 'member.takePhoto')}
-          onPress={() => void take().catch(() => setTrouble('cameraFailed'))}
+          onPress={() =>
+            void take()
+              .catch(() => setTrouble('cameraFailed'))
+              .finally(() => noteCamera(null))
+          }
           style={styles.button}
         />
         {!!uri && !sent && (

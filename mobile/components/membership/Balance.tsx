@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ValueRow } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 
-/** What is outstanding or overpaid. Nothing when the amount is exact. */
+/** What is outstanding or owed back. Nothing when the amount is exact. */
 export function Balance({ due, amount }: { due: Santim; amount: Santim }): ReactElement | null {
   const { t } = useTranslation();
   const { money } = useFormat();
@@ -14,7 +14,7 @@ export function Balance({ due, amount }: { due: Santim; amount: Santim }): React
       large
       testID="balance"
       color="warning"
-      label={t(amount < due ? 'membership.outstanding' : 'membership.overpaid')}
+      label={t(amount < due ? 'membership.outstanding' : 'household.owedBack')}
       value={money(Math.abs(due - amount))}
     />
   );

@@ -1,53 +1,46 @@
-import { headOf } from '@cbhi/domain';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
 import { Column } from '@/components/layout';
 import { TextField } from '@/components/ui';
+import { amountText, withReceipt } from '@/forms/membershipForm';
+import type { CashCheck } from '@/hooks/membership/useCashCheck';
 import { useProblemText } from '@/hooks/useProblemText';
 import { Balance } from './Balance';
-import { amountText, type CashForm } from '@/forms/membershipForm';
-import type { CashCheck } from '@/hooks/membership/useCashCheck';
 
 interface CashFieldsProps {
-  form: CashForm;
-  check: CashCheck;
-  onChange: (change: Partial<CashForm>) => void;
+  cash: CashCheck;
   autoFocus?: boolean;
 }
 
-export function CashFields({ form, check, onChange, autoFocus }: CashFieldsProps): ReactElement {
+export function CashFields({ cash, autoFocus }: CashFieldsProps): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
   const amountInput = useRef<TextInput>(null);
-  const { due, offer, amount, shown, holder } = check;
-  const usedBy =
-    holder &&
-    t('membership.receiptHolder', {
-      name: headOf(holder)?.fullName,
-      number: holder.householdNumber,
-    });
+  const { form, setForm, due, amount, proposed, shown, usedBy } = cash;
   return (
     <Column gap="md">
       <TextField
         label={t('membership.receipt')}
         error={[problemText(shown.receiptNumber), usedBy].filter(Boolean).join('\n')}
+        hint={proposed ? t('membership.nextReceipt', { receipt: proposed }) : undefined}
+        placeholder={proposed ?? undefined}
         value={form.receiptNumber}
         autoFocus={autoFocus}
         autoCapitalize="characters"
         returnKeyType="next"
-        onChangeText={(receiptNumber) => onChange({ receiptNumber, offer })}
+        onChangeText={(typed) => setForm(withReceipt(form, typed, due))}
         onSubmitEditing={() => amountInput.current?.focus()}
       />
       <TextField
         ref={amountInput}
         label={t('membership.amount')}
         error={problemText(shown.amount)}
-        value={amountText(form, offer)}
+        value={amountText(form, due)}
         inputMode="decimal"
         returnKeyType="done"
         selectTextOnFocus
-        onChangeText={(typed) => onChange({ amount: typed })}
+        onChangeText={(typed) => setForm({ ...form, amount: typed })}
         onSubmitEditing={Keyboard.dismiss}
       />
       {amount !== null && <Balance due={due} amount={amount} />}

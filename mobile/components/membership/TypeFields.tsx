@@ -1,4 +1,10 @@
-import { headOf, MEMBERSHIP_TYPES, membershipProblems, referenceKey } from '@cbhi/domain';
+import {
+  headOf,
+  MEMBERSHIP_TYPES,
+  membershipProblems,
+  referenceKey,
+  type MembershipType,
+} from '@cbhi/domain';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
@@ -17,6 +23,8 @@ interface TypeFieldsProps {
   attempted: boolean;
   periodId: string;
   householdId: string;
+  /** Asks what became of any typed payment, and gives that in words. Null when the officer keeps it. */
+  dropCash: () => Promise<string | null>;
 }
 
 export function TypeFields({
@@ -25,6 +33,7 @@ export function TypeFields({
   attempted,
   periodId,
   householdId,
+  dropCash,
 }: TypeFieldsProps): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
@@ -35,6 +44,15 @@ export function TypeFields({
     enabled: key !== '',
   });
   const holder = holders.data?.find((household) => household.id !== householdId);
+
+  async function chooseType(type: MembershipType): Promise<void> {
+    if (type === 'paying' || form.type === 'indigent') return onChange({ type });
+    const fate = await dropCash();
+    if (fate === null) return;
+    // In the note, it tells the office why a receipt of the book has no payment.
+    onChange({ type, indigentNote: [form.indigentNote.trim(), fate].filter(Boolean).join('\n') });
+  }
+
   return (
     <Column gap="md">
       <ChoiceChips
@@ -47,7 +65,7 @@ export function TypeFields({
         value={form.type}
         hint={form.type ? t(`membership.${form.type}Hint`) : undefined}
         error={problemText(shown.type)}
-        onChange={(type) => onChange({ type })}
+        onChange={(type) => void chooseType(type)}
       />
       {form.type === 'indigent' && (
         <>

@@ -5,8 +5,7 @@ import { Button } from '@/components/ui';
 import { confirm } from '@/stores/dialog';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useDevice } from '@/hooks/useDevice';
-import { ENROLLMENT_DRAFT } from '@/forms/enrollmentDraft';
-import { loadDraft } from '@/services/database/drafts';
+import { listWaitingDrafts } from '@/forms/waitingDrafts';
 import { countQueue, listQueue } from '@/services/queries/queue';
 import { signOut } from '@/session';
 
@@ -20,9 +19,9 @@ export function SignOutButton(): ReactElement {
   async function ask(): Promise<boolean> {
     const { photosWaiting } = await countQueue(device);
     const records = (await listQueue(device)).filter((entry) => entry.state !== 'synced');
-    const draft = await loadDraft(device, ENROLLMENT_DRAFT);
+    const drafts = await listWaitingDrafts(device);
     const cancelLabel = t('settings.stay');
-    if (records.length === 0 && photosWaiting === 0 && !draft) {
+    if (records.length === 0 && photosWaiting === 0 && drafts.length === 0) {
       return confirm({
         title: t('settings.signOutTitle'),
         message: t('settings.signOutHelp'),
@@ -36,7 +35,10 @@ export function SignOutButton(): ReactElement {
     if (records.length > MOST_NAMED)
       losses.push(t('settings.more', { n: records.length - MOST_NAMED }));
     if (photosWaiting > 0) losses.push(t('sync.photosWaiting', { n: photosWaiting }));
-    if (draft) losses.push(t('home.draft'));
+    for (const { kind, fullName } of drafts) {
+      const unfinished = t(kind === 'enroll' ? 'home.draft' : 'drafts.member');
+      losses.push(`${fullName || t('drafts.noName')} · ${unfinished}`);
+    }
     return confirm({
       danger: true,
       title:

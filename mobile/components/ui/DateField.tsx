@@ -6,31 +6,21 @@ import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/hooks/useTheme';
 import { CalendarButton } from './CalendarButton';
-import {
-  BOX_LENGTH,
-  DATE_BOXES,
-  digitsOf,
-  faultOf,
-  readBox,
-  unfilledBox,
-  type DateBox,
-} from '@/forms/dateEntry';
+import { BOX_LENGTH, DATE_BOXES, readBox, unfilledBox, type DateBox } from '@/forms/dateEntry';
 import { FieldNote } from './FieldNote';
 import { Icon } from './Icon';
 import { InputBox } from './InputBox';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useDateEntry, type DateChange } from '@/hooks/useDateEntry';
+import { useDateEntry, type DateValue } from '@/hooks/useDateEntry';
 
 export interface DateFieldHandle {
-  focus: () => void;
+  /** The first box that needs more, unless one is named. */
+  focus: (box?: DateBox) => void;
 }
 
-interface DateFieldProps {
+interface DateFieldProps extends DateValue {
   label: string;
-  /** A Gregorian YYYY-MM-DD, whichever calendar it is typed in. */
-  value: string | null;
-  onChange: DateChange;
   /** The last digit of a real date was typed, or Return pressed in the year: move the focus on. */
   onDone?: () => void;
   /** Follows the date in words, such as the age that it gives. */
@@ -42,26 +32,27 @@ interface DateFieldProps {
 
 export function DateField({
   label,
-  value,
-  onChange,
   onDone,
   hint,
   error,
   ref,
   testID,
+  ...dateValue
 }: DateFieldProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { colors } = useTheme();
-  const { calendar, digits, date, enter, switchCalendar } = useDateEntry(value, onChange);
+  const { bornBy } = dateValue;
+  const entry = useDateEntry(dateValue);
+  const { calendar, digits, date, estimated, fault } = entry;
   const [typing, setTyping] = useState(false);
   const noteId = useId();
   const inputs = useRef<(TextInput | null)[]>([]);
   const [sentHere, setSentHere] = useState(false);
   useImperativeHandle(ref, () => ({
-    focus() {
+    focus(box) {
       setSentHere(true);
-      inputs.current[Math.max(0, unfilledBox(digits))]?.focus();
+      inputs.current[box ? DATE_BOXES.indexOf(box) : Math.max(0, unfilledBox(digits))]?.focus();
     },
   }));
 
@@ -73,22 +64,23 @@ export function DateField({
 
   function type(box: DateBox, index: number, typed: string): void {
     setSentHere(false);
-    const read = readBox(box, typed);
-    const entered = enter({ ...digits, [box]: read.digits });
+    const read = readBox(box, typed, entry, bornBy);
+    const entered = entry.enter({ ...digits, [box]: read.digits });
     if (read.finished && (box !== 'year' || entered)) moveOn(index);
   }
 
   function errorToShow(): string | null {
-    const fault = faultOf(digits, calendar);
     if (fault === 'impossible') return t(`date.noSuchDay.${calendar}`);
     // A date that is still being typed is not wrong yet, but a form that stopped at it must say why.
     if (!error || (typing && !date && !sentHere)) return null;
-    return fault ? t('date.unfinished') : error;
+    return fault ? t(bornBy ? 'date.yearUnfinished' : 'date.unfinished') : error;
   }
 
   const shownError = errorToShow();
   const { field, reveal } = useField(shownError);
-  const note = [date && format.date(date, calendar), hint].filter(Boolean).join(' · ');
+  const note = [date && !estimated && format.date(date, calendar), hint]
+    .filter(Boolean)
+    .join(' · ');
   const calendarName = t(`date.calendar.${calendar}`);
 
   return (
@@ -97,7 +89,7 @@ export function DateField({
         <Text variant="strong">{label}</Text>
         <Touchable
           aria-label={t('date.switchCalendar', { calendar: calendarName })}
-          onPress={switchCalendar}
+          onPress={entry.switchCalendar}
           style={styles.calendar}
         >
           <Icon name="swap-horizontal" size={18} color={colors.link} />
@@ -139,9 +131,7 @@ export function DateField({
             />
           </View>
         ))}
-        {calendar === 'gregorian' && (
-          <CalendarButton value={date} onPick={(picked) => enter(digitsOf(picked, calendar))} />
-        )}
+        {calendar === 'gregorian' && <CalendarButton value={date} onPick={entry.pick} />}
       </View>
       <FieldNote id={noteId} hint={note} error={shownError} />
     </View>

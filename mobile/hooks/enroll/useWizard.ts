@@ -1,25 +1,33 @@
-import { captureTerms, quotePremium, type IsoDate, type Period, type Santim } from '@cbhi/domain';
+import {
+  ageDoubtKey,
+  captureTerms,
+  quotePremium,
+  type IsoDate,
+  type Period,
+  type Santim,
+} from '@cbhi/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useCashCheck, type CashCheck } from '@/hooks/membership/useCashCheck';
-import { useCashWording } from '@/hooks/membership/useCashWording';
-import { confirm } from '@/stores/dialog';
-import { useFailureToast } from '@/hooks/useFailureToast';
-import { useWorkspace } from '@/hooks/useDevice';
-import { haptics } from '@/platform/haptics';
 import {
   draftProblems,
   filledDependents,
-  isBlankDraft,
+  openAgeDoubts,
   stepsOf,
+  type Draft,
   type DraftProblem,
   type Step,
 } from '@/forms/enrollmentDraft';
-import type { DraftState, OpenedDraft } from '@/stores/enrollmentDraft';
+import { useAgeQuestion } from '@/hooks/member/useAgeQuestion';
+import { useCashCheck, type CashCheck } from '@/hooks/membership/useCashCheck';
+import { useWorkspace } from '@/hooks/useDevice';
+import { haptics } from '@/platform/haptics';
+import { actionOf } from '@/services/database/queue';
+import type { DraftState } from '@/stores/draftStore';
+import type { OpenedDraft } from '@/stores/enrollmentDraft';
+import { useLeaveWizard } from './useLeaveWizard';
 import { useWizardExit } from './useWizardExit';
 
-export interface Wizard extends Omit<DraftState, 'discard' | 'saved'> {
+export interface Wizard extends DraftState<Draft>, Pick<OpenedDraft, 'submit'> {
   today: IsoDate;
   /** Undefined when the window has closed, which may happen halfway through a draft. */
   period: Period | undefined;
@@ -38,14 +46,12 @@ export interface Wizard extends Omit<DraftState, 'discard' | 'saved'> {
   leave: () => Promise<void>;
 }
 
-export function useWizard({ store, corrected }: OpenedDraft): Wizard {
-  const { t } = useTranslation();
-  const showFailure = useFailureToast();
-  const { draft, unsaved, update, updateMember, discard, submit, hasEnded } = useStore(store);
+export function useWizard({ store, corrected, submit }: OpenedDraft): Wizard {
+  const state = useStore(store);
+  const { draft, update } = state;
   const workspace = useWorkspace();
-  const { acceptAmount } = useCashWording();
+  const askAges = useAgeQuestion();
   const [attempted, setAttempted] = useState(false);
-  const [opening] = useState(draft);
   const exit = useWizardExit(() => back());
 
   const { day: today, period } = captureTerms(workspace.periods, workspace.today, corrected);
@@ -53,14 +59,16 @@ export function useWizard({ store, corrected }: OpenedDraft): Wizard {
   const due = period
     ? quotePremium(period, draft.membership.type ?? 'paying', memberCount).total
     : 0;
-  const cash = useCashCheck(draft.cash, {
+  const cash = useCashCheck(draft.cash, (form) => void update({ cash: form }), {
     due,
-    memberCount,
     attempted,
     periodId: period?.id ?? '',
-    // The household is its own receipt's holder in a correction.
-    own: { householdId: draft.householdId, receiptNumber: draft.cash.receiptNumber },
+    householdId: draft.householdId,
+    corrected: corrected && actionOf(corrected),
+    draftName: state.name,
+    proposes: draft.step === 'premium',
   });
+  const leave = useLeaveWizard(state, { amount: cash.amount, windowOpen: !!period, exit });
   const problems = draftProblems(draft, cash.problems, today, true);
   const shown = attempted ? problems : draftProblems(draft, cash.shown, today, false);
   const steps = stepsOf(draft);
@@ -72,6 +80,15 @@ export function useWizard({ store, corrected }: OpenedDraft): Wizard {
     void update({ step, openId: options.openId ?? null, dependents: filledDependents(draft) });
   };
 
+  async function passesQuestions(): Promise<boolean> {
+    if (draft.step === 'premium') return (await cash.accept()) !== null;
+    const doubts = openAgeDoubts(draft, today);
+    if (doubts.length === 0) return true;
+    if (!(await askAges(doubts))) return false;
+    void update({ acceptedAges: [...(draft.acceptedAges ?? []), ...doubts.map(ageDoubtKey)] });
+    return true;
+  }
+
   async function next(): Promise<boolean> {
     const following = steps[place + 1];
     if (!following) return true;
@@ -82,27 +99,8 @@ export function useWizard({ store, corrected }: OpenedDraft): Wizard {
       if (draft.step === 'dependents' && problem.member) void update({ openId: problem.member.id });
       return false;
     }
-    if (draft.step !== 'premium' || (await acceptAmount(cash.amount ?? 0, due))) goTo(following);
+    if (await passesQuestions()) goTo(following);
     return true;
-  }
-
-  async function leave(): Promise<void> {
-    if (hasEnded()) return;
-    const nothingToLose = isBlankDraft(draft) || (!!corrected && draft === opening);
-    // Nothing can be confirmed now, and discarding must not be the only way out.
-    if (!period && !nothingToLose) return exit();
-    const agreed =
-      nothingToLose ||
-      (await confirm({
-        title: t('enroll.discardTitle'),
-        message: t('enroll.discardMessage'),
-        confirmLabel: t('enroll.discard'),
-        cancelLabel: t('enroll.keepEditing'),
-        danger: true,
-      }));
-    if (!agreed) return;
-    await discard().catch(showFailure);
-    exit();
   }
 
   function back(): void {
@@ -112,12 +110,8 @@ export function useWizard({ store, corrected }: OpenedDraft): Wizard {
   }
 
   return {
-    draft,
-    unsaved,
-    update,
-    updateMember,
+    ...state,
     submit,
-    hasEnded,
     today,
     period,
     due,

@@ -2,7 +2,6 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { undoBrowserBack } from '@/platform/history';
-import { DEVICE_QUERIES, queryClient } from '@/services/queryClient';
 
 /** Turns the system's back into `onBack`, and returns the way to really leave. */
 export function useWizardExit(onBack: () => void): () => void {
@@ -21,16 +20,6 @@ export function useWizardExit(onBack: () => void): () => void {
     if (router.canGoBack()) router.back();
     else router.replace('/');
   }, [leaving]);
-
-  // Drafts are written without waking other screens, so they learn of this one now.
-  useEffect(
-    () => () =>
-      void queryClient.invalidateQueries({
-        queryKey: [DEVICE_QUERIES],
-        predicate: ({ queryKey }) => queryKey[2] === 'draft',
-      }),
-    [],
-  );
 
   return () => setLeaving(true);
 }

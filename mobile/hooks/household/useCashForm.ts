@@ -1,35 +1,15 @@
-import { activeMembers, cashOf, type Santim } from '@cbhi/domain';
 import { useState } from 'react';
+import { startingCash } from '@/forms/membershipForm';
+import { useCashCheck, type CashCheck, type CashTerms } from '@/hooks/membership/useCashCheck';
 import type { Subject } from '@/services/queries/subject';
-import { cashFormOf, EMPTY_CASH, type CashForm } from '@/forms/membershipForm';
-import { useCashCheck, type CashCheck } from '@/hooks/membership/useCashCheck';
-import { cashInputOf } from '@/services/capture/inputs';
 
-interface CashFormState {
-  fields: { form: CashForm; check: CashCheck; onChange: (change: Partial<CashForm>) => void };
-  dirty: boolean;
-  /** From now on the typed receipt is this household's own, and no second use. */
-  claimReceipt: () => void;
-}
-
-/** The receipt and amount of a household form. A correction starts from the cash that it held. */
+/** The receipt and amount of a household form with no draft. */
 export function useCashForm(
   { household, corrected }: Subject,
-  terms: { due: Santim; periodId: string; attempted: boolean },
-): CashFormState {
-  const [initial] = useState(() =>
-    corrected && cashOf(corrected.action) ? cashFormOf(cashInputOf(corrected.action)) : EMPTY_CASH,
-  );
+  terms: Pick<CashTerms, 'due' | 'periodId' | 'attempted' | 'proposes'>,
+): CashCheck & { dirty: boolean } {
+  const [initial] = useState(() => startingCash(corrected?.action));
   const [form, setForm] = useState(initial);
-  const [receiptNumber, setOwnReceipt] = useState(initial.receiptNumber);
-  const check = useCashCheck(form, {
-    ...terms,
-    memberCount: activeMembers(household).length,
-    own: { householdId: household.id, receiptNumber },
-  });
-  return {
-    fields: { form, check, onChange: (change) => setForm((typed) => ({ ...typed, ...change })) },
-    dirty: form !== initial,
-    claimReceipt: () => setOwnReceipt(form.receiptNumber),
-  };
+  const whose = { householdId: household.id, corrected: corrected?.action };
+  return { ...useCashCheck(form, setForm, { ...terms, ...whose }), dirty: form !== initial };
 }

@@ -1,21 +1,26 @@
 import { accountOf, chargesForNewMember, findById, type Charge } from '@cbhi/domain';
-import { useState } from 'react';
+import type { MemberDraft } from '@/forms/memberDraft';
 import type { Subject } from '@/services/queries/subject';
 import { useWorkspace } from '@/hooks/useDevice';
-import { useCashForm } from './useCashForm';
+import { useCashCheck, type CashCheck } from '@/hooks/membership/useCashCheck';
+import type { DraftState } from '@/stores/draftStore';
 
 export interface ExtraPremium {
   /** The charge that can be paid in the same action. */
   charge: Charge | undefined;
   /** A family that has renewed early has two running memberships. */
   otherCharges: Charge[];
-  when: 'now' | 'later';
-  setWhen: (when: 'now' | 'later') => void;
-  cash: ReturnType<typeof useCashForm>;
+  pays: MemberDraft['pays'];
+  setPays: (pays: MemberDraft['pays']) => Promise<void>;
+  cash: CashCheck;
 }
 
 /** What one more dependent costs, and the cash taken for it. */
-export function useExtraPremium(subject: Subject, attempted: boolean): ExtraPremium {
+export function useExtraPremium(
+  subject: Subject,
+  { name, draft, update }: DraftState<MemberDraft>,
+  attempted: boolean,
+): ExtraPremium {
   const { household, corrected } = subject;
   const { today } = useWorkspace();
   const earlier =
@@ -31,11 +36,18 @@ export function useExtraPremium(subject: Subject, attempted: boolean): ExtraPrem
       })
     : charges[charges.length - 1];
 
-  const cash = useCashForm(subject, {
+  const cash = useCashCheck(draft.cash, (form) => void update({ cash: form }), {
     due: charge?.due ?? 0,
     periodId: charge?.membership.periodId ?? '',
+    householdId: household.id,
     attempted,
+    corrected: corrected?.action,
+    draftName: name,
   });
-  const [when, setWhen] = useState<'now' | 'later'>(corrected && !earlier ? 'later' : 'now');
-  return { charge, otherCharges: charges.filter((other) => other !== charge), when, setWhen, cash };
+
+  async function setPays(pays: MemberDraft['pays']): Promise<void> {
+    if (pays === 'now' || (await cash.drop()) !== null) await update({ pays });
+  }
+  const otherCharges = charges.filter((other) => other !== charge);
+  return { charge, otherCharges, pays: draft.pays, setPays, cash };
 }

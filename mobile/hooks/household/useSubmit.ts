@@ -20,17 +20,24 @@ export interface Submission<Input> {
   error: Error | null;
 }
 
+interface SubmitOptions {
+  dirty: boolean;
+  doneMessage: string;
+  /** Deletes the form's draft, if it keeps one. */
+  onDiscard?: () => Promise<void>;
+}
+
 /** Saves a household form once, then says so and leaves. Leaving with unsaved changes asks first. */
 export function useSubmit<Input>(
   save: (device: Device, input: Input, options: CaptureOptions) => Promise<unknown>,
-  { dirty, doneMessage }: { dirty: boolean; doneMessage: string },
+  { dirty, doneMessage, onDiscard }: SubmitOptions,
 ): Submission<Input> {
   const { id, corrects } = useLocalSearchParams<{ id: string; corrects?: string }>();
   const { mutate, isPending, isSuccess, error } = useSave((device, input: Input) =>
     save(device, input, { corrects }),
   );
 
-  useDiscardGuard(dirty && !isSuccess);
+  useDiscardGuard(dirty && !isSuccess, onDiscard);
 
   // After the render that lifts the guard above.
   useEffect(() => {

@@ -1,80 +1,156 @@
 import {
+  cashOf,
   fieldProblems,
   firstProblem,
+  headOf,
+  isOutOfOrder,
+  proposeReceipt,
   receiptsOf,
   receiptUseProblem,
   referenceKey,
-  type Household,
+  textProblem,
+  type Action,
   type Santim,
 } from '@cbhi/domain';
-import { useDeviceQuery } from '@/hooks/useDevice';
-import type { CashInput } from '@/services/capture/inputs';
-import { findHolders } from '@/services/queries/checks';
+import { useTranslation } from 'react-i18next';
 import {
   amountOf,
   cashProblems,
-  offerOf,
+  EMPTY_CASH,
+  isBlankCash,
+  offeredAmount,
+  withReceipt,
   type CashForm,
   type CashProblems,
-  type Offer,
 } from '@/forms/membershipForm';
+import { useDeviceQuery } from '@/hooks/useDevice';
+import { useWaitingDrafts } from '@/hooks/useDrafts';
+import type { CashInput } from '@/services/capture/inputs';
+import { findHolders } from '@/services/queries/checks';
+import { listRecentReceipts } from '@/services/queries/proposals';
+import { useCashQuestions } from './useCashQuestions';
 
-interface CashTerms {
+export interface CashTerms {
   due: Santim;
-  memberCount: number;
   periodId: string;
+  householdId: string;
   attempted: boolean;
-  /** In a correction, the receipt that the corrected item holds. It is not a second use. */
-  own?: { householdId: string; receiptNumber: string };
+  /** The item that is being corrected. Its receipt is no second use. */
+  corrected?: Action;
+  /** This form's own draft, whose receipt is no second use either. */
+  draftName?: string;
+  /** False while the cash fields are not on the page, so that no receipt is taken unseen. */
+  proposes?: boolean;
 }
 
 export interface CashCheck {
+  form: CashForm;
+  setForm: (form: CashForm) => void;
   due: Santim;
-  offer: Offer;
   /** Null while the amount cannot be read. */
   amount: Santim | null;
-  /** What to save. Null while there is a problem. */
+  /** The next receipt of the book. It stands in while the field is empty. */
+  proposed: string | null;
+  /** Null while there is a problem. */
   input: CashInput | null;
   problems: CashProblems;
   /** The problems to point out now. */
   shown: CashProblems;
-  /** The household that already holds this receipt. */
-  holder: Household | undefined;
+  /** Says who has this receipt already. */
+  usedBy: string | undefined;
+  /** The label of the button that calls `accept`. It names a proposed receipt, which is then never unseen. */
+  withReceipt: (label: string) => string;
+  /** Asks about an unlikely receipt or amount. Gives what to save, or null when the form must stay open. */
+  accept: () => Promise<CashInput | null>;
+  /** Empties the form, once the officer has said what became of any cash. Gives that in words, or null if they keep it. */
+  drop: () => Promise<string | null>;
 }
 
+/** The rules and questions of a receipt and an amount, for every form that takes cash. */
 export function useCashCheck(
   form: CashForm,
-  { due, memberCount, periodId, attempted, own }: CashTerms,
+  setForm: (form: CashForm) => void,
+  { due, periodId, householdId, attempted, corrected, draftName, proposes = true }: CashTerms,
 ): CashCheck {
-  const key = referenceKey(form.receiptNumber);
+  const { t } = useTranslation();
+  const ask = useCashQuestions();
+  const drafts = useWaitingDrafts().filter(
+    ({ name, receiptNumber }) => name !== draftName && receiptNumber,
+  );
+  const { data: saved = [] } = useDeviceQuery('receipts', listRecentReceipts, []);
+  const written = [...saved, ...drafts.map((draft) => draft.receiptNumber)];
+
+  const amount = amountOf(form, due);
+  const typed = form.receiptNumber.trim();
+  const next = proposes && !typed && amount ? proposeReceipt(written) : null;
+  const key = referenceKey(next ?? typed);
+  const isThis = (receipt?: string | null): boolean => !!receipt && referenceKey(receipt) === key;
+  const isOwn =
+    isThis(form.acceptedReceipt) || isThis(corrected && cashOf(corrected)?.receiptNumber);
+
   const holders = useDeviceQuery('holders', findHolders, ['receipt', periodId, key], {
     enabled: key !== '',
   });
-  const ownId = own && referenceKey(own.receiptNumber) === key ? own.householdId : undefined;
-  const use = { periodId, receiptKey: key };
   const holder = holders.data?.find(
-    (household) => household.id !== ownId && receiptUseProblem(use, receiptsOf(household)),
+    (household) =>
+      !(isOwn && household.id === householdId) &&
+      receiptUseProblem({ periodId, receiptKey: key }, receiptsOf(household)),
   );
-  const offer = offerOf(form, { amount: due, memberCount });
+  const holdingDraft = drafts.find((draft) => isThis(draft.receiptNumber));
+  const proposed = holders.data && !holder ? next : null;
+  const used = !!typed && !!(holder ?? holdingDraft);
+
+  const filled = proposed ? withReceipt(form, proposed, due) : form;
   const problems: CashProblems = {
-    ...cashProblems(form, offer),
-    ...(holder && { receiptNumber: 'receipt_used' }),
+    ...cashProblems(filled, due),
+    ...(used && { receiptNumber: 'receipt_used' }),
   };
-  const amount = amountOf(form, offer);
+  // "R-" has no digit yet, but is not wrong until the officer tries to go on.
   const typedWrong = fieldProblems({
-    receiptNumber: key ? problems.receiptNumber : null,
+    receiptNumber: used ? 'receipt_used' : textProblem(typed),
     amount: form.amount?.trim() ? problems.amount : null,
   });
+  const { receiptNumber } = filled;
+  const input = amount === null || firstProblem(problems) ? null : { receiptNumber, amount };
+
+  function usedBy(): string | undefined {
+    if (!used) return undefined;
+    if (!holder)
+      return t('membership.receiptInDraft', { name: holdingDraft?.fullName || t('drafts.noName') });
+    const name = headOf(holder)?.fullName;
+    return t('membership.receiptHolder', { name, number: holder.householdNumber });
+  }
+
+  async function accept(): Promise<CashInput | null> {
+    if (!input) return null;
+    const [last] = written;
+    const skips = last && !isOwn && isOutOfOrder(receiptNumber, written);
+    if (skips && !(await ask.aboutGap(receiptNumber.trim(), last))) return null;
+    // Written before the amount's question, so that changing the amount does not ask about the gap again.
+    setForm({ ...filled, acceptedReceipt: receiptNumber });
+    return (await ask.aboutAmount(input.amount, due)) ? input : null;
+  }
+
+  async function drop(): Promise<string | null> {
+    const taken = isBlankCash(form) ? 0 : (amount ?? offeredAmount(form, due));
+    const fate = taken > 0 ? await ask.aboutFate({ receiptNumber: typed, amount: taken }) : '';
+    if (fate !== null) setForm(EMPTY_CASH);
+    return fate;
+  }
+
   return {
+    form,
+    setForm,
     due,
-    offer,
     amount,
-    input:
-      amount === null || firstProblem(problems)
-        ? null
-        : { receiptNumber: form.receiptNumber, amount },
+    proposed,
+    input,
     problems,
     shown: attempted ? problems : typedWrong,
-    holder,
+    usedBy: usedBy(),
+    withReceipt: (action) =>
+      proposed ? t('membership.withReceipt', { action, receipt: proposed }) : action,
+    accept,
+    drop,
   };
 }

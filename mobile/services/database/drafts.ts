@@ -1,7 +1,7 @@
 import type { Device } from '../device';
 import type { Sql } from './connection';
 
-/** Keeps a half-filled form through a kill. Each form has one draft, under its own name. */
+/** Keeps a half-filled form through a kill. Each draft has a name of its own. */
 export async function saveDraft(device: Device, name: string, draft: object): Promise<void> {
   await device.db.writeQuietly((sql) =>
     sql.run('INSERT OR REPLACE INTO drafts VALUES (?, ?)', name, JSON.stringify(draft)),
@@ -13,6 +13,14 @@ export async function loadDraft<Draft>(device: Device, name: string): Promise<Dr
     sql.all<{ value: string }>('SELECT value FROM drafts WHERE name = ?', name),
   );
   return row ? JSON.parse(row.value) : null;
+}
+
+/** The one written last comes first. */
+export async function loadDrafts(device: Device): Promise<{ name: string; value: unknown }[]> {
+  const rows = await device.db.read((sql) =>
+    sql.all<{ name: string; value: string }>('SELECT name, value FROM drafts ORDER BY rowid DESC'),
+  );
+  return rows.map(({ name, value }) => ({ name, value: JSON.parse(value) }));
 }
 
 export async function deleteDraft(sql: Sql, name: string): Promise<void> {

@@ -1,54 +1,43 @@
-import { activeMembers, childSurnameIn, tidyDetails, type IsoDate } from '@cbhi/domain';
+import { activeMembers, surnameProposals } from '@cbhi/domain';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { ExtraPremiumCard } from '@/components/household/ExtraPremiumCard';
 import { FormPage } from '@/components/household/FormPage';
 import { HouseholdLoader } from '@/components/household/HouseholdLoader';
-import { type Subject } from '@/services/queries/subject';
 import { DuplicateWarning, MemberFields, type MemberFieldsHandle } from '@/components/member';
-import {
-  emptyMemberForm,
-  isBlankMember,
-  memberDetailsOf,
-  memberFormOf,
-  type MemberForm,
-} from '@/forms/memberForm';
-import { useCashWording } from '@/hooks/membership/useCashWording';
+import { MemberDraftLoader } from '@/components/member/MemberDraftLoader';
 import { Card, Notice } from '@/components/ui';
+import { additionDraft, type MemberDraft } from '@/forms/memberDraft';
+import { memberDetailsOf } from '@/forms/memberForm';
 import { useExtraPremium } from '@/hooks/household/useExtraPremium';
-import { useSubmit } from '@/hooks/household/useSubmit';
+import { useMemberSubmit } from '@/hooks/member/useMemberSubmit';
 import { useDevice, useWorkspace } from '@/hooks/useDevice';
 import { useFormat } from '@/hooks/useFormat';
 import { addDependent } from '@/services/capture/addDependent';
+import type { Subject } from '@/services/queries/subject';
+import type { DraftStore } from '@/stores/draftStore';
 
-function startingForm({ corrected, photos }: Subject, today: IsoDate): MemberForm {
-  if (corrected?.action.kind !== 'addMember') return emptyMemberForm();
-  const { recordId, payload } = corrected.action;
-  return memberFormOf(
-    tidyDetails(payload),
-    today,
-    photos.find((photo) => photo.memberId === recordId)?.uri,
-  );
-}
-
-function DependentForm({ subject }: { subject: Subject }): ReactElement {
+function DependentForm({
+  subject,
+  store,
+}: {
+  subject: Subject;
+  store: DraftStore<MemberDraft>;
+}): ReactElement {
   const { household, corrected } = subject;
   const { t } = useTranslation();
   const format = useFormat();
-  const device = useDevice();
   const { today } = useWorkspace();
-  const { acceptAmount } = useCashWording();
-  const [id] = useState(() => corrected?.action.recordId ?? device.newId());
-  const [initial] = useState(() => startingForm(subject, today));
-  const [form, setForm] = useState(initial);
+  const state = useStore(store);
+  const form = state.draft.member;
   const [attempted, setAttempted] = useState(false);
   const fields = useRef<MemberFieldsHandle>(null);
-  const extra = useExtraPremium(subject, attempted);
+  const extra = useExtraPremium(subject, state, attempted);
   const { charge, cash } = extra;
-  const { check } = cash.fields;
-  const paysNow = charge !== undefined && extra.when === 'now';
-  const { submit, busy, error } = useSubmit(addDependent, {
-    dirty: cash.dirty || (form !== initial && !isBlankMember(form)),
+  const paysNow = charge !== undefined && extra.pays === 'now';
+  const { submit, acceptAges, busy, error } = useMemberSubmit(addDependent, state, {
+    household,
     doneMessage: t('addMember.done'),
   });
 
@@ -56,19 +45,18 @@ function DependentForm({ subject }: { subject: Subject }): ReactElement {
     setAttempted(true);
     const details = memberDetailsOf(form, today);
     if (!details) return void fields.current?.focusProblem();
+    if ((paysNow && !cash.input) || !(await acceptAges())) return;
     const dependent = {
       householdId: household.id,
-      member: { ...details, id, photoUri: form.photoUri },
+      member: { ...details, id: form.id, photoUri: form.photoUri },
     };
     if (!paysNow) return submit(dependent);
-    if (!check.input) return;
-    if (!(await acceptAmount(check.input.amount, check.due))) return;
-    cash.claimReceipt();
-    submit({ ...dependent, payment: { ...check.input, membershipId: charge.membership.id } });
+    const paid = await cash.accept();
+    if (paid) submit({ ...dependent, payment: { ...paid, membershipId: charge.membership.id } });
   };
   const label =
-    paysNow && check.amount
-      ? t('addMember.confirmCash', { amount: format.money(check.amount) })
+    paysNow && cash.amount
+      ? cash.withReceipt(t('addMember.confirmCash', { amount: format.money(cash.amount) }))
       : t('household.addDependent');
 
   return (
@@ -79,6 +67,7 @@ function DependentForm({ subject }: { subject: Subject }): ReactElement {
       error={error}
       action={{ label, busy, onPress: () => void add() }}
     >
+      {state.unsaved && <Notice tone="warning" title={t('enroll.draftNotSaved')} />}
       {charge && (
         <Notice
           icon="cash-outline"
@@ -89,14 +78,17 @@ function DependentForm({ subject }: { subject: Subject }): ReactElement {
       <Card>
         <MemberFields
           ref={fields}
-          autoFocus
+          autoFocus={form.fullName === ''}
           form={form}
-          onChange={(change) => setForm((typed) => ({ ...typed, ...change }))}
+          kebeleId={household.kebeleId}
+          onChange={(change) => state.updateMember(form.id, change)}
+          noteCamera={state.noteCamera}
           today={today}
           attempted={attempted}
-          surname={childSurnameIn(activeMembers(household))}
+          // Most who join later are babies.
+          surnames={surnameProposals(form.relationship ?? 'child', activeMembers(household))}
         >
-          <DuplicateWarning kebeleId={household.kebeleId} member={{ ...form, id }} />
+          <DuplicateWarning kebeleId={household.kebeleId} member={form} />
         </MemberFields>
       </Card>
       <ExtraPremiumCard {...extra} />
@@ -105,5 +97,15 @@ function DependentForm({ subject }: { subject: Subject }): ReactElement {
 }
 
 export default function AddDependentScreen(): ReactElement {
-  return <HouseholdLoader>{(subject) => <DependentForm subject={subject} />}</HouseholdLoader>;
+  const { today } = useWorkspace();
+  const device = useDevice();
+  return (
+    <HouseholdLoader>
+      {(subject) => (
+        <MemberDraftLoader fresh={() => additionDraft(subject, today, device.newId())}>
+          {(store) => <DependentForm subject={subject} store={store} />}
+        </MemberDraftLoader>
+      )}
+    </HouseholdLoader>
+  );
 }

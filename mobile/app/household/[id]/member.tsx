@@ -1,50 +1,49 @@
 import { editedValues, editsBetween, type Member, type MemberDetails } from '@cbhi/domain';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { FormPage } from '@/components/household/FormPage';
-import type { Subject } from '@/services/queries/subject';
 import { MemberLoader } from '@/components/household/MemberLoader';
 import { DuplicateNotices, MemberFields, type MemberFieldsHandle } from '@/components/member';
-import { memberDetailsOf, memberFormOf } from '@/forms/memberForm';
+import { MemberDraftLoader } from '@/components/member/MemberDraftLoader';
+import { Card, Notice } from '@/components/ui';
+import { editDraft, savedPhotoOf, type MemberDraft } from '@/forms/memberDraft';
+import { memberDetailsOf } from '@/forms/memberForm';
 import { useFamilyDuplicates } from '@/hooks/member/useDuplicates';
-import { Card } from '@/components/ui';
-import { confirm } from '@/stores/dialog';
-import { useSubmit } from '@/hooks/household/useSubmit';
+import { useMemberSubmit } from '@/hooks/member/useMemberSubmit';
 import { useWorkspace } from '@/hooks/useDevice';
 import { updateMember } from '@/services/capture/updateMember';
+import type { Subject } from '@/services/queries/subject';
+import { confirm } from '@/stores/dialog';
+import type { DraftStore } from '@/stores/draftStore';
+
+type Edited = Subject & { member: Member };
 
 function UpdateForm({
-  household,
-  photos,
-  corrected,
-  member,
-}: Subject & { member: Member }): ReactElement {
+  subject,
+  store,
+}: {
+  subject: Edited;
+  store: DraftStore<MemberDraft>;
+}): ReactElement {
   const { t } = useTranslation();
   const { today } = useWorkspace();
-  const photo = photos.find((one) => one.memberId === member.id && one.state !== 'missing');
-  // Changes are measured from the member as first shown, so that a sync meanwhile is not undone.
-  const [shown] = useState(member);
-  const [initial] = useState(() => {
-    const action = corrected?.action;
-    const earlier =
-      action?.kind === 'updateMember' ? editedValues<MemberDetails>(action.payload.changes) : {};
-    return memberFormOf({ ...member, ...earlier }, today, photo?.uri);
-  });
-  const [form, setForm] = useState(initial);
+  const { household, corrected } = subject;
+  const state = useStore(store);
+  const form = state.draft.member;
+  const shown = state.draft.shown ?? subject.member;
+  const photo = savedPhotoOf(subject, form.id);
   const [attempted, setAttempted] = useState(false);
   const fields = useRef<MemberFieldsHandle>(null);
-  const { submit, busy, error } = useSubmit(updateMember, {
-    dirty: Object.keys(editsBetween(initial, form)).length > 0,
+  const { submit, acceptAges, busy, error } = useMemberSubmit(updateMember, state, {
+    household,
     doneMessage: t('household.saved'),
   });
 
   const identityChanged = (['fullName', 'sex', 'dateOfBirth'] as const).some(
     (name) => form[name] !== shown[name],
   );
-  const duplicates = useFamilyDuplicates(
-    household.kebeleId,
-    identityChanged ? [{ ...form, id: member.id }] : [],
-  );
+  const duplicates = useFamilyDuplicates(household.kebeleId, identityChanged ? [form] : []);
 
   // The warning is below the name, where the keyboard may hide it.
   const isMeant = async (name: string): Promise<boolean> =>
@@ -59,10 +58,10 @@ function UpdateForm({
     setAttempted(true);
     const typed = memberDetailsOf(form, today);
     if (!typed) return void fields.current?.focusProblem();
-    if (!(await isMeant(typed.fullName))) return;
+    if (!(await acceptAges()) || !(await isMeant(typed.fullName))) return;
     const details = editedValues<MemberDetails>(editsBetween<MemberDetails>(shown, typed));
-    const photoUri = form.photoUri === initial.photoUri ? undefined : form.photoUri;
-    submit({ householdId: household.id, memberId: member.id, details, photoUri });
+    const photoUri = form.photoUri === (photo?.uri ?? null) ? undefined : form.photoUri;
+    submit({ householdId: household.id, memberId: form.id, details, photoUri });
   };
 
   return (
@@ -78,11 +77,14 @@ function UpdateForm({
         onPress: () => void save(),
       }}
     >
+      {state.unsaved && <Notice tone="warning" title={t('enroll.draftNotSaved')} />}
       <Card>
         <MemberFields
           ref={fields}
           form={form}
-          onChange={(change) => setForm((typed) => ({ ...typed, ...change }))}
+          kebeleId={household.kebeleId}
+          onChange={(change) => state.updateMember(form.id, change)}
+          noteCamera={state.noteCamera}
           today={today}
           attempted={attempted}
           photoSent={photo?.state === 'sent'}
@@ -94,6 +96,15 @@ function UpdateForm({
   );
 }
 
+function UpdateDraft(subject: Edited): ReactElement {
+  const { today } = useWorkspace();
+  return (
+    <MemberDraftLoader fresh={() => editDraft(subject, subject.member, today)}>
+      {(store) => <UpdateForm subject={subject} store={store} />}
+    </MemberDraftLoader>
+  );
+}
+
 export default function UpdateMemberScreen(): ReactElement {
-  return <MemberLoader form={UpdateForm} />;
+  return <MemberLoader form={UpdateDraft} />;
 }

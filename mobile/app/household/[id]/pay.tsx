@@ -1,4 +1,4 @@
-import { accountOf, findById, fullPremium, type Membership } from '@cbhi/domain';
+import { accountOf, findById, fullPremium, paysNothing, type Membership } from '@cbhi/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,6 @@ import { FormPage } from '@/components/household/FormPage';
 import { HouseholdLoader, NoHousehold } from '@/components/household/HouseholdLoader';
 import { type Subject } from '@/services/queries/subject';
 import { CashFields } from '@/components/membership';
-import { useCashWording } from '@/hooks/membership/useCashWording';
 import { Card, Divider, FieldNote, ValueRow } from '@/components/ui';
 import { useCashForm } from '@/hooks/household/useCashForm';
 import { useSubmit } from '@/hooks/household/useSubmit';
@@ -22,23 +21,20 @@ function PaymentForm({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { acceptAmount } = useCashWording();
   const [attempted, setAttempted] = useState(false);
   const { outstanding: due, premiumPaid } = accountOf(membership);
   const cash = useCashForm(subject, { due, periodId: membership.periodId, attempted });
-  const { input, amount } = cash.fields.check;
+  const { amount } = cash;
   const { submit, busy, error } = useSubmit(recordPayment, {
     dirty: cash.dirty,
     doneMessage: t('pay.done'),
   });
-  // A premium of 0 still needs its receipt, so nothing is a valid amount only then.
-  const paysNothing = amount === 0 && due > 0;
+  const needsAmount = amount !== null && paysNothing(amount, due);
 
   const pay = async (): Promise<void> => {
     setAttempted(true);
-    if (!input || paysNothing || !(await acceptAmount(input.amount, due))) return;
-    cash.claimReceipt();
-    submit({ householdId: subject.household.id, membershipId: membership.id, ...input });
+    const input = needsAmount ? null : await cash.accept();
+    if (input) submit({ householdId: subject.household.id, membershipId: membership.id, ...input });
   };
 
   return (
@@ -50,15 +46,15 @@ function PaymentForm({
       error={error}
       action={{
         label: amount
-          ? t('pay.confirm', { amount: format.money(amount) })
+          ? cash.withReceipt(t('pay.confirm', { amount: format.money(amount) }))
           : t('household.recordPayment'),
         busy,
         onPress: () => void pay(),
       }}
     >
       <Card>
-        <CashFields {...cash.fields} autoFocus />
-        {attempted && paysNothing && <FieldNote error={t('pay.amountNeeded')} />}
+        <CashFields cash={cash} autoFocus />
+        {attempted && needsAmount && <FieldNote error={t('pay.amountNeeded')} />}
       </Card>
       <Card tight>
         <ValueRow label={t('household.premium')} value={format.money(fullPremium(membership))} />

@@ -1,0 +1,106 @@
+import { completeName, nameCompletions, wordsOf, WORDS_IN_FULL_NAME } from '@cbhi/domain';
+import { useState, type ReactElement, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { Row } from '@/components/layout';
+import { FieldNote, Pill, TextField } from '@/components/ui';
+import { size, space } from '@/constants/theme';
+import type { MemberForm } from '@/forms/memberForm';
+import { useKnownNames } from '@/hooks/member/useKnownNames';
+import { useField } from '@/hooks/useField';
+
+interface NameFieldProps {
+  form: MemberForm;
+  /** Whose people's names are proposed. */
+  kebeleId: string;
+  /** Fathers' and grandfathers' names, offered after the person's own. */
+  surnames: string[];
+  error?: string;
+  autoFocus?: boolean;
+  onChange: (fullName: string) => void;
+  onDone: () => void;
+  ref: RefObject<TextInput | null>;
+}
+
+/** A full name, with each word proposed from the kebele's names as it is begun. */
+export function NameField({
+  form,
+  kebeleId,
+  surnames,
+  error,
+  autoFocus,
+  onChange,
+  onDone,
+  ref,
+}: NameFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const known = useKnownNames(kebeleId);
+  const { field, reveal } = useField(null);
+  // A saved or completed name gets no proposals until a letter is typed in it.
+  const [typing, setTyping] = useState(false);
+  const completions = typing ? nameCompletions(form, known) : [];
+  const [ownName, ...otherNames] = wordsOf(form.fullName);
+  const offeredSurnames = ownName && otherNames.length === 0 ? surnames : [];
+
+  function accept(fullName: string, whole: boolean): void {
+    setTyping(false);
+    onChange(fullName);
+    if (whole) onDone();
+    else ref.current?.focus();
+  }
+
+  return (
+    <View
+      ref={field}
+      collapsable={false}
+      style={styles.field}
+      // Proposals that take a second row must not slip under the keyboard.
+      onLayout={() => ref.current?.isFocused() && reveal()}
+    >
+      <TextField
+        ref={ref}
+        label={t('member.fullName')}
+        error={error}
+        value={form.fullName}
+        autoFocus={autoFocus}
+        autoCapitalize="words"
+        returnKeyType="next"
+        onFocus={reveal}
+        onChangeText={(fullName) => {
+          setTyping(true);
+          onChange(fullName);
+        }}
+        onSubmitEditing={onDone}
+      />
+      <Row gap="xs" style={styles.proposals} testID="name-proposals">
+        {completions.map((word) => (
+          <Pill
+            key={word}
+            label={word}
+            spokenLabel={t('member.useName', { name: word })}
+            onPress={() =>
+              accept(completeName(form.fullName, word), otherNames.length + 1 >= WORDS_IN_FULL_NAME)
+            }
+          />
+        ))}
+        {offeredSurnames.map((surname) => (
+          <Pill
+            key={surname}
+            icon="add"
+            label={t('member.addSurname', { names: surname })}
+            onPress={() => accept(`${ownName} ${surname}`, true)}
+          />
+        ))}
+        {completions.length + offeredSurnames.length === 0 && (
+          <FieldNote hint={t('member.nameHint')} />
+        )}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  // The hint keeps the proposals' room, so that the form does not jump at every word.
+  proposals: { minHeight: size.touch, alignItems: 'flex-start' },
+});

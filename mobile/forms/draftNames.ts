@@ -1,0 +1,26 @@
+import type { MemberDraft } from './memberDraft';
+
+// A draft's name in the database says which form it belongs to.
+const ENROLLMENT = 'enrollment';
+const MEMBER = 'member';
+
+/** The enrollment that is being corrected, apart from the families that wait. */
+export const CORRECTION_DRAFT = `${ENROLLMENT}-correction`;
+
+export function enrollmentDraftName(id: string): string {
+  return `${ENROLLMENT}.${id}`;
+}
+
+/** Release 1.0 had one such draft, whose name has no id. */
+export function isEnrollmentDraft(name: string): boolean {
+  return name.split('.')[0] === ENROLLMENT;
+}
+
+/** One for each form, so that opening the same form again finds what was typed in it. */
+export function memberDraftName({ householdId, corrects, shown, member }: MemberDraft): string {
+  return `${MEMBER}.${householdId}.${corrects ?? (shown ? member.id : 'new')}`;
+}
+
+export function isMemberDraft(name: string): boolean {
+  return name.split('.')[0] === MEMBER;
+}

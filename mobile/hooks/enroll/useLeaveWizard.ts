@@ -1,0 +1,57 @@
+import type { Santim } from '@cbhi/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Draft } from '@/forms/enrollmentDraft';
+import { useFailureToast } from '@/hooks/useFailureToast';
+import { useFormat } from '@/hooks/useFormat';
+import { choose, type Answer } from '@/stores/dialog';
+import type { DraftState } from '@/stores/draftStore';
+import { toast } from '@/stores/toast';
+
+interface Leaving {
+  /** What was typed as received. */
+  amount: Santim | null;
+  windowOpen: boolean;
+  exit: () => void;
+}
+
+/** Leaves the wizard, asking whether the family is set aside or discarded. */
+export function useLeaveWizard(
+  { draft, blank, update, discard, hasEnded }: DraftState<Draft>,
+  { amount, windowOpen, exit }: Leaving,
+): () => Promise<void> {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const showFailure = useFailureToast();
+  const [opening] = useState(draft);
+
+  function ask(): Promise<'setAside' | 'discard' | null> {
+    const answers: Answer<'setAside' | 'discard'>[] = [
+      { value: 'setAside', label: t('enroll.setAside'), kind: 'main' },
+      { value: 'discard', label: t('enroll.discard'), kind: 'danger' },
+    ];
+    const question = { title: t('enroll.discardTitle'), cancelLabel: t('enroll.keepEditing') };
+    if (draft.corrects)
+      return choose({
+        ...question,
+        message: t('enroll.discardMessage'),
+        answers: answers.slice(1),
+      });
+    const receipt = draft.cash.receiptNumber.trim();
+    const cash = receipt && amount && t('enroll.draftCash', { amount: money(amount), receipt });
+    const message = [t('enroll.setAsideMessage'), cash].filter(Boolean).join('\n\n');
+    return choose({ ...question, message, answers });
+  }
+
+  return async () => {
+    if (hasEnded()) return;
+    const nothingToLose = blank || (!!draft.corrects && draft === opening);
+    // Nothing can be confirmed now, and discarding must not be the only way out.
+    if (!windowOpen && !nothingToLose) return exit();
+    const answer = nothingToLose ? 'discard' : await ask();
+    if (!answer) return;
+    if (answer === 'discard') await discard().catch(showFailure);
+    else if (!(await update({}))) return toast(t('enroll.draftNotSaved'), 'danger');
+    exit();
+  };
+}

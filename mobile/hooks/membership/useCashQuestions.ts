@@ -1,0 +1,58 @@
+import { amountDoubt, type Santim } from '@cbhi/domain';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import type { CashInput } from '@/services/capture/inputs';
+import { choose, confirm } from '@/stores/dialog';
+
+const FATES = ['givenBack', 'neverTaken'] as const;
+
+interface CashQuestions {
+  aboutGap: (receipt: string, last: string) => Promise<boolean>;
+  /** True at once when the amount is an ordinary one. */
+  aboutAmount: (amount: Santim, due: Santim) => Promise<boolean>;
+  /** What became of a payment that will not be recorded, in words. Null when the officer keeps it. */
+  aboutFate: (cash: CashInput) => Promise<string | null>;
+}
+
+export function useCashQuestions(): CashQuestions {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  return {
+    aboutGap: (receipt, last) =>
+      confirm({
+        title: t('membership.gapTitle', { receipt }),
+        message: t('membership.gapMessage', { last }),
+        confirmLabel: t('membership.gapConfirm'),
+        cancelLabel: t('membership.checkReceipt'),
+      }),
+
+    async aboutAmount(amount, due) {
+      const doubt = amountDoubt(amount, due);
+      if (!doubt) return true;
+      const sums = { amount: money(amount), due: money(due), extra: money(Math.abs(amount - due)) };
+      const slip = doubt === 'digit_slip';
+      return confirm({
+        title: t(slip ? 'membership.slipTitle' : 'membership.overpayTitle', sums),
+        message: t(slip ? 'membership.slipMessage' : 'membership.overpayMessage', sums),
+        confirmLabel: t('membership.overpayConfirm', sums),
+        cancelLabel: t('membership.checkAmount'),
+        danger: slip,
+      });
+    },
+
+    async aboutFate({ receiptNumber: receipt, amount }) {
+      const fate = await choose({
+        title: t('membership.cashFateTitle', { amount: money(amount) }),
+        message: t('membership.cashFateMessage'),
+        answers: FATES.map((value) => ({
+          value,
+          label: t(`membership.cashFate.${value}`),
+          kind: 'second',
+        })),
+        cancelLabel: t('membership.keepPayment'),
+      });
+      const written = receipt ? [t('drafts.receipt', { receipt })] : [];
+      return fate && [...written, money(amount), t(`membership.cashFate.${fate}`)].join(' · ');
+    },
+  };
+}

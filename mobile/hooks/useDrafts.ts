@@ -1,0 +1,31 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useId } from 'react';
+import { listWaitingDrafts, type WaitingDraft } from '@/forms/waitingDrafts';
+import { DEVICE_QUERIES, queryClient } from '@/services/queryClient';
+import { useDeviceQuery } from './useDevice';
+
+const DRAFTS = 'drafts';
+
+/** The drafts that can still be finished. */
+export function useWaitingDrafts(): WaitingDraft[] {
+  const { data = [] } = useDeviceQuery(DRAFTS, listWaitingDrafts, []);
+  return data.filter((draft) => draft.canResume);
+}
+
+/** Opens a form's draft once a visit, or when `key` changes: from then on its store is ahead of the database. */
+export function useOpenDraft<Opened>(
+  open: () => Promise<Opened>,
+  key?: string,
+): UseQueryResult<Opened> {
+  const visit = useId();
+  // Drafts are written without waking other screens, so they learn of this one as it closes.
+  useEffect(
+    () => () =>
+      void queryClient.invalidateQueries({
+        queryKey: [DEVICE_QUERIES],
+        predicate: ({ queryKey }) => queryKey[2] === DRAFTS,
+      }),
+    [],
+  );
+  return useQuery({ queryKey: ['draft', visit, key], queryFn: open, staleTime: 'static' });
+}

@@ -1,0 +1,34 @@
+import { cashOf, countNames, type KnownName, type Sex } from '@cbhi/domain';
+import { actionOf, readLatest } from '../database/queue';
+import type { Device } from '../device';
+
+// Two receipt books' worth of work, so that an officer can go back to an unfinished one.
+const RECENT_ENTRIES = 100;
+
+export async function readKnownNames(device: Device, kebeleId: string): Promise<KnownName[]> {
+  // One row for each sex, since thousands of rows are slow to hand over from the database.
+  const rows = await device.db.read((sql) =>
+    sql.all<{ sex: Sex; names: string }>(
+      `SELECT substr(key, 1, 1) AS sex, group_concat(value, char(10)) AS names
+       FROM listings, json_each(people) WHERE kebeleId = ? GROUP BY 1`,
+      kebeleId,
+    ),
+  );
+  return countNames(
+    rows.flatMap(({ sex, names }) => names.split('\n').map((fullName) => ({ fullName, sex }))),
+  );
+}
+
+/** The receipts that this officer has saved lately, the latest first. A refused one was written too. */
+export async function listRecentReceipts(device: Device): Promise<string[]> {
+  const entries = await device.db.read((sql) => readLatest(sql, RECENT_ENTRIES));
+  return entries.flatMap((entry) => cashOf(actionOf(entry))?.receiptNumber ?? []);
+}
+
+/** The village of the last household that this officer enrolled in the kebele. */
+export async function readLastVillage(device: Device, kebeleId: string): Promise<string> {
+  const entries = await device.db.read((sql) => readLatest(sql, RECENT_ENTRIES));
+  const last = entries.find((entry) => entry.kind === 'enroll' && entry.kebeleId === kebeleId);
+  const action = last && actionOf(last);
+  return action?.kind === 'enroll' ? action.payload.village.trim() : '';
+}
