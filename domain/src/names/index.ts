@@ -3,7 +3,7 @@ export { createDuplicateIndex, findDuplicates } from './duplicates';
 export type { Duplicate, DuplicateIndex, Person } from './duplicates';
 export { isOneFamily, pairPeople, personSimilarity } from './families';
 export type { PersonPair } from './families';
-export { nameKeys } from './keys';
+export * from './match-keys';
 export { searchPrefixes, searchTerms } from './search';
 export { nameOpening, nameSimilarity } from './similarity';
 export { nameProblem, offeredChildSurname, tidyName } from './typed';

@@ -24,6 +24,8 @@ const SHARED_HABITS: Habit[] = [
   // A y between two vowels, of which one is i, is a glide that may go unwritten.
   [/iy[iə]?$/, 'i', 0],
   [/^y[iə]/, 'i', 2],
+  // Speakers ease into an opening l or r with a vowel: ረዳ, እረዳ.
+  [/^[eiə](?=[lr])/, '', 3],
   [/nə?b/g, 'mb', 0],
   // ዎ melts into the vowel before it: Tewodros, Tedros.
   [/ewo/g, 'e', 2],
@@ -33,6 +35,7 @@ const LATIN_HABITS: Habit[] = [
   // English and French ways of writing the fifth and second orders.
   [/ie/g, 'e', 0],
   [/ou/g, 'u', 0],
+  [/ey(?=[^aeiouä])/g, 'e', 0],
   // Names from the Bible keep their European letters.
   [/ch(?=r|ae|ea)|c(?=[aäou]|$)/g, 'k', 2],
   [/^j(?=[aäo])/, 'y', 3],

@@ -27,12 +27,17 @@ const flaggedMemberSchema = z.object({
 });
 export type FlaggedMember = z.output<typeof flaggedMemberSchema>;
 
+/** The strongest first. */
+export const FLAG_REASONS = ['people', 'card', 'phone'] as const;
+export type FlagReason = (typeof FLAG_REASONS)[number];
+
 const duplicateFlagSchema = z.object({
   id: idSchema,
   memberId: idSchema,
   matchMemberId: idSchema,
   score: z.number(),
   status: z.enum(['open', 'merged', 'kept']),
+  reasons: z.array(z.enum(FLAG_REASONS)),
   kebeleId: idSchema,
   member: flaggedMemberSchema,
   matchMember: flaggedMemberSchema,
@@ -47,6 +52,8 @@ export const flagResolutionSchema = z.object({
   keepMemberId: idSchema.optional(),
 });
 export type FlagResolution = z.output<typeof flagResolutionSchema>;
+
+export const cardReplySchema = replyOf({ heldElsewhere: z.boolean() });
 
 export const reasonBodySchema = z.object({ reason: reasonSchema });
 

@@ -41,3 +41,15 @@ export function findHolders(
     readHouseholds(sql, await lookUp(sql, lookupKeys[kind](periodId, reference))),
   );
 }
+
+/** The other households on this phone that hold a card number. */
+export function findCardHolders(
+  device: Device,
+  cardNumber: string,
+  ownId: string,
+): Promise<Household[]> {
+  return device.db.read(async (sql) => {
+    const holders = await readHouseholds(sql, await lookUp(sql, lookupKeys.card(cardNumber)));
+    return holders.filter(({ id, mergedInto }) => id !== ownId && !mergedInto);
+  });
+}

@@ -1,6 +1,7 @@
 export * from './database';
 export * from './disk';
 export * from './installation';
+export * from './match-key-rows';
 export * from './rows';
 export type * from './tables';
 export * from './transactions';

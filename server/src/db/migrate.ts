@@ -3,11 +3,12 @@ import type { Database } from './database';
 import { createTables } from './migrations/0001-tables';
 import { addServerState } from './migrations/0002-server-state';
 import { nameItemStates } from './migrations/0003-item-states';
+import { addMatchKeys } from './migrations/0004-match-keys';
 
 export type Engine = 'postgres' | 'sqlite';
 
 /** Append only: a migration's place here is its version. */
-const MIGRATIONS = [createTables, addServerState, nameItemStates];
+const MIGRATIONS = [createTables, addServerState, nameItemStates, addMatchKeys];
 const MIGRATION_LOCK = 0x63626869;
 
 /**

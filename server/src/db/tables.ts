@@ -198,12 +198,27 @@ export interface DuplicateFlagsTable extends InScheme {
   kebeleId: string;
   memberId: string;
   matchMemberId: string;
-  /** The two ids in order. Unique, so that a pair once kept is not flagged again. */
+  /** Names what is alike. Unique, so that a pair once kept is not flagged again. */
   pairKey: string;
+  /** The match key of a card or phone that the two households share, if that is what is alike. */
+  sharedKey: string | null;
   score: number;
   status: 'open' | 'merged' | 'kept';
   createdAt: string;
   resolvedBy: string | null;
+}
+
+/** Derived from a household, and rewritten with it. A name's key carries its person. */
+export interface MatchKeysTable {
+  key: string;
+  schemeId: string;
+  householdId: string;
+  /** Its place among the household's keys. */
+  position: number;
+  kebeleId: string;
+  fullName: string | null;
+  dateOfBirth: string | null;
+  dobEstimated: Bit;
 }
 
 /** The result of every item, by its sender and id. */
@@ -292,6 +307,7 @@ export interface Tables {
   payments: PaymentsTable;
   changeLog: ChangeLogTable;
   duplicateFlags: DuplicateFlagsTable;
+  matchKeys: MatchKeysTable;
   syncItems: SyncItemsTable;
   photos: PhotosTable;
   waitingPhotos: WaitingPhotosTable;

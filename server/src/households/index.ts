@@ -1,3 +1,4 @@
 export * from './in-period';
 export * from './load';
+export * from './match-keys';
 export * from './save';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { referenceKey, toInstant, type Change, type Household } from '@cbhi/domain';
 import { insertRows, type Database, type SchemesTable, type Tables } from '../db';
+import { saveMatchKeys } from './match-keys';
 
 const CHILD_TABLES = ['members', 'memberships', 'payments'] as const;
 type Children = { [Table in (typeof CHILD_TABLES)[number]]: Tables[Table][] };
@@ -91,6 +92,7 @@ export async function saveHouseholds(
     }
     await insertRows(trx, table, differing);
   }
+  await saveMatchKeys(trx, schemeId, loaded, changed);
 }
 
 export function logChanges(

@@ -32,6 +32,7 @@ const requests = (ids) => ({
   'GET /photos/:memberId': [`/photos/${ids.member}`],
   'GET /duplicate-flags': ['/duplicate-flags'],
   'GET /server-status': ['/server-status'],
+  'GET /cards': [`/cards?number=${ids.number}`],
   'GET /held-items': ['/held-items'],
   'GET /periods/:id/totals': [`/periods/${ids.period}/totals`],
   'POST /sync': ['/sync', { items: [], revision: 0, cursors: { [ids.kebele]: '' } }],

@@ -1,7 +1,16 @@
-import { emptyReplySchema, flagResolutionSchema, flagsReplySchema, idSchema } from '@cbhi/domain';
+import {
+  cardReplySchema,
+  emptyReplySchema,
+  flagResolutionSchema,
+  flagsReplySchema,
+  idSchema,
+  textSchema,
+} from '@cbhi/domain';
 import * as z from 'zod';
 import type { Feature } from '../http/feature';
-import { listOpenFlags, resolveFlag } from '../duplicates/review';
+import { isCardHeldElsewhere } from '../duplicates/cards';
+import { listOpenFlags } from '../duplicates/listing';
+import { resolveFlag } from '../duplicates/review';
 
 const config = { access: 'supervisor' } as const;
 
@@ -10,9 +19,27 @@ export const duplicateRoutes: Feature = (app, { db, now }) => {
     '/duplicate-flags',
     {
       config,
-      schema: { summary: 'The oldest open duplicate flags', response: { 200: flagsReplySchema } },
+      schema: {
+        summary: 'Open duplicate flags, one for each pair of households',
+        response: { 200: flagsReplySchema },
+      },
     },
     ({ caller }) => listOpenFlags(db, caller.schemeId),
+  );
+
+  app.get(
+    '/cards',
+    {
+      config: { access: 'user' },
+      schema: {
+        summary: "Whether a household outside the caller's kebeles holds a card number",
+        querystring: z.object({ number: textSchema }),
+        response: { 200: cardReplySchema },
+      },
+    },
+    async ({ caller: { schemeId, kebeleIds }, query }) => ({
+      heldElsewhere: await isCardHeldElsewhere(db, schemeId, query.number, kebeleIds),
+    }),
   );
 
   app.post(

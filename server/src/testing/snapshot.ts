@@ -21,6 +21,7 @@ const TABLES: Record<keyof Tables, true> = {
   payments: true,
   changeLog: true,
   duplicateFlags: true,
+  matchKeys: true,
   syncItems: true,
   photos: true,
   waitingPhotos: true,
