@@ -20,6 +20,7 @@ export class FakeRegister {
   private readonly householdSet = new HouseholdSet();
   private readonly stored = new Map<string, { household: Household; sequence: number }>();
   private readonly results = new Map<string, ItemResult>();
+  private readonly contents = new Map<string, string>();
   private sequence = 0;
 
   constructor(private nextSerial: number) {}
@@ -37,6 +38,11 @@ export class FakeRegister {
     const id = String(Object(item).id);
     const key = `${input.userId} ${id}`;
     const earlier = this.results.get(key);
+    const { table, op, recordId, payload } = Object(item) as Record<string, unknown>;
+    const content = JSON.stringify([table, op, recordId, payload]);
+    if (earlier && earlier.error !== 'unsupported' && content !== this.contents.get(key))
+      return failed(id, 'item_changed');
+    this.contents.set(key, content);
     if (earlier && !isProvisional(earlier.error)) return earlier;
     const action = readItem(item);
     const problem = action.ok ? refusal() : action.problem;

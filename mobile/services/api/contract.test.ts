@@ -124,6 +124,17 @@ describe.each([
     expect(await pullAll()).toMatchObject([{ householdNumber: result.householdNumber }]);
   });
 
+  test('refuses other content under a used id, and an item that it only partly knows', async () => {
+    const item = enrollment('R-1');
+    const newer = { ...enrollment('R-3'), priority: 1 };
+    expect(await verdicts(item, { ...enrollment('R-2'), id: item.id }, newer)).toEqual([
+      'synced',
+      'item_changed',
+      'unsupported',
+    ]);
+    expect(await pullAll()).toHaveLength(1);
+  });
+
   test('judges each item of a batch by itself', async () => {
     expect(
       await verdicts(

@@ -69,9 +69,9 @@ export function setAssignments(
     const known = new Set(await schemeKebeleIds(trx, schemeId));
     if (!kebeleIds.every((id) => known.has(id))) throw new RefusedError('not_found');
 
-    const held = await loadKebeleIds(trx, { userId, schemeId, role: 'officer' });
-    const ending = held.filter((id) => !kebeleIds.includes(id));
-    const starting = [...new Set(kebeleIds)].filter((id) => !held.includes(id));
+    const assigned = await loadKebeleIds(trx, { userId, schemeId, role: 'officer' });
+    const ending = assigned.filter((id) => !kebeleIds.includes(id));
+    const starting = [...new Set(kebeleIds)].filter((id) => !assigned.includes(id));
     if (ending.length + starting.length === 0) return;
 
     const revision = await bumpRevision(trx, schemeId);

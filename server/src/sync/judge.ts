@@ -121,10 +121,15 @@ function judgeAction(incoming: Incoming, action: HouseholdAction, context: Batch
 export function judge(incoming: Incoming, context: BatchContext): Verdict {
   const { store } = context;
   const stored = store.get(incoming.id);
-  if (stored?.state === 'waiting') {
-    if (isOutdatedCopy(incoming, stored)) return 'stored';
-  } else if (stored && !(stored.state === 'held' && context.acceptedBy)) {
-    return isSameItem(incoming, stored, context.acknowledgements) ? 'stored' : 'changed';
+  if (stored) {
+    const isWaiting = stored.state === 'waiting';
+    // The server could not read the first copy, so a client may put the same work in other words.
+    const mayDiffer = isWaiting && stored.error === 'unsupported';
+    if (!mayDiffer && !isSameItem(incoming, stored, context.acknowledgements)) return 'changed';
+    const isOpen = isWaiting
+      ? !isOutdatedCopy(incoming, stored)
+      : stored.state === 'held' && context.acceptedBy !== undefined;
+    if (!isOpen) return 'stored';
   }
 
   if (!incoming.action.ok) {

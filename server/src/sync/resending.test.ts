@@ -1,6 +1,7 @@
-import { randomUUID } from 'node:crypto';
+import { createHmac, randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@cbhi/domain';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { readInstallation } from '../db';
 import { startTestServer, takeSnapshot } from '../testing';
 import { enrollment, fetchHousehold, itemNow } from '../testing/items';
 import { decide, outcomesOf, pushAs, supervise, unacceptedCash } from '../testing/sync';
@@ -40,8 +41,9 @@ describe('an id that was used before', () => {
     const refused = payment('R-1');
     const held = enrollment(server, { capturedAt: 0 });
     const discard = itemNow(server, 'discard', randomUUID(), {});
-    const firsts = [enrolled, accepted, refused, held, discard];
-    const outcomes = ['synced', 'synced', 'receipt_used', 'held_clock', 'synced'];
+    const waiting = { ...payment('R-4'), after: held.id };
+    const firsts = [enrolled, accepted, refused, held, waiting, discard];
+    const outcomes = ['synced', 'synced', 'receipt_used', 'held_clock', 'blocked', 'synced'];
     const others = firsts.map(({ id }) => ({ ...payment('R-3'), id }));
     const changed = others.map(() => 'item_changed');
     expect(await send(...firsts, ...others)).toEqual([...outcomes, ...changed]);
@@ -71,6 +73,20 @@ describe('after a restore', () => {
         cardNumber: 'C-1',
       });
     }
+  });
+
+  test('edits that release 1.0 acknowledged keep the order of their arrival', async () => {
+    const { secret } = await readInstallation(server.db);
+    const [first, second] = ['Wrong', 'Right'].map((to, index) => {
+      const item = edit({ village: { to } });
+      const { id, table, op, recordId, payload } = item;
+      const claim = `.${(server.clock.now() + index).toString(36)}`;
+      const signed = [claim, server.userIds.officer, id, table, op, recordId, payload];
+      const mac = createHmac('sha256', secret).update(JSON.stringify(signed)).digest('base64url');
+      return { ...item, ack: `${claim}.${mac.slice(0, 16)}` };
+    });
+    expect(await send(second, first)).toEqual(['synced', 'synced']);
+    expect((await household()).village).toBe('Right');
   });
 
   test('a resent edit does not undo one that was made since', async () => {
