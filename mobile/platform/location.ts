@@ -7,7 +7,7 @@ const CAUSE_BY_CODE: Record<string, NoPosition> = {
   ERR_LOCATION_UNAUTHORIZED: 'denied',
 };
 
-async function search(): Promise<Position | NoPosition> {
+async function search(signal: AbortSignal): Promise<Position | NoPosition> {
   const isOn = await Location.hasServicesEnabledAsync();
   // Android can offer to turn it on. iOS cannot, and would call it a refused permission.
   if (!isOn && Platform.OS === 'ios') return 'off';
@@ -32,9 +32,11 @@ async function search(): Promise<Position | NoPosition> {
       },
     );
     return () => subscription.remove();
-  });
+  }, signal);
 }
 
-export function captureLocation(): Promise<Position | NoPosition> {
-  return search().catch((error: { code?: string }) => CAUSE_BY_CODE[error.code ?? ''] ?? 'failed');
+export function captureLocation(signal: AbortSignal): Promise<Position | NoPosition> {
+  return search(signal).catch(
+    (error: { code?: string }) => CAUSE_BY_CODE[error.code ?? ''] ?? 'failed',
+  );
 }

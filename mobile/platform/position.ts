@@ -24,7 +24,10 @@ const LONGEST_SEARCH_MS = 5 * 60_000;
 const WORST_ACCURACY_METRES = 200;
 
 /** Waits through rough fixes for one that is near enough to mark a house. */
-export async function firstGoodFix(watch: Watch): Promise<Position | NoPosition> {
+export async function firstGoodFix(
+  watch: Watch,
+  signal: AbortSignal,
+): Promise<Position | NoPosition> {
   const deadline = Date.now() + LONGEST_SEARCH_MS;
   let cause: NoPosition = 'noFix';
   let finish!: (result: Position | NoPosition) => void;
@@ -37,6 +40,8 @@ export async function firstGoodFix(watch: Watch): Promise<Position | NoPosition>
     else finish({ lat: latitude, lng: longitude });
   }, finish);
   const timer = setTimeout(() => finish(cause), LONGEST_SEARCH_MS);
+  if (signal.aborted) finish(cause);
+  signal.addEventListener('abort', () => finish(cause));
   return result.finally(() => {
     clearTimeout(timer);
     stop();
