@@ -24,7 +24,10 @@ const consonantsOf = remember((word) => {
  * that an index finds the few people worth comparing. A slip in a consonant changes it.
  */
 export function nameKeys(fullName: string): string[] {
-  const [own = [''], father = ['']] = wordsOf(fullName).slice(0, 2).map(consonantsOf);
-  const keys = own.flatMap((start) => father.map((end) => (start + end).slice(0, KEY_CONSONANTS)));
-  return [...new Set(keys)];
+  const [own = '', father = ''] = wordsOf(fullName);
+  const keys = new Set<string>();
+  for (const start of consonantsOf(own)) {
+    for (const end of consonantsOf(father)) keys.add((start + end).slice(0, KEY_CONSONANTS));
+  }
+  return [...keys];
 }

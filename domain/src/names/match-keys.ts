@@ -56,8 +56,13 @@ function decadeOf(date: IsoDate): number {
   return Number(date.slice(0, 3));
 }
 
-function keysIn({ fullName, sex }: Person, decade: number): string[] {
-  return nameKeys(fullName).map((key) => `${sex}${decade} ${key}`);
+function keysIn({ fullName, sex }: Person, from: IsoDate, to: IsoDate): string[] {
+  const keys: string[] = [];
+  for (const key of nameKeys(fullName)) {
+    for (let decade = decadeOf(from); decade <= decadeOf(to); decade++)
+      keys.push(`${sex}${decade} ${key}`);
+  }
+  return keys;
 }
 
 /** What is stored for a household. A change to these needs a migration that stores them again. */
@@ -65,7 +70,7 @@ export function matchKeysOf(household: KeyedHousehold): MatchKey[] {
   return [
     ...sharedKeysOf(household).map((key) => ({ key, person: null })),
     ...parentsOf(household).flatMap((person) =>
-      keysIn(person, decadeOf(person.dateOfBirth)).map((key) => ({ key, person })),
+      keysIn(person, person.dateOfBirth, person.dateOfBirth).map((key) => ({ key, person })),
     ),
   ];
 }
@@ -73,8 +78,5 @@ export function matchKeysOf(household: KeyedHousehold): MatchKey[] {
 /** The keys under which another record of this person would be stored. */
 export function keysToFind(person: Person, today: IsoDate): string[] {
   const { from, to } = birthRange(person.dateOfBirth, today);
-  const keys: string[] = [];
-  for (let decade = decadeOf(from); decade <= decadeOf(to); decade++)
-    keys.push(...keysIn(person, decade));
-  return keys;
+  return keysIn(person, from, to);
 }

@@ -93,10 +93,10 @@ function soundCost(a: Word, b: Word): number {
   let best = UNRELATED;
   for (const left of a.readings) {
     for (const right of b.readings) {
-      if (!left.starts.includes(right.sound.charAt(0))) continue;
+      const rarity = left.cost + right.cost;
+      if (rarity >= best || !left.starts.includes(right.sound.charAt(0))) continue;
       const length = Math.min(left.length, right.length);
       const limit = costLimit(length, bothGeez);
-      const rarity = left.cost + right.cost;
       const stray = length >= MIN_STRAY_LETTERS ? SLIP_COST : UNRELATED;
       best = Math.min(
         best,

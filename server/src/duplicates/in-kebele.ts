@@ -71,15 +71,13 @@ export async function findInKebeles(
     const known = new Set(loaded.filter(isHere).flatMap(activeMembers).map(identityOf));
     const households = changed.filter(isHere);
     const members = households.flatMap(activeMembers);
-    const arrivals = members.filter((member) => !known.has(identityOf(member)));
+    const isKnown = (member: Member): boolean => known.size > 0 && known.has(identityOf(member));
+    const arrivals = members.filter((member) => !isKnown(member));
     // The stored rows of the changed households are out of date, so their new state stands in.
     const outdated = new Set(households.flatMap(({ members }) => members.map(({ id }) => id)));
     const stored = await loadCandidates(trx, schemeId, kebeleId, arrivals, today);
     const index = createDuplicateIndex<Candidate>(
-      [
-        ...stored.filter((candidate) => !outdated.has(candidate.id)),
-        ...members.filter((member) => known.has(identityOf(member))),
-      ],
+      [...stored.filter((candidate) => !outdated.has(candidate.id)), ...members.filter(isKnown)],
       today,
     );
     for (const member of arrivals) {
