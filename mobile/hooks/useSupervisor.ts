@@ -35,9 +35,9 @@ export function useSupervisorQuery<Name extends Read>(
 }
 
 /** Makes a change on the server, then brings the open lists and this phone's own copy up to date. */
-export function useSupervisorChange<Input = void>(
-  change: (api: SupervisorApi, input: Input) => Promise<unknown>,
-): UseMutationResult<unknown, Error, Input> {
+export function useSupervisorChange<Input = void, Result = unknown>(
+  change: (api: SupervisorApi, input: Input) => Promise<Result>,
+): UseMutationResult<Result, Error, Input> {
   const api = useSignedIn('supervisor');
   const queries = useQueryClient();
   return useMutation({

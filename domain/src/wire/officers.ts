@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { LANGUAGES } from '../values/language';
 import { replyOf } from './api';
-import { idSchema, textSchema } from './fields';
+import { idSchema, instantSchema, textSchema } from './fields';
 
 const officerSchema = z.object({
   id: idSchema,
@@ -10,6 +10,9 @@ const officerSchema = z.object({
   displayName: z.string(),
   active: z.boolean(),
   kebeleIds: z.array(idSchema),
+  lastSyncAt: instantSchema.nullable(),
+  /** At that sync. Null from release 1.0 and from an outside client. */
+  appVersion: z.string().nullable(),
 });
 export type Officer = z.output<typeof officerSchema>;
 export const officersReplySchema = replyOf({ officers: z.array(officerSchema) });

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layout';
 import { Loaded } from '@/components/supervise/Loaded';
 import { SupervisePage } from '@/components/supervise/SupervisePage';
-import { NothingHere, ListRow, StatusChip } from '@/components/ui';
+import { Button, NothingHere, ListRow, StatusChip } from '@/components/ui';
+import { useLastSyncText } from '@/hooks/supervise/useLastSyncText';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useSupervisorQuery } from '@/hooks/useSupervisor';
 
@@ -19,8 +20,8 @@ function OfficerRow({ officer }: { officer: Officer }): ReactElement {
       card
       icon="person-outline"
       title={officer.displayName}
-      subtitle={officer.username}
-      onPress={active ? open : undefined}
+      subtitle={`${officer.username}\n${useLastSyncText(officer)}`}
+      onPress={open}
     >
       {!active && <StatusChip tone="danger" label={t('supervise.officers.deactivated')} />}
       {active && kebeleIds.length === 0 && (
@@ -35,7 +36,16 @@ export default function Officers(): ReactElement {
   const { t } = useTranslation();
   const query = useSupervisorQuery('listOfficers');
   return (
-    <SupervisePage title={t('supervise.officers.title')}>
+    <SupervisePage
+      title={t('supervise.officers.title')}
+      footer={
+        <Button
+          icon="add"
+          label={t('supervise.officers.add')}
+          onPress={() => router.push('/supervise/new-officer')}
+        />
+      }
+    >
       <Loaded query={query}>
         {(officers) =>
           officers.length === 0 ? (

@@ -7,6 +7,8 @@ export const API_PATHS = {
   periods: '/periods',
   officers: '/officers',
   deactivateOfficer: (userId: string): string => `/officers/${userId}/deactivate`,
+  reactivateOfficer: (userId: string): string => `/officers/${userId}/reactivate`,
+  resetPassword: (userId: string): string => `/officers/${userId}/reset-password`,
   assignments: '/assignments',
   flags: '/duplicate-flags',
   resolveFlag: (flagId: string): string => `/duplicate-flags/${flagId}/resolve`,

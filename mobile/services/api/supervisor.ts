@@ -6,13 +6,16 @@ import {
   periodReplySchema,
   periodSettingsSchema,
   periodsReplySchema,
+  signInDetailsReplySchema,
   totalsReplySchema,
   type DuplicateFlag,
   type FlagResolution,
   type HeldDecision,
+  type NewOfficer,
   type Officer,
   type Period,
   type PeriodSettings,
+  type SignInDetails,
   type Totals,
   type UnacceptedItem,
 } from '@cbhi/domain';
@@ -27,6 +30,9 @@ export interface SupervisorApi {
   listOfficers(): Promise<Officer[]>;
   assign(userId: string, kebeleIds: string[]): Promise<void>;
   deactivateOfficer(userId: string): Promise<void>;
+  reactivateOfficer(userId: string): Promise<void>;
+  addOfficer(officer: NewOfficer): Promise<SignInDetails>;
+  resetPassword(userId: string, password?: string): Promise<SignInDetails>;
   listFlags(): Promise<{ flags: DuplicateFlag[]; more: boolean }>;
   resolveFlag(flagId: string, resolution: FlagResolution): Promise<void>;
   listHeldItems(): Promise<{ items: UnacceptedItem[]; more: boolean }>;
@@ -60,6 +66,16 @@ export function createSupervisorApi(http: Http, token: string): SupervisorApi {
     listOfficers: async () => (await get(officersReplySchema, API_PATHS.officers)).officers,
     assign: (userId, kebeleIds) => send('PUT', API_PATHS.assignments, { userId, kebeleIds }),
     deactivateOfficer: (userId) => send('POST', API_PATHS.deactivateOfficer(userId), {}),
+    reactivateOfficer: (userId) => send('POST', API_PATHS.reactivateOfficer(userId), {}),
+    addOfficer: (data) =>
+      http(signInDetailsReplySchema, { method: 'POST', url: API_PATHS.officers, token, data }),
+    resetPassword: (userId, password) =>
+      http(signInDetailsReplySchema, {
+        method: 'POST',
+        url: API_PATHS.resetPassword(userId),
+        token,
+        data: { password },
+      }),
     listFlags: () => get(flagsReplySchema, API_PATHS.flags),
     resolveFlag: (flagId, resolution) => send('POST', API_PATHS.resolveFlag(flagId), resolution),
     listHeldItems: () => get(heldItemsReplySchema, API_PATHS.heldItems),

@@ -54,6 +54,8 @@ describe('officers', () => {
       {
         id: server.userIds.officer,
         username: 'officer',
+        lastSyncAt: null,
+        appVersion: null,
         displayName: 'Hirut Bekele',
         active: true,
         kebeleIds: [server.kebeleIds[0]],

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@cbhi/domain';
+import { DAY_MS, toInstant } from '@cbhi/domain';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { authorizePath, exchangeCode, startTestServer, TEST_PASSWORD } from '../testing';
 import { enrollment, push } from '../testing/items';
@@ -48,6 +48,14 @@ test('a reactivated officer signs in again, to the same kebeles', async () => {
   await act('deactivate');
   await act('reactivate');
   expect((await server.signIn('officer')).user.kebeleIds).toEqual([server.kebeleIds[0]]);
+});
+
+test("the list gives each officer's last sync and app version", async () => {
+  await push(server, await server.token('officer'), []);
+  expect((await supervise('GET', '/officers')).body.officers).toMatchObject([
+    { lastSyncAt: toInstant(server.clock.now()), appVersion: expect.stringMatching(/^\d+\./) },
+    { lastSyncAt: null, appVersion: null },
+  ]);
 });
 
 describe("a deactivated officer's phone, two years on,", () => {

@@ -75,8 +75,14 @@ export function listUsers(db: Database, schemeId?: string): Promise<UserSummary[
   return readSnapshot(db, async (trx) => {
     const users = await trx
       .selectFrom('users')
-      .select(['id', 'schemeId', 'username', 'displayName', 'role', 'deactivatedAt'])
-      .$if(schemeId !== undefined, (query) => query.where('schemeId', '=', schemeId as string))
+      .leftJoin('lastSyncs', (join) =>
+        join.onRef('lastSyncs.schemeId', '=', 'users.schemeId').onRef('userId', '=', 'users.id'),
+      )
+      .select(['id', 'users.schemeId', 'username', 'displayName', 'role', 'deactivatedAt'])
+      .select(['lastSyncs.at as lastSyncAt', 'appVersion'])
+      .$if(schemeId !== undefined, (query) =>
+        query.where('users.schemeId', '=', schemeId as string),
+      )
       .orderBy('username')
       .execute();
     const assignments = await trx
