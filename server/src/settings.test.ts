@@ -6,6 +6,8 @@ describe('settings', () => {
   it('default to SQLite in the data folder, on loopback', () => {
     expect(readSettings({ DATABASE_URL: '' })).toEqual({
       port: 8080,
+      backupDir: resolve('data/backups'),
+      backupsKept: 7,
       host: '127.0.0.1',
       dataDir: resolve('data'),
       database: { file: resolve('data/cbhi.sqlite') },

@@ -8,6 +8,9 @@ export interface Settings {
   host: string;
   dataDir: string;
   database: DatabaseTarget;
+  backupDir: string;
+  /** How many daily backups are kept. 0 makes none. */
+  backupsKept: number;
   tls?: { cert: Buffer; key: Buffer };
   trustedProxy?: string[];
   publicUrl?: string;
@@ -27,6 +30,8 @@ const environmentSchema = z.object({
   PORT: wholeNumber(0, 65_535).default(8080),
   HOST: z.string().default('127.0.0.1'),
   CBHI_DATA_DIR: z.string().default('data'),
+  CBHI_BACKUP_DIR: z.string().optional(),
+  CBHI_BACKUPS_KEPT: wholeNumber(0, 1000).default(7),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
@@ -80,6 +85,8 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     host: env.HOST,
     dataDir,
     database: env.DATABASE_URL ? { url: env.DATABASE_URL } : { file: join(dataDir, 'cbhi.sqlite') },
+    backupDir: resolve(env.CBHI_BACKUP_DIR ?? join(dataDir, 'backups')),
+    backupsKept: env.CBHI_BACKUPS_KEPT,
     tls: readTls(env.CBHI_TLS_CERT, env.CBHI_TLS_KEY),
     trustedProxy: env.CBHI_TRUSTED_PROXY,
     publicUrl: env.CBHI_PUBLIC_URL,

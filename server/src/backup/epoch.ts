@@ -1,30 +1,46 @@
 import { randomBytes } from 'node:crypto';
 import { HOUR_MS, toInstant } from '@cbhi/domain';
-import { inTransaction, type CountersTable, type Database } from '../db';
+import { inTransaction, type Database } from '../db';
 import { reopenHeldItems } from '../sync';
+import type { Lineage } from './lineage';
 
-export type CounterValues = Partial<Record<CountersTable['name'], number>>;
+/** Well above what this many woredas issue in a year of ordinary work. */
+const LEAST_JUMP = { household: 100_000, device: 1_000 };
+const WOREDAS_PER_JUMP = 10;
 
-/** Well above what the whole country issues in an hour. */
-const MOST_PER_HOUR = { household: 100_000, device: 1_000 };
+/** Moves the counters past whatever the lost database can have issued. */
+async function skipIssuedNumbers(trx: Database, now: number, later?: Lineage): Promise<void> {
+  const woredas = await trx.selectFrom('users').select('schemeId').distinct().execute();
+  const scale = Math.max(1, Math.ceil(woredas.length / WOREDAS_PER_JUMP));
+  for (const { name, value, movedAt } of await trx.selectFrom('counters').selectAll().execute()) {
+    const issued = later?.counters[name];
+    // With nothing else to go by, the jump grows with the backup's age, so that a second restore of
+    // it lands beyond the first. It grows slowly, because the clock may be years wrong.
+    const hours = Math.max(0, now - Date.parse(movedAt)) / HOUR_MS;
+    const jumps = issued === undefined ? scale * (1 + Math.log2(1 + hours)) : 1;
+    const next = Math.max(value + Math.ceil(LEAST_JUMP[name] * jumps), issued ?? 0);
+    await trx
+      .updateTable('counters')
+      .set({ value: next, movedAt: toInstant(now) })
+      .where('name', '=', name)
+      .execute();
+  }
+}
+
+async function carryOverAccess(trx: Database, { users }: Lineage): Promise<void> {
+  for (const { id, ...access } of users) {
+    await trx.updateTable('users').set(access).where('id', '=', id).execute();
+  }
+}
 
 /**
  * Makes a restored database safe to serve: phones learn that they must resend, everyone signs in
- * again, and no number is issued a second time. `issued` is what the lost database had reached.
+ * again, and no number is issued a second time. `later` is the lost database, where it can be read.
  */
-export function beginEpoch(db: Database, now: number, issued: CounterValues = {}): Promise<string> {
+export function beginEpoch(db: Database, now: number, later?: Lineage): Promise<string> {
   return inTransaction(db, async (trx) => {
-    const counters = await trx.selectFrom('counters').selectAll().execute();
-    for (const { name, value, movedAt } of counters) {
-      // Fractions count, so that a second restore of one backup lands beyond the first.
-      const hours = Math.max(0, now - Date.parse(movedAt)) / HOUR_MS;
-      const estimate = value + Math.ceil(MOST_PER_HOUR[name] * (1 + hours));
-      await trx
-        .updateTable('counters')
-        .set({ value: Math.max(estimate, issued[name] ?? 0), movedAt: toInstant(now) })
-        .where('name', '=', name)
-        .execute();
-    }
+    await skipIssuedNumbers(trx, now, later);
+    if (later) await carryOverAccess(trx, later);
     await trx.deleteFrom('authorizationCodes').execute();
     await trx.deleteFrom('sessions').execute();
     await reopenHeldItems(trx);

@@ -47,5 +47,6 @@ export function readDatabase<T>(file: string, read: (sqlite: Sqlite.Database) =>
 export function verifyDatabase(sqlite: Sqlite.Database): void {
   const verdict = sqlite.pragma('integrity_check(1)', { simple: true });
   if (verdict !== 'ok') throw new Error(String(verdict));
+  if (sqlite.prepare('pragma foreign_key_check').get()) throw new Error('its records are damaged');
   if (!sqlite.prepare('select epoch from installation').get()) throw new Error('it is empty');
 }

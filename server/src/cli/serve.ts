@@ -2,7 +2,8 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { Option, type Command } from 'commander';
-import { openDatabase } from '../db';
+import { openDatabase, type Database } from '../db';
+import { dailyBackups } from './daily-backups';
 import { serveUntilStopped } from './serving';
 import { print, settingsOf, typedPath, withDatabase, type Shell } from './shell';
 
@@ -30,12 +31,14 @@ function findWebBuild(shell: Shell, { webDir }: WebOptions): string {
 
 async function serve(shell: Shell, options: WebOptions): Promise<void> {
   const webDir = options.web || options.webDir ? findWebBuild(shell, options) : undefined;
-  const serving = { ...settingsOf(shell), webDir, log: shell.stdout };
-  await withDatabase(
-    shell,
-    (db) => serveUntilStopped(db, serving, (address) => print(shell, `Serving at ${address}`)),
-    { create: true },
-  );
+  const settings = settingsOf(shell);
+  const run = (db: Database): Promise<void> =>
+    serveUntilStopped(
+      db,
+      { ...settings, webDir, log: shell.stdout, alongside: dailyBackups(shell, db) },
+      (address) => print(shell, `Serving at ${address}`),
+    );
+  await withDatabase(shell, run, { create: true });
 }
 
 async function demo(shell: Shell, options: WebOptions): Promise<void> {

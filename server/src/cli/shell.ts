@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { backUpBeforeUpgrade, isBackup } from '../backup';
 import { openDatabase, type Database } from '../db';
 import { isDemoDatabase } from '../demo/marker';
 import { readSettings, type Settings } from '../settings';
@@ -13,7 +14,7 @@ export interface Shell {
 }
 
 const OWN_NPM_SCRIPTS = ['cbhi', 'start'];
-const PATH_SETTINGS = ['CBHI_DATA_DIR', 'CBHI_TLS_CERT', 'CBHI_TLS_KEY'];
+const PATH_SETTINGS = ['CBHI_DATA_DIR', 'CBHI_BACKUP_DIR', 'CBHI_TLS_CERT', 'CBHI_TLS_KEY'];
 
 export function print(shell: Shell, ...lines: string[]): void {
   shell.stdout.write(lines.map((line) => `${line}\n`).join(''));
@@ -44,6 +45,19 @@ export function settingsOf(shell: Shell): Settings {
   return readSettings(env);
 }
 
+async function openSqlite(shell: Shell, file: string): Promise<Database> {
+  if (isBackup(file)) {
+    throw new Error(
+      'it is a backup that was copied into place, and would issue household numbers twice. ' +
+        'Move it elsewhere, and run "cbhi restore FILE" on it.',
+    );
+  }
+  return openDatabase({ file }, async (db, version) => {
+    const backup = await backUpBeforeUpgrade(db, settingsOf(shell).backupDir, version);
+    shell.stderr.write(`Upgrading the database. It is kept as it was in ${backup}\n`);
+  });
+}
+
 /** Only `create` makes a database, so that a wrong data folder is an error and not an empty backup. */
 export async function withDatabase<T>(
   shell: Shell,
@@ -56,7 +70,8 @@ export async function withDatabase<T>(
       `There is no database at ${database.file}. Check CBHI_DATA_DIR, or begin with "cbhi import kebeles FILE".`,
     );
   }
-  const db = await openDatabase(database).catch((cause: NodeJS.ErrnoException) => {
+  const opening = 'file' in database ? openSqlite(shell, database.file) : openDatabase(database);
+  const db = await opening.catch((cause: NodeJS.ErrnoException) => {
     const place = 'file' in database ? database.file : 'the database in DATABASE_URL';
     throw new Error(`Cannot open ${place}: ${cause.message || cause.code}`, { cause });
   });

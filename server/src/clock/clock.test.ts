@@ -108,7 +108,7 @@ test('the supervisor is told, also by a sign-in under that clock', async () => {
   expect(await woreda.signIn('supervisor', TEST_PASSWORD)).toMatchObject({ clockDoubted: true });
 });
 
-test.skip('items from release 1.0 are enough to show a clock that has gone back', async () => {
+test('items from release 1.0 are enough to show a clock that has gone back', async () => {
   const woreda = await startWoreda();
   await woreda.restart(5 * DAY_MS, 0);
   await woreda.sync('officer', null, [enrollment(woreda)]);

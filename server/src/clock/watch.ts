@@ -1,7 +1,7 @@
 import { MINUTE_MS, type ClockState } from '@cbhi/domain';
 import { LruMap } from 'toad-cache';
 import * as z from 'zod';
-import { isDiskFull, type Database } from '../db';
+import { unlessDiskFull, type Database } from '../db';
 import { agree, judgeClock, TOLERANCE_MS, type ClockEvidence, type ClockVerdict } from './judge';
 import { readReachedAt, saveReachedAt } from './records';
 
@@ -96,14 +96,5 @@ export class ClockWatch {
   private sinceAgreement(setting: number): ClockEvidence['sinceAgreement'] {
     if (this.agreedAt === undefined) return 'unknown';
     return agree(this.agreedAt, setting) ? 'ran_evenly' : 'jumped';
-  }
-}
-
-/** These writes can wait, and reading must go on. */
-async function unlessDiskFull(write: () => Promise<void>): Promise<void> {
-  try {
-    await write();
-  } catch (error) {
-    if (!isDiskFull(error)) throw error;
   }
 }

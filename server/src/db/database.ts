@@ -1,5 +1,5 @@
 import { Kysely, PostgresIntrospector } from 'kysely';
-import { migrate } from './migrate';
+import { migrate, outdatedVersion } from './migrate';
 import { postgresDialect } from './postgres';
 import { FlatCamelCasePlugin } from './results';
 import { sqliteDialect } from './sqlite';
@@ -13,11 +13,21 @@ export function isPostgres(db: Database): boolean {
   return db.introspection instanceof PostgresIntrospector;
 }
 
-/** Connects and brings the schema up to date. Close it with `destroy()`. */
-export async function openDatabase(target: DatabaseTarget): Promise<Database> {
+/** Connects to the schema as it is. Close it with `destroy()`. */
+export async function connectDatabase(target: DatabaseTarget): Promise<Database> {
   const dialect = 'url' in target ? postgresDialect(target.url) : await sqliteDialect(target.file);
-  const db = new Kysely<Tables>({ dialect, plugins: [new FlatCamelCasePlugin()] });
+  return new Kysely<Tables>({ dialect, plugins: [new FlatCamelCasePlugin()] });
+}
+
+/** Connects and brings the schema up to date. `beforeUpgrade` sees an older one that is about to change. */
+export async function openDatabase(
+  target: DatabaseTarget,
+  beforeUpgrade?: (db: Database, version: number) => Promise<void>,
+): Promise<Database> {
+  const db = await connectDatabase(target);
   try {
+    const version = beforeUpgrade && (await outdatedVersion(db));
+    if (version) await beforeUpgrade(db, version);
     await migrate(db, 'url' in target ? 'postgres' : 'sqlite');
   } catch (error) {
     await db.destroy();

@@ -20,6 +20,15 @@ export function isDiskFull(error: unknown): boolean {
   return NO_ROOM.includes(String((error as { code?: unknown } | null)?.code));
 }
 
+/** For a write that can be done without, where the rest of the work must go on. */
+export async function unlessDiskFull(write: () => Promise<unknown>): Promise<void> {
+  try {
+    await write();
+  } catch (error) {
+    if (!isDiskFull(error)) throw error;
+  }
+}
+
 export async function freeBytes(path: string): Promise<number> {
   const { bavail, bsize } = await statfs(path);
   return bavail * bsize;
@@ -47,14 +56,12 @@ export class DiskWatch {
     return (await freeBytes(rows[0]?.file ?? '')) < LEAST_FREE_BYTES;
   }
 
-  private async probe(): Promise<void> {
-    try {
+  private probe(): Promise<void> {
+    return unlessDiskFull(async () => {
       for (const writeProbe of [randomBytes(PROBE_BYTES), null]) {
         await this.db.updateTable('installation').set({ writeProbe }).execute();
       }
       this.writeFailed = false;
-    } catch (error) {
-      if (!isDiskFull(error)) throw error;
-    }
+    });
   }
 }

@@ -11,6 +11,14 @@ export type Engine = 'postgres' | 'sqlite';
 const MIGRATIONS = [createTables, addServerState, nameItemStates, addMatchKeys];
 const MIGRATION_LOCK = 0x63626869;
 
+/** The schema's version, if it has one and that is not the latest. */
+export async function outdatedVersion(db: Database): Promise<number | undefined> {
+  const tables = await db.introspection.getTables();
+  if (!tables.some(({ name }) => name === 'migrations')) return undefined;
+  const { rows } = await sql`select version from migrations`.execute(db);
+  return rows.length < MIGRATIONS.length ? rows.length : undefined;
+}
+
 /**
  * One transaction under one lock, so a crash leaves nothing half made and a second process waits.
  * Kysely's own migrator gives SQLite neither.

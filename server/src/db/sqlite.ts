@@ -21,8 +21,12 @@ const WAL_ATTEMPTS = 50;
 const WAL_RETRY_MS = 100;
 const KEPT_STATEMENTS = 200;
 
-/** A deferred transaction that later writes fails at once if another process wrote first. */
-class ImmediateDriver extends SqliteDriver {
+class FileDriver extends SqliteDriver {
+  constructor(private readonly sqlite: Sqlite.Database) {
+    super({ database: keepingStatements(sqlite) });
+  }
+
+  /** A deferred transaction that later writes fails at once if another process wrote first. */
   override async beginTransaction(
     connection: DatabaseConnection,
     settings?: TransactionSettings,
@@ -30,15 +34,20 @@ class ImmediateDriver extends SqliteDriver {
     const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
     await connection.executeQuery(CompiledQuery.raw(begin));
   }
+
+  /** On a full disk SQLite has rolled back already, and a second try would hide that cause. */
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.sqlite.inTransaction) await super.rollbackTransaction(connection);
+  }
 }
 
 class FileDialect extends SqliteDialect {
-  constructor(private readonly database: SqliteDatabase) {
+  constructor(private readonly database: Sqlite.Database) {
     super({ database });
   }
 
   override createDriver(): Driver {
-    return new ImmediateDriver({ database: this.database });
+    return new FileDriver(this.database);
   }
 
   override createQueryCompiler(): QueryCompiler {
@@ -96,9 +105,12 @@ export async function sqliteDialect(file: string): Promise<Dialect> {
   if (!existsSync(file)) closeSync(openSync(file, 'a', 0o600));
 
   const database = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
-  await switchToWal(database);
+  await switchToWal(database).catch((error: unknown) => {
+    database.close();
+    throw error;
+  });
   // WAL alone does not flush each commit, and an acknowledged item must survive a power cut.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
-  return new FileDialect(keepingStatements(database));
+  return new FileDialect(database);
 }

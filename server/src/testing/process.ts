@@ -19,7 +19,13 @@ export async function spawnServer(target: DatabaseTarget): Promise<ServerProcess
     'url' in target ? { DATABASE_URL: target.url } : { CBHI_DATA_DIR: dirname(target.file) };
   // Loaded into Node itself: the tsx command would put the server in a grandchild, out of the kill's reach.
   const child = spawn(process.execPath, ['--import', 'tsx', MAIN, 'serve'], {
-    env: { ...database, PATH: process.env.PATH, PORT: '0', CBHI_RATE_LIMIT: '100000000' },
+    env: {
+      ...database,
+      PATH: process.env.PATH,
+      PORT: '0',
+      CBHI_RATE_LIMIT: '100000000',
+      CBHI_BACKUPS_KEPT: '0',
+    },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');

@@ -14,6 +14,9 @@ export async function createRelease1Database(): Promise<ScratchDatabase> {
   const scratch = await createScratchDatabase();
   const { target } = scratch;
   if ('url' in target) await runOn(target.url, String(readRelease1File('server.postgres.sql')));
-  else new Sqlite(target.file).exec(String(readRelease1File('server.sqlite.sql'))).close();
+  else
+    new Sqlite(target.file)
+      .exec(`${readRelease1File('server.sqlite.sql')} PRAGMA journal_mode = WAL`)
+      .close();
   return scratch;
 }
