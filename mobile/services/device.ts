@@ -5,7 +5,7 @@ export interface Device {
   db: DeviceDatabase;
   userId: string;
   /** The phone's own clock, which may be anything. */
-  phoneTime(): number;
+  phoneTime: () => number;
   newId(): string;
   files: {
     read(uri: string): Promise<Uint8Array | null>;

@@ -105,7 +105,8 @@ export function resumeSession(): Promise<void> {
 }
 
 async function redeem(serverUrl: string, authorization: Authorization): Promise<void> {
-  const reply = await createApiClient(createHttp(serverUrl, isOnline)).signIn(authorization);
+  const http = createHttp(serverUrl, isOnline, { phoneTime: Date.now });
+  const reply = await createApiClient(http).signIn(authorization);
   const { user, storeId, accessToken } = reply;
   const credentials = { userId: user.id, storeId, token: accessToken, serverUrl };
   adoptProfileLanguage(user.language);

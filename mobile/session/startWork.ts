@@ -23,7 +23,7 @@ export function startWork(
   workspace: Workspace,
   onLapse: (reason: 'expired' | 'revoked') => void,
 ): () => void {
-  const http = createHttp(serverUrl, isOnline);
+  const http = createHttp(serverUrl, isOnline, { phoneTime: device.phoneTime });
   const link = { device, api: createApiClient(http), token, isOnline };
   const supervisor = createSupervisorApi(http, token);
   let working = true;

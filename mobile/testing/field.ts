@@ -97,7 +97,9 @@ export async function clientOf(answer: RequestListener, timeout?: number): Promi
     proxy.closeAllConnections();
   });
   const { port } = proxy.address() as AddressInfo;
-  return createApiClient(createHttp(`http://127.0.0.1:${port}`, alwaysOnline, timeout));
+  return createApiClient(
+    createHttp(`http://127.0.0.1:${port}`, alwaysOnline, { silenceMs: timeout }),
+  );
 }
 
 export function clientAnswered(status: number, headers = {}, body = ''): Promise<ApiClient> {

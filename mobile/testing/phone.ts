@@ -48,7 +48,10 @@ export class Phone implements Device {
     this.userId = session.user.id;
     this.newId = newId ?? createIdSource(randomUUID);
     this.now = now;
-    this.api = typeof api === 'string' ? createApiClient(createHttp(api, this.isOnline)) : api;
+    this.api =
+      typeof api === 'string'
+        ? createApiClient(createHttp(api, this.isOnline, { phoneTime: this.phoneTime }))
+        : api;
   }
 
   /** The app opening on a database that has been signed in to. */

@@ -1,16 +1,17 @@
-import { headOf, type Household } from '@cbhi/domain';
+import { headOf } from '@cbhi/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { MembershipChip } from '@/components/household/StateChips';
+import { MembershipChip, SetbackChip } from '@/components/household/StateChips';
 import { Row } from '@/components/layout';
 import { Text, Touchable } from '@/components/ui';
 import { radius, space } from '@/constants/theme';
 import { useStanding } from '@/hooks/household/useStanding';
 import { createStyles } from '@/hooks/useTheme';
+import type { PhoneHousehold } from '@/services/database/householdView';
 
 /** Redrawn at every keystroke, so it holds as few views as it can. */
-export function HouseholdRow({ household }: { household: Household }): ReactElement {
+export function HouseholdRow({ household }: { household: PhoneHousehold }): ReactElement {
   const styles = useStyles();
   const { status, expiry } = useStanding(household);
   const open = (): void => {
@@ -29,6 +30,11 @@ export function HouseholdRow({ household }: { household: Household }): ReactElem
           <Text variant="small" color="muted">
             {expiry}
           </Text>
+        </Row>
+      )}
+      {household.setback && (
+        <Row style={styles.status}>
+          <SetbackChip state={household.setback.state} />
         </Row>
       )}
     </Touchable>

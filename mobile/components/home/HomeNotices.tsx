@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OutdatedNotice } from '@/components/sync/OutdatedNotice';
 import { Notice } from '@/components/ui';
 import { useKebele, useWorkspace } from '@/hooks/useDevice';
 import { useQueueCounts } from '@/hooks/useQueueCounts';
@@ -23,6 +24,7 @@ export function HomeNotices(): ReactElement {
           message={t('home.deactivatedHelp')}
         />
       )}
+      <OutdatedNotice />
       {clock.warning && (
         <Notice
           tone="warning"

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Hero } from '@/components/layout';
 import { useStanding } from '@/hooks/household/useStanding';
 import type { HouseholdView } from '@/services/queries/household';
-import { MembershipChip, HouseholdSyncChip } from './StateChips';
+import { MembershipChip, HouseholdSyncChip, SetbackChip } from './StateChips';
 
 export function HouseholdHero({ household, syncState }: HouseholdView): ReactElement {
   const { status, expiry } = useStanding(household);
@@ -15,7 +15,11 @@ export function HouseholdHero({ household, syncState }: HouseholdView): ReactEle
       subtitle={[household.village, expiry].filter(Boolean).join(' · ')}
     >
       {status && <MembershipChip status={status} />}
-      <HouseholdSyncChip state={syncState} />
+      {household.setback ? (
+        <SetbackChip state={household.setback.state} />
+      ) : (
+        <HouseholdSyncChip state={syncState} />
+      )}
     </Hero>
   );
 }

@@ -2,7 +2,7 @@ import type { MembershipStatus } from '@cbhi/domain';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusChip } from '@/components/ui';
-import type { SyncState } from '@/services/database/queue';
+import type { Setback, SyncState } from '@/services/database/queue';
 
 type Look = Pick<ComponentProps<typeof StatusChip>, 'tone' | 'icon'>;
 
@@ -18,6 +18,17 @@ const SYNC_LOOKS: Record<SyncState, Look> = {
   pending: { tone: 'warning', icon: 'cloud-upload-outline' },
   failed: { tone: 'danger', icon: 'alert-circle-outline' },
 };
+
+const SETBACK_LOOKS: Record<Setback, Look> = {
+  held: { tone: 'warning', icon: 'time-outline' },
+  refused: { tone: 'danger', icon: 'alert-circle-outline' },
+  rejected: { tone: 'danger', icon: 'close-circle-outline' },
+};
+
+export function SetbackChip({ state }: { state: Setback }): ReactElement {
+  const { t } = useTranslation();
+  return <StatusChip label={t(`setback.${state}`)} {...SETBACK_LOOKS[state]} />;
+}
 
 export function MembershipChip({ status }: { status: MembershipStatus }): ReactElement {
   const { t } = useTranslation();

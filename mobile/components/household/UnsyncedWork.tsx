@@ -55,7 +55,7 @@ export function UnsyncedWork({ household, unsynced }: HouseholdView): ReactEleme
           </ListRow>
         ))}
       </Card>
-      {enrollment && enrollment.error !== 'rejected' && (
+      {enrollment && enrollment.status !== 'rejected' && (
         <Button
           kind="second"
           icon="create-outline"

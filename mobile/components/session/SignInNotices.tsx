@@ -38,13 +38,17 @@ function Reason({ notice }: { notice: SignInNotice }): ReactElement {
   const retry = { label: t('common.retry'), onPress: () => void resumeSession() };
   switch (notice.reason) {
     case 'expired':
-    case 'revoked':
       return (
         <Notice
           icon="key-outline"
           title={t('signIn.expired')}
-          message={t(`signIn.${notice.reason}Help`)}
+          message={`${t('signIn.expiredHelp')} ${t('signIn.expiredClock')}`}
+          action={retry}
         />
+      );
+    case 'revoked':
+      return (
+        <Notice icon="key-outline" title={t('signIn.expired')} message={t('signIn.revokedHelp')} />
       );
     case 'open_elsewhere':
       return (

@@ -9,6 +9,7 @@ import { useOnline } from '@/hooks/useOnline';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useQueueCounts } from '@/hooks/useQueueCounts';
 import { requestSync, useSync } from '@/stores/sync';
+import { OutdatedNotice } from './OutdatedNotice';
 
 /** Where the phone stands with the server, and the way to try now. */
 export function SyncSummary(): ReactElement {
@@ -56,6 +57,7 @@ export function SyncSummary(): ReactElement {
           {t(`sync.phase.${phase}`)}
         </Text>
       )}
+      <OutdatedNotice />
       {!online && (
         <Notice
           icon="cloud-offline-outline"

@@ -8,6 +8,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useFormat } from '@/hooks/useFormat';
+import { countedOf } from '@/services/database/householdView';
 
 /** The status of the household's current membership, and its expiry in words. */
 export function useStanding(household: Household | undefined): {
@@ -17,7 +18,7 @@ export function useStanding(household: Household | undefined): {
   const { t } = useTranslation();
   const format = useFormat();
   const { today } = useWorkspace();
-  const membership = household && currentMembership(household, today);
+  const membership = household && currentMembership(countedOf(household), today);
   const status = membership && membershipStatus(membership, today);
   const end = membership?.coverageEnd;
   // A list's rows are reused at each keystroke, mostly for families with the same dates.

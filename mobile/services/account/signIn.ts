@@ -1,5 +1,5 @@
 import type { TokenReply } from '@cbhi/domain';
-import { clocksAtContact, readDeviceState, updateDeviceState } from '../database/deviceState';
+import { clocksAfter, readDeviceState, updateDeviceState } from '../database/deviceState';
 import type { Device } from '../device';
 
 /** Stores what a sign-in told the phone. Work already on it is untouched. */
@@ -8,7 +8,7 @@ export function recordSignIn(device: Device, reply: TokenReply): Promise<void> {
     updateDeviceState(sql, {
       profile: reply.user,
       numbering: { deviceNumber: reply.deviceNumber, issued: 0 },
-      ...clocksAtContact(await readDeviceState(sql), Date.parse(reply.serverTime), device.phoneTime()),
+      ...clocksAfter(reply, await readDeviceState(sql), device.phoneTime()),
     }),
   );
 }

@@ -4,6 +4,7 @@ import {
   isProblem,
   LONGEST_CALL_MS,
   MINUTE_MS,
+  PHONE_TIME_HEADER,
   versionHeaders,
   type Problem,
 } from '@cbhi/domain';
@@ -34,7 +35,8 @@ export type Http = <Reply>(reply: ZodType<Reply>, request: Request) => Promise<R
 function problemOf(status: number, code: string | undefined): Problem {
   const known = PROBLEM_BY_STATUS[status];
   if (known) return known;
-  if (status >= 500) return 'server_error';
+  if (status >= 500)
+    return code === 'server_clock' || code === 'server_full' ? code : 'server_error';
   // Our server gives a code with every refusal. A bare 404 or 401 is a proxy's, and says nothing of the work.
   if (code === undefined) return 'bad_reply';
   if (status === 401) return 'unauthorized';
@@ -50,10 +52,16 @@ function errorFrom({ status, data, headers }: AxiosResponse): ApiError {
   });
 }
 
+export interface HttpOptions {
+  /** The phone's clock, which goes with every call so that the server can check its own. */
+  phoneTime?: () => number;
+  silenceMs?: number;
+}
+
 export function createHttp(
   serverUrl: string,
   isOnline: () => Promise<boolean>,
-  silenceMs = SILENCE_MS,
+  { phoneTime, silenceMs = SILENCE_MS }: HttpOptions = {},
 ): Http {
   const address = parseServerAddress(serverUrl);
   const instance = create({
@@ -72,7 +80,7 @@ export function createHttp(
       ({ data } = await instance.request({
         ...config,
         baseURL: address.value,
-        headers: { ...headers, ...authorization },
+        headers: { ...headers, ...authorization, [PHONE_TIME_HEADER]: phoneTime?.() },
         signal: silence.signal,
         onDownloadProgress: silence.restart,
       }));

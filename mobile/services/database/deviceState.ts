@@ -1,4 +1,14 @@
-import { clockAtContact, LIMITS, timeAgreedBetween, UNNAMED_FORMAT, type ClockMemory, type Kebele, type Period, type Profile } from '@cbhi/domain';
+import {
+  clockAtContact,
+  clockAtUntimedContact,
+  LIMITS,
+  timeAgreedBetween,
+  UNNAMED_FORMAT,
+  type ClockMemory,
+  type Kebele,
+  type Period,
+  type Profile,
+} from '@cbhi/domain';
 import { putRows, type Sql } from './connection';
 
 export interface PullState {
@@ -64,13 +74,15 @@ export async function updateDeviceState(sql: Sql, changes: Partial<DeviceState>)
   await putRows(sql, 'facts', ['name', 'value'], rows);
 }
 
-/** What to store on hearing the server's time. `known` has no clock before the first sign-in. */
-export function clocksAtContact(
+/** What to store after any reply. `known` has no clock before the first sign-in. */
+export function clocksAfter(
+  reply: { serverTime: string; clockDoubted?: boolean },
   known: Pick<DeviceState, 'retentionClock'> & { clock?: ClockMemory },
-  serverTime: number,
   phoneTime: number,
 ): Pick<DeviceState, 'clock' | 'retentionClock'> {
-  const clock = clockAtContact(serverTime, phoneTime);
-  const passed = known.clock ? timeAgreedBetween(known.clock, clock) : 0;
-  return { clock, retentionClock: known.retentionClock + passed };
+  const { retentionClock, clock: earlier = clockAtContact(phoneTime, phoneTime) } = known;
+  if (reply.clockDoubted)
+    return { clock: clockAtUntimedContact(earlier, phoneTime), retentionClock };
+  const clock = clockAtContact(Date.parse(reply.serverTime), phoneTime);
+  return { clock, retentionClock: retentionClock + timeAgreedBetween(earlier, clock) };
 }

@@ -1,8 +1,11 @@
-import { DAY_MS } from '@cbhi/domain';
+import { ApiError, DAY_MS } from '@cbhi/domain';
+import { takeSnapshot } from '@cbhi/server/testing';
 import { expect, test } from 'vitest';
-import { enroll, find, startField, verdicts } from '@/testing/field';
-import { memberInput, startPhone } from '@/testing/phone';
+import { enroll, find, startField, syncThrough, verdicts } from '@/testing/field';
+import { memberInput, payingInput, startPhone } from '@/testing/phone';
 import { eraseWork } from '../account/eraseWork';
+import { withdrawItem } from '../capture/withdrawItem';
+import { countQueue, listQueue } from '../queries/queue';
 import { readWorkspace } from '../queries/workspace';
 
 test('a moved officer delivers all unsent work before the old kebele leaves', async () => {
@@ -67,4 +70,38 @@ test('sign-out erases households, photos and unsynced work, and keeps acknowledg
   await phone.signIn(await server.session('officer'));
   await phone.sync();
   expect(await find(phone)).toMatchObject([{ id: accepted.id }]);
+});
+
+test('a discard counts as unsent work until the server has heard of it', async () => {
+  const { phone, colleague } = await startField();
+  const other = await colleague();
+  for (const each of [other, phone]) {
+    await enroll(each, { membership: payingInput({ receiptNumber: 'A1' }) });
+    await each.sync();
+  }
+  await withdrawItem(phone, (await phone.queue())[0].id);
+  const [discard] = await listQueue(phone);
+  expect(discard).toMatchObject({ kind: 'discard', state: 'pending' });
+  expect(await countQueue(phone)).toMatchObject({ unsynced: 1 });
+  await expect(withdrawItem(phone, discard.id)).rejects.toThrow('already_decided');
+  await phone.sync();
+  expect(await countQueue(phone)).toMatchObject({ unsynced: 0 });
+});
+
+test('sign-out keeps accepted work that is waiting to go again after a restore', async () => {
+  const { server, phone } = await startField();
+  const restore = await takeSnapshot(server);
+  await enroll(phone);
+  await phone.sync();
+  await restore();
+  await phone.signIn(await server.session('officer'));
+  let requests = 0;
+  await syncThrough(phone, (real) => ({
+    sync: (token, request) =>
+      ++requests === 1 ? real.sync(token, request) : Promise.reject(new ApiError('offline')),
+  }));
+  await eraseWork(phone);
+  await phone.signIn(await server.session('officer'));
+  await phone.sync();
+  expect(await find(phone)).toMatchObject([{ householdNumber: 'H-000001' }]);
 });

@@ -186,3 +186,37 @@ test.each([408, 429])('a %i asks for a wait and uses no attempt', async (status)
   expect(outcome).toEqual({ problem: 'rate_limited', retryAfterMs: 30_000 });
   expect(await phone.queue()).toMatchObject([{ state: 'pending', attempts: 0 }]);
 });
+
+test.each([404, 401])(
+  "a proxy's bare %i uses one try, like any reply that makes no sense",
+  async (status) => {
+    const { phone } = await startField();
+    await enroll(phone);
+    const proxy = await clientAnswered(status, {}, 'No');
+    expect(await syncThrough(phone, () => proxy)).toMatchObject({ problem: 'bad_reply' });
+    expect(await phone.queue()).toMatchObject([{ status: 'sent', attempts: 1 }]);
+  },
+);
+
+test('items that used their five tries go again as soon as the server answers', async () => {
+  const { phone } = await startField();
+  await enroll(phone);
+  const down = await clientAnswered(503);
+  for (let n = 0; n < 5; n++) await syncThrough(phone, () => down);
+  expect(await phone.queue()).toMatchObject([{ status: 'undelivered', error: 'server_error' }]);
+  await enroll(phone);
+  await phone.sync();
+  expect(await verdicts(phone)).toEqual(['synced', 'synced']);
+});
+
+test.each(['server_full', 'server_clock'])(
+  'a 503 for %s is named, and uses no try',
+  async (error) => {
+    const { phone } = await startField();
+    await enroll(phone);
+    const body = JSON.stringify({ error, message: '', serverTime: '2027-01-06T07:00:00Z' });
+    const unwell = await clientAnswered(503, {}, body);
+    expect(await syncThrough(phone, () => unwell)).toMatchObject({ problem: error });
+    expect(await phone.queue()).toMatchObject([{ status: 'sent', attempts: 0 }]);
+  },
+);

@@ -1,11 +1,16 @@
 import { membersSentIn, SYNC_FORMAT, type SyncReply, type SyncRequest } from '@cbhi/domain';
 import type { Sql } from '../database/connection';
-import { readDeviceState, updateDeviceState, type DeviceState } from '../database/deviceState';
+import {
+  clocksAfter,
+  readDeviceState,
+  updateDeviceState,
+  type DeviceState,
+} from '../database/deviceState';
 import { recordNoAnswer, recordResults } from '../database/queue';
 import { releaseFormerKebeles } from './formerKebeles';
 import type { Link } from './link';
 import type { Batch } from './outbox';
-import { clocksIn, outdatedSideIn, referenceIn } from './replyState';
+import { outdatedSideIn, referenceIn } from './replyState';
 import { startEpoch } from './startEpoch';
 import { openPage, storePages, type Page } from './storePages';
 
@@ -30,7 +35,12 @@ function requestFor(batch: Batch, { epoch, revision, format, pulls }: DeviceStat
 }
 
 /** Returns how many entries the server gave no result for. */
-async function takeResults(sql: Sql, { entries }: Batch, { results }: SyncReply, state: DeviceState): Promise<number> {
+async function takeResults(
+  sql: Sql,
+  { entries }: Batch,
+  { results }: SyncReply,
+  state: DeviceState,
+): Promise<number> {
   const byId = new Map(results.map((result) => [result.id, result]));
   const answered = entries.flatMap(({ id }) => byId.get(id) ?? []);
   const unanswered = entries.filter(({ id }) => !byId.has(id));
@@ -47,7 +57,7 @@ async function takeReply(
   receivedAt: number,
 ): Promise<Exchange> {
   const known = await readDeviceState(sql);
-  const clocks = clocksIn(whole, known, receivedAt);
+  const clocks = clocksAfter(whole, known, receivedAt);
   if (known.epoch !== null && known.epoch !== whole.epoch) {
     await updateDeviceState(sql, clocks);
     await startEpoch(sql, whole.epoch);

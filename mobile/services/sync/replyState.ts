@@ -1,13 +1,10 @@
-import { clockAtUntimedContact, SYNC_FORMAT, type SyncReply } from '@cbhi/domain';
-import { clocksAtContact, type DeviceState } from '../database/deviceState';
+import { SYNC_FORMAT, UNNAMED_FORMAT, type SyncReply } from '@cbhi/domain';
+import type { DeviceState } from '../database/deviceState';
 
-export function clocksIn(reply: SyncReply, known: DeviceState, phoneTime: number): Partial<DeviceState> {
-  return reply.clockDoubted
-    ? { clock: clockAtUntimedContact(known.clock, phoneTime) }
-    : clocksAtContact(known, Date.parse(reply.serverTime), phoneTime);
-}
-
-export function outdatedSideIn({ format = SYNC_FORMAT, unreadable }: SyncReply): DeviceState['outdated'] {
+export function outdatedSideIn({
+  format = UNNAMED_FORMAT,
+  unreadable,
+}: SyncReply): DeviceState['outdated'] {
   if (format < SYNC_FORMAT) return 'server';
   return format > SYNC_FORMAT || unreadable ? 'app' : null;
 }
@@ -16,7 +13,13 @@ export function referenceIn(reply: SyncReply, known: DeviceState): Partial<Devic
   if (reply.deactivated) return { deactivated: true, profile: { ...known.profile, kebeleIds: [] } };
   if (!reply.reference) return {};
   const { user, kebeles, periods } = reply.reference;
-  const reference = { profile: user, kebeles, periods, revision: reply.revision ?? 0, deactivated: false };
+  const reference = {
+    profile: user,
+    kebeles,
+    periods,
+    revision: reply.revision ?? 0,
+    deactivated: false,
+  };
   if (known.format === SYNC_FORMAT) return reference;
   // The first reply after an update of the app. Each kebele is pulled from its start, and until a
   // household has come again the officer works on the copy that the phone has.

@@ -3,8 +3,14 @@ import { TIMED_OUT } from '../api/http';
 import type { Sql } from '../database/connection';
 import { readDeviceState, updateDeviceState } from '../database/deviceState';
 import { restartPhotoAttempts } from '../database/photos';
-import { deleteOldArchived, MAX_ATTEMPTS, recordNoAnswer, restartAttempts } from '../database/queue';
+import {
+  deleteOldArchived,
+  MAX_ATTEMPTS,
+  recordNoAnswer,
+  restartAttempts,
+} from '../database/queue';
 import { exchange } from './exchange';
+import { failureOf } from './failures';
 import type { Link } from './link';
 import { takeBatch, type Batch } from './outbox';
 import { pullKebele } from './pull';
@@ -26,13 +32,10 @@ export interface SyncOutcome {
   retryAfterMs?: number;
 }
 
-const USES_NO_ATTEMPT: Problem[] = ['offline', 'rate_limited', 'unauthorized'];
-export const WORTH_RETRYING: Problem[] = ['server_error', 'network_error', 'bad_reply'];
-
 async function chargeAttempt({ device }: Link, batch: Batch, { problem }: ApiError): Promise<void> {
-  if (USES_NO_ATTEMPT.includes(problem)) return;
-  // The server refused the whole request, and would at once refuse it again.
-  const tries = WORTH_RETRYING.includes(problem) ? 1 : MAX_ATTEMPTS;
+  const failure = failureOf(problem);
+  if (failure === 'wait') return;
+  const tries = failure === 'retry' ? 1 : MAX_ATTEMPTS;
   await device.db.write((sql) => recordNoAnswer(sql, batch.entries, problem, tries));
 }
 
@@ -54,6 +57,7 @@ async function push(link: Link): Promise<{ behind: Page[]; unanswered: number }>
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       if (batch.entries.length > 1) {
+        // A smaller batch may fit a proxy's size limit, or get through a weak link in time.
         size = Math.ceil(batch.entries.length / 2);
         if (error.problem === 'too_large') continue;
         if (error.details.status === TIMED_OUT)

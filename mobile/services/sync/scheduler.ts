@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@cbhi/domain';
 import { MAX_ATTEMPTS } from '../database/queue';
-import { WORTH_RETRYING, type SyncOptions, type SyncOutcome } from './runSync';
+import { failureOf } from './failures';
+import type { SyncOptions, SyncOutcome } from './runSync';
 
 export type SyncTrigger = 'manual' | 'reconnected' | 'foreground' | 'saved' | 'retry' | 'slowTimer';
 
@@ -61,11 +62,12 @@ export class SyncScheduler {
     this.toldToWait = problem === 'rate_limited';
     if (this.toldToWait && !this.wanted?.restart) this.wanted = null;
     if (this.stopped || problem === null || problem === 'unauthorized') return;
-    const usesNoAttempt = problem === 'offline' || problem === 'rate_limited';
-    const hasAttempts = WORTH_RETRYING.includes(problem) && this.failures < MAX_ATTEMPTS;
+    const failure = failureOf(problem);
+    const soon = failure === 'wait' || (failure === 'retry' && this.failures < MAX_ATTEMPTS);
     const backoff = Math.min(FIRST_DELAY_MS * 2 ** (this.failures - 1), LONGEST_DELAY_MS);
-    const [trigger, wait] =
-      usesNoAttempt || hasAttempts ? (['retry', backoff] as const) : (['slowTimer', SLOW_TIMER_MS] as const);
+    const [trigger, wait] = soon
+      ? (['retry', backoff] as const)
+      : (['slowTimer', SLOW_TIMER_MS] as const);
     // Jitter keeps the phones of a woreda from coming back all at once.
     const delay = retryAfterMs + wait * (0.5 + this.random());
     this.timer = setTimeout(() => void this.request(trigger), delay);

@@ -1,10 +1,19 @@
 import { ApiError, createdIdsOf, type Problem } from '@cbhi/domain';
 import type { Sql } from '../database/connection';
-import { readPhotosToSend, recordUpload, removeOrphanedPhotos, type Photo } from '../database/photos';
+import {
+  readPhotosToSend,
+  recordUpload,
+  removeOrphanedPhotos,
+  type Photo,
+} from '../database/photos';
 import { actionOf, readUnsynced } from '../database/queue';
+import { failureOf } from './failures';
 import type { Link } from './link';
 
-const STOPS_THE_QUEUE: Problem[] = ['offline', 'network_error', 'rate_limited', 'unauthorized'];
+/** The next photo would meet the same failure. */
+function stopsUploads({ problem }: ApiError): boolean {
+  return problem === 'network_error' || failureOf(problem) === 'wait';
+}
 
 /**
  * A photo goes once the server knows its member, from an accepted item or a held one. It cannot wait
@@ -32,7 +41,7 @@ async function upload({ device, api, token }: Link, photo: Photo): Promise<Probl
     const { ack } = await api.uploadPhoto(token, photo.memberId, jpeg, photo.ack ?? undefined);
     return void (await record('sent', ack));
   } catch (error) {
-    if (!(error instanceof ApiError) || STOPS_THE_QUEUE.includes(error.problem)) throw error;
+    if (!(error instanceof ApiError) || stopsUploads(error)) throw error;
     await record('waiting');
     return error.problem;
   }
