@@ -6,7 +6,7 @@ import {
   type Period,
   type Santim,
 } from '@cbhi/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import {
   draftProblems,
@@ -24,6 +24,7 @@ import { haptics } from '@/platform/haptics';
 import { actionOf } from '@/services/database/queue';
 import type { DraftState } from '@/stores/draftStore';
 import type { OpenedDraft } from '@/stores/enrollmentDraft';
+import { stopLocationSearch } from '@/stores/locationSearch';
 import { useLeaveWizard } from './useLeaveWizard';
 import { useWizardExit } from './useWizardExit';
 
@@ -52,6 +53,7 @@ export function useWizard({ store, corrected, submit }: OpenedDraft): Wizard {
   const workspace = useWorkspace();
   const askAges = useAgeQuestion();
   const [attempted, setAttempted] = useState(false);
+  useEffect(() => () => stopLocationSearch(draft.householdId), [draft.householdId]);
   const exit = useWizardExit(() => back());
 
   const { day: today, period } = captureTerms(workspace.periods, workspace.today, corrected);
