@@ -5,14 +5,15 @@ import { join } from 'node:path';
 export const repoRoot = join(import.meta.dirname, '..');
 export const mobileRoot = join(repoRoot, 'mobile');
 
-const expoCli = createRequire(join(mobileRoot, 'package.json')).resolve('expo/bin/cli');
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+export const expoCli = createRequire(join(mobileRoot, 'package.json')).resolve('expo/bin/cli');
 
 /** Runs Expo's command with no account, telemetry or network. Its output shows only on failure. */
 export function runExpo(args: string[], { cwd = mobileRoot, env = {} } = {}): void {
   try {
     execFileSync(process.execPath, [expoCli, ...args], {
       cwd,
-      env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+      env: { ...process.env, CI: '1', ...EXPO_ENV, ...env },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
   } catch (error) {
