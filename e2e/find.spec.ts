@@ -37,6 +37,46 @@ test('the filter leaves the families that have not renewed, and no match offers 
   await expect(page).toHaveURL(/enroll/);
 });
 
+test('any member finds the family, and the row says who', async ({ page, server }) => {
+  await seedHousehold(server, {
+    head: { fullName: 'Abebe Kebede' },
+    dependents: [{ fullName: 'ትዕግስት ኃይሌ', relationship: 'parent', dateOfBirth: '1960-01-01' }],
+  });
+  await seedHousehold(server, { head: { fullName: 'Tigist Worku' } });
+  await signIn(page);
+  await openTab(page, 'Find');
+  await field(page, 'Search').fill('Tigist');
+  const rows = page.getByTestId('household-row');
+  await expect(rows).toHaveText([/^Tigist Worku/, /^Abebe Kebede.*Parent: ትዕግስት ኃይሌ/]);
+  await field(page, 'Search').fill('Tigist Haile');
+  await expect(rows).toHaveText([/^Abebe Kebede/]);
+});
+
+test('the work lists count and narrow by village', async ({ page, server }) => {
+  const seed = (fullName: string, village: string, rest = {}) =>
+    seedHousehold(server, { head: { fullName }, village, ...rest });
+  await seed('Hirut Bekele', 'Gote 1', { lastYear: true });
+  await seed('Worku Desta', 'Gote 2', { lastYear: true });
+  await seed('Zewditu Alemu', 'Gote 2', { amount: '100.00' });
+  await seed('Abebe Kebede', 'Gote 2');
+  await signIn(page);
+  await openTab(page, 'Find');
+  const lists = page.getByTestId('find').getByRole('radio');
+  const rows = page.getByTestId('household-row');
+  await expect(lists).toHaveText(['4All', '2Not yet renewed', '1Owing']);
+  await lists.last().click();
+  await expect(rows).toHaveText([/Zewditu Alemu.*Outstanding: 150 ETB/]);
+
+  await button(page, 'All villages').click();
+  await page.getByRole('radio', { name: 'Gote 1' }).click();
+  await expect(lists).toHaveText(['1All', '1Not yet renewed', '0Owing']);
+  await expect(shown(page, 'Nobody is left on this list')).toBeVisible();
+  await field(page, 'Search').fill('Abebe');
+  await expect(shown(page, 'No household found')).toBeVisible();
+  await button(page, 'Show all households').click();
+  await expect(rows).toHaveText([/Abebe Kebede/]);
+});
+
 test('a long list loads as it is scrolled, and a search follows what a sync brings', async ({
   page,
   server,

@@ -10,6 +10,7 @@ export * from './household/billing';
 export * from './household/members';
 export * from './household/membership';
 export * from './household/model';
+export * from './household/owing';
 export * from './household/premium';
 export * from './household/validation';
 export * from './indigent-list';

@@ -2,22 +2,24 @@ import { expect, test } from 'vitest';
 import { aHousehold, aMember } from '../testing/factories';
 import { permanentNumber } from '../values/references';
 import type { Household } from './model';
-import { searchQueryOf, searchTextOf } from './search';
+import { lineMatches, matchedMembers, searchLinesOf, searchQueryOf } from './search';
 
 const household = aHousehold({
   cardNumber: 'KB/0042',
   members: [
     aMember({ fullName: 'ፀሐይ በቀለ' }),
-    aMember({ relationship: 'spouse', phone: '0911234567' }),
-    aMember({ relationship: 'child', phone: '0722000000', removedReason: 'moved' }),
+    aMember({ fullName: 'Tigist Haile', relationship: 'spouse', phone: '0911234567' }),
+    aMember({
+      fullName: 'Yonas Worku',
+      relationship: 'child',
+      phone: '0722000000',
+      removedReason: 'moved',
+    }),
   ],
 });
 
 function finds(typed: string, stored: Household = household) {
-  const text = searchTextOf(stored);
-  return searchQueryOf(typed).every((prefixes) =>
-    prefixes.some((prefix) => text.includes(` ${prefix}`)),
-  );
+  return searchLinesOf(stored).some((line) => lineMatches(line, searchQueryOf(typed)));
 }
 
 test.each([
@@ -34,11 +36,24 @@ test.each([
   '+251 91 123 4567',
   '0911',
   '911234567',
+  '(091) 123/45.67',
+  '٠٩١١٢٣٤٥٦٧',
+  '፻፳፫',
+  'Ｈ－１２３',
+  'h000-123',
+  'H-000',
+  '000 123',
+  'T153',
+  'KB42',
+  'kb-00-42',
+  'kb/፵፪',
+  'Tigist',
+  'ትዕግስት ኃይሌ',
 ])('"%s" finds the household', (typed) => {
   expect(finds(typed)).toBe(true);
 });
 
-test.each(['H-000124', 'T-1-53', '0912', '0722000000', 'Almaz'])(
+test.each(['H-000124', 'T-1-53', '0912', '0722000000', 'Almaz', 'Yonas', 'Tigist Bekele', 'KB43'])(
   '"%s" does not find it',
   (typed) => {
     expect(finds(typed)).toBe(false);
@@ -61,4 +76,32 @@ test('a short number with leading zeros finds its household', () => {
 
 test('the start of a phone number is not taken for a household number', () => {
   expect(finds('091', aHousehold({ householdNumber: permanentNumber(91) }))).toBe(false);
+});
+
+test.each([
+  ['12/345', '12345'],
+  ['12345', '12-345'],
+  ['٠٧/١٢', '7 12'],
+  ['Gojjam', 'gojam'],
+])('the card %s is found by %s', (cardNumber, typed) => {
+  expect(finds(typed, aHousehold({ cardNumber }))).toBe(true);
+});
+
+test.each([
+  ['Dawit', ['Dawit Abebe Kebede']],
+  ['0911', ['Tigist Haile']],
+  ['Abebe', []],
+  ['Kebede', ['Kebede Alemu']],
+  ['H-000123', []],
+  ['', []],
+])('"%s" points out %j, and no child for their father’s name', (typed, names) => {
+  const family = aHousehold({
+    members: [
+      aMember({ fullName: 'Abebe Kebede Alemu' }),
+      aMember({ fullName: 'Tigist Haile', relationship: 'spouse', phone: '0911234567' }),
+      aMember({ fullName: 'Dawit Abebe Kebede', relationship: 'child' }),
+      aMember({ fullName: 'Kebede Alemu', relationship: 'parent' }),
+    ],
+  });
+  expect(matchedMembers(family, searchQueryOf(typed)).map((one) => one.fullName)).toEqual(names);
 });

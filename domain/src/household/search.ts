@@ -1,46 +1,84 @@
 import { searchPrefixes, searchTerms } from '../names';
+import { cardKey } from '../values/card-number';
+import { asciiDigits } from '../values/digits';
 import { nationalDigits } from '../values/phone';
 import { activeMembers, headOf } from './members';
-import type { Household } from './model';
+import type { Household, Member } from './model';
 
-/** `H-000123` becomes `#h123` and `T 15/3` becomes `#t15-3`. The mark keeps numbers apart from names. */
-function numberTerm(number: string): string {
-  const key = number
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]+/gu, '-')
-    .replace(/^-|-$/g, '')
-    .replace(/(\p{L})-/gu, '$1')
-    .replace(/^h0+/, 'h');
-  return `#${key}`;
+/** For each typed word, the prefixes of which one must start a term. */
+export type SearchQuery = string[][];
+
+// A number is stored in two forms, each with a mark that keeps it apart from names.
+/** Without leading zeros: `H-000123` and `h 123` are both `#H-123`. */
+const byValue = (number: string): string => `#${cardKey(number)}`;
+/** Without punctuation: `12/345` and `123 45` are both `=12345`. */
+const bySigns = (number: string): string => `=${signsOf(number)}`;
+
+function signsOf(number: string): string {
+  return asciiDigits(number.normalize('NFKC'))
+    .replace(/[^\p{L}\d]/gu, '')
+    .toUpperCase();
 }
 
-/** What a household can be found by, each term between spaces. */
-export function searchTextOf(household: Household): string {
+const lineOf = (terms: string[]): string => ` ${terms.join(' ')} `;
+
+function termsOf({ fullName, phone }: Member): string[] {
+  return [...searchTerms(fullName), ...(phone ? [bySigns(phone)] : [])];
+}
+
+/**
+ * What a household is found by: a line of terms for each member, each term between spaces. The
+ * first line is the head's, and holds the household's numbers too.
+ */
+export function searchLinesOf(household: Household): string[] {
   const { householdNumber, temporaryNumber, cardNumber } = household;
-  const phones = activeMembers(household).flatMap((member) => member.phone ?? []);
-  const numbers = [
-    householdNumber,
-    temporaryNumber,
-    ...(cardNumber ? [cardNumber] : []),
-    ...phones,
-  ];
-  return ` ${[...searchTerms(headOf(household)?.fullName ?? ''), ...numbers.map(numberTerm)].join(' ')} `;
+  const head = headOf(household);
+  const numbers = [householdNumber, temporaryNumber, ...(cardNumber ? [cardNumber] : [])];
+  // Text without a digit is searched as a name.
+  const numberTerms = numbers.flatMap((number) =>
+    /\d/.test(asciiDigits(number)) ? [byValue(number), bySigns(number)] : searchTerms(number),
+  );
+  const others = activeMembers(household).filter((member) => member !== head);
+  return [[...(head ? termsOf(head) : []), ...numberTerms], ...others.map(termsOf)].map(lineOf);
 }
 
-/** For each typed word, the prefixes of which one must start a term. Anything with a digit is one number. */
-export function searchQueryOf(typed: string): string[][] {
-  if (!/\d/.test(typed)) return searchPrefixes(typed);
-  const readings = [typed];
-  if (/^[\s+(]*\d/.test(typed)) {
-    const digits = nationalDigits(typed);
-    const serial = typed.replace(/\s/g, '');
-    readings.push(`T${typed.trim()}`, `0${digits}`);
-    // The country code alone would match every phone number.
-    if (digits !== '0') readings.push(digits);
-    // "09" and "+251" start a phone number, but "2519" may be a household.
-    if (/^\d+$/.test(serial) && (!/^0[79]/.test(serial) || serial.length === 6)) {
-      readings.push(`H${serial}`);
-    }
-  }
-  return [[...new Set(readings.map(numberTerm))]];
+/** Digits alone may be a phone number, or a household's number without its letter. */
+function readingsOfDigits(signs: string, typed: string): string[] {
+  const phone = nationalDigits(signs);
+  const readings = [byValue(`T${typed}`), `=0${phone}`];
+  // The country code alone would match every phone number.
+  if (phone !== '0') readings.push(`=${phone}`);
+  // "09" and "+251" start a phone number, but "2519" may be a household.
+  const startsPhone = typed.includes('+') || (/^0[79]/.test(signs) && signs.length !== 6);
+  return startsPhone ? readings : [...readings, byValue(`H${signs}`), `=H${signs}`];
+}
+
+/** Anything with a digit is one number. */
+export function searchQueryOf(typed: string): SearchQuery {
+  const signs = signsOf(typed);
+  if (!/\d/.test(signs)) return searchPrefixes(typed);
+  const readings = [byValue(typed)];
+  // T-15-3 and T-1-53 are two households, so there a typed dash counts.
+  if (!/^#T-\d+-\d/.test(byValue(typed))) readings.push(bySigns(typed));
+  if (/^\d+$/.test(signs)) readings.push(...readingsOfDigits(signs, typed));
+  return [[...new Set(readings)]];
+}
+
+/** Every word must be in one line: an Almaz and a Tesfaye in a family are not Almaz Tesfaye. */
+export function lineMatches(line: string, query: SearchQuery): boolean {
+  return query.every((prefixes) => prefixes.some((prefix) => line.includes(` ${prefix}`)));
+}
+
+/** The members, other than the head, by whom a search found this household. */
+export function matchedMembers(household: Household, query: SearchQuery): Member[] {
+  const head = headOf(household);
+  const matches = (member: Member): boolean => lineMatches(lineOf(termsOf(member)), query);
+  if (query.length === 0) return [];
+  const members = activeMembers(household).filter((member) => member !== head && matches(member));
+  if (!head || !matches(head)) return members;
+  // Children carry their father's names, and a search for him is not a search for them.
+  const firstWord = query.slice(0, 1);
+  return members.filter(({ fullName }) =>
+    lineMatches(lineOf(searchTerms(fullName.split(' ')[0] ?? '')), firstWord),
+  );
 }

@@ -1,19 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Column } from '@/components/layout';
-import { ChoiceChips, IconButton, TextField } from '@/components/ui';
+import { IconButton, TextField } from '@/components/ui';
 import { useHouseholdSearch } from '@/hooks/household/useHouseholdSearch';
-import { useWorkspace } from '@/hooks/useDevice';
+import { useWorkLists } from '@/hooks/household/useWorkLists';
 import { SearchResults } from './SearchResults';
+import { WorkListPicker } from './WorkListPicker';
 
 /** Holds the search, so that a keystroke leaves the page around it alone. */
 export function HouseholdFinder(): ReactElement {
   const { t } = useTranslation();
-  const { openPeriod } = useWorkspace();
-  const [shown, setShown] = useState<'all' | 'notRenewed'>('all');
-  const search = useHouseholdSearch(shown === 'notRenewed' ? openPeriod?.id : undefined);
+  const work = useWorkLists();
+  const search = useHouseholdSearch(work.filter);
   const { found, searchFor } = search;
 
   // A tab stays mounted, so autoFocus would serve the first family only.
@@ -48,20 +48,9 @@ export function HouseholdFinder(): ReactElement {
             clearable && <IconButton icon="close" label={t('find.clear')} onPress={clear} />
           }
         />
-        {openPeriod && (
-          <ChoiceChips
-            label={t('find.show')}
-            labelHidden
-            value={shown}
-            onChange={setShown}
-            options={[
-              { value: 'all', label: t('find.all') },
-              { value: 'notRenewed', label: t('find.notRenewed') },
-            ]}
-          />
-        )}
+        <WorkListPicker work={work} />
       </Column>
-      <SearchResults search={search} />
+      <SearchResults search={search} work={work} />
     </>
   );
 }

@@ -1,17 +1,30 @@
-import { headOf } from '@cbhi/domain';
+import { headOf, outstandingOn, type Member } from '@cbhi/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { MembershipChip, SetbackChip } from '@/components/household/StateChips';
 import { Row } from '@/components/layout';
 import { Text, Touchable } from '@/components/ui';
 import { radius, space } from '@/constants/theme';
 import { useStanding } from '@/hooks/household/useStanding';
+import { useWorkspace } from '@/hooks/useDevice';
+import { useFormat } from '@/hooks/useFormat';
 import { createStyles } from '@/hooks/useTheme';
 import type { PhoneHousehold } from '@/services/database/householdView';
 
+interface HouseholdRowProps {
+  household: PhoneHousehold;
+  /** The members by whom the search found it, other than the head. */
+  matched?: Member[];
+}
+
 /** Redrawn at every keystroke, so it holds as few views as it can. */
-export function HouseholdRow({ household }: { household: PhoneHousehold }): ReactElement {
+export function HouseholdRow({ household, matched = [] }: HouseholdRowProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const outstanding = outstandingOn(household, useWorkspace().today);
+  const members = matched.map((one) => `${t(`relationship.${one.relationship}`)}: ${one.fullName}`);
   const styles = useStyles();
   const { status, expiry } = useStanding(household);
   const open = (): void => {
@@ -24,11 +37,18 @@ export function HouseholdRow({ household }: { household: PhoneHousehold }): Reac
       <Text variant="small" color="muted">
         {`${household.householdNumber} · ${household.village}`}
       </Text>
+      {members.length > 0 && (
+        <Text variant="label" color="link" testID="matched-members">
+          {members.join('\n')}
+        </Text>
+      )}
       {status && (
         <Row style={styles.status}>
           <MembershipChip status={status} />
           <Text variant="small" color="muted">
-            {expiry}
+            {outstanding > 0
+              ? `${expiry} · ${t('find.owes', { amount: format.money(outstanding) })}`
+              : expiry}
           </Text>
         </Row>
       )}

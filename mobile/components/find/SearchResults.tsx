@@ -4,20 +4,17 @@ import { router } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column } from '@/components/layout';
-import { NothingHere, ErrorState, LoadingState, Notice, Text } from '@/components/ui';
+import { Column, Row } from '@/components/layout';
+import { Button, NothingHere, ErrorState, LoadingState, Notice, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import type { HouseholdSearch } from '@/hooks/household/useHouseholdSearch';
+import type { WorkLists } from '@/hooks/household/useWorkLists';
 import { useWorkspace } from '@/hooks/useDevice';
-import { useProblemText } from '@/hooks/useProblemText';
 import { requestSync, useSync } from '@/stores/sync';
 import { HouseholdRow } from './HouseholdRow';
+import { VillagePicker } from './VillagePicker';
 
 const FROM_THE_TOP = { disabled: true };
-
-function renderRow({ item }: { item: Household }): ReactElement {
-  return <HouseholdRow household={item} />;
-}
 
 function IncompleteNotice(): ReactElement {
   const { t } = useTranslation();
@@ -32,42 +29,63 @@ function IncompleteNotice(): ReactElement {
   );
 }
 
-function NothingFound({ filtered }: { filtered: boolean }): ReactElement {
+function NothingFound({ typed, work }: { typed: string; work: WorkLists }): ReactElement {
   const { t } = useTranslation();
   const { openPeriod } = useWorkspace();
+  const { list, village } = work.filter;
+  const filtered = list !== 'all' || village !== undefined;
+  // A family that a filter hides must not be enrolled again.
+  const showAll = filtered && (
+    <Button kind="second" label={t('find.showAll')} onPress={() => work.choose({ list: 'all' })} />
+  );
+  if (filtered && !typed.trim())
+    return (
+      <NothingHere icon="checkmark-done-outline" title={t('find.nobodyLeft')}>
+        {showAll}
+      </NothingHere>
+    );
   return (
     <NothingHere
       icon="search-outline"
       title={t('find.empty')}
       message={t(filtered ? 'find.emptyFiltered' : 'find.emptyHint')}
-      action={{
-        label: t('find.newHousehold'),
-        icon: 'add',
-        disabled: !openPeriod,
-        onPress: () => router.push('/enroll'),
-      }}
-    />
+    >
+      <Column style={styles.actions}>
+        {showAll}
+        <Button
+          label={t('find.newHousehold')}
+          icon="add"
+          disabled={!openPeriod}
+          onPress={() => router.push('/enroll')}
+        />
+      </Column>
+    </NothingHere>
   );
 }
 
-export function SearchResults({ search }: { search: HouseholdSearch }): ReactElement {
+export function SearchResults({
+  search,
+  work,
+}: {
+  search: HouseholdSearch;
+  work: WorkLists;
+}): ReactElement {
   const { t } = useTranslation();
-  const problemText = useProblemText();
   const { found, error, incomplete, retry, loadMore } = search;
-  const { typed, notRenewedIn } = found ?? {};
+  const { typed, notRenewedIn, owingOn, village } = found ?? {};
   const list = useRef<FlashListRef<Household>>(null);
   const scrolled = useRef(false);
   useEffect(() => {
     if (scrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [typed, notRenewedIn]);
+  }, [typed, notRenewedIn, owingOn, village]);
 
-  if (error) return <ErrorState message={problemText(error)} onRetry={retry} />;
+  if (error) return <ErrorState error={error} onRetry={retry} />;
   if (!found) return <LoadingState />;
   return (
     <FlashList
       ref={list}
       data={found.households}
-      renderItem={renderRow}
+      renderItem={({ item }) => <HouseholdRow household={item} matched={found.matched[item.id]} />}
       drawDistance={60}
       maintainVisibleContentPosition={FROM_THE_TOP}
       keyboardShouldPersistTaps="handled"
@@ -80,16 +98,23 @@ export function SearchResults({ search }: { search: HouseholdSearch }): ReactEle
       ListHeaderComponent={
         <Column style={styles.header}>
           {incomplete && <IncompleteNotice />}
-          {found.total > 0 && (
-            <Text variant="small" color="muted" aria-live="polite">
-              {t('find.count', { n: found.total })}
-            </Text>
-          )}
+          <Row style={styles.summary}>
+            <VillagePicker work={work} />
+            {found.total > 0 && (
+              <Text variant="small" color="muted" aria-live="polite">
+                {t('find.count', { n: found.total })}
+              </Text>
+            )}
+          </Row>
         </Column>
       }
-      ListEmptyComponent={<NothingFound filtered={notRenewedIn !== undefined} />}
+      ListEmptyComponent={<NothingFound typed={found.typed} work={work} />}
     />
   );
 }
 
-const styles = StyleSheet.create({ header: { marginBottom: space.xs } });
+const styles = StyleSheet.create({
+  header: { marginBottom: space.xs },
+  summary: { justifyContent: 'space-between' },
+  actions: { alignSelf: 'stretch', marginTop: space.xs },
+});

@@ -1,16 +1,20 @@
-import type { Household } from '@cbhi/domain';
-import { replaceEqualDeep } from '@tanstack/react-query';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { useDevice, useKebele, useWorkspace } from '@/hooks/useDevice';
-import { searchHouseholds, type Search } from '@/services/queries/search';
+import { useState } from 'react';
+import { useDeviceQuery, useKebele, useWorkspace } from '@/hooks/useDevice';
+import type { Device } from '@/services/device';
+import { searchHouseholds, type Found, type Search } from '@/services/queries/search';
+import type { WorkList } from '@/services/queries/workLists';
 
 const FIRST_PAGE = 10;
 
-type Question = Pick<Search, 'typed' | 'limit'>;
+export interface HouseholdFilter {
+  list: WorkList;
+  /** Of the current kebele. */
+  village?: string;
+}
 
 export interface HouseholdSearch {
   /** Undefined until the first answer. The last one stays while the next is on its way. */
-  found: (Search & { households: Household[]; total: number }) | undefined;
+  found: (Search & Found) | undefined;
   error: Error | null;
   /** A searched kebele has not arrived whole yet. */
   incomplete: boolean;
@@ -19,60 +23,38 @@ export interface HouseholdSearch {
   loadMore: () => void;
 }
 
-/**
- * No text lists the current kebele; text searches every kebele of the user's. The text is not state,
- * as a query's key would have to be, so that a keystroke draws nothing until its answer comes.
- */
-export function useHouseholdSearch(notRenewedIn: string | undefined): HouseholdSearch {
-  const device = useDevice();
-  const { kebeles, pulls, loaded } = useWorkspace();
+async function answer(device: Device, search: Search): Promise<Search & Found> {
+  return { ...search, ...(await searchHouseholds(device, search)) };
+}
+
+/** No text lists the current kebele; text searches every kebele of the user's. */
+export function useHouseholdSearch({ list, village }: HouseholdFilter): HouseholdSearch {
+  const { kebeles, pulls, loaded, openPeriod, today } = useWorkspace();
   const current = useKebele();
-  const [found, setFound] = useState<HouseholdSearch['found']>();
-  const [error, setError] = useState<Error | null>(null);
-  const latest = useRef<Question>({ typed: '', limit: FIRST_PAGE });
-
-  const ask = useCallback(
-    (change?: Partial<Question>): void => {
-      const question = { ...latest.current, ...change };
-      latest.current = question;
-      const searched = question.typed.trim() === '' && current ? [current] : kebeles;
-      const search = { ...question, kebeleIds: searched.map(({ id }) => id), notRenewedIn };
-      searchHouseholds(device, search).then((matches) => {
-        if (latest.current !== question) return;
-        const answer = { ...search, ...matches };
-        // The same question mostly gets the same answer, which then redraws nothing.
-        setFound((shown) => (change ? answer : replaceEqualDeep(shown, answer)));
-        setError(null);
-      }, setError);
-    },
-    [device, kebeles, current, notRenewedIn],
-  );
-
+  const [{ typed, limit }, ask] = useState({ typed: '', limit: FIRST_PAGE });
+  const searched = current && (village !== undefined || !typed.trim()) ? [current] : kebeles;
+  const search: Search = {
+    typed,
+    limit,
+    village,
+    kebeleIds: searched.map(({ id }) => id),
+    notRenewedIn: list === 'notRenewed' ? openPeriod?.id : undefined,
+    owingOn: list === 'owing' ? today : undefined,
+  };
   // Also while the tab is hidden: rows that caught up once it showed would move under the finger.
-  useEffect(() => {
-    ask({ limit: FIRST_PAGE });
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const unsubscribe = device.db.onChange(() => {
-      clearTimeout(timer);
-      // The writer draws its own result first.
-      timer = setTimeout(() => ask());
-    });
-    return () => {
-      unsubscribe();
-      clearTimeout(timer);
-    };
-  }, [device, ask]);
+  const options = { whileHidden: true, keepsLast: true };
+  const { data: found, error, refetch } = useDeviceQuery('search', answer, [search], options);
 
   return {
     found,
     error,
     incomplete: !loaded || !!found?.kebeleIds.some((id) => !pulls[id]?.complete),
-    searchFor: (typed) => ask({ typed, limit: FIRST_PAGE }),
-    retry: () => ask(),
+    searchFor: (text) => ask({ typed: text, limit: FIRST_PAGE }),
+    retry: () => void refetch(),
     loadMore() {
       const listed = found?.households.length ?? 0;
-      if (found?.typed === latest.current.typed && found.total > listed)
-        ask({ limit: Math.max(latest.current.limit, listed * 3) });
+      if (found?.typed === typed && found.total > listed)
+        ask({ typed, limit: Math.max(limit, listed * 3) });
     },
   };
 }

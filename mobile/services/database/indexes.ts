@@ -6,8 +6,9 @@ import {
   isActive,
   isLive,
   nameOpening,
+  owingUntil,
   referenceKey,
-  searchTextOf,
+  searchLinesOf,
   type Household,
   type IsoDate,
   type Person,
@@ -108,6 +109,8 @@ export async function indexHouseholds(
       'searchText',
       'periodIds',
       'people',
+      'hasMembers',
+      'owingUntil',
     ],
     households.map((household) => [
       household.id,
@@ -115,12 +118,14 @@ export async function indexHouseholds(
       household.mergedInto,
       headOf(household)?.fullName ?? '',
       household.village,
-      searchTextOf(household),
+      searchLinesOf(household),
       household.memberships
         .filter(isLive)
         .map((membership) => membership.periodId)
         .join(' '),
       peopleOf(household),
+      Number(household.members.some(isActive)),
+      owingUntil(household),
     ]),
   );
   await putRows(

@@ -72,6 +72,11 @@ export const MIGRATIONS: readonly Migration[] = [
 
   INSERT INTO facts SELECT 'retentionClock', value ->> 'lastContact' FROM facts WHERE name = 'clock';
   `,
+  `
+  -- For the work lists. searchText becomes a JSON list with a line for each member.
+  ALTER TABLE listings ADD COLUMN hasMembers INTEGER NOT NULL DEFAULT 1;
+  ALTER TABLE listings ADD COLUMN owingUntil TEXT;
+  `,
 ];
 
 /** All steps or none: a failed update leaves the database as the previous version of the app had it. */

@@ -1,49 +1,92 @@
-import { searchQueryOf, type Household } from '@cbhi/domain';
+import {
+  matchedMembers,
+  searchQueryOf,
+  type Household,
+  type IsoDate,
+  type Member,
+  type SearchQuery,
+} from '@cbhi/domain';
 import { IN_LIST, type SqlValue } from '../database/connection';
 import { readHouseholds } from '../database/households';
 import { readLastEnrollment } from '../database/queue';
 import type { Device } from '../device';
+import { NOT_RENEWED_IN, OWING_ON } from './workLists';
 
 export interface Search {
   typed: string;
   kebeleIds: string[];
+  village?: string;
   /** Only households with no membership in this period. */
   notRenewedIn?: string;
+  /** Only households with something outstanding on a membership that has not ended by this day. */
+  owingOn?: IsoDate;
   limit: number;
 }
 
-const MAX_WORDS = 6;
-const ORDER = 'whole DESC, headName, householdId';
+export interface Found {
+  households: Household[];
+  total: number;
+  /** By household id, the members other than the head whom the text matched. */
+  matched: Record<string, Member[]>;
+}
 
-/** Households whose terms match whole come first, so that H-000012 is above H-000120. */
-export function searchHouseholds(
-  device: Device,
-  search: Search,
-): Promise<{ households: Household[]; total: number }> {
-  const words = searchQueryOf(search.typed).slice(0, MAX_WORDS);
-  const anyOf = (prefixes: string[]): string =>
-    `(${prefixes.map(() => 'instr(searchText, ?) > 0').join(' OR ')})`;
-  const conditions = [`kebeleId ${IN_LIST}`, ...words.map(anyOf)];
-  const params: SqlValue[] = [
-    JSON.stringify(search.kebeleIds),
-    ...words.flat().map((prefix) => ` ${prefix}`),
-  ];
+/** A piece of SQL, then its parameters. */
+type Clause = [source: string, ...params: SqlValue[]];
+
+const MAX_WORDS = 6;
+
+function join(clauses: Clause[], operator: string): Clause {
+  const source = clauses.map(([text]) => text).join(` ${operator} `);
+  return [`(${source || '1'})`, ...clauses.flatMap(([, ...params]) => params)];
+}
+
+/** `lineMatches` in SQL. With a space as `ending`, only whole terms match. */
+function matches(text: string, query: SearchQuery, ending = ''): Clause {
+  const starts = (prefix: string): Clause => [`instr(${text}, ?) > 0`, ` ${prefix}${ending}`];
+  return join(
+    query.map((prefixes) => join(prefixes.map(starts), 'OR')),
+    'AND',
+  );
+}
+
+function conditionsOf(search: Search, query: SearchQuery): Clause {
+  const { kebeleIds, village, notRenewedIn, owingOn } = search;
+  const conditions: Clause[] = [[`kebeleId ${IN_LIST}`, JSON.stringify(kebeleIds)]];
+  if (village !== undefined) conditions.push(['village = ? COLLATE NOCASE', village]);
+  if (notRenewedIn) conditions.push([NOT_RENEWED_IN, notRenewedIn]);
+  if (owingOn) conditions.push([OWING_ON, owingOn]);
   // The emptied side of a merge is there only so that its numbers lead to the family.
-  if (words.length === 0 || search.notRenewedIn) conditions.push('mergedInto IS NULL');
-  if (search.notRenewedIn) {
-    conditions.push('instr(periodIds, ?) = 0');
-    params.push(search.notRenewedIn);
+  conditions.push(query.length === 0 ? ['mergedInto IS NULL'] : matches('searchText', query));
+  if (query.length > 1) {
+    const [source, ...params] = matches('value', query);
+    conditions.push([`EXISTS (SELECT 1 FROM json_each(searchText) WHERE ${source})`, ...params]);
   }
-  const wholeMatches = words.map(anyOf).join(' + ') || '0';
+  return join(conditions, 'AND');
+}
+
+/** A head's match comes first, then a whole term's, so that H-000012 is above H-000120. */
+function rankOf({ notRenewedIn, owingOn }: Search, query: SearchQuery): Clause {
+  // A list of visits goes village by village.
+  if (query.length === 0) return [notRenewedIn || owingOn ? 'lower(village)' : '0'];
+  const [byHead, ...headParams] = matches('searchText ->> 0', query);
+  const [whole, ...wholeParams] = matches('searchText', query, ' ');
+  return [`-(2 * ${byHead} + ${whole})`, ...headParams, ...wholeParams];
+}
+
+export function searchHouseholds(device: Device, search: Search): Promise<Found> {
+  const query = searchQueryOf(search.typed).slice(0, MAX_WORDS);
+  const [rank, ...rankParams] = rankOf(search, query);
+  const [conditions, ...params] = conditionsOf(search, query);
+  const order = 'rank, headName, householdId';
 
   return device.db.read(async (sql) => {
     // The households come with the matches, since a second call would cost more than the search.
     const rows = await sql.all<{ json: string; total: number }>(
       `SELECT (SELECT coalesce(view, base) FROM households WHERE id = householdId) AS json, total
-       FROM (SELECT householdId, headName, ${wholeMatches} AS whole, count(*) OVER () AS total
-         FROM listings WHERE ${conditions.join(' AND ')} ORDER BY ${ORDER} LIMIT ?)
-       ORDER BY ${ORDER}`,
-      ...words.flat().map((prefix) => ` ${prefix} `),
+       FROM (SELECT householdId, headName, ${rank} AS rank, count(*) OVER () AS total
+         FROM listings WHERE ${conditions} ORDER BY ${order} LIMIT ?)
+       ORDER BY ${order}`,
+      ...rankParams,
       ...params,
       search.limit,
     );
@@ -53,7 +96,11 @@ export function searchHouseholds(
         ...new Set(households.map((one) => one.mergedInto ?? one.id)),
       ]);
     }
-    return { households, total: (rows[0]?.total ?? 0) - (rows.length - households.length) };
+    return {
+      households,
+      total: (rows[0]?.total ?? 0) - (rows.length - households.length),
+      matched: Object.fromEntries(households.map((one) => [one.id, matchedMembers(one, query)])),
+    };
   });
 }
 
