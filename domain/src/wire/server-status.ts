@@ -12,7 +12,7 @@ export type ClockState = (typeof CLOCK_STATES)[number];
 export const serverStatusReplySchema = replyOf({
   clock: z.enum(CLOCK_STATES),
   diskFull: z.boolean(),
-  /** Null on PostgreSQL, which its own tools back up. `at` is null until the first backup. */
+  /** Null on PostgreSQL, which its own tools back up, and in the demo. `at` is null until the first backup. */
   backup: z.object({ at: instantSchema.nullable() }).nullable(),
 });
 export type ServerStatus = z.output<typeof serverStatusReplySchema>;

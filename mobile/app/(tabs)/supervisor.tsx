@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Hero, Page, TopRow } from '@/components/layout';
 import { LoadFailure } from '@/components/supervise/Loaded';
+import { LastBackup, ServerFaults } from '@/components/supervise/ServerNotices';
 import { ListRow, StatusChip } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useSupervisorQuery } from '@/hooks/useSupervisor';
@@ -25,6 +26,8 @@ export default function SupervisorTab(): ReactElement {
   const { profile, kebeles } = useWorkspace();
   const flags = useSupervisorQuery('listFlags');
   const held = useSupervisorQuery('listHeldItems');
+  const server = useSupervisorQuery('readServerStatus');
+  const { refetch: refetchServer } = server;
   const { refetch: refetchFlags } = flags;
   const { refetch: refetchHeld } = held;
   const focused = useIsFocused();
@@ -33,7 +36,8 @@ export default function SupervisorTab(): ReactElement {
     if (!focused) return;
     void refetchFlags({ cancelRefetch: false });
     void refetchHeld({ cancelRefetch: false });
-  }, [focused, refetchFlags, refetchHeld]);
+    void refetchServer({ cancelRefetch: false });
+  }, [focused, refetchServer, refetchFlags, refetchHeld]);
   const waiting: Partial<Record<string, string>> = {
     duplicates: countOf(flags.data?.flags.length, flags.data?.more),
     held: countOf(held.data?.items.length, held.data?.more),
@@ -47,6 +51,7 @@ export default function SupervisorTab(): ReactElement {
         subtitle={profile.displayName}
       />
       <LoadFailure query={flags.isError ? flags : held} />
+      <ServerFaults status={server.data} />
       <Column>
         {SECTIONS.map(({ name, icon }) => (
           <ListRow
@@ -63,6 +68,7 @@ export default function SupervisorTab(): ReactElement {
           </ListRow>
         ))}
       </Column>
+      <LastBackup status={server.data} />
     </Page>
   );
 }

@@ -18,4 +18,5 @@ export const API_PATHS = {
   cancelMembership: (membershipId: string): string => `/memberships/${membershipId}/cancel`,
   voidPayment: (paymentId: string): string => `/payments/${paymentId}/void`,
   totals: (periodId: string): string => `/periods/${periodId}/totals`,
+  serverStatus: '/server-status',
 } as const;

@@ -7,6 +7,7 @@ import {
   periodSettingsSchema,
   periodsReplySchema,
   signInDetailsReplySchema,
+  serverStatusReplySchema,
   totalsReplySchema,
   type DuplicateFlag,
   type FlagResolution,
@@ -16,6 +17,7 @@ import {
   type Period,
   type PeriodSettings,
   type SignInDetails,
+  type ServerStatus,
   type Totals,
   type UnacceptedItem,
 } from '@cbhi/domain';
@@ -43,6 +45,7 @@ export interface SupervisorApi {
   cancelMembership(membershipId: string, reason: string): Promise<void>;
   voidPayment(paymentId: string, reason: string): Promise<void>;
   readTotals(periodId: string): Promise<Totals>;
+  readServerStatus(): Promise<ServerStatus>;
 }
 
 export function createSupervisorApi(http: Http, token: string): SupervisorApi {
@@ -85,5 +88,6 @@ export function createSupervisorApi(http: Http, token: string): SupervisorApi {
       send('POST', API_PATHS.cancelMembership(membershipId), { reason }),
     voidPayment: (paymentId, reason) => send('POST', API_PATHS.voidPayment(paymentId), { reason }),
     readTotals: (periodId) => get(totalsReplySchema, API_PATHS.totals(periodId)),
+    readServerStatus: () => get(serverStatusReplySchema, API_PATHS.serverStatus),
   };
 }

@@ -34,10 +34,13 @@ export const statusRoutes: Feature = (app, { db, clock, disk }) => {
         response: { 200: serverStatusReplySchema },
       },
     },
-    async () => ({
-      clock: (await clock.check()).state,
-      diskFull: await disk.isFull(),
-      backup: isPostgres(db) ? null : { at: (await readInstallation(db)).backedUpAt },
-    }),
+    async () => {
+      const { isDemo, backedUpAt } = await readInstallation(db);
+      return {
+        clock: (await clock.check()).state,
+        diskFull: await disk.isFull(),
+        backup: isPostgres(db) || isDemo ? null : { at: backedUpAt },
+      };
+    },
   );
 };

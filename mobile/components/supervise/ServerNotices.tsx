@@ -1,0 +1,44 @@
+import { DAY_MS, HOUR_MS, type ServerStatus } from '@cbhi/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice, Text } from '@/components/ui';
+
+/** A server that was off for a weekend makes its backup as it starts, so this means a failure. */
+const OVERDUE_MS = 2 * DAY_MS;
+
+interface Props {
+  status: ServerStatus | undefined;
+}
+
+/** What keeps the server from taking work. */
+export function ServerFaults({ status }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  if (!status) return null;
+  return (
+    <>
+      {status.clock !== 'trusted' && <Notice tone="danger" title={t('supervise.server.clock')} />}
+      {status.diskFull && <Notice tone="danger" title={t('supervise.server.full')} />}
+    </>
+  );
+}
+
+export function LastBackup({ status }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  // An age by a doubted clock would be untrue.
+  if (!status?.backup || status.clock !== 'trusted') return null;
+  const { at } = status.backup;
+  if (!at) return <Notice tone="warning" title={t('supervise.server.noBackup')} />;
+  const age = Date.parse(status.serverTime) - Date.parse(at);
+  if (age < -HOUR_MS) return null;
+  if (age >= OVERDUE_MS) {
+    const n = Math.floor(age / DAY_MS);
+    return <Notice tone="warning" title={t('supervise.server.backupOld', { n })} />;
+  }
+  return (
+    <Text variant="small" color="muted">
+      {age < HOUR_MS
+        ? t('supervise.server.backupRecent')
+        : t('supervise.server.backupHours', { n: Math.floor(age / HOUR_MS) })}
+    </Text>
+  );
+}
