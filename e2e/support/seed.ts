@@ -15,6 +15,7 @@ export interface HouseholdSeed {
   head?: Partial<MemberDetails>;
   dependents?: Partial<MemberDetails>[];
   village?: string;
+  cardNumber?: string;
   receiptNumber?: string;
   /** In birr, as on the wire. "0.00" records no payment. */
   amount?: string;
@@ -91,6 +92,7 @@ async function enroll(
       kebeleId: server.kebeleIds[by === 'officer' ? 0 : 1],
       temporaryNumber: `T-${id.slice(0, 8)}`,
       village,
+      cardNumber: seed.cardNumber,
       members,
       membership: {
         id: membershipId,

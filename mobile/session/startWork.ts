@@ -6,6 +6,7 @@ import { phoneFaultOf } from '@/platform/storageErrors';
 import { useSession } from '@/stores/session';
 import { IDLE_SYNC, useSync } from '@/stores/sync';
 import { noteTimeSeen } from '@/services/account/noteTimeSeen';
+import { createCardsApi } from '@/services/api/cards';
 import { createHttp } from '@/services/api/http';
 import { createApiClient } from '@/services/api/officer';
 import { createSupervisorApi } from '@/services/api/supervisor';
@@ -25,7 +26,7 @@ export function startWork(
 ): () => void {
   const http = createHttp(serverUrl, isOnline, { phoneTime: device.phoneTime });
   const link = { device, api: createApiClient(http), token, isOnline };
-  const supervisor = createSupervisorApi(http, token);
+  const apis = { supervisor: createSupervisorApi(http, token), cards: createCardsApi(http, token) };
   let working = true;
   let shown = workspace;
 
@@ -37,7 +38,7 @@ export function startWork(
     if (next.clock.sessionExpired) return onLapse('expired');
     // Nearly every screen reads it, so one that has not changed keeps its identity and redraws none.
     shown = replaceEqualDeep(shown, next);
-    useSession.setState({ user: { device, supervisor, workspace: shown } });
+    useSession.setState({ user: { device, ...apis, workspace: shown } });
   };
 
   const sync = async (options: SyncOptions): Promise<SyncOutcome> => {
@@ -67,7 +68,7 @@ export function startWork(
   ];
   queryClient.clear();
   useSync.setState({ ...IDLE_SYNC, scheduler });
-  useSession.setState({ phase: 'signedIn', notice: null, user: { device, supervisor, workspace } });
+  useSession.setState({ phase: 'signedIn', notice: null, user: { device, ...apis, workspace } });
   void scheduler.request('reconnected');
 
   return () => {

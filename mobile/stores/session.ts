@@ -1,5 +1,6 @@
 import type { Problem } from '@cbhi/domain';
 import { create } from 'zustand';
+import type { CardsApi } from '@/services/api/cards';
 import type { SupervisorApi } from '@/services/api/supervisor';
 import type { Device } from '@/services/device';
 import type { Workspace } from '@/services/queries/workspace';
@@ -7,6 +8,7 @@ import type { Workspace } from '@/services/queries/workspace';
 export interface SignedInUser {
   device: Device;
   supervisor: SupervisorApi;
+  cards: CardsApi;
   /** Kept current as the database changes and as time passes. */
   workspace: Workspace;
 }

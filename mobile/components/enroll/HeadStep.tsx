@@ -1,5 +1,6 @@
 import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CardWarning } from '@/components/household/CardWarning';
 import { Keyboard, type TextInput } from 'react-native';
 import { DuplicateWarning, MemberFields, type MemberFieldsHandle } from '@/components/member';
 import { TextField } from '@/components/ui';
@@ -66,6 +67,7 @@ export function HeadStep({
         onChangeText={(cardNumber) => void update({ cardNumber })}
         onSubmitEditing={Keyboard.dismiss}
       />
+      <CardWarning householdId={draft.householdId} cardNumber={draft.cardNumber} />
     </>
   );
 }

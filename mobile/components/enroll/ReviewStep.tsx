@@ -1,6 +1,7 @@
 import type { Period } from '@cbhi/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CardWarning } from '@/components/household/CardWarning';
 import { DuplicateNotices } from '@/components/member';
 import { useFamilyDuplicates } from '@/hooks/member/useDuplicates';
 import { Balance } from '@/components/membership';
@@ -71,6 +72,7 @@ export function ReviewStep({ wizard, period }: { wizard: Wizard; period: Period 
       ))}
       <DuplicateNotices found={found} />
       <RepeatedMembers wizard={wizard} />
+      <CardWarning householdId={draft.householdId} cardNumber={draft.cardNumber} />
       {type === 'paying' && (
         <Section step="premium" wizard={wizard}>
           {premiumDue}

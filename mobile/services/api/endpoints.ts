@@ -10,6 +10,8 @@ export const API_PATHS = {
   reactivateOfficer: (userId: string): string => `/officers/${userId}/reactivate`,
   resetPassword: (userId: string): string => `/officers/${userId}/reset-password`,
   assignments: '/assignments',
+  cards: '/cards',
+  previewMerge: (flagId: string): string => `/duplicate-flags/${flagId}/preview`,
   flags: '/duplicate-flags',
   resolveFlag: (flagId: string): string => `/duplicate-flags/${flagId}/resolve`,
   heldItems: '/held-items',

@@ -1,6 +1,7 @@
 import { editedValues, textProblem, villageProblem, type HouseholdDetails } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CardWarning } from '@/components/household/CardWarning';
 import { FormPage } from '@/components/household/FormPage';
 import { HouseholdLoader } from '@/components/household/HouseholdLoader';
 import { type Subject } from '@/services/queries/subject';
@@ -57,6 +58,7 @@ function DetailsForm({ household, corrected }: Subject): ReactElement {
           onChangeText={(typed) => setEdits({ ...edits, cardNumber: typed || null })}
         />
       </Card>
+      <CardWarning householdId={household.id} cardNumber={cardNumber ?? ''} />
     </FormPage>
   );
 }
