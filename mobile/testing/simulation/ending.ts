@@ -12,8 +12,8 @@ async function queueStates({ officers }: World): Promise<string> {
   const states = officers.map(({ phone }) =>
     phone.db.read((sql) => sql.all('SELECT id, status, error FROM queue')),
   );
-  const standings = officers.map(async ({ phone }) => [phone.token, (await phone.state()).epoch]);
-  return JSON.stringify(await Promise.all([...states, ...standings]));
+  const signIns = officers.map(async ({ phone }) => [phone.token, (await phone.state()).epoch]);
+  return JSON.stringify(await Promise.all([...states, ...signIns]));
 }
 
 /** An item that cannot be accepted stays held, and comes up again until it is rejected. */
@@ -26,6 +26,7 @@ async function decideAllHeld(world: World): Promise<boolean> {
 
 /** The faults stop, the supervisor decides what is held, and all sync until a round changes nothing. */
 export async function becomeQuiet(world: World): Promise<void> {
+  world.server.clock.setError(0);
   for (const { phone, network } of world.officers) {
     phone.clockError = 0;
     network.meanwhile = undefined;

@@ -1,6 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
-import { sumOf, type Household } from '@cbhi/domain';
+import { DAY_MS, sumOf, type Household } from '@cbhi/domain';
+import { TEST_START } from '@cbhi/server/testing';
 import { isWithdrawable, type QueueEntry } from '../../services/database/queue';
+import { photoOf } from './plans';
 import { readServerState } from './serverState';
 import type { Deed, Officer, World } from './world';
 
@@ -75,6 +77,27 @@ async function* cashAddsUp(world: World, deeds: Tracked[]): AsyncGenerator<strin
       yield `cash listed in error: ${amount}`;
 }
 
+/** Whatever any clock said, no cash is dated before the run began or days after it ended. */
+function* datesArePossible({ server }: World, households: Household[]): Generator<string> {
+  const payments = households.flatMap((one) => one.memberships).flatMap((one) => one.payments);
+  for (const { id, receivedAt } of payments) {
+    const time = Date.parse(receivedAt);
+    if (time < TEST_START - DAY_MS || time > server.clock.now() + 2 * DAY_MS)
+      yield `impossible date: payment ${id} at ${receivedAt}`;
+  }
+}
+
+async function* photosArrive({ server }: World, accepted: Tracked[]): AsyncGenerator<string> {
+  const photos = await server.db.selectFrom('photos').select(['memberId', 'jpeg']).execute();
+  for (const { memberId, jpeg } of photos)
+    if (!photoOf(memberId).equals(jpeg)) yield `wrong photo: ${memberId}`;
+  const dueIds = accepted.flatMap(({ plan, photosErased }) =>
+    photosErased ? [] : (plan.photographedIds ?? []),
+  );
+  for (const id of dueIds)
+    if (!photos.some(({ memberId }) => memberId === id)) yield `missing photo: ${id}`;
+}
+
 function* noDeadEnds(queue: QueueEntry[]): Generator<string> {
   const unsynced = queue.filter(({ state }) => state !== 'synced');
   const refused = unsynced.filter((entry) => entry.error !== null && isWithdrawable(entry));
@@ -92,7 +115,9 @@ async function* phoneEqualsServer(
 ): AsyncGenerator<string> {
   const assignments = await server.db
     .selectFrom('assignments')
+    .innerJoin('users', 'users.id', 'assignments.userId')
     .select('kebeleId')
+    .where('deactivatedAt', 'is', null)
     .where('userId', '=', phone.userId)
     .where('endedAt', 'is', null)
     .execute();
@@ -132,5 +157,7 @@ export async function* violationsIn(world: World): AsyncGenerator<string> {
   yield* removalsHold(accepted, households);
   yield* numbersKept(accepted, households);
   yield* rulesHold(households);
+  yield* datesArePossible(world, households);
+  yield* photosArrive(world, accepted);
   yield* cashAddsUp(world, deeds);
 }

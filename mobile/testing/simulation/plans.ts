@@ -16,8 +16,18 @@ function newAmount({ random, serial }: World): number {
 }
 
 function newMember({ random }: World, phone: Phone, person: SamplePerson): NewMemberInput {
-  const photoUri = random.chance(0.03) ? phone.takePhoto() : null;
-  return { ...person, id: random.uuid(), dobEstimated: false, photoUri };
+  const id = random.uuid();
+  const photoUri = random.chance(0.08) ? phone.takePhoto(photoOf(id)) : null;
+  return { ...person, id, dobEstimated: false, photoUri };
+}
+
+/** Each member's photo is unlike any other's. */
+export function photoOf(memberId: string): Buffer {
+  return Buffer.concat([Buffer.of(0xff, 0xd8, 0xff), Buffer.from(memberId)]);
+}
+
+function photographed(members: NewMemberInput[]): string[] {
+  return members.filter(({ photoUri }) => photoUri).map(({ id }) => id);
 }
 
 function newMembership(world: World): { amount?: number; input(receipt: string): MembershipInput } {
@@ -37,6 +47,7 @@ export function planEnrollment(world: World, phone: Phone, kebeleId: string): Pl
   const { amount, input } = newMembership(world);
   return {
     facts: [`household ${householdId}`, ...members.map(({ id }) => `member ${id}`)],
+    photographedIds: photographed(members),
     amount,
     opensMembership: true,
     perform: (receipt, options) =>
@@ -84,6 +95,7 @@ export const HOUSEHOLD_PLANS = {
         : undefined;
     return {
       facts: [`member ${member.id}`],
+      photographedIds: photographed([member]),
       amount: cash?.amount,
       perform: (receiptNumber, options) =>
         addDependent(

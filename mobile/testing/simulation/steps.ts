@@ -1,8 +1,10 @@
 import { DAY_MS, MINUTE_MS } from '@cbhi/domain';
 import { TEST_START } from '@cbhi/server/testing';
+import { noteTimeSeen } from '../../services/account/noteTimeSeen';
 import { doFieldwork } from './fieldwork';
 import { NETWORK_FAULTS } from './network';
 import { supervise } from './supervision';
+import { signOut, updateApp } from './upkeep';
 import type { Officer, World } from './world';
 
 /** Phones keep acknowledged items for 90 days, and the checks need them all. */
@@ -62,6 +64,7 @@ async function fieldStep(world: World, officer: Officer, faulty: boolean): Promi
   if (faulty) {
     const days = random.pick([-20_000, -3, -0.02, 0, 0, 0.02, 2, 40, 3000]);
     officer.phone.clockError = days * DAY_MS;
+    await noteTimeSeen(officer.phone);
     step.fault = 'clock jump';
   }
   await work();
@@ -74,18 +77,33 @@ function passTime({ random, server, note }: World): void {
   server.clock.advance(silence ? 16 * DAY_MS : random.between(1, 60) * MINUTE_MS);
 }
 
+/** Now and then the server's clock is wrong for a dozen actions or so. */
+function tendServerClock({ random, server: { clock }, note }: World): void {
+  if (clock.serverNow() !== clock.now()) {
+    if (random.chance(0.08)) clock.setError(0);
+  } else if (random.chance(0.004)) {
+    clock.setError(random.pick([-730, -20, -0.85, 0.85, 20, 730]) * DAY_MS);
+    note('wrong server clock');
+  }
+}
+
 /** One action by somebody. `faultsWanted` makes a fault likely; a fault counts only if it struck. */
 export async function takeStep(world: World, faultsWanted: boolean): Promise<Step> {
   const { random, officers } = world;
   passTime(world);
+  tendServerClock(world);
   const officer = random.pick(officers);
   if (random.chance(0.1)) await officer.network.deliverDelayed();
-  switch (random.weighted({ fieldwork: 12, sync: 5, supervision: 3 })) {
+  switch (random.weighted({ fieldwork: 60, sync: 27, supervision: 15, signOut: 2, update: 1 })) {
     case 'fieldwork':
       return fieldStep(world, officer, faultsWanted && random.chance(0.25));
     case 'sync':
       return syncStep(world, officer, faultsWanted && random.chance(0.65));
     case 'supervision':
       return { action: await supervise(world) };
+    case 'signOut':
+      return { action: await signOut(world, officer) };
+    case 'update':
+      return { action: await updateApp(officer) };
   }
 }

@@ -60,6 +60,15 @@ const DUTIES = {
     return 'reassign';
   },
 
+  async switchAccess({ random, server }, api) {
+    const officers = (await api.listOfficers()).filter(({ role }) => role === 'officer');
+    const closed = officers.find(({ active }) => !active);
+    if (closed) return api.reactivateOfficer(closed.id).then(() => 'reactivate');
+    if (random.chance(0.5)) return undefined;
+    await api.deactivateOfficer(random.pick([server.userIds.officer, server.userIds.officer2]));
+    return 'deactivate';
+  },
+
   async changeWindow({ random, server }, api) {
     const period = await latestPeriod(api);
     const today = addisDay(server.clock.now());
@@ -100,6 +109,7 @@ const WEIGHTS: Record<keyof typeof DUTIES, number> = {
   voidPayment: 3,
   cancelMembership: 3,
   reassign: 2,
+  switchAccess: 3,
   changeWindow: 3,
   openNextPeriod: 2,
 };

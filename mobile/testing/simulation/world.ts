@@ -17,6 +17,8 @@ export interface Plan {
   amount?: Santim;
   opensMembership?: boolean;
   removedMemberId?: string;
+  /** The new members who have a photo. */
+  photographedIds?: string[];
   perform(receiptNumber: string, options: CaptureOptions): Promise<Household>;
 }
 
@@ -26,6 +28,8 @@ export interface Deed {
   facts: string[];
   /** The first permanent number that the family was given. */
   numberTold?: string;
+  /** A sign-out erased its photos from the phone, after a warning if any was unsent. */
+  photosErased?: boolean;
 }
 
 export interface Officer {
@@ -54,10 +58,10 @@ export interface World {
 
 async function hire(server: TestServer, username: string, random: Random): Promise<Officer> {
   const battery = new Battery();
-  const network = new Network(server);
+  const network: Network = new Network(server, () => phone.phoneTime());
   const nextId = createIdSource(() => random.uuid());
   let lastId = '';
-  const phone = await Phone.open({
+  const phone: Phone = await Phone.open({
     session: await server.session(username),
     now: server.clock.now,
     api: createApiClient(network.http),
@@ -69,7 +73,10 @@ async function hire(server: TestServer, username: string, random: Random): Promi
 }
 
 export async function signInSupervisor(server: TestServer): Promise<SupervisorApi> {
-  return createSupervisorApi(new Network(server).http, await server.token('supervisor'));
+  return createSupervisorApi(
+    new Network(server, server.clock.now).http,
+    await server.token('supervisor'),
+  );
 }
 
 /** Three phones that share a kebele. Two of them belong to one officer. */
