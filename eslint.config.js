@@ -34,6 +34,10 @@ const PLATFORM_CHECK = ban(
   'What differs by platform belongs in platform/.',
 );
 
+const QUEUE_SQL = ['Literal[value', 'TemplateElement[value.raw'].map((node) =>
+  ban(`${node}=/(FROM|INTO|JOIN|UPDATE) queue/]`, "The queue's SQL belongs in database/queue/."),
+);
+
 const onlyImports = (allowed, message) => ({ regex: `^(?!(${allowed})$)`, message });
 const folders = (names, message) => ({
   regex: `^(@/|(\\.\\./)+)(${names.join('|')})(/|$)`,
@@ -170,13 +174,14 @@ export default defineConfig(
   restrict(
     ['mobile/*/**'],
     {
-      syntax: [...NOT_IN_HERMES, COLOUR, PLATFORM_CHECK],
+      syntax: [...NOT_IN_HERMES, COLOUR, PLATFORM_CHECK, ...QUEUE_SQL],
       globals: GLOBALS_NOT_IN_HERMES,
       imports: appImports(),
     },
     ['mobile/plugins/**'],
   ),
   restrict(['mobile/constants/theme.ts'], { syntax: [...NOT_IN_HERMES, PLATFORM_CHECK] }),
+  restrict(['mobile/services/database/{migrations.ts,queue/**}'], { syntax: NOT_IN_HERMES }),
   restrict(['mobile/platform/**'], { syntax: [...NOT_IN_HERMES, COLOUR] }),
   APP_LAYERS.map((layer) =>
     restrict([`mobile/${layer}/**`], {

@@ -67,7 +67,8 @@ export function createHttp(
   const instance = create({
     // Android's own limit covers the whole call, so it is only a backstop: timers stop in the background.
     timeout: LONGEST_CALL_MS,
-    headers: versionHeaders(version),
+    // The default Accept is longer, and an idle sync is to stay under 1 KB.
+    headers: { Accept: '*/*', ...versionHeaders(version) },
     transitional: { clarifyTimeoutError: true },
   });
 

@@ -1,7 +1,7 @@
 import { ApiError, DAY_MS } from '@cbhi/domain';
 import { takeSnapshot } from '@cbhi/server/testing';
 import { expect, test } from 'vitest';
-import { enroll, find, startField, syncThrough, verdicts } from '@/testing/field';
+import { editHead, enroll, find, startField, syncThrough, verdicts } from '@/testing/field';
 import { memberInput, payingInput, startPhone } from '@/testing/phone';
 import { eraseWork } from '../account/eraseWork';
 import { withdrawItem } from '../capture/withdrawItem';
@@ -105,3 +105,44 @@ test('sign-out keeps accepted work that is waiting to go again after a restore',
   await phone.sync();
   expect(await find(phone)).toMatchObject([{ householdNumber: 'H-000001' }]);
 });
+
+test('a discarded enrollment takes its held edit with it, once the supervisor has decided', async () => {
+  const { phone, colleague, supervisor } = await startField();
+  const other = await colleague();
+  const membership = payingInput({ receiptNumber: 'A1' });
+  await enroll(other, { membership });
+  await other.sync();
+  const household = await enroll(phone, { membership });
+  await phone.sync();
+  await editHead(phone, household, { phone: '0911000000' });
+  const office = await supervisor();
+  await office.deactivateOfficer(phone.userId);
+  await phone.sync();
+  expect(await verdicts(phone)).toEqual(['receipt_used', 'held_deactivated']);
+
+  await withdrawItem(phone, (await phone.queue())[0].id);
+  await phone.sync();
+  expect(await verdicts(phone)).toEqual(['synced', 'blocked']);
+  const [held] = (await office.listHeldItems()).items;
+  await office.decideHeldItem(held, { action: 'reject', reason: 'Given up' });
+  await phone.sync();
+  expect(await verdicts(phone)).toEqual(['synced', 'synced']);
+});
+
+test.each(['deactivated', 'moved 15 days before'])(
+  'the photo of an officer who was %s arrives with work that is accepted after their last sync',
+  async (fate) => {
+    const { server, phone, supervisor } = await startField();
+    await enroll(phone, { members: [memberInput({ photoUri: phone.takePhoto() })] });
+    server.clock.advance(DAY_MS);
+    const office = await supervisor();
+    if (fate === 'deactivated') await office.deactivateOfficer(phone.userId);
+    else await office.assign(phone.userId, [server.kebeleIds[1]]);
+    server.clock.advance(15 * DAY_MS);
+    await phone.sync();
+    expect(await phone.queue()).toMatchObject([{ status: 'held' }]);
+
+    await office.decideHeldItem((await office.listHeldItems()).items[0], { action: 'accept' });
+    expect(await server.db.selectFrom('photos').select('memberId').execute()).toHaveLength(1);
+  },
+);

@@ -172,3 +172,28 @@ test('unsent work waits for a window whose opening a restore lost', async () => 
   await phone.sync();
   expect(await verdicts(phone)).toEqual(['synced']);
 });
+
+test("a colleague's correction of a field and a photo stands, whichever phone resends first", async () => {
+  const { server, phone, colleague } = await startField();
+  const { id: householdId, members } = await enroll(phone);
+  await phone.sync();
+  const second = await colleague();
+  const restore = await takeSnapshot(server);
+  for (const [n, each] of [phone, second].entries()) {
+    server.clock.advance(60_000);
+    await each.sync();
+    const photoUri = each.takePhoto(Uint8Array.of(0xff, 0xd8, 0xff, n));
+    const details = { phone: `091100000${n}` };
+    await updateMember(each, { householdId, memberId: members[0].id, details, photoUri });
+    await each.sync();
+  }
+  server.clock.advance(60_000);
+  await restore();
+  await second.signIn(await server.session('officer2'));
+  await phone.signIn(await server.session('officer'));
+  for (const each of [second, phone]) await each.sync();
+
+  expect(await find(phone)).toMatchObject([{ members: [{ phone: '0911000001' }] }]);
+  const { jpeg } = await server.db.selectFrom('photos').select('jpeg').executeTakeFirstOrThrow();
+  expect(jpeg.at(-1)).toBe(1);
+});

@@ -138,6 +138,12 @@ export function judge(incoming: Incoming, context: BatchContext): Verdict {
   }
   const action = incoming.action.value;
   if (action.kind !== 'discard') return judgeAction(incoming, action, context);
+  // Giving up an enrollment gives up its later items too, and one of them may be held. The discard
+  // then waits for the supervisor, or the item's cash would be listed as still with the officer.
+  if (store.get(action.recordId)?.state === 'held') {
+    store.fail(arrivalOf(incoming, context), 'blocked');
+    return 'stored';
+  }
   store.accept(arrivalOf(incoming, context));
   store.discard(action.recordId, incoming.position, context.now);
   return 'stored';
