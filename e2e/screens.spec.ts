@@ -112,6 +112,8 @@ for (const { language, palette } of LOOKS) {
     await tour.tab('find');
     await expect(page.getByTestId('household-row')).toHaveCount(4);
     await tour.see('find');
+    await tour.press('find.allVillages');
+    await tour.seeDialog('villages', 'common.close');
     await tour.fill('common.search', 'H-999');
     await expect(shown(page, tour.t('find.empty'))).toBeVisible();
     await tour.see('nothing-found');

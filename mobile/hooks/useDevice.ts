@@ -1,7 +1,6 @@
 import { findById, type Kebele } from '@cbhi/domain';
 import { useIsFocused } from '@react-navigation/native';
 import {
-  keepPreviousData,
   useMutation,
   useQuery,
   type UseMutationResult,
@@ -60,14 +59,13 @@ export function useDeviceQuery<Args extends unknown[], Result>(
   name: string,
   query: (device: Device, ...args: Args) => Promise<Result>,
   args: Args,
-  { enabled = true, whileHidden = false, keepsLast = false } = {},
+  { enabled = true, whileHidden = false } = {},
 ): UseQueryResult<Result> {
   const device = useDevice();
   const focused = useIsFocused();
   return useQuery({
     ...deviceQuery(device, name, query, args),
     enabled: enabled && (focused || whileHidden),
-    placeholderData: keepsLast ? keepPreviousData : undefined,
   });
 }
 

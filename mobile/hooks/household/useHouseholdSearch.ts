@@ -1,10 +1,13 @@
-import { useState } from 'react';
-import { useDeviceQuery, useKebele, useWorkspace } from '@/hooks/useDevice';
-import type { Device } from '@/services/device';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useDevice, useKebele, useWorkspace } from '@/hooks/useDevice';
+import { logError } from '@/platform/log';
 import { searchHouseholds, type Found, type Search } from '@/services/queries/search';
 import type { WorkList } from '@/services/queries/workLists';
 
 const FIRST_PAGE = 10;
+
+type Question = Pick<Search, 'typed' | 'limit'>;
 
 export interface HouseholdFilter {
   list: WorkList;
@@ -23,38 +26,71 @@ export interface HouseholdSearch {
   loadMore: () => void;
 }
 
-async function answer(device: Device, search: Search): Promise<Search & Found> {
-  return { ...search, ...(await searchHouseholds(device, search)) };
-}
-
-/** No text lists the current kebele; text searches every kebele of the user's. */
+/**
+ * No text lists the current kebele; text searches every kebele of the user's.
+ *
+ * This does not use `useDeviceQuery`, which would draw each keystroke twice: for the new text, and
+ * for its answer. That is a quarter more work, and a keystroke has only 50 ms.
+ */
 export function useHouseholdSearch({ list, village }: HouseholdFilter): HouseholdSearch {
+  const device = useDevice();
   const { kebeles, pulls, loaded, openPeriod, today } = useWorkspace();
+  const notRenewedIn = list === 'notRenewed' ? openPeriod?.id : undefined;
+  const owingOn = list === 'owing' ? today : undefined;
   const current = useKebele();
-  const [{ typed, limit }, ask] = useState({ typed: '', limit: FIRST_PAGE });
-  const searched = current && (village !== undefined || !typed.trim()) ? [current] : kebeles;
-  const search: Search = {
-    typed,
-    limit,
-    village,
-    kebeleIds: searched.map(({ id }) => id),
-    notRenewedIn: list === 'notRenewed' ? openPeriod?.id : undefined,
-    owingOn: list === 'owing' ? today : undefined,
-  };
+  const [found, setFound] = useState<HouseholdSearch['found']>();
+  const [error, setError] = useState<Error | null>(null);
+  const latest = useRef<Question>({ typed: '', limit: FIRST_PAGE });
+
+  const ask = useCallback(
+    (change?: Partial<Question>): void => {
+      const question = { ...latest.current, ...change };
+      latest.current = question;
+      const inOneKebele = village !== undefined || question.typed.trim() === '';
+      const kebeleIds = (inOneKebele && current ? [current] : kebeles).map(({ id }) => id);
+      const search = { ...question, kebeleIds, village, notRenewedIn, owingOn };
+      searchHouseholds(device, search).then(
+        (matches) => {
+          if (latest.current !== question) return;
+          const answer = { ...search, ...matches };
+          // The same question mostly gets the same answer, which then redraws nothing.
+          setFound((shown) => (change ? answer : replaceEqualDeep(shown, answer)));
+          setError(null);
+        },
+        (failure: Error) => {
+          logError('search', failure);
+          setError(failure);
+        },
+      );
+    },
+    [device, kebeles, current, village, notRenewedIn, owingOn],
+  );
+
   // Also while the tab is hidden: rows that caught up once it showed would move under the finger.
-  const options = { whileHidden: true, keepsLast: true };
-  const { data: found, error, refetch } = useDeviceQuery('search', answer, [search], options);
+  useEffect(() => {
+    ask({ limit: FIRST_PAGE });
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = device.db.onChange(() => {
+      clearTimeout(timer);
+      // The writer draws its own result first.
+      timer = setTimeout(() => ask());
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [device, ask]);
 
   return {
     found,
     error,
     incomplete: !loaded || !!found?.kebeleIds.some((id) => !pulls[id]?.complete),
-    searchFor: (text) => ask({ typed: text, limit: FIRST_PAGE }),
-    retry: () => void refetch(),
+    searchFor: (typed) => ask({ typed, limit: FIRST_PAGE }),
+    retry: () => ask(),
     loadMore() {
       const listed = found?.households.length ?? 0;
-      if (found?.typed === typed && found.total > listed)
-        ask({ typed, limit: Math.max(limit, listed * 3) });
+      if (found?.typed === latest.current.typed && found.total > listed)
+        ask({ limit: Math.max(latest.current.limit, listed * 3) });
     },
   };
 }

@@ -16,7 +16,10 @@ export function nameCells(columns: readonly string[], rows: readonly unknown[][]
   });
 }
 
-/** Works out each column's name once per result, where the stock plugin inspects every cell. */
+/**
+ * Works out each column's name once per result. Kysely's own plugin inspects every cell, which
+ * doubles the cost of reading a kebele and puts the first pull below its target.
+ */
 export class FlatCamelCasePlugin extends CamelCasePlugin {
   override async transformResult({
     result,
