@@ -144,7 +144,7 @@ export class Tour {
     });
     for (const indigentRef of ['IL-17', 'IL-42']) {
       const head = { fullName: indigent, dateOfBirth: '1971-01-09' };
-      await seedHousehold(server, { village, indigentRef, head });
+      await seedHousehold(server, { village: `${village} 2`, indigentRef, head });
     }
     const capturedAt = toInstant(server.clock.now());
     const cash = { membershipId, receiptNumber: '004511', amount: '50.00' };
