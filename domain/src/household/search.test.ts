@@ -103,5 +103,7 @@ test.each([
       aMember({ fullName: 'Kebede Alemu', relationship: 'parent' }),
     ],
   });
-  expect(matchedMembers(family, searchQueryOf(typed)).map((one) => one.fullName)).toEqual(names);
+  expect(
+    matchedMembers(family, searchLinesOf(family), searchQueryOf(typed)).map((one) => one.fullName),
+  ).toEqual(names);
 });

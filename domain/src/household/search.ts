@@ -22,8 +22,18 @@ function signsOf(number: string): string {
 
 const lineOf = (terms: string[]): string => ` ${terms.join(' ')} `;
 
+/** In a line, it parts a person's own name from their father's and all that follows. */
+const END_OF_OWN_NAME = '|';
+
 function termsOf({ fullName, phone }: Member): string[] {
-  return [...searchTerms(fullName), ...(phone ? [bySigns(phone)] : [])];
+  const [ownName = '', ...fathers] = fullName.split(' ');
+  const rest = [...searchTerms(fathers.join(' ')), ...(phone ? [bySigns(phone)] : [])];
+  return [...searchTerms(ownName), END_OF_OWN_NAME, ...rest];
+}
+
+function dependentsOf(household: Household): Member[] {
+  const head = headOf(household);
+  return activeMembers(household).filter((member) => member !== head);
 }
 
 /**
@@ -38,8 +48,10 @@ export function searchLinesOf(household: Household): string[] {
   const numberTerms = numbers.flatMap((number) =>
     /\d/.test(asciiDigits(number)) ? [byValue(number), bySigns(number)] : searchTerms(number),
   );
-  const others = activeMembers(household).filter((member) => member !== head);
-  return [[...(head ? termsOf(head) : []), ...numberTerms], ...others.map(termsOf)].map(lineOf);
+  return [
+    [...(head ? termsOf(head) : []), ...numberTerms],
+    ...dependentsOf(household).map(termsOf),
+  ].map(lineOf);
 }
 
 /** Digits alone may be a phone number, or a household's number without its letter. */
@@ -69,16 +81,22 @@ export function lineMatches(line: string, query: SearchQuery): boolean {
   return query.every((prefixes) => prefixes.some((prefix) => line.includes(` ${prefix}`)));
 }
 
-/** The members, other than the head, by whom a search found this household. */
-export function matchedMembers(household: Household, query: SearchQuery): Member[] {
-  const head = headOf(household);
-  const matches = (member: Member): boolean => lineMatches(lineOf(termsOf(member)), query);
+/**
+ * The members, other than the head, by whom a search found this household. `lines` are its stored
+ * `searchLinesOf`, since sounding out its names again would slow every keystroke.
+ */
+export function matchedMembers(
+  household: Household,
+  lines: string[],
+  query: SearchQuery,
+): Member[] {
   if (query.length === 0) return [];
-  const members = activeMembers(household).filter((member) => member !== head && matches(member));
-  if (!head || !matches(head)) return members;
-  // Children carry their father's names, and a search for him is not a search for them.
-  const firstWord = query.slice(0, 1);
-  return members.filter(({ fullName }) =>
-    lineMatches(lineOf(searchTerms(fullName.split(' ')[0] ?? '')), firstWord),
-  );
+  const [headLine = '', ...dependentLines] = lines;
+  const headMatches = lineMatches(headLine, query);
+  return dependentsOf(household).filter((_member, place) => {
+    const line = dependentLines[place] ?? '';
+    const [ownName = ''] = line.split(END_OF_OWN_NAME);
+    // Children carry their father's names, and a search for him is not a search for them.
+    return lineMatches(line, query) && (!headMatches || lineMatches(ownName, query.slice(0, 1)));
+  });
 }

@@ -81,16 +81,21 @@ export function searchHouseholds(device: Device, search: Search): Promise<Found>
 
   return device.db.read(async (sql) => {
     // The households come with the matches, since a second call would cost more than the search.
-    const rows = await sql.all<{ json: string; total: number }>(
-      `SELECT (SELECT coalesce(view, base) FROM households WHERE id = householdId) AS json, total
+    const rows = await sql.all<{ json: string; lines: string; total: number }>(
+      `SELECT (SELECT coalesce(view, base) FROM households WHERE id = householdId) AS json, total,
+         (SELECT searchText FROM listings WHERE householdId = found.householdId) AS lines
        FROM (SELECT householdId, headName, ${rank} AS rank, count(*) OVER () AS total
-         FROM listings WHERE ${conditions} ORDER BY ${order} LIMIT ?)
+         FROM listings WHERE ${conditions} ORDER BY ${order} LIMIT ?) AS found
        ORDER BY ${order}`,
       ...rankParams,
       ...params,
       search.limit,
     );
     let households = rows.map((row): Household => JSON.parse(row.json));
+    const matched = households.map((one, place) => [
+      one.id,
+      matchedMembers(one, JSON.parse(rows[place]!.lines), query),
+    ]);
     while (households.some((household) => household.mergedInto)) {
       households = await readHouseholds(sql, [
         ...new Set(households.map((one) => one.mergedInto ?? one.id)),
@@ -99,7 +104,7 @@ export function searchHouseholds(device: Device, search: Search): Promise<Found>
     return {
       households,
       total: (rows[0]?.total ?? 0) - (rows.length - households.length),
-      matched: Object.fromEntries(households.map((one) => [one.id, matchedMembers(one, query)])),
+      matched: Object.fromEntries(matched),
     };
   });
 }
