@@ -4,6 +4,7 @@ export const LIMITS = {
   /** Removed members stay on record, so they count here. */
   householdMemberRecords: 200,
   paymentsPerMembership: 100,
+  bands: 20,
   batchItems: 200,
   /** Kebeles that one phone holds: a supervisor's whole woreda. */
   kebelesPerUser: 1000,

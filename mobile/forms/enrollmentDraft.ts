@@ -1,4 +1,5 @@
 import {
+  tidyDetails,
   fieldProblems,
   firstProblem,
   membershipProblems,
@@ -87,7 +88,11 @@ export function correctionDraft(action: Action<'enroll'>, photos: Photo[], day: 
   const { kebeleId, village, cardNumber, lat, lng } = action.payload;
   const { type, indigentRef, indigentNote, ...cash } = membershipInputOf(action);
   const members = action.payload.members.map((member) => ({
-    ...memberFormOf(member, day, photos.find((photo) => photo.memberId === member.id)?.uri),
+    ...memberFormOf(
+      tidyDetails(member),
+      day,
+      photos.find((photo) => photo.memberId === member.id)?.uri,
+    ),
     id: member.id,
   }));
   const blank = newDraft(kebeleId, () => action.recordId);

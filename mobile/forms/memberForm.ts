@@ -132,6 +132,7 @@ export function memberDetailsOf(form: MemberForm, today: IsoDate): MemberDetails
     dateOfBirth,
     dobEstimated,
     phone: parsePhone(form.phone),
+    disabled: false,
   };
 }
 

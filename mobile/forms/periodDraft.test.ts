@@ -9,6 +9,9 @@ const lastYear = {
   premiumPerHousehold: 1250_50,
   premiumPerExtraMember: 50_00,
   includedMembers: 6,
+  extraRule: 'headcount',
+  bands: [],
+  registrationFee: 0,
   status: 'closed',
 } as const;
 

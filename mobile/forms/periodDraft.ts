@@ -4,17 +4,19 @@ import {
   fieldProblems,
   parseMoney,
   periodProblems,
+  PLAIN_TARIFF,
   shiftDate,
   type FieldProblems,
   type IsoDate,
   type PeriodSettings,
   type PeriodStatus,
-  type PremiumTerms,
 } from '@cbhi/domain';
 
 export type PeriodDateField = 'windowStart' | 'windowEnd' | 'coverageStart' | 'coverageEnd';
+export type PeriodNumberField = 'premiumPerHousehold' | 'premiumPerExtraMember' | 'includedMembers';
 export type PeriodDraft = Record<PeriodDateField, IsoDate | null> &
-  Record<keyof PremiumTerms, string>;
+  Record<PeriodNumberField, string> &
+  typeof PLAIN_TARIFF;
 
 const USUAL_WINDOW_MONTHS = 2;
 
@@ -27,6 +29,9 @@ export function draftOf(period: PeriodSettings): PeriodDraft {
     premiumPerHousehold: displayMoney(period.premiumPerHousehold),
     premiumPerExtraMember: displayMoney(period.premiumPerExtraMember),
     includedMembers: String(period.includedMembers),
+    extraRule: period.extraRule,
+    bands: period.bands,
+    registrationFee: period.registrationFee,
   };
 }
 
@@ -52,6 +57,7 @@ export function nextDraft(latest: PeriodSettings | undefined, today: IsoDate): P
     premiumPerHousehold: '',
     premiumPerExtraMember: '0',
     includedMembers: String(DEFAULT_INCLUDED_MEMBERS),
+    ...PLAIN_TARIFF,
     ...(latest && draftOf(latest)),
     windowStart,
     windowEnd: lastDay(windowStart, USUAL_WINDOW_MONTHS, 'month'),
@@ -95,6 +101,9 @@ export function readDraft(
     premiumPerHousehold: perHousehold.value,
     premiumPerExtraMember: perExtraMember.value,
     includedMembers: Number(draft.includedMembers),
+    extraRule: draft.extraRule,
+    bands: draft.bands,
+    registrationFee: draft.registrationFee,
     status,
   };
   const problems = periodProblems(settings, others);

@@ -14,6 +14,7 @@ export function memberInput(overrides: Partial<NewMemberInput> = {}): NewMemberI
     dobEstimated: false,
     relationship: 'head',
     phone: null,
+    disabled: false,
     photoUri: null,
     ...overrides,
   };

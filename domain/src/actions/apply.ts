@@ -4,8 +4,10 @@ import { addisDay, toInstant, type Instant } from '../values/dates';
 import type { HouseholdAction } from '../wire/items';
 import type { ActionContext } from './context';
 import { enroll, updateHousehold } from './households';
-import { addMember, removeMember, updateMember } from './members';
-import { pay, renew } from './memberships';
+import { changeHead } from './heads';
+import { addMember, removeMember, restoreMember, updateMember } from './members';
+import { renew } from './memberships';
+import { pay, refund } from './payments';
 import { createdIdsOf, recordIdsOf } from './subjects';
 
 export function contextAt(userId: string, time: number): ActionContext {
@@ -30,6 +32,12 @@ function run(
       return renew(household, action, context);
     case 'pay':
       return pay(household, action, context);
+    case 'refund':
+      return refund(household, action, context);
+    case 'restoreMember':
+      return restoreMember(household, action, context);
+    case 'changeHead':
+      return changeHead(household, action, context);
     case 'addMember':
       return addMember(household, action, context);
     case 'updateMember':

@@ -1,4 +1,5 @@
-import type { Change } from '../household/model';
+import type { Change, Household, HouseholdUpdate } from '../household/model';
+import { accept, type Outcome } from '../problems';
 
 function asText(value: unknown): string | null {
   return value === null || value === undefined ? null : String(value);
@@ -20,6 +21,11 @@ export function changesBetween<T extends { id: string }>(
       oldValue: asText(before[field]),
       newValue: asText(after[field]),
     }));
+}
+
+/** For actions that only add records, and so log no change. */
+export function unlogged(outcome: Outcome<Household>): Outcome<HouseholdUpdate> {
+  return outcome.ok ? accept({ household: outcome.value, changes: [] }) : outcome;
 }
 
 export type Edits<T> = { [Field in keyof T]?: { from?: unknown; to?: T[Field] } };

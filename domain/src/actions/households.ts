@@ -2,10 +2,10 @@ import type { Household, HouseholdDetails, Member, HouseholdUpdate } from '../ho
 import { textProblem, villageProblem } from '../household/validation';
 import { accept, refuse, type Outcome } from '../problems';
 import type { Action } from '../wire/items';
-import { changesBetween, editedValues, tidyText } from './changes';
+import { changesBetween, editedValues, tidyText, unlogged } from './changes';
 import type { ActionContext } from './context';
-import { createMember } from './members';
-import { addMembership, unlogged } from './memberships';
+import { createMember, type NewMember } from './members';
+import { addMembership, mayLeaveOut } from './memberships';
 
 const DETAIL_FIELDS = ['village', 'cardNumber', 'lat', 'lng'] as const;
 
@@ -17,33 +17,54 @@ function readDetails(typed: Partial<HouseholdDetails>): Outcome<HouseholdDetails
   return accept({ village, cardNumber, lat: typed.lat ?? null, lng: typed.lng ?? null });
 }
 
-export function enroll(
-  { recordId, payload }: Action<'enroll'>,
-  context: ActionContext,
-): Outcome<HouseholdUpdate> {
-  const details = readDetails(payload);
+export interface NewHousehold extends Partial<HouseholdDetails> {
+  id: string;
+  kebeleId: string;
+  temporaryNumber: string;
+  members: readonly NewMember[];
+}
+
+/** With no membership yet, and under its temporary number. */
+export function createHousehold(input: NewHousehold, context: ActionContext): Outcome<Household> {
+  const details = readDetails(input);
   if (!details.ok) return details;
   const members: Member[] = [];
-  for (const input of payload.members) {
-    const member = createMember(input, context.day);
+  for (const typed of input.members) {
+    const member = createMember(typed, context.day);
     if (!member.ok) return member;
     members.push(member.value);
   }
-  const household: Household = {
-    id: recordId,
-    householdNumber: payload.temporaryNumber,
-    temporaryNumber: payload.temporaryNumber,
-    kebeleId: payload.kebeleId,
+  return accept({
+    id: input.id,
+    householdNumber: input.temporaryNumber,
+    temporaryNumber: input.temporaryNumber,
+    kebeleId: input.kebeleId,
     ...details.value,
     createdBy: context.userId,
     createdAt: context.at,
     updatedAt: context.at,
     version: 0,
     mergedInto: null,
+    splitFrom: null,
+    formerKebeles: [],
     members,
     memberships: [],
-  };
-  return unlogged(addMembership(household, payload.membership, context));
+  });
+}
+
+export function enroll(
+  { recordId, payload }: Action<'enroll'>,
+  context: ActionContext,
+): Outcome<HouseholdUpdate> {
+  const household = createHousehold({ ...payload, id: recordId }, context);
+  if (!household.ok) return household;
+  const { period } = context;
+  const { soldForIds } = payload.membership;
+  const leftOut = household.value.members.filter(
+    ({ id }) => soldForIds && !soldForIds.includes(id),
+  );
+  if (period && !leftOut.every((member) => mayLeaveOut(member, period))) return refuse('left_out');
+  return unlogged(addMembership(household.value, payload.membership, context));
 }
 
 export function updateHousehold(

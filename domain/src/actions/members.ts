@@ -1,16 +1,17 @@
-import { billAddedMember, unbillMistakenMember } from '../household/billing';
-import { activeMembers, findById, isActive, replaceById } from '../household/members';
-import type { Household, Member, MemberDetails, HouseholdUpdate } from '../household/model';
-import { memberProblems, rosterProblem } from '../household/validation';
+import { currentRecordOf, findById, isActive, isClosed, replaceById } from '../household/members';
+import type { Household, HouseholdUpdate, Member, MemberDetails } from '../household/model';
+import { withCorrection, withJoiner, withLeaver } from '../household/places';
+import { birthProblem, memberProblems, rosterProblem } from '../household/validation';
 import { LIMITS } from '../limits';
 import { tidyName } from '../names';
 import { accept, firstProblem, refuse, type Outcome } from '../problems';
-import type { IsoDate } from '../values/dates';
+import type { Instant, IsoDate } from '../values/dates';
 import { parsePhone } from '../values/phone';
 import type { Action } from '../wire/items';
-import { changesBetween, editedValues } from './changes';
+import { changesBetween, editedValues, unlogged } from './changes';
 import type { ActionContext } from './context';
-import { addPayment, unlogged } from './memberships';
+import { appointHead, type Relationships } from './heads';
+import { addPayment } from './payments';
 
 const DETAIL_FIELDS = [
   'fullName',
@@ -19,9 +20,10 @@ const DETAIL_FIELDS = [
   'dobEstimated',
   'relationship',
   'phone',
+  'disabled',
 ] as const;
 
-type NewMember = Action<'enroll'>['payload']['members'][number];
+export type NewMember = Action<'enroll'>['payload']['members'][number];
 
 /** The details in the form in which they are stored. They must be valid. */
 export function tidyDetails(details: Omit<NewMember, 'id'>): MemberDetails {
@@ -32,13 +34,31 @@ export function tidyDetails(details: Omit<NewMember, 'id'>): MemberDetails {
     dobEstimated: details.dobEstimated ?? false,
     relationship: details.relationship,
     phone: parsePhone(details.phone ?? ''),
+    disabled: details.disabled ?? false,
   };
 }
 
 export function createMember(input: NewMember, day: IsoDate): Outcome<Member> {
   const problem = firstProblem(memberProblems({ ...input, phone: input.phone ?? null }, day));
   if (problem) return refuse(problem);
-  return accept({ id: input.id, ...tidyDetails(input), removedReason: null, mergedInto: null });
+  return accept({
+    id: input.id,
+    ...tidyDetails(input),
+    removedReason: null,
+    removedOn: null,
+    mergedInto: null,
+    keptCover: [],
+  });
+}
+
+/** Takes in a new or returning member, on the household and on its running memberships. */
+export function takeIn(household: Household, member: Member, at: Instant): Outcome<Household> {
+  const members = findById(household.members, member.id)
+    ? replaceById(household.members, member)
+    : [...household.members, member];
+  if (members.length > LIMITS.householdMemberRecords) return refuse('household_too_large');
+  const problem = rosterProblem(members.filter(isActive));
+  return problem ? refuse(problem) : accept(withJoiner({ ...household, members }, member, at));
 }
 
 export function addMember(
@@ -48,14 +68,11 @@ export function addMember(
 ): Outcome<HouseholdUpdate> {
   const member = createMember({ ...payload, id: recordId }, context.day);
   if (!member.ok) return member;
-  const joined = { ...household, members: [...household.members, member.value] };
-  if (joined.members.length > LIMITS.householdMemberRecords) return refuse('household_too_large');
-  const problem = rosterProblem(activeMembers(joined));
-  if (problem) return refuse(problem);
-  const billed = billAddedMember(joined, recordId, context.day);
+  const joined = takeIn(household, member.value, context.at);
   const { payment } = payload;
+  if (!joined.ok || !payment) return unlogged(joined);
   return unlogged(
-    payment ? addPayment(billed, payment.membershipId, payment, context) : accept(billed),
+    addPayment(joined.value, payment.membershipId, { ...payment, memberId: recordId }, context),
   );
 }
 
@@ -64,9 +81,11 @@ export function updateMember(
   { recordId, payload }: Action<'updateMember'>,
   context: ActionContext,
 ): Outcome<HouseholdUpdate> {
-  const before = findById(household.members, recordId);
+  const before = currentRecordOf(household, recordId);
   if (!before) return refuse('not_found');
   const edits = editedValues<MemberDetails>(payload.changes);
+  // The dropped record was no head, but the one that was kept is.
+  if (before.id !== recordId && before.relationship === 'head') delete edits.relationship;
   const typed = { ...before, ...edits };
   const { dateOfBirth, ...otherProblems } = memberProblems(typed, context.day);
   // Another phone's later correction can make an untouched birth date look wrong on this capture day.
@@ -75,32 +94,50 @@ export function updateMember(
   if (problem) return refuse(problem);
   if ((before.relationship === 'head') !== (typed.relationship === 'head'))
     return refuse('one_head');
+
   const after = { ...before, ...tidyDetails(typed) };
+  const edited = { ...household, members: replaceById(household.members, after) };
   return accept({
-    household: { ...household, members: replaceById(household.members, after) },
+    household: withCorrection(edited, before, after, context.at),
     changes: changesBetween('member', before, after, DETAIL_FIELDS),
   });
 }
 
-/** Takes an active member off the household, promoting `successor` when they were its head. */
-export function deactivate(
+export interface Succession {
+  newHeadId?: string | null;
+  relationships?: Relationships;
+}
+
+/** Takes an active member off the household. A head who leaves others behind needs a successor. */
+export function takeOff(
   household: Household,
   member: Member,
   removal: Pick<Member, 'removedReason' | 'mergedInto'>,
-  successor: Member | undefined,
+  { newHeadId, relationships = [] }: Succession,
   day: IsoDate,
-): HouseholdUpdate {
-  const removed = { ...member, ...removal };
-  let members = replaceById(household.members, removed);
+): Outcome<HouseholdUpdate> {
+  const removed = { ...member, ...removal, removedOn: day };
+  const left = withLeaver(
+    { ...household, members: replaceById(household.members, removed) },
+    member.id,
+    day,
+  );
   const changes = changesBetween('member', member, removed, ['removedReason', 'mergedInto']);
-  if (successor && member.relationship === 'head') {
-    const head: Member = { ...successor, relationship: 'head' };
-    members = replaceById(members, head);
-    changes.push(...changesBetween('member', successor, head, ['relationship']));
-  }
-  const left = { ...household, members };
-  const mistaken = removal.removedReason === 'entered_in_error';
-  return { household: mistaken ? unbillMistakenMember(left, member.id, day) : left, changes };
+  if (member.relationship !== 'head' || isClosed(left)) return accept({ household: left, changes });
+
+  const successor = currentRecordOf(left, newHeadId);
+  if (!successor || !isActive(successor)) return refuse('new_head_required');
+  // A head who goes on in another household takes their phone with them.
+  const headed = appointHead(
+    left,
+    successor,
+    relationships,
+    removal.mergedInto ? null : member.phone,
+    day,
+  );
+  return headed.ok
+    ? accept({ ...headed.value, changes: [...changes, ...headed.value.changes] })
+    : headed;
 }
 
 export function removeMember(
@@ -108,15 +145,40 @@ export function removeMember(
   { recordId, payload }: Action<'removeMember'>,
   context: ActionContext,
 ): Outcome<HouseholdUpdate> {
-  const member = findById(household.members, recordId);
+  // Removing a duplicate that a supervisor has merged away must not remove the record that was kept.
+  const member =
+    payload.reason === 'entered_in_error'
+      ? findById(household.members, recordId)
+      : currentRecordOf(household, recordId);
   if (!member) return refuse('not_found');
   // Another phone got there first, and the officer's aim is met.
   if (!isActive(member)) return accept({ household, changes: [] });
-  const others = activeMembers(household).filter((other) => other !== member);
-  const successor = findById(others, payload.newHeadId);
-  if (member.relationship === 'head' && others.length > 0 && !successor) {
-    return refuse('new_head_required');
-  }
-  const removal = { removedReason: payload.reason, mergedInto: null };
-  return accept(deactivate(household, member, removal, successor, context.day));
+  return takeOff(
+    household,
+    member,
+    { removedReason: payload.reason, mergedInto: null },
+    payload,
+    context.day,
+  );
+}
+
+/** Undoes a removal. The first to return to a closed household heads it, and nobody else returns as head. */
+export function restoreMember(
+  household: Household,
+  { recordId, payload }: Action<'restoreMember'>,
+  context: ActionContext,
+): Outcome<HouseholdUpdate> {
+  const before = currentRecordOf(household, recordId);
+  if (!before) return refuse('not_found');
+  if (isActive(before)) return accept({ household, changes: [] });
+  if (before.mergedInto) return refuse('member_elsewhere');
+  const wanted = payload.relationship ?? before.relationship;
+  const relationship = isClosed(household) ? 'head' : wanted === 'head' ? 'other' : wanted;
+  if (birthProblem(before.dateOfBirth, relationship, context.day) === 'spouse_too_young')
+    return refuse('spouse_too_young');
+  const after: Member = { ...before, relationship, removedReason: null, removedOn: null };
+  const joined = takeIn(household, after, context.at);
+  if (!joined.ok) return joined;
+  const changes = changesBetween('member', before, after, ['removedReason', 'relationship']);
+  return accept({ household: joined.value, changes });
 }

@@ -1,95 +1,115 @@
-import { activeMembers, findById, replaceById } from '../household/members';
+import { activeMembers, currentRecordOf, isActive } from '../household/members';
 import { liveMembership } from '../household/membership';
-import type { Household, Membership, HouseholdUpdate } from '../household/model';
-import { quotePremium } from '../household/premium';
-import { membershipProblems, receiptProblem, rosterProblem } from '../household/validation';
-import { LIMITS } from '../limits';
+import type {
+  Household,
+  HouseholdUpdate,
+  Member,
+  Membership,
+  MembershipKind,
+  Place,
+} from '../household/model';
+import { needsPlace } from '../household/places';
+import { isCore } from '../household/premium';
+import { membershipProblems, rosterProblem } from '../household/validation';
+import { termsOf, type Period } from '../period';
 import { accept, firstProblem, refuse, type Outcome } from '../problems';
-import type { Santim } from '../values/money';
 import type { Action } from '../wire/items';
-import { tidyText } from './changes';
+import { tidyText, unlogged } from './changes';
 import type { ActionContext } from './context';
+import { addPayment } from './payments';
 
-export interface Cash {
-  id: string;
-  receiptNumber?: string | null;
-  amount: Santim;
+type Sale = Action<'enroll'>['payload']['membership'];
+type Listing = Pick<Membership, 'type' | 'indigentRef' | 'indigentNote'>;
+
+/** A household that was split from another goes on from that one's membership. */
+export function kindOfSale(
+  household: Pick<Household, 'memberships' | 'splitFrom'>,
+  periodId: string,
+): MembershipKind {
+  const wasMember = household.memberships.some((one) => one.periodId !== periodId);
+  return wasMember || household.splitFrom ? 'renewal' : 'new';
 }
 
-export function addPayment(
-  household: Household,
-  membershipId: string,
-  cash: Cash,
-  context: ActionContext,
-): Outcome<Household> {
-  const named = findById(household.memberships, membershipId);
-  if (!named) return refuse('not_found');
-  // Cash taken for a membership that has since been replaced belongs to its replacement.
-  const membership = liveMembership(household, named.periodId) ?? named;
-  const problem = receiptProblem(cash.receiptNumber ?? '', cash.amount);
-  if (problem) return refuse(problem);
-  const receiptNumber = tidyText(cash.receiptNumber);
-  if (receiptNumber === null) return accept(household);
-  if (membership.payments.length >= LIMITS.paymentsPerMembership)
-    return refuse('too_many_payments');
-  const payment = {
-    id: cash.id,
-    receiptNumber,
-    amount: cash.amount,
-    receivedBy: context.userId,
-    receivedAt: context.at,
-    voidReason: null,
+/** The members whom a sale in this period prices. */
+export function peopleToPrice(household: Household, period: Period): Member[] {
+  return activeMembers(household).filter((member) => needsPlace(member, period));
+}
+
+export function mayLeaveOut(person: Parameters<typeof isCore>[0], period: Period): boolean {
+  return period.extraRule === 'core_family' && !isCore(person, period.coverageStart);
+}
+
+export function readListing(typed: Pick<Sale, keyof Listing>): Outcome<Listing> {
+  const indigent = typed.type === 'indigent';
+  const listing = {
+    type: typed.type,
+    indigentRef: indigent ? tidyText(typed.indigentRef) : null,
+    indigentNote: indigent ? tidyText(typed.indigentNote) : null,
   };
-  const paid = { ...membership, payments: [...membership.payments, payment] };
-  return accept({ ...household, memberships: replaceById(household.memberships, paid) });
+  const problem = firstProblem(membershipProblems(listing));
+  return problem ? refuse(problem) : accept(listing);
+}
+
+/**
+ * Another phone may have added or removed someone since this one priced the family. The places come
+ * out as they would have if this sale had arrived first.
+ */
+function placesOfSale(
+  household: Household,
+  sale: Sale,
+  period: Period,
+  context: ActionContext,
+): Place[] {
+  const soldFor = sale.soldForIds?.map((id) => currentRecordOf(household, id)?.id);
+  return household.members.flatMap((member): Place[] => {
+    if (!needsPlace(member, period)) return [];
+    const { id: memberId, relationship, removedOn } = member;
+    const sold = soldFor ? soldFor.includes(memberId) : isActive(member);
+    if (isActive(member))
+      return [{ memberId, relationship, ...(!sold && { joinedAt: context.at }) }];
+    return sold && removedOn ? [{ memberId, relationship, leftOn: removedOn }] : [];
+  });
 }
 
 export function addMembership(
   household: Household,
-  request: Action<'enroll'>['payload']['membership'],
+  sale: Sale,
   context: ActionContext,
 ): Outcome<Household> {
   const { period } = context;
   if (!period) return refuse('not_found');
   if (liveMembership(household, period.id)) return refuse('already_enrolled');
-  const { id, type, payment } = request;
-  const indigent = type === 'indigent';
-  const indigentRef = indigent ? tidyText(request.indigentRef) : null;
-  const indigentNote = indigent ? tidyText(request.indigentNote) : null;
-  const members = activeMembers(household);
-  const problem =
-    rosterProblem(members) ?? firstProblem(membershipProblems({ type, indigentRef, indigentNote }));
+  const problem = rosterProblem(activeMembers(household));
   if (problem) return refuse(problem);
-  if (indigent && payment) return refuse('indigent_pays_nothing');
+  if (peopleToPrice(household, period).length === 0) return refuse('already_enrolled');
+  const listing = readListing(sale);
+  if (!listing.ok) return listing;
+  if (sale.type === 'indigent' && sale.payment) return refuse('indigent_pays_nothing');
+  const kind = kindOfSale(household, period.id);
+  const terms = termsOf(period, sale.band, kind);
+  if (!terms.ok) return terms;
 
   const membership: Membership = {
-    id,
+    id: sale.id,
     periodId: period.id,
-    kind: household.memberships.some((one) => one.periodId !== period.id) ? 'renewal' : 'new',
-    type,
-    indigentRef,
-    indigentNote,
+    periodVersion: period.version,
+    imported: false,
+    kind,
+    ...listing.value,
     coverageStart: period.coverageStart,
     coverageEnd: period.coverageEnd,
-    premiumPerHousehold: period.premiumPerHousehold,
-    premiumPerExtraMember: period.premiumPerExtraMember,
-    includedMembers: period.includedMembers,
-    basePremium: quotePremium(period, type, members.length).total,
-    addedMemberIds: [],
-    replacementIds: [],
+    ...terms.value,
+    places: placesOfSale(household, sale, period, context),
     enrolledBy: context.userId,
     enrolledAt: context.at,
     late: context.late ?? false,
     cancelReason: null,
+    noRefund: false,
     payments: [],
+    refunds: [],
   };
   const enrolled = { ...household, memberships: [...household.memberships, membership] };
-  return payment ? addPayment(enrolled, id, payment, context) : accept(enrolled);
-}
-
-/** For actions that only add records, and so log no change. */
-export function unlogged(outcome: Outcome<Household>): Outcome<HouseholdUpdate> {
-  return outcome.ok ? accept({ household: outcome.value, changes: [] }) : outcome;
+  return sale.payment ? addPayment(enrolled, sale.id, sale.payment, context) : accept(enrolled);
 }
 
 export function renew(
@@ -97,17 +117,7 @@ export function renew(
   { recordId, payload }: Action<'renew'>,
   context: ActionContext,
 ): Outcome<HouseholdUpdate> {
-  if (household.memberships.length === 0) return refuse('no_earlier_membership');
+  if (household.memberships.length === 0 && !household.splitFrom)
+    return refuse('no_earlier_membership');
   return unlogged(addMembership(household, { ...payload, id: recordId }, context));
-}
-
-export function pay(
-  household: Household,
-  { recordId, payload }: Action<'pay'>,
-  context: ActionContext,
-): Outcome<HouseholdUpdate> {
-  if (tidyText(payload.receiptNumber) === null) return refuse('receipt_required');
-  return unlogged(
-    addPayment(household, payload.membershipId, { ...payload, id: recordId }, context),
-  );
 }

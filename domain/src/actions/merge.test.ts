@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { accountOf } from '../household/account';
+import { coverOf } from '../household/cover';
 import { activeMembers, headOf } from '../household/members';
-import { accountOf, fullPremium, isLive, isSettled, liveMembership } from '../household/membership';
+import { isLive, liveMembership, MERGED_REASON } from '../household/membership';
 import type { Household } from '../household/model';
-import { quotePremium } from '../household/premium';
 import { valueOrThrow } from '../problems';
 import {
   aContext,
@@ -12,24 +13,33 @@ import {
   aMember,
   aMembership,
   aMembershipPaid,
-  aPeriod,
+  TODAY,
 } from '../testing/factories';
-import { MERGED_REASON, mergeMembers } from './merge';
+import { mergeMembers } from './merge';
 
 const side = (household: Household, index = 0) => ({
   household,
   memberId: household.members[index]!.id,
 });
-const merged = (keep: ReturnType<typeof side>, drop: ReturnType<typeof side>) =>
-  valueOrThrow(mergeMembers(keep, drop, aContext())).households;
-const family = (size: number) => aHousehold({ members: aFamily(size) });
+const merged = (keep: ReturnType<typeof side>, drop: ReturnType<typeof side>, choices) =>
+  valueOrThrow(mergeMembers(keep, drop, aContext(), choices)).households;
+let born = 1920;
+/** People whom the matcher takes for nobody else. */
+const strangers = (size: number) =>
+  aFamily(size).map((member) => ({ ...member, dateOfBirth: `${1920 + ((born += 2) % 88)}-01-01` }));
+const family = (size: number, memberships = [aMembership()]) =>
+  aHousehold({ members: strangers(size), memberships });
+const coveredIn = (households: Household[], day = TODAY) =>
+  households.flatMap((one) =>
+    [...coverOf(one, day, TODAY)].flatMap(([id, { state }]) => (state === 'covered' ? id : [])),
+  );
 
 test('merging two heads makes one household, with every payment and one membership', () => {
   const [kept, spare] = [family(2), family(3)];
   const [joined, emptied] = merged(side(kept), side(spare));
   expect(activeMembers(joined!)).toHaveLength(4);
   expect(joined!.memberships.map((one) => one.cancelReason)).toEqual([null, MERGED_REASON]);
-  expect(accountOf(joined!.memberships[0]!)).toMatchObject({
+  expect(accountOf(joined, joined!.memberships[0]!)).toMatchObject({
     premiumPaid: 500_00,
     owedBack: 250_00,
   });
@@ -38,9 +48,11 @@ test('merging two heads makes one household, with every payment and one membersh
 
 test('a dropped dependent stays on record, pointing at the record that was kept', () => {
   const [keep, drop] = [side(family(2), 1), side(family(2), 1)];
-  expect(merged(keep, drop)).toMatchObject([
-    { id: drop.household.id, mergedInto: null, members: [{}, { mergedInto: keep.memberId }] },
-  ]);
+  expect(merged(keep, drop)[0]).toMatchObject({
+    id: drop.household.id,
+    mergedInto: null,
+    members: [{}, { mergedInto: keep.memberId }],
+  });
 });
 
 test('a household that loses its head is headed by the spouse, before anyone older', () => {
@@ -64,7 +76,7 @@ test.each([
   ['two dependents', 1],
 ])('of %s, the kept record takes the phone only if it has none', (_, index) => {
   const withPhone = (phone: string | null) =>
-    side(aHousehold({ members: aFamily(2).map((member) => ({ ...member, phone })) }), index);
+    side(aHousehold({ members: strangers(2).map((member) => ({ ...member, phone })) }), index);
   const phoneAfter = (keep: ReturnType<typeof side>) =>
     [...merged(keep, withPhone('0911223344')), keep.household]
       .flatMap(activeMembers)
@@ -102,7 +114,7 @@ test('any merge removes one person, keeps every payment and period, and leaves o
     )
     .map(([size, index, periodIds]) => {
       const memberships = periodIds.map((periodId) => aMembership({ periodId }));
-      return side(aHousehold({ members: aFamily(size), memberships }), index % size);
+      return side(family(size, memberships), index % size);
     });
   const paymentIds = (households: Household[]) =>
     households
@@ -120,8 +132,8 @@ test('any merge removes one person, keeps every payment and period, and leaves o
           1,
         );
         const periodIds = new Set(household.memberships.map((one) => one.periodId));
-        expect(household.memberships.filter(isLive)).toEqual(
-          [...periodIds].map((id) => liveMembership(household, id)),
+        expect(new Set(household.memberships.filter(isLive))).toEqual(
+          new Set([...periodIds].map((id) => liveMembership(household, id))),
         );
       }
     }),
@@ -129,39 +141,98 @@ test('any merge removes one person, keeps every payment and period, and leaves o
   );
 });
 
-test("joined households keep any cover that either had, and owe the formula's premium", () => {
-  const premiumOf = (type, size) => quotePremium(aPeriod(), type, size).total;
-  const households = fc
-    .tuple(fc.integer({ min: 1, max: 8 }), fc.constantFrom('none', 'indigent', 'paid', 'part'))
-    .map(([size, standing]) => {
-      const basePremium = premiumOf('paying', size);
+test('one decision merges a family that was entered and paid for twice', () => {
+  const kept = family(4);
+  const twin = aHousehold({
+    members: kept.members.map((member) => ({ ...member, id: `twin of ${member.id}` })),
+  });
+  for (const index of [0, 2]) {
+    const [joined] = merged(side(kept, index), side(twin, index));
+    expect(activeMembers(joined)).toEqual(kept.members);
+    expect(accountOf(joined, joined.memberships[0])).toMatchObject({
+      premiumDue: 250_00,
+      outstanding: 0,
+      owedBack: 250_00,
+    });
+  }
+});
+
+test("someone whom only last year's membership covers keeps that cover, and its place", () => {
+  const nextYear = aMembership({
+    periodId: 'next',
+    coverageStart: '2026-06-01',
+    coverageEnd: '2027-05-31',
+  });
+  const [keep, drop] = [
+    side(family(3, [nextYear]), 1),
+    side(family(6, [aMembershipPaid(300_00)]), 5),
+  ];
+  const [left, kept] = merged(keep, drop);
+  expect(coveredIn([kept])).toEqual([keep.memberId]);
+  expect(accountOf(left, left.memberships[0])).toMatchObject({ premiumDue: 300_00, owedBack: 0 });
+});
+
+test('a small child becomes head only when the supervisor names them', () => {
+  const children = aFamily(3).map((one) => ({ ...one, fullName: 'Kebede Worku' }));
+  const [keep, drop] = [side(family(2), 1), side(aHousehold({ members: children }))];
+  expect(mergeMembers(keep, drop, aContext())).toEqual({ ok: false, problem: 'new_head_required' });
+  expect(headOf(merged(keep, drop, { headId: children[2].id })[0]).id).toBe(children[2].id);
+  const [joined] = merged(keep, drop, { joinHouseholds: true });
+  expect([activeMembers(joined).length, headOf(joined).id]).toEqual([
+    4,
+    keep.household.members[0].id,
+  ]);
+});
+
+test('a merge loses nobody a day of cover, and covers nobody else unpaid', () => {
+  const sides = fc
+    .tuple(
+      fc.integer({ min: 1, max: 8 }),
+      fc.nat(2),
+      fc.constantFrom('none', 'indigent', 'paid', 'part'),
+    )
+    .map(([size, index, payment]) => {
       const memberships = {
         none: [],
-        indigent: [aMembership({ type: 'indigent', basePremium: 0, payments: [] })],
-        paid: [aMembershipPaid(basePremium, { basePremium })],
-        part: [aMembershipPaid(100_00, { basePremium })],
-      }[standing];
-      return aHousehold({ members: aFamily(size), memberships });
+        indigent: [aMembership({ type: 'indigent', payments: [] })],
+        paid: [aMembershipPaid(250_00 + Math.max(0, size - 5) * 50_00)],
+        part: [aMembershipPaid(100_00)],
+      }[payment];
+      return side(family(size, memberships), index % size);
     });
   fc.assert(
-    fc.property(households, households, (kept, spare) => {
-      const [joined] = merged(side(kept), side(spare));
-      const live = joined.memberships.filter(isLive);
-      if ([...kept.memberships, ...spare.memberships].some(isSettled))
-        expect(live.map(isSettled)).toEqual([true]);
-      expect(live.map(fullPremium)).toEqual(
-        live.map(({ type }) => premiumOf(type, activeMembers(joined).length)),
-      );
-      expect(live.flatMap((one) => one.addedMemberIds)).not.toContain(headOf(joined).id);
-    }),
-    { seed: 1, numRuns: 300 },
+    fc.property(
+      sides,
+      sides,
+      fc.option(fc.boolean(), { nil: undefined }),
+      (keep, drop, joinHouseholds) => {
+        const before = [keep.household, drop.household];
+        const after = merged(keep, drop, { joinHouseholds, samePeople: [] });
+        for (const day of ['2025-06-01', TODAY, '2026-05-31']) {
+          const had = coveredIn(before, day).map((id) =>
+            id === drop.memberId ? keep.memberId : id,
+          );
+          expect(coveredIn(after, day)).toEqual(expect.arrayContaining(had));
+        }
+        for (const household of after) {
+          const gained = coveredIn([household]).filter(
+            (id) => id !== keep.memberId && !coveredIn(before).includes(id),
+          );
+          const [membership] = household.memberships.filter(isLive);
+          if (gained.length === 0) continue;
+          const { premiumPaid, premiumDue } = accountOf(household, membership);
+          expect(premiumPaid).toBeGreaterThanOrEqual(premiumDue);
+        }
+      },
+    ),
+    { seed: 1, numRuns: 200 },
   );
 });
 
 test("a dependent's own indigent record does not make a paying family indigent", () => {
-  const paying = aHousehold({ members: aFamily(4), memberships: [aMembershipPaid(100_00)] });
-  const indigent = aMembership({ type: 'indigent', basePremium: 0, payments: [] });
-  const alone = aHousehold({ members: aFamily(1), memberships: [indigent] });
+  const paying = family(4, [aMembershipPaid(100_00)]);
+  const alone = family(1, [aMembership({ type: 'indigent', payments: [] })]);
   const [joined] = merged(side(paying, 2), side(alone));
   expect(joined.memberships.filter(isLive)).toEqual(paying.memberships);
+  expect(coveredIn([joined])).toEqual([paying.members[2].id]);
 });

@@ -1,146 +1,232 @@
-import { billAddedMember } from '../household/billing';
-import { activeMembers, findById, headOf, isActive, replaceById } from '../household/members';
-import { isLive, isSettled, liveMembership } from '../household/membership';
-import type { Change, Household, Member, Membership } from '../household/model';
+import { coverSpansOf, isPaidFor, withCoverKept, withPlacesKept } from '../household/kept-cover';
+import {
+  activeMembers,
+  currentRecordOf,
+  findById,
+  isActive,
+  replaceById,
+} from '../household/members';
+import type { Change, Household, KeptCover, Member, Membership } from '../household/model';
+import { isLaterDependent, placeOf, withJoiner } from '../household/places';
+import { LIMITS } from '../limits';
 import { accept, refuse, type Outcome } from '../problems';
-import type { IsoDate } from '../values/dates';
 import { touch } from './apply';
 import { changesBetween } from './changes';
 import type { ActionContext } from './context';
-import { deactivate } from './members';
+import { appointHead } from './heads';
+import { takeOff } from './members';
+import { planMerge, type MergeChoices, type MergePlan, type MergeSide } from './merge-plan';
+import { poolMemberships, withKeptIds } from './pool-memberships';
+import type { HouseholdsUpdate } from './transfer';
 
-/** The cancel reason of the spare membership, which the app translates. */
-export const MERGED_REASON = 'merged';
+type Merged = Outcome<Household[]>;
 
-export interface MergeSide {
-  household: Household;
-  memberId: string;
-}
-
-export interface Merge {
-  households: Household[];
-  changes: Change[];
-}
-
-function chooseSuccessor(others: Member[]): Member | undefined {
-  const eldestFirst = [...others].sort(
-    (a, b) => Date.parse(a.dateOfBirth) - Date.parse(b.dateOfBirth),
-  );
-  return eldestFirst.find((member) => member.relationship === 'spouse') ?? eldestFirst[0];
-}
-
-/** A side's memberships once they are billed for the other side's people, less the one they share. */
-function billedFor(side: MergeSide, other: MergeSide, day: IsoDate): Membership[] {
-  const newcomers = activeMembers(other.household).filter(({ id }) => id !== other.memberId);
-  const joined = newcomers.reduce(
-    (household, member) =>
-      billAddedMember({ ...household, members: [...household.members, member] }, member.id, day),
-    side.household,
-  );
-  return joined.memberships;
-}
-
-/** One live membership for each period, holding the payments of both. */
-function poolMemberships(
-  kept: Membership[],
-  spare: Membership[],
-  prevails: (spare: Membership, kept: Membership) => boolean,
-): { memberships: Membership[]; changes: Change[] } {
-  let memberships = [...kept, ...spare];
-  const changes: Change[] = [];
-  for (const other of spare.filter(isLive)) {
-    const own = liveMembership({ memberships: kept }, other.periodId);
-    if (!own) continue;
-    const [survivor, loser] = prevails(other, own) ? [other, own] : [own, other];
-    const paid = { ...survivor, payments: [...survivor.payments, ...loser.payments] };
-    const cancelled = { ...loser, cancelReason: MERGED_REASON, payments: [] };
-    memberships = replaceById(replaceById(memberships, paid), cancelled);
-    changes.push(...changesBetween('membership', loser, cancelled, ['cancelReason']));
-  }
-  return { memberships, changes };
-}
-
-/** Moves everything of the dropped side into the kept one, leaving it empty and pointing there. */
-function absorb(keep: MergeSide, drop: MergeSide, movedMembers: Member[], day: IsoDate): Merge {
-  const keptId = (id: string): string => (id === drop.memberId ? keep.memberId : id);
-  const moved = billedFor(drop, keep, day).map((membership) => ({
-    ...membership,
-    addedMemberIds: membership.addedMemberIds.map(keptId),
-    replacementIds: membership.replacementIds.map(keptId),
-  }));
-  // A covered family stays covered, but one dependent's listing does not make a family indigent.
-  const isSameFamily = headOf(keep.household)?.id === keep.memberId;
-  const prevails = (spare: Membership, kept: Membership): boolean =>
-    isSettled(spare) && !isSettled(kept) && (isSameFamily || spare.type === kept.type);
-  const { memberships, changes } = poolMemberships(billedFor(keep, drop, day), moved, prevails);
-  const joined = {
-    ...keep.household,
-    members: [...keep.household.members, ...movedMembers],
-    memberships,
-  };
-  const emptied = { ...drop.household, mergedInto: joined.id, members: [], memberships: [] };
-  return {
-    households: [joined, emptied],
-    changes: [...changes, ...changesBetween('household', drop.household, emptied, ['mergedInto'])],
-  };
+function memberOf({ household, memberId }: MergeSide): Member {
+  return findById(household.members, memberId) as Member;
 }
 
 /** A removed record's phone finds nobody, so a kept record without one takes it over. */
-function passOnPhone(merge: Merge, keep: MergeSide, phone: string | null): Merge {
-  const household = findById(merge.households, keep.household.id) ?? keep.household;
-  const before = findById(household.members, keep.memberId);
-  if (!phone || !before || before.phone) return merge;
-  const after = { ...before, phone };
+function withPhoneOf(household: Household, keepId: string, { phone }: Member): Household {
+  const kept = findById(household.members, keepId) as Member;
   return {
-    households: [
-      { ...household, members: replaceById(household.members, after) },
-      ...merge.households.filter((other) => other !== household),
-    ],
-    changes: [...merge.changes, ...changesBetween('member', before, after, ['phone'])],
+    ...household,
+    members: replaceById(household.members, { ...kept, phone: kept.phone ?? phone }),
   };
 }
 
-/** They become one when both records are heads, or when the dropped one was all its household had. */
-export function mergeJoinsHouseholds(
-  kept: Pick<Member, 'relationship'> & { householdId: string },
-  dropped: Pick<Member, 'relationship'> & { householdId: string },
-  relativesOfDropped: number,
-): boolean {
-  return (
-    kept.householdId !== dropped.householdId &&
-    dropped.relationship === 'head' &&
-    (kept.relationship === 'head' || relativesOfDropped === 0)
-  );
+/** Whatever the money no longer reaches after a merge, its people keep as cover of their own. */
+function withNoDayLost(after: Household, before: readonly Household[]): Household {
+  return before
+    .flatMap((household) =>
+      activeMembers(household).map((member): [string, KeptCover[]] => [
+        member.id,
+        coverSpansOf(household, member),
+      ]),
+    )
+    .reduce(
+      (household, [id, spans]) =>
+        withCoverKept(household, (currentRecordOf(household, id) as Member).id, spans),
+      after,
+    );
 }
 
-/** Two records of one person become one, and sometimes their households too. */
+function joinHouseholds(
+  kept: Household,
+  dropped: Household,
+  plan: MergePlan,
+  context: ActionContext,
+): Merged {
+  const keptIdOf = (id: string): string =>
+    plan.samePeople.find(({ dropId }) => dropId === id)?.keepId ?? id;
+  const arrivals = dropped.members.map((member): Member => {
+    if (keptIdOf(member.id) !== member.id)
+      return {
+        ...member,
+        removedReason: 'entered_in_error',
+        removedOn: context.day,
+        mergedInto: keptIdOf(member.id),
+      };
+    if (!isActive(member)) return member;
+    if (!plan.sameFamily) return { ...member, relationship: 'other' };
+    return member.relationship === 'head' ? { ...member, relationship: 'spouse' } : member;
+  });
+  let joined: Household = {
+    ...kept,
+    cardNumber: kept.cardNumber ?? dropped.cardNumber,
+    formerKebeles: [
+      ...kept.formerKebeles,
+      ...dropped.formerKebeles,
+      { kebeleId: dropped.kebeleId, leftAt: context.at },
+    ].filter(({ kebeleId }) => kebeleId !== kept.kebeleId),
+    members: [...kept.members, ...arrivals],
+    memberships: poolMemberships(kept, dropped, keptIdOf, plan.sameFamily),
+  };
+  if (
+    activeMembers(joined).length > LIMITS.householdMembers ||
+    joined.members.length > LIMITS.householdMemberRecords
+  )
+    return refuse('household_too_large');
+  for (const { keepId, dropId } of plan.samePeople)
+    joined = withPhoneOf(joined, keepId, findById(dropped.members, dropId) as Member);
+  for (const member of activeMembers(joined)) joined = withJoiner(joined, member, context.at);
+  joined = withNoDayLost(joined, [kept, dropped]);
+
+  if (plan.headId) {
+    const head = currentRecordOf(joined, plan.headId);
+    if (!head || !isActive(head)) return refuse('new_head_required');
+    const headed = appointHead(joined, head, [], null, context.day);
+    if (!headed.ok) return headed;
+    joined = headed.value.household;
+  }
+  const emptied = { ...dropped, mergedInto: kept.id, members: [], memberships: [] };
+  return accept([joined, emptied]);
+}
+
+/** Of one person's two places on a membership, the one that is paid for, or else that it was sold for. */
+function withOnePlace(
+  household: Household,
+  membership: Membership,
+  keepId: string,
+  dropId: string,
+): Membership {
+  const rank = (id: string): number => {
+    const place = placeOf(membership, id);
+    return place
+      ? 1 + Number(!isLaterDependent(place)) + 2 * Number(isPaidFor(household, membership.id, id))
+      : 0;
+  };
+  const spareId = rank(dropId) > rank(keepId) ? keepId : dropId;
+  const places = membership.places.filter(({ memberId }) => memberId !== spareId);
+  return withKeptIds({ ...membership, places }, (id) => (id === dropId ? keepId : id));
+}
+
+function mergeInHousehold(
+  keep: MergeSide,
+  drop: MergeSide,
+  plan: MergePlan,
+  context: ActionContext,
+): Merged {
+  const { household } = keep;
+  const memberships = household.memberships.map((one) =>
+    withOnePlace(household, one, keep.memberId, drop.memberId),
+  );
+  const removal = { removedReason: 'entered_in_error', mergedInto: keep.memberId } as const;
+  const left = takeOff(
+    { ...household, memberships },
+    memberOf(drop),
+    removal,
+    { newHeadId: plan.headId },
+    context.day,
+  );
+  if (!left.ok) return left;
+  const merged = withPhoneOf(left.value.household, keep.memberId, memberOf(drop));
+  return accept([withNoDayLost(merged, [household])]);
+}
+
+/** Where only the dropped record was covered, the kept one goes on using its place, and pays for no other. */
+function mergeAcross(
+  keep: MergeSide,
+  drop: MergeSide,
+  plan: MergePlan,
+  context: ActionContext,
+): Merged {
+  const spans = coverSpansOf(drop.household, memberOf(drop));
+  const own = coverSpansOf(keep.household, memberOf(keep));
+  const lacking = spans.filter(
+    (span) => !own.some(({ from, until }) => from <= span.until && span.until <= until),
+  );
+  const lending = withPlacesKept(drop.household, drop.memberId, keep.memberId, lacking);
+  const removal = { removedReason: 'entered_in_error', mergedInto: keep.memberId } as const;
+  const left = takeOff(lending, memberOf(drop), removal, { newHeadId: plan.headId }, context.day);
+  if (!left.ok) return left;
+
+  const covered = withCoverKept(
+    withPhoneOf(keep.household, keep.memberId, memberOf(drop)),
+    keep.memberId,
+    spans,
+  );
+  const memberships = covered.memberships.map((one) =>
+    lacking.some(({ from, until }) => from <= one.coverageEnd && until >= one.coverageEnd)
+      ? { ...one, places: one.places.filter(({ memberId }) => memberId !== keep.memberId) }
+      : one,
+  );
+  return accept([left.value.household, { ...covered, memberships }]);
+}
+
+function changesOfMerge(before: readonly Household[], after: readonly Household[]): Change[] {
+  const compare = <T extends { id: string }>(
+    entity: Change['entity'],
+    recordsOf: (household: Household) => T[],
+    fields: (keyof T & string)[],
+  ): Change[] =>
+    after
+      .flatMap(recordsOf)
+      .flatMap((record) =>
+        changesBetween(
+          entity,
+          findById(before.flatMap(recordsOf), record.id) ?? record,
+          record,
+          fields,
+        ),
+      );
+  return [
+    ...compare<Household>('household', (household) => [household], ['mergedInto', 'cardNumber']),
+    ...compare<Member>('member', ({ members }) => members, [
+      'removedReason',
+      'mergedInto',
+      'relationship',
+      'phone',
+    ]),
+    ...compare<Membership>('membership', ({ memberships }) => memberships, [
+      'cancelReason',
+      'kind',
+    ]),
+  ];
+}
+
+/**
+ * Two records of one person become one, and sometimes their households too. Nobody loses a day of
+ * cover. It returns the households that change, and stores nothing, so a preview can run it too.
+ */
 export function mergeMembers(
   keep: MergeSide,
   drop: MergeSide,
   context: ActionContext,
-): Outcome<Merge> {
-  const kept = findById(keep.household.members, keep.memberId);
-  const dropped = findById(drop.household.members, drop.memberId);
-  if (!kept || !dropped) return refuse('not_found');
-  if (!isActive(kept) || !isActive(dropped)) return refuse('member_removed');
-
-  const others = activeMembers(drop.household).filter((member) => member !== dropped);
-  const joinsHouseholds = mergeJoinsHouseholds(
-    { ...kept, householdId: keep.household.id },
-    { ...dropped, householdId: drop.household.id },
-    others.length,
-  );
-  const successor = joinsHouseholds
-    ? undefined
-    : (findById(others, kept.id) ?? chooseSuccessor(others));
-  const removal = { removedReason: 'entered_in_error', mergedInto: kept.id } as const;
-  const left = deactivate(drop.household, dropped, removal, successor, context.day);
-  const joined = joinsHouseholds
-    ? absorb(keep, drop, left.household.members, context.day)
-    : { households: [left.household], changes: [] };
-  const { households, changes } = passOnPhone(joined, keep, dropped.phone);
+  choices: MergeChoices = {},
+): Outcome<HouseholdsUpdate> {
+  const plan = planMerge(keep, drop, choices, context.day);
+  if (!plan.ok) return plan;
+  const merged = plan.value.joinHouseholds
+    ? joinHouseholds(keep.household, drop.household, plan.value, context)
+    : (keep.household.id === drop.household.id ? mergeInHousehold : mergeAcross)(
+        keep,
+        drop,
+        plan.value,
+        context,
+      );
+  if (!merged.ok) return merged;
   return accept({
-    households: households.map((household) => touch(household, context.at)),
-    changes: [...left.changes, ...changes],
+    households: merged.value.map((household) => touch(household, context.at)),
+    changes: changesOfMerge([keep.household, drop.household], merged.value),
   });
 }

@@ -1,6 +1,6 @@
 import type { Household } from '../household/model';
 import type { Action, HouseholdAction } from '../wire/items';
-import type { Cash } from './memberships';
+import type { Cash } from './payments';
 
 /** The existing record (household, member or membership) through which an action finds its household. */
 export function targetIdOf(action: HouseholdAction): string {
@@ -9,13 +9,14 @@ export function targetIdOf(action: HouseholdAction): string {
     case 'addMember':
       return action.payload.householdId;
     case 'pay':
+    case 'refund':
       return action.payload.membershipId;
     default:
       return action.recordId;
   }
 }
 
-/** The cash that an action records, if any. */
+/** The payment that an action records, if any. */
 export function cashOf(action: Action): Cash | undefined {
   switch (action.kind) {
     case 'enroll':
@@ -28,6 +29,7 @@ export function cashOf(action: Action): Cash | undefined {
         id: action.recordId,
         receiptNumber: action.payload.receiptNumber,
         amount: action.payload.amount,
+        method: action.payload.method,
       };
     default:
       return undefined;
@@ -46,7 +48,7 @@ export function claimedTermsOf(
 export function createdIdsOf(action: HouseholdAction): string[] {
   const cash = cashOf(action);
   const ids = cash ? [cash.id] : [];
-  if (action.kind === 'renew' || action.kind === 'addMember') ids.push(action.recordId);
+  if (['renew', 'addMember', 'refund'].includes(action.kind)) ids.push(action.recordId);
   if (action.kind === 'enroll') {
     const { members, membership } = action.payload;
     ids.push(action.recordId, membership.id, ...members.map((member) => member.id));
@@ -55,8 +57,6 @@ export function createdIdsOf(action: HouseholdAction): string[] {
 }
 
 export function recordIdsOf(household: Household): string[] {
-  const payments = household.memberships.flatMap((membership) => membership.payments);
-  return [household, ...household.members, ...household.memberships, ...payments].map(
-    ({ id }) => id,
-  );
+  const money = household.memberships.flatMap(({ payments, refunds }) => [...payments, ...refunds]);
+  return [household, ...household.members, ...household.memberships, ...money].map(({ id }) => id);
 }

@@ -1,28 +1,31 @@
 import { findById, replaceById } from '../household/members';
 import { isLive } from '../household/membership';
-import type { Household, HouseholdUpdate } from '../household/model';
+import type { Change, Household, HouseholdUpdate, MembershipType } from '../household/model';
+import { termsOf, type Period } from '../period';
 import { accept, refuse, type Outcome } from '../problems';
 import { touch } from './apply';
 import { changesBetween } from './changes';
 import type { ActionContext } from './context';
+import { readListing } from './memberships';
 
-/** Its payments stay on record, as owed back. */
+/** Its payments stay on record, and are owed back unless `noRefund` says otherwise. */
 export function cancelMembership(
   household: Household,
   membershipId: string,
   reason: string,
   context: ActionContext,
+  noRefund = false,
 ): Outcome<HouseholdUpdate> {
   const before = findById(household.memberships, membershipId);
   if (!before) return refuse('not_found');
   if (!isLive(before)) return refuse('already_decided');
-  const after = { ...before, cancelReason: reason.trim() };
+  const after = { ...before, cancelReason: reason.trim(), noRefund };
   return accept({
     household: touch(
       { ...household, memberships: replaceById(household.memberships, after) },
       context.at,
     ),
-    changes: changesBetween('membership', before, after, ['cancelReason']),
+    changes: changesBetween('membership', before, after, ['cancelReason', 'noRefund']),
   });
 }
 
@@ -46,4 +49,62 @@ export function voidPayment(
     ),
     changes: changesBetween('payment', before, after, ['voidReason']),
   });
+}
+
+export interface Repricing {
+  type: MembershipType;
+  band?: string | null;
+  indigentRef?: string | null;
+  indigentNote?: string | null;
+  reason: string;
+}
+
+/** The membership as if it had been sold so. `period` has the amounts that applied at its sale. */
+export function repriceMembership(
+  household: Household,
+  membershipId: string,
+  repricing: Repricing,
+  period: Period,
+  context: ActionContext,
+): Outcome<HouseholdUpdate> {
+  const before = findById(household.memberships, membershipId);
+  if (!before) return refuse('not_found');
+  if (!isLive(before)) return refuse('already_decided');
+  const listing = readListing({ ...before, ...repricing });
+  if (!listing.ok) return listing;
+  let after = { ...before, ...listing.value };
+  if (repricing.band !== undefined && repricing.band !== before.band) {
+    const terms = termsOf(period, repricing.band, before.kind);
+    if (!terms.ok) return terms;
+    const { band, premiumPerHousehold, premiumPerExtraMember } = terms.value;
+    after = { ...after, band, premiumPerHousehold, premiumPerExtraMember };
+  }
+  const changes = changesBetween('membership', before, after, [
+    'type',
+    'band',
+    'indigentRef',
+    'indigentNote',
+  ]);
+  return accept({
+    household: touch(
+      { ...household, memberships: replaceById(household.memberships, after) },
+      context.at,
+    ),
+    changes: changes.map((change): Change => ({ ...change, reason: repricing.reason.trim() })),
+  });
+}
+
+/** Its number and cover stay. The kebele that it leaves is remembered, for work that is still on its way. */
+export function moveHousehold(
+  household: Household,
+  kebeleId: string,
+  context: ActionContext,
+): HouseholdUpdate {
+  if (kebeleId === household.kebeleId) return { household, changes: [] };
+  const formerKebeles = [
+    ...household.formerKebeles.filter((former) => former.kebeleId !== kebeleId),
+    { kebeleId: household.kebeleId, leftAt: context.at },
+  ];
+  const moved = touch({ ...household, kebeleId, formerKebeles }, context.at);
+  return { household: moved, changes: changesBetween('household', household, moved, ['kebeleId']) };
 }

@@ -1,7 +1,8 @@
 import type { IsoDate } from '../values/dates';
 import type { Santim } from '../values/money';
+import { accountOf } from './account';
 import { findById } from './members';
-import { accountOf, fullPremium, isLive } from './membership';
+import { isLive } from './membership';
 import type { Household } from './model';
 
 export type MembershipDifference =
@@ -15,12 +16,13 @@ export function membershipDifferences(shown: Household, actual: Household): Memb
     const after = findById(actual.memberships, before.id);
     if (!after) return [];
     if (!isLive(after)) return isLive(before) ? [{ field: 'cancelled' }] : [];
+    const [was, is] = [accountOf(shown, before), accountOf(actual, after)];
     const compared = [
-      { field: 'premiumDue', from: fullPremium(before), to: fullPremium(after) },
+      { field: 'premiumDue', from: was.price.total, to: is.price.total },
       {
         field: 'premiumPaid',
-        from: accountOf(before).premiumPaid,
-        to: accountOf(after).premiumPaid,
+        from: was.premiumPaid,
+        to: is.premiumPaid,
       },
       { field: 'coverageEnd', from: before.coverageEnd, to: after.coverageEnd },
     ] as const;

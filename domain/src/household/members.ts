@@ -9,6 +9,11 @@ export function activeMembers(household: Household): Member[] {
   return household.members.filter(isActive);
 }
 
+/** Nobody is left in it. Adding a head reopens it under its number. */
+export function isClosed(household: Pick<Household, 'members'>): boolean {
+  return !household.members.some(isActive);
+}
+
 /** The current head, or the last one of a household that nobody is left in. */
 export function headOf(household: Household): Member | undefined {
   const heads = household.members.filter((member) => member.relationship === 'head');
@@ -35,4 +40,13 @@ export function childSurnameIn(
       sex === 'M' && (relationship === 'head' || relationship === 'spouse'),
   );
   return father && offeredChildSurname(father.fullName);
+}
+
+/** A member's record, or the one in this household that it was merged into. */
+export function currentRecordOf(
+  household: Pick<Household, 'members'>,
+  memberId: string | null | undefined,
+): Member | undefined {
+  const member = findById(household.members, memberId);
+  return (member?.mergedInto && currentRecordOf(household, member.mergedInto)) || member;
 }

@@ -40,7 +40,7 @@ export function birthProblem(
 
 /** A member's details while a form is still being filled in. */
 export type MemberInput = {
-  [Field in Exclude<keyof MemberDetails, 'dobEstimated'>]: MemberDetails[Field] | null;
+  [Field in Exclude<keyof MemberDetails, 'dobEstimated' | 'disabled'>]: MemberDetails[Field] | null;
 };
 
 export function memberProblems(

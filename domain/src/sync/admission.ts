@@ -1,6 +1,7 @@
 import { contextAt } from '../actions/apply';
 import type { ActionContext } from '../actions/context';
 import { claimedTermsOf } from '../actions/subjects';
+import type { Household } from '../household/model';
 import { isWindowOpen, type Period } from '../period';
 import { accept, refuse, type Outcome, type Problem } from '../problems';
 import { addisDay, DAY_MS, startOfAddisDay } from '../values/dates';
@@ -137,4 +138,30 @@ export function admit(
   if (!claim) return accept(context);
   const terms = judgeTerms(claim, capturedAt, input);
   return terms.ok ? accept({ ...context, ...terms.value }) : terms;
+}
+
+/**
+ * The same for work on a household that exists. If it has left the officer's kebele, work from before
+ * that is accepted. Later work may be that of a phone that had not heard, so a supervisor decides.
+ */
+export function admitOnHousehold(
+  action: HouseholdAction,
+  household: Household | undefined,
+  input: AdmissionInput,
+): Outcome<ActionContext> {
+  if (!household) return refuse('not_found');
+  const wasAssigned = ({ kebeleId }: { kebeleId: string }): boolean =>
+    input.assignments.some((one) => one.kebeleId === kebeleId);
+  const here =
+    wasAssigned(household) || input.approvedBy === 'acknowledgement'
+      ? admit(action, household.kebeleId, input)
+      : undefined;
+  const former = household.formerKebeles.filter(wasAssigned).pop();
+  // To a stranger, another kebele's household must look like one that does not exist.
+  if (here?.ok || !former) return here ?? refuse('not_found');
+  const there = admit(action, former.kebeleId, input);
+  const leftAt = Date.parse(former.leftAt);
+  const late =
+    Date.parse(action.payload.capturedAt) > leftAt || input.arrivedAt > leftAt + GRACE_MS;
+  return there.ok && late && !input.approvedBy ? refuse('held_late') : there;
 }

@@ -1,5 +1,5 @@
 import { changesBetween } from '../actions/changes';
-import { findById } from '../household/members';
+import { currentRecordOf } from '../household/members';
 import type { Change, Household } from '../household/model';
 import type { Action, HouseholdAction } from '../wire/items';
 
@@ -16,7 +16,7 @@ function editsOf(action: EditAction): [string, { from?: unknown; to?: unknown } 
 
 function recordOf(action: EditAction, household: Household): Fields | undefined {
   const record =
-    action.kind === 'updateMember' ? findById(household.members, action.recordId) : household;
+    action.kind === 'updateMember' ? currentRecordOf(household, action.recordId) : household;
   return record && { ...record };
 }
 

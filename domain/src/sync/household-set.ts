@@ -1,10 +1,11 @@
 import { applyAction } from '../actions/apply';
 import { createdIdsOf, recordIdsOf, targetIdOf } from '../actions/subjects';
-import type { Household, HouseholdUpdate } from '../household/model';
+import { findById } from '../household/members';
+import type { Household, HouseholdUpdate, Member } from '../household/model';
 import { textProblem } from '../household/validation';
 import { accept, refuse, type Outcome } from '../problems';
 import type { HouseholdAction } from '../wire/items';
-import { admit, type AdmissionInput } from './admission';
+import { admit, admitOnHousehold, type AdmissionInput } from './admission';
 import { withoutFields } from './edits';
 import { receiptAddedBy, receiptUseProblem, type ReceiptUse } from './receipts';
 
@@ -40,6 +41,37 @@ export class HouseholdSet {
     return household?.mergedInto ? this.ownerOf(household.mergedInto) : household;
   }
 
+  /** A person's record now, after any merge or move to another household. */
+  currentRecordOf(memberId: string): { household: Household; member: Member } | undefined {
+    const household = this.ownerOf(memberId);
+    const member = household && findById(household.members, memberId);
+    if (!household || !member) return undefined;
+    return (member.mergedInto && this.currentRecordOf(member.mergedInto)) || { household, member };
+  }
+
+  /**
+   * An edit, or a death, follows its person to another household. A relationship does not, and nor
+   * does any other removal, since those are about the household that the officer saw.
+   */
+  private followPerson(
+    action: HouseholdAction,
+    named: Household | undefined,
+  ): { action: HouseholdAction; household: Household | undefined } {
+    const follows =
+      action.kind === 'updateMember' ||
+      (action.kind === 'removeMember' && action.payload.reason === 'died');
+    const current = follows && this.currentRecordOf(action.recordId);
+    if (!current || current.household === named) return { action, household: named };
+    const { household, member } = current;
+    if (action.kind !== 'updateMember')
+      return { action: { ...action, recordId: member.id }, household };
+    const { relationship: _relationship, ...changes } = action.payload.changes;
+    return {
+      action: { ...action, recordId: member.id, payload: { ...action.payload, changes } },
+      household,
+    };
+  }
+
   /** Accepts the action whole, or changes nothing. An edit leaves its `overruledFields` as they are. */
   submit(
     action: HouseholdAction,
@@ -47,20 +79,17 @@ export class HouseholdSet {
     overruledFields: readonly string[] = [],
   ): Outcome<HouseholdUpdate> {
     const enrolls = action.kind === 'enroll';
-    const household = enrolls ? undefined : this.ownerOf(targetIdOf(action));
-    const kebeleId = enrolls ? action.payload.kebeleId : household?.kebeleId;
-    if (!kebeleId) return refuse('not_found');
-    // To a stranger, another kebele's household must look like one that does not exist.
-    const stranger = !input.assignments.some((assignment) => assignment.kebeleId === kebeleId);
-    if (household && stranger && input.approvedBy !== 'acknowledgement') return refuse('not_found');
-
-    const context = admit(action, kebeleId, input);
+    const named = enrolls ? undefined : this.ownerOf(targetIdOf(action));
+    const context = enrolls
+      ? admit(action, action.payload.kebeleId, input)
+      : admitOnHousehold(action, named, input);
     if (!context.ok) return context;
     if (createdIdsOf(action).some((id) => this.ownerIds.has(id))) return refuse('id_in_use');
     if (enrolls && this.temporaryNumbers.has(action.payload.temporaryNumber)) {
       return refuse('temporary_number_taken');
     }
-    const { action: applied, overruled } = withoutFields(action, household, overruledFields);
+    const { action: followed, household } = this.followPerson(action, named);
+    const { action: applied, overruled } = withoutFields(followed, household, overruledFields);
     // No rule sees an overruled value, but the log keeps it, and PostgreSQL cannot store a NUL.
     if (overruled.some((change) => textProblem(change.oldValue, Infinity)))
       return refuse('text_invalid');

@@ -2,7 +2,7 @@ import { cashOf } from '../actions/subjects';
 import { validPayments } from '../household/membership';
 import type { Household } from '../household/model';
 import type { Problem } from '../problems';
-import { referenceKey } from '../values/references';
+import { receiptKey } from '../values/receipt-number';
 import type { HouseholdAction } from '../wire/items';
 
 /** One payment's use of a receipt number. A payment that is still being typed has no id. */
@@ -17,7 +17,7 @@ export function receiptsOf(household: Household): ReceiptUse[] {
   return household.memberships.flatMap((membership) =>
     validPayments(membership).map((payment) => ({
       periodId: membership.periodId,
-      receiptKey: referenceKey(payment.receiptNumber),
+      receiptKey: receiptKey(payment.receiptNumber),
       paymentId: payment.id,
     })),
   );

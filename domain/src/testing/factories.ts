@@ -1,7 +1,7 @@
 import { contextAt } from '../actions/apply';
 import type { ActionContext } from '../actions/context';
 import type { Household, Member, Membership, Payment } from '../household/model';
-import type { Period } from '../period';
+import { PLAIN_TARIFF, type Period } from '../period';
 import type { Santim } from '../values/money';
 import type { Action } from '../wire/items';
 
@@ -28,6 +28,7 @@ export function aPeriod(overrides: Partial<Period> = {}): Period {
     windowEnd: '2025-06-30',
     ...COVERAGE,
     ...TERMS,
+    ...PLAIN_TARIFF,
     ...overrides,
   };
 }
@@ -45,8 +46,11 @@ export function aMember(overrides: Partial<Member> = {}): Member {
     dobEstimated: false,
     relationship: 'head',
     phone: null,
+    disabled: false,
     removedReason: null,
+    removedOn: null,
     mergedInto: null,
+    keptCover: [],
     ...overrides,
   };
 }
@@ -63,6 +67,8 @@ export function aPayment(overrides: Partial<Payment> = {}): Payment {
     id: nextId('payment'),
     receiptNumber: nextId('R'),
     amount: 250_00,
+    method: 'cash',
+    memberId: null,
     receivedBy: 'officer',
     receivedAt: AT,
     voidReason: null,
@@ -75,20 +81,25 @@ export function aMembership(overrides: Partial<Membership> = {}): Membership {
   return {
     id: nextId('membership'),
     periodId: 'period',
+    periodVersion: 1,
+    imported: false,
+    band: null,
     kind: 'new',
     type: 'paying',
     indigentRef: null,
     indigentNote: null,
     ...COVERAGE,
     ...TERMS,
-    basePremium: 250_00,
-    addedMemberIds: [],
-    replacementIds: [],
+    extraRule: 'headcount',
+    registrationFee: 0,
+    places: [],
     enrolledBy: 'officer',
     enrolledAt: AT,
     late: false,
     cancelReason: null,
+    noRefund: false,
     payments: [aPayment()],
+    refunds: [],
     ...overrides,
   };
 }
@@ -97,7 +108,17 @@ export function aMembershipPaid(amount: Santim, overrides: Partial<Membership> =
   return aMembership({ payments: [aPayment({ amount })], ...overrides });
 }
 
-export function aHousehold(overrides: Partial<Household> = {}): Household {
+/** A membership with no places of its own was sold for all the members. */
+export function aHousehold({
+  members = aFamily(1),
+  memberships = [aMembership()],
+  ...overrides
+}: Partial<Household> = {}): Household {
+  const places = members.map(({ id, relationship, removedReason }) => ({
+    memberId: id,
+    relationship,
+    ...(removedReason && { leftOn: TODAY }),
+  }));
   return {
     id: nextId('household'),
     householdNumber: 'H-000123',
@@ -112,8 +133,10 @@ export function aHousehold(overrides: Partial<Household> = {}): Household {
     updatedAt: AT,
     version: 1,
     mergedInto: null,
-    members: aFamily(1),
-    memberships: [aMembership()],
+    splitFrom: null,
+    formerKebeles: [],
+    members,
+    memberships: memberships.map((one) => (one.places.length > 0 ? one : { ...one, places })),
     ...overrides,
   };
 }

@@ -1,9 +1,17 @@
 import * as z from 'zod';
+import { EXTRA_RULES } from '../household/model';
 import { LIMITS } from '../limits';
 import { DEFAULT_INCLUDED_MEMBERS, PERIOD_STATUSES } from '../period';
 import { MINUTE_MS } from '../values/dates';
 import { LANGUAGES } from '../values/language';
-import { dateSchema, idSchema, instantSchema, moneySchema, versionSchema } from './fields';
+import {
+  dateSchema,
+  idSchema,
+  instantSchema,
+  moneySchema,
+  textSchema,
+  versionSchema,
+} from './fields';
 import { packedHouseholdsSchema } from './packing';
 
 export const ROLES = ['officer', 'supervisor'] as const;
@@ -67,6 +75,18 @@ export const periodSettingsSchema = z.object({
   premiumPerHousehold: moneySchema,
   premiumPerExtraMember: moneySchema.default(0),
   includedMembers: z.int().default(DEFAULT_INCLUDED_MEMBERS),
+  extraRule: z.enum(EXTRA_RULES).default('headcount'),
+  bands: z
+    .array(
+      z.object({
+        name: textSchema.trim(),
+        premiumPerHousehold: moneySchema,
+        premiumPerExtraMember: moneySchema.default(0),
+      }),
+    )
+    .max(LIMITS.bands, 'too_large')
+    .default([]),
+  registrationFee: moneySchema.default(0),
   status: z.enum(PERIOD_STATUSES).default('draft'),
 });
 export const periodSchema = periodSettingsSchema.extend({
@@ -82,6 +102,8 @@ export const cursorSchema = z.string().max(100);
 
 const page = {
   households: packedHouseholdsSchema,
+  /** Households that have moved to another kebele, for the phone to drop. */
+  movedAwayIds: z.array(z.string()).optional(),
   /** The next `since`. */
   cursor: cursorSchema,
   more: z.boolean(),

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { RELATIONSHIPS, SEXES } from '../household/model';
 import { reasonProblem } from '../household/validation';
+import { LIMITS } from '../limits';
 import { formatMoney, parseMoney } from '../values/money';
 
 /** A UUID is the same in either case, and ids are compared as text. */
@@ -19,7 +20,13 @@ export const memberFields = {
   dobEstimated: z.boolean(),
   relationship: z.enum(RELATIONSHIPS),
   phone: textSchema.nullable(),
+  disabled: z.boolean(),
 };
+
+/** How members are related to a head. */
+export const relationshipsSchema = z
+  .array(z.object({ memberId: idSchema, relationship: z.enum(RELATIONSHIPS) }))
+  .max(LIMITS.householdMembers, 'household_too_large');
 
 /** A decimal string on the wire, whole santim inside. */
 export const moneySchema = z.codec(z.string().max(20, 'amount_too_large'), z.int().min(0), {

@@ -1,11 +1,17 @@
 import * as z from 'zod';
-import { MEMBERSHIP_TYPES, REMOVAL_REASONS } from '../household/model';
+import {
+  MEMBERSHIP_TYPES,
+  PAYMENT_METHODS,
+  RELATIONSHIPS,
+  REMOVAL_REASONS,
+} from '../household/model';
 import { LIMITS } from '../limits';
 import {
   idSchema,
   instantSchema,
   memberFields,
   moneySchema,
+  relationshipsSchema,
   textSchema,
   versionSchema,
 } from './fields';
@@ -17,7 +23,11 @@ const capture = {
 };
 
 const memberDetails = { ...memberFields, phone: textSchema.nullish() };
-const newMember = { ...memberDetails, dobEstimated: z.boolean().optional() };
+const newMember = {
+  ...memberDetails,
+  dobEstimated: z.boolean().optional(),
+  disabled: z.boolean().optional(),
+};
 
 const householdDetails = {
   village: textSchema,
@@ -26,12 +36,22 @@ const householdDetails = {
   lng: z.number().min(-180).max(180).nullish(),
 };
 
-const cash = { receiptNumber: textSchema.nullish(), amount: moneySchema };
+const cash = {
+  receiptNumber: textSchema.nullish(),
+  amount: moneySchema,
+  method: z.enum(PAYMENT_METHODS).optional(),
+};
+
+/** How the others are related to a new head. */
+const relationships = relationshipsSchema.optional();
 
 const membershipTerms = {
   periodId: idSchema,
   periodVersion: versionSchema,
   type: z.enum(MEMBERSHIP_TYPES),
+  band: textSchema.nullish(),
+  /** The people who were priced; by default, everyone. Any other member is a later dependent. */
+  soldForIds: z.array(idSchema).max(LIMITS.householdMembers, 'household_too_large').optional(),
   indigentRef: textSchema.nullish(),
   indigentNote: textSchema.nullish(),
   payment: z.object({ id: idSchema, ...cash }).nullish(),
@@ -89,7 +109,12 @@ export const ITEM_TYPES = [
     membership: z.object({ id: idSchema, ...membershipTerms }),
   }),
   itemOf('renew', 'memberships', 'insert', { householdId: idSchema, ...membershipTerms }),
-  itemOf('pay', 'payments', 'insert', { membershipId: idSchema, ...cash }),
+  itemOf('pay', 'payments', 'insert', {
+    membershipId: idSchema /** The later dependent whom it is taken for. */,
+    memberId: idSchema.nullish(),
+    ...cash,
+  }),
+  itemOf('refund', 'refunds', 'insert', { membershipId: idSchema, amount: moneySchema }),
   itemOf('addMember', 'members', 'insert', {
     householdId: idSchema,
     ...newMember,
@@ -99,7 +124,10 @@ export const ITEM_TYPES = [
   itemOf('removeMember', 'members', 'delete', {
     reason: z.enum(REMOVAL_REASONS),
     newHeadId: idSchema.nullish(),
+    relationships,
   }),
+  itemOf('restoreMember', 'removals', 'delete', { relationship: z.enum(RELATIONSHIPS).optional() }),
+  itemOf('changeHead', 'heads', 'update', { relationships }),
   itemOf('updateHousehold', 'households', 'update', { changes: editsOf(householdDetails) }),
   itemOf('discard', 'syncItems', 'delete', {}),
 ] as const;

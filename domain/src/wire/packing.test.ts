@@ -12,8 +12,17 @@ const payments = fc.record({ amount: fc.nat(), voidReason: fc.option(text) }).ma
 const memberships = fc
   .record({
     payments: fc.array(payments, few),
-    addedMemberIds: fc.array(fc.uuid(), few),
-    replacementIds: fc.array(fc.uuid(), few),
+    places: fc.array(
+      fc.record(
+        {
+          memberId: fc.uuid(),
+          relationship: fc.constant('child'),
+          leftOn: fc.constant('2025-07-01'),
+        },
+        { noNullPrototype: true },
+      ),
+      few,
+    ),
     cancelReason: fc.option(text),
   })
   .map(aMembership);

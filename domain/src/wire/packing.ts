@@ -1,5 +1,7 @@
 import * as z from 'zod';
 import {
+  EXTRA_RULES,
+  PAYMENT_METHODS,
   MEMBERSHIP_KINDS,
   MEMBERSHIP_TYPES,
   RELATIONSHIPS,
@@ -9,6 +11,7 @@ import {
   type Member,
 } from '../household/model';
 import { ApiError } from './client';
+import { packedPlacesSchema, packPlaces, unpackPlaces } from './places';
 import { NONE_SENT, type SentMembers } from './sent-members';
 
 const text = z.array(z.string());
@@ -41,6 +44,8 @@ const tables = {
     updatedAt: text,
     version: whole,
     mergedInto: optionalText,
+    splitFrom: optionalText,
+    formerKebeles: z.array(z.array(z.object({ kebeleId: z.string(), leftAt: z.string() }))),
     /** The members are left out, being just as the request enrolled them. */
     membersAsSent: flag,
     members: whole,
@@ -54,12 +59,20 @@ const tables = {
     dobEstimated: flag,
     relationship: z.array(z.enum(RELATIONSHIPS)),
     phone: optionalText,
+    disabled: flag,
     removedReason: z.array(z.enum(REMOVAL_REASONS).nullable()),
+    removedOn: optionalText,
     mergedInto: optionalText,
+    keptCover: z.array(
+      z.array(z.object({ membershipId: z.string(), from: z.string(), until: z.string() })),
+    ),
   }),
   memberships: tableOf({
     id: text,
     periodId: text,
+    periodVersion: whole,
+    imported: flag,
+    band: optionalText,
     kind: z.array(z.enum(MEMBERSHIP_KINDS)),
     type: z.array(z.enum(MEMBERSHIP_TYPES)),
     indigentRef: optionalText,
@@ -69,28 +82,33 @@ const tables = {
     premiumPerHousehold: whole,
     premiumPerExtraMember: whole,
     includedMembers: whole,
-    basePremium: whole,
-    addedMemberIds: z.array(text),
-    replacementIds: z.array(text),
+    extraRule: z.array(z.enum(EXTRA_RULES)),
+    registrationFee: whole,
+    places: z.array(packedPlacesSchema),
     enrolledBy: text,
     enrolledAt: text,
     late: flag,
     cancelReason: optionalText,
+    noRefund: flag,
     payments: whole,
+    refunds: whole,
   }),
   payments: tableOf({
     id: text,
     receiptNumber: text,
     amount: whole,
+    method: z.array(z.enum(PAYMENT_METHODS)),
+    memberId: optionalText,
     receivedBy: text,
     receivedAt: text,
     voidReason: optionalText,
   }),
+  refunds: tableOf({ id: text, amount: whole, refundedBy: text, refundedAt: text }),
 };
 
 /**
- * Households as four tables of columns, which compress far better than rows. A parent's `members`,
- * `memberships` or `payments` cell says how many of that table's next rows are its own.
+ * Households as five tables of columns, which compress far better than rows. A parent's `members`,
+ * `memberships`, `payments` or `refunds` cell says how many of that table's next rows are its own.
  */
 export const packedHouseholdsSchema = z.object(tables);
 export type PackedHouseholds = z.output<typeof packedHouseholdsSchema>;
@@ -106,13 +124,17 @@ function columnsOf(table: TableName): string[] {
   return Object.keys(tables[table].shape);
 }
 
-const MEMBER_FIELDS = columnsOf('members') as (keyof Member)[];
+const MEMBER_FIELDS = columnsOf('members').filter(
+  (column) => column !== 'keptCover',
+) as (keyof Member)[];
 
 function areSame(members: Member[], others: Member[] | undefined): boolean {
   return (
     members.length === others?.length &&
-    members.every((member, at) =>
-      MEMBER_FIELDS.every((field) => member[field] === others[at]?.[field]),
+    members.every(
+      (member, at) =>
+        member.keptCover.length === 0 &&
+        MEMBER_FIELDS.every((field) => member[field] === others[at]?.[field]),
     )
   );
 }
@@ -134,7 +156,16 @@ export function packHouseholds(
     'households',
     households.map((household) => {
       const membersAsSent = areSame(household.members, sent.get(household.id));
-      return { ...household, membersAsSent, members: membersAsSent ? [] : household.members };
+      const memberships = household.memberships.map((one) => ({
+        ...one,
+        places: packPlaces(one.places, household.members),
+      }));
+      return {
+        ...household,
+        memberships,
+        membersAsSent,
+        members: membersAsSent ? [] : household.members,
+      };
     }),
   );
   return packed as PackedHouseholds;
@@ -162,9 +193,12 @@ export function unpackHouseholds(
     return rows;
   };
   return (unpack('households') as unknown as Household[]).map((household, at) => {
-    if (!packed.households.membersAsSent[at]) return household;
-    const members = sent.get(household.id);
+    const members = packed.households.membersAsSent[at]
+      ? sent.get(household.id)
+      : household.members;
     if (!members) throw new ApiError('bad_reply');
-    return { ...household, members };
+    household.members = members;
+    for (const one of household.memberships) one.places = unpackPlaces(one.places, members);
+    return household;
   });
 }

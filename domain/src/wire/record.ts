@@ -1,7 +1,10 @@
 import * as z from 'zod';
-import { isActive } from '../household/members';
-import { accountOf, membershipStatus } from '../household/membership';
+import { accountOf, membershipStatus } from '../household/account';
+import { coverOf, UNCOVERED_REASONS, type Cover } from '../household/cover';
+import { isActive, isClosed } from '../household/members';
 import {
+  EXTRA_RULES,
+  PAYMENT_METHODS,
   MEMBERSHIP_KINDS,
   MEMBERSHIP_STATUSES,
   MEMBERSHIP_TYPES,
@@ -19,12 +22,25 @@ import {
   versionSchema,
 } from './fields';
 
+const coverSchema = z.union([
+  z.object({ state: z.enum(['covered', 'upcoming']), from: dateSchema, until: dateSchema }),
+  z.object({
+    state: z.literal('uncovered'),
+    reason: z.enum(UNCOVERED_REASONS),
+    due: moneySchema.optional(),
+  }),
+]);
+
 const memberRecordSchema = z.object({
   id: idSchema,
   householdId: idSchema,
   ...memberFields,
   photoUri: z.string().nullable(),
   active: z.boolean(),
+  /** For today. `cover` gives the dates, or the reason. */
+  covered: z.boolean(),
+  cover: coverSchema,
+  removedOn: dateSchema.nullable(),
   removedReason: z.enum(REMOVAL_REASONS).nullable(),
   mergedInto: idSchema.nullable(),
   version: versionSchema,
@@ -34,9 +50,24 @@ const paymentRecordSchema = z.object({
   id: idSchema,
   receiptNumber: z.string(),
   amount: moneySchema,
+  method: z.enum(PAYMENT_METHODS),
+  memberId: idSchema.nullable(),
   receivedBy: idSchema,
   receivedAt: instantSchema,
   voidReason: z.string().nullable(),
+});
+
+const refundRecordSchema = z.object({
+  id: idSchema,
+  amount: moneySchema,
+  refundedBy: idSchema,
+  refundedAt: instantSchema,
+});
+
+const priceLineSchema = z.object({
+  kind: z.enum(['household', 'extra', 'registration']),
+  memberIds: z.array(idSchema),
+  amount: moneySchema,
 });
 
 const membershipRecordSchema = z.object({
@@ -48,7 +79,13 @@ const membershipRecordSchema = z.object({
   status: z.enum(MEMBERSHIP_STATUSES),
   indigentRef: z.string().nullable(),
   indigentNote: z.string().nullable(),
+  imported: z.boolean(),
+  band: z.string().nullable(),
+  extraRule: z.enum(EXTRA_RULES),
+  registrationFee: moneySchema,
+  priceLines: z.array(priceLineSchema),
   premiumDue: moneySchema,
+  refunded: moneySchema,
   premiumPaid: moneySchema,
   outstanding: moneySchema,
   owedBack: moneySchema,
@@ -61,6 +98,7 @@ const membershipRecordSchema = z.object({
   late: z.boolean(),
   cancelReason: z.string().nullable(),
   payments: z.array(paymentRecordSchema),
+  refunds: z.array(refundRecordSchema),
   version: versionSchema,
 });
 
@@ -77,6 +115,8 @@ const householdRecordSchema = z.object({
   createdAt: instantSchema,
   updatedAt: instantSchema,
   version: versionSchema,
+  /** Nobody is left in it. */
+  closed: z.boolean(),
   members: z.array(memberRecordSchema),
   memberships: z.array(membershipRecordSchema),
 });
@@ -90,19 +130,27 @@ export function householdRecord(
   photoUriOf: (memberId: string) => string | null,
 ): HouseholdRecord {
   const parent = { householdId: household.id, version: household.version };
+  const covers = coverOf(household, today);
   return {
     ...household,
+    closed: isClosed(household),
     members: household.members.map((member) => ({
       ...member,
       ...parent,
       active: isActive(member),
+      covered: covers.get(member.id)?.state === 'covered',
+      cover: covers.get(member.id) as Cover,
       photoUri: photoUriOf(member.id),
     })),
-    memberships: household.memberships.map((membership) => ({
-      ...membership,
-      ...parent,
-      ...accountOf(membership),
-      status: membershipStatus(membership, today),
-    })),
+    memberships: household.memberships.map((membership) => {
+      const { price, ...account } = accountOf(household, membership);
+      return {
+        ...membership,
+        ...parent,
+        ...account,
+        priceLines: price.lines,
+        status: membershipStatus(household, membership, today),
+      };
+    }),
   };
 }

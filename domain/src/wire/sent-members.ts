@@ -20,8 +20,11 @@ export function membersSentIn(items: readonly unknown[]): SentMembers {
       ...member,
       dobEstimated: member.dobEstimated ?? false,
       phone: member.phone ?? null,
+      disabled: member.disabled ?? false,
       removedReason: null,
+      removedOn: null,
       mergedInto: null,
+      keptCover: [],
     }));
     sent.set(action.value.recordId, members);
   }

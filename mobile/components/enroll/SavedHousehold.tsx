@@ -23,7 +23,7 @@ export function SavedHousehold({
   const format = useFormat();
   const { today } = useWorkspace();
   const membership = currentMembership(household, today);
-  const account = membership && accountOf(membership);
+  const account = membership && accountOf(household, membership);
   return (
     <>
       <Hero
@@ -31,7 +31,7 @@ export function SavedHousehold({
         title={headOf(household)?.fullName ?? ''}
         subtitle={`${household.village} · ${t('enroll.memberCount', { n: activeMembers(household).length })}`}
       >
-        {membership && <MembershipChip status={membershipStatus(membership, today)} />}
+        {membership && <MembershipChip status={membershipStatus(household, membership, today)} />}
         <HouseholdSyncChip state={syncState} />
       </Hero>
       <Card tight>

@@ -1,7 +1,7 @@
 import {
   accountOf,
   currentMembership,
-  isSettled,
+  membershipStatus,
   isRunning,
   liveMembership,
   type Household,
@@ -27,23 +27,24 @@ export function MainActions({ household }: { household: Household }): ReactEleme
   const renewable = openPeriod && !liveMembership(household, openPeriod.id);
   const current = currentMembership(household, today);
   const running = current && isRunning(current, today);
-  const outstanding = current ? accountOf(current).outstanding : 0;
+  const outstanding = current ? accountOf(household, current).outstanding : 0;
   const renew = (): void => router.push({ pathname: '/household/[id]/renew', params: { id } });
 
   return (
     <>
-      {running && (outstanding > 0 || !isSettled(current)) && (
-        <Row>
-          <ActionTile
-            main={!renewable}
-            icon="cash-outline"
-            tone="warning"
-            title={t('household.recordPayment')}
-            caption={t('household.toCollect', { amount: format.money(outstanding) })}
-            onPress={() => openPayment(id, current.id)}
-          />
-        </Row>
-      )}
+      {running &&
+        (outstanding > 0 || membershipStatus(household, current, today) === 'pending_payment') && (
+          <Row>
+            <ActionTile
+              main={!renewable}
+              icon="cash-outline"
+              tone="warning"
+              title={t('household.recordPayment')}
+              caption={t('household.toCollect', { amount: format.money(outstanding) })}
+              onPress={() => openPayment(id, current.id)}
+            />
+          </Row>
+        )}
       {openPeriod && !renewable ? (
         <Button kind="second" icon="refresh" label={t('household.renew')} onPress={renew} />
       ) : (

@@ -85,7 +85,7 @@ export function MemberList({ household, photos, editable = true }: MemberListPro
   const members = activeMembers(household).sort((a, b) => isHead(b) - isHead(a));
   const uncoveredIds = household.memberships
     .filter((membership) => isRunning(membership, today))
-    .flatMap((membership) => accountOf(membership).uncoveredMemberIds);
+    .flatMap((membership) => accountOf(household, membership).uncoveredMemberIds);
   const add = (): void =>
     router.push({ pathname: '/household/[id]/add-member', params: { id: household.id } });
 

@@ -1,6 +1,6 @@
 import {
   accountOf,
-  fullPremium,
+  type Household,
   membershipStatus,
   MERGED_REASON,
   type Membership,
@@ -32,16 +32,21 @@ function PaymentLine({ payment }: { payment: Payment }): ReactElement {
 }
 
 interface MembershipCardProps {
+  household: Household;
   membership: Membership;
   onPay?: () => void;
 }
 
-export function MembershipCard({ membership, onPay }: MembershipCardProps): ReactElement {
+export function MembershipCard({
+  household,
+  membership,
+  onPay,
+}: MembershipCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { today } = useWorkspace();
   const { type, kind, cancelReason, indigentRef, indigentNote, payments } = membership;
-  const { premiumPaid, outstanding, owedBack } = accountOf(membership);
+  const { price, premiumPaid, outstanding, owedBack } = accountOf(household, membership);
   return (
     <Card testID="membership">
       <Column gap="xs">
@@ -52,7 +57,7 @@ export function MembershipCard({ membership, onPay }: MembershipCardProps): Reac
           })}
         </Text>
         <Row>
-          <MembershipChip status={membershipStatus(membership, today)} />
+          <MembershipChip status={membershipStatus(household, membership, today)} />
           <Text variant="small" color="muted">
             {`${t(`membershipType.${type}`)} · ${t(`household.kind.${kind}`)}`}
           </Text>
@@ -74,7 +79,7 @@ export function MembershipCard({ membership, onPay }: MembershipCardProps): Reac
             {indigentNote}
           </Text>
         )}
-        <ValueRow label={t('household.premium')} value={format.money(fullPremium(membership))} />
+        <ValueRow label={t('household.premium')} value={format.money(price.total)} />
         {type === 'paying' && (
           <ValueRow label={t('household.paid')} value={format.money(premiumPaid)} />
         )}

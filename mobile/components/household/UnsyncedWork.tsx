@@ -24,7 +24,10 @@ export function UnsyncedWork({ household, unsynced }: HouseholdView): ReactEleme
   const enrollment = unsynced.find((entry) => entry.kind === 'enroll' && isWithdrawable(entry));
 
   const deleteHousehold = async ({ id, headName }: QueueEntry): Promise<void> => {
-    const cash = sumOf(household.memberships, (membership) => accountOf(membership).premiumPaid);
+    const cash = sumOf(
+      household.memberships,
+      (membership) => accountOf(household, membership).premiumPaid,
+    );
     const warnings = [t('household.deleteMessage', { name: headName })];
     if (cash > 0) warnings.push(t('household.deleteCash', { amount: format.money(cash) }));
     const title = t('household.deleteTitle');

@@ -35,14 +35,18 @@ function table(rows: string[][]): string {
 }
 
 /** The slip leaves out the membership type, so that it marks no family as indigent. */
-function membershipRows(membership: Membership, { t, format, today }: SlipContext): string[][] {
-  const { premiumDue, outstanding } = accountOf(membership);
+function membershipRows(
+  household: Household,
+  membership: Membership,
+  { t, format, today }: SlipContext,
+): string[][] {
+  const { premiumDue, outstanding } = accountOf(household, membership);
   const coverage = {
     from: format.date(membership.coverageStart),
     to: format.date(membership.coverageEnd),
   };
   return [
-    [t('slip.status'), t(`status.${membershipStatus(membership, today)}`)],
+    [t('slip.status'), t(`status.${membershipStatus(household, membership, today)}`)],
     [t('membership.coverage'), t('membership.dateRange', coverage)],
     [t('membership.premiumDue'), format.money(premiumDue)],
     ...validPayments(membership).flatMap(({ amount, receiptNumber }) => [
@@ -57,7 +61,7 @@ export function slipHtml(household: Household, context: SlipContext): string {
   const { t, format, language, today, kebeleName } = context;
   const { householdNumber, temporaryNumber, village } = household;
   const membership = currentMembership(household, today);
-  const uncovered = membership ? accountOf(membership).uncoveredMemberIds : [];
+  const uncovered = membership ? accountOf(household, membership).uncoveredMemberIds : [];
   const members = activeMembers(household).map((member) => [
     member.fullName,
     t(`relationship.${member.relationship}`),
@@ -75,7 +79,7 @@ export function slipHtml(household: Household, context: SlipContext): string {
     table([
       [t('slip.kebele'), kebeleName],
       [t('enroll.village'), village],
-      ...(membership ? membershipRows(membership, context) : []),
+      ...(membership ? membershipRows(household, membership, context) : []),
     ]),
     element('h2', t('slip.members')),
     table(members),

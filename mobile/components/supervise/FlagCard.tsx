@@ -1,9 +1,4 @@
-import {
-  findById,
-  mergeJoinsHouseholds,
-  type DuplicateFlag,
-  type FlaggedMember,
-} from '@cbhi/domain';
+import { findById, type DuplicateFlag, type FlaggedMember } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/layout';
@@ -15,7 +10,6 @@ import { useFlaggedRecord, type FlaggedRecord } from '@/hooks/supervise/useFlagg
 
 /** The earlier record, unless that would end the person's cover. Joined households keep theirs. */
 function proposedRecord(earlier: FlaggedRecord, later: FlaggedRecord): FlaggedRecord {
-  if (mergeJoinsHouseholds(earlier, later, later.relatives.length)) return earlier;
   return later.status === 'active' && earlier.status !== 'active' ? later : earlier;
 }
 
@@ -23,7 +17,12 @@ function effectsOf(
   kept: FlaggedMember,
   dropped: FlaggedMember,
 ): ('mergeHouseholds' | 'mergePerson' | 'mergeNewHead')[] {
-  if (mergeJoinsHouseholds(kept, dropped, dropped.relatives.length)) return ['mergeHouseholds'];
+  if (
+    kept.householdId !== dropped.householdId &&
+    dropped.relationship === 'head' &&
+    (kept.relationship === 'head' || dropped.relatives.length === 0)
+  )
+    return ['mergeHouseholds'];
   const losesHead = dropped.relationship === 'head' && kept.householdId !== dropped.householdId;
   return losesHead ? ['mergePerson', 'mergeNewHead'] : ['mergePerson'];
 }

@@ -2,6 +2,7 @@ import {
   accountOf,
   isLive,
   membershipStatus,
+  type Household,
   MERGED_REASON,
   type Membership,
   type Payment,
@@ -43,17 +44,23 @@ function PaymentControls({ payment }: { payment: Payment }): ReactElement {
   );
 }
 
-export function MembershipControls({ membership }: { membership: Membership }): ReactElement {
+export function MembershipControls({
+  household,
+  membership,
+}: {
+  household: Household;
+  membership: Membership;
+}): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormat();
   const range = useDateRange();
   const { today } = useWorkspace();
-  const { premiumPaid, outstanding, owedBack } = accountOf(membership);
+  const { premiumPaid, outstanding, owedBack } = accountOf(household, membership);
   return (
     <Card testID="membership">
       <Column gap="xs">
         <Row>
-          <MembershipChip status={membershipStatus(membership, today)} />
+          <MembershipChip status={membershipStatus(household, membership, today)} />
           <StatusChip label={t(`membershipType.${membership.type}`)} />
         </Row>
         <Text variant="heading" level={2}>

@@ -1,4 +1,4 @@
-import { firstProblem, type Period, type PeriodSettings, type PremiumTerms } from '@cbhi/domain';
+import { firstProblem, type Period, type PeriodSettings } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, DateField, FieldNote, Notice, Subheading, TextField } from '@/components/ui';
@@ -6,7 +6,13 @@ import { toast } from '@/stores/toast';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useSupervisorChange } from '@/hooks/useSupervisor';
-import { draftOf, nextDraft, readDraft, type PeriodDateField } from '@/forms/periodDraft';
+import {
+  draftOf,
+  nextDraft,
+  readDraft,
+  type PeriodDateField,
+  type PeriodNumberField,
+} from '@/forms/periodDraft';
 import { SaveFailure } from './SaveFailure';
 import { SupervisePage } from './SupervisePage';
 import { useLeaveWhenSaved } from '@/hooks/supervise/useLeaveWhenSaved';
@@ -48,7 +54,7 @@ export function PeriodForm({ period, others }: PeriodFormProps): ReactElement {
       error={wordProblem(shown[field])}
     />
   );
-  const numberField = (field: keyof PremiumTerms): ReactElement => (
+  const numberField = (field: PeriodNumberField): ReactElement => (
     <TextField
       label={t(`supervise.periods.${field}`)}
       inputMode={field === 'includedMembers' ? 'numeric' : 'decimal'}

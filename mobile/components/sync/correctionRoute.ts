@@ -28,6 +28,9 @@ export function correctionRoute(action: Action, householdId: string): Href | nul
       };
     case 'updateHousehold':
       return { pathname: '/household/[id]/edit', params };
+    case 'refund':
+    case 'restoreMember':
+    case 'changeHead':
     case 'discard':
       return null;
   }

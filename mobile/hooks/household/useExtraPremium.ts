@@ -25,14 +25,18 @@ export function useExtraPremium(
   const { today } = useWorkspace();
   const earlier =
     corrected?.action.kind === 'addMember' ? corrected.action.payload.payment : undefined;
-  const charges = chargesForNewMember(household, corrected?.entry.day ?? today);
+  const charges = chargesForNewMember(
+    household,
+    { relationship: 'other', dateOfBirth: today, disabled: false },
+    corrected?.entry.day ?? today,
+  );
   // Cash already taken stays in a correction, even where the charge has since gone.
   const paid = findById(household.memberships, earlier?.membershipId);
   const charge = paid
     ? (charges.find(({ membership }) => membership === paid) ?? {
         membership: paid,
         amount: 0,
-        due: accountOf(paid).outstanding,
+        due: accountOf(household, paid).outstanding,
       })
     : charges[charges.length - 1];
 

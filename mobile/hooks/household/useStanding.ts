@@ -18,7 +18,7 @@ export function useStanding(household: Household | undefined): {
   const format = useFormat();
   const { today } = useWorkspace();
   const membership = household && currentMembership(countedOf(household), today);
-  const status = membership && membershipStatus(membership, today);
+  const status = membership && membershipStatus(household, membership, today);
   if (!membership || status === 'cancelled') return { status };
   const date = format.date(membership.coverageEnd);
   return { status, expiry: t(status === 'expired' ? 'find.ended' : 'find.until', { date }) };

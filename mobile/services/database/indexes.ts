@@ -7,6 +7,7 @@ import {
   isLive,
   nameOpening,
   owingUntil,
+  receiptKey,
   referenceKey,
   searchLinesOf,
   type Household,
@@ -26,7 +27,7 @@ export interface ListedPerson extends Person {
 
 export const lookupKeys = {
   receipt: (periodId: string, receipt: string): string =>
-    `receipt ${referenceKey(receipt)} ${periodId}`,
+    `receipt ${receiptKey(receipt)} ${periodId}`,
   indigent: (periodId: string, reference: string): string =>
     `indigent ${referenceKey(reference)} ${periodId}`,
   card: (cardNumber: string): string => `card ${cardKey(cardNumber)}`,

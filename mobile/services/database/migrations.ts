@@ -1,4 +1,5 @@
 import type { DeviceDatabase, Sql } from './connection';
+import { storeCoverByPerson } from './coverMigration';
 import { rebuildEveryHousehold } from './households';
 
 /**
@@ -77,6 +78,7 @@ export const MIGRATIONS: readonly Migration[] = [
   ALTER TABLE listings ADD COLUMN hasMembers INTEGER NOT NULL DEFAULT 1;
   ALTER TABLE listings ADD COLUMN owingUntil TEXT;
   `,
+  storeCoverByPerson,
 ];
 
 /** All steps or none: a failed update leaves the database as the previous version of the app had it. */

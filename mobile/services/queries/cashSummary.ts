@@ -85,7 +85,7 @@ export function summariseCash(device: Device, day: IsoDate): Promise<CashSummary
           isOwn(payment.receivedBy, payment.receivedAt),
         );
         if (taken.length > 0 || isOwn(membership.enrolledBy, membership.enrolledAt)) {
-          outstanding += accountOf(membership).outstanding;
+          outstanding += accountOf(household, membership).outstanding;
         }
         for (const { id, receiptNumber, amount, receivedAt, voidReason } of taken) {
           const state = voidReason === null ? (receipts.get(id)?.state ?? 'synced') : 'voided';

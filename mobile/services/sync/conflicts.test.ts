@@ -69,7 +69,9 @@ test('two renewals of one household make one membership and lose no cash', async
 
   const [household] = await find(second);
   const live = household.memberships.filter((one) => one.cancelReason === null);
-  expect(live.map(accountOf)).toMatchObject([{ premiumPaid: 50_000, owedBack: 25_000 }]);
+  expect(live.map((one) => accountOf(household, one))).toMatchObject([
+    { premiumPaid: 50_000, owedBack: 25_000 },
+  ]);
   const after = await office.readTotals(server.period.id);
   expect([cashIn(after), after.unacceptedCash]).toEqual([50_000, []]);
   expect((await summariseCash(second, addisDay(server.clock.now()))).total).toBe(25_000);
@@ -93,9 +95,12 @@ test("the server's premium wins, and the officer is told", async () => {
   expect(await listNotices(phone)).toMatchObject([
     { householdId, differences: [{ field: 'premiumDue', from: 25_000, to: 30_000 }] },
   ]);
-  const [{ memberships }] = await find(phone);
-  expect(accountOf(memberships[0]).premiumDue).toBe(30_000);
-  expect(membershipStatus(memberships[0], addisDay(server.clock.now()))).toBe('pending_payment');
+  const [household] = await find(phone);
+  const { memberships } = household;
+  expect(accountOf(household, memberships[0]).price.total).toBe(30_000);
+  expect(membershipStatus(household, memberships[0], addisDay(server.clock.now()))).toBe(
+    'pending_payment',
+  );
 });
 
 test('the last edit to arrive wins field by field, and both values are logged', async () => {

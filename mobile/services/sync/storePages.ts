@@ -1,7 +1,12 @@
 import { unpackHouseholds, type Household, type KebelePage, type SentMembers } from '@cbhi/domain';
 import type { Sql } from '../database/connection';
 import { updateDeviceState, type DeviceState } from '../database/deviceState';
-import { forgetServerCopies, listStaleHouseholds, rebuildHouseholds } from '../database/households';
+import {
+  forgetServerCopies,
+  listStaleHouseholds,
+  readHouseholds,
+  rebuildHouseholds,
+} from '../database/households';
 import { noteDifferences } from '../database/notices';
 import { movePhotos } from '../database/photos';
 import { archiveAccepted, moveUnsynced } from '../database/queue';
@@ -54,6 +59,16 @@ export async function storePages(
     ...(await followMerges(sql, pulled)),
   ];
   await noteDifferences(sql, await rebuildHouseholds(sql, userId, changedIds, pulled));
+
+  for (const { kebeleId, movedAwayIds } of pages) {
+    // One that moved to another of this user's kebeles may have arrived there already.
+    const moved = movedAwayIds ? await readHouseholds(sql, movedAwayIds) : [];
+    await forgetServerCopies(
+      sql,
+      userId,
+      moved.flatMap((one) => (one.kebeleId === kebeleId ? one.id : [])),
+    );
+  }
 
   // What the first whole pull after a restore did not bring, the server no longer has.
   const completed = currentKebeleIds.filter((id) => !state.pulls[id]?.complete);

@@ -18,7 +18,7 @@ function newAmount({ random, serial }: World): number {
 function newMember({ random }: World, phone: Phone, person: SamplePerson): NewMemberInput {
   const id = random.uuid();
   const photoUri = random.chance(0.08) ? phone.takePhoto(photoOf(id)) : null;
-  return { ...person, id, dobEstimated: false, photoUri };
+  return { ...person, id, dobEstimated: false, disabled: false, photoUri };
 }
 
 /** Each member's photo is unlike any other's. */

@@ -1,4 +1,4 @@
-import type { Change, Household } from '@cbhi/domain';
+import { unpackPlaces, type Change, type Household } from '@cbhi/domain';
 import type { TestServer } from '@cbhi/server/testing';
 
 export interface ServerState {
@@ -34,6 +34,7 @@ export async function readServerState({ db, userIds }: TestServer): Promise<Serv
   const members = await db.selectFrom('members').selectAll().orderBy('position').execute();
   const memberships = await db.selectFrom('memberships').selectAll().orderBy('position').execute();
   const payments = await db.selectFrom('payments').selectAll().orderBy('position').execute();
+  const refunds = await db.selectFrom('refunds').selectAll().orderBy('position').execute();
   // A phone passed on by a merge is no officer's edit.
   const changes = await db
     .selectFrom('changeLog')
@@ -42,26 +43,36 @@ export async function readServerState({ db, userIds }: TestServer): Promise<Serv
     .execute();
   const placement = ['schemeId', 'householdId', 'position'] as const;
   return {
-    households: households.map((household) => ({
-      ...without(household, 'schemeId', 'sequence'),
-      members: members
+    households: households.map((household) => {
+      const own = members
         .filter(({ householdId }) => householdId === household.id)
         .map((member) => ({
           ...without(member, ...placement, 'kebeleId'),
           dobEstimated: member.dobEstimated === 1,
-        })),
-      memberships: memberships
-        .filter(({ householdId }) => householdId === household.id)
-        .map((membership) => ({
-          ...without(membership, ...placement),
-          late: membership.late === 1,
-          addedMemberIds: membership.addedMemberIds.split(' ').filter(Boolean),
-          replacementIds: membership.replacementIds.split(' ').filter(Boolean),
-          payments: payments
-            .filter(({ membershipId }) => membershipId === membership.id)
-            .map((one) => without(one, ...placement, 'membershipId', 'periodId', 'receiptKey')),
-        })),
-    })),
+          disabled: member.disabled === 1,
+          keptCover: JSON.parse(member.keptCover),
+        }));
+      return {
+        ...without(household, 'schemeId', 'sequence'),
+        formerKebeles: JSON.parse(household.formerKebeles),
+        members: own,
+        memberships: memberships
+          .filter(({ householdId }) => householdId === household.id)
+          .map((membership) => ({
+            ...without(membership, ...placement),
+            late: membership.late === 1,
+            imported: membership.imported === 1,
+            noRefund: membership.noRefund === 1,
+            places: unpackPlaces(JSON.parse(membership.places), own),
+            payments: payments
+              .filter(({ membershipId }) => membershipId === membership.id)
+              .map((one) => without(one, ...placement, 'membershipId', 'periodId', 'receiptKey')),
+            refunds: refunds
+              .filter(({ membershipId }) => membershipId === membership.id)
+              .map((one) => without(one, ...placement, 'membershipId')),
+          })),
+      };
+    }),
     facts: [
       ...households.map(({ id }) => `household ${id}`),
       ...members.map(({ id }) => `member ${id}`),

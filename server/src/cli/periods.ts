@@ -1,10 +1,24 @@
-import { formatMoney, type Period } from '@cbhi/domain';
+import { formatMoney, type Band, type Period } from '@cbhi/domain';
 import type { Command } from 'commander';
 import type { Database } from '../db';
 import { exportPeriod } from '../exporting';
 import { loadPeriods } from '../reference';
 import { kebeleByCode, woredaName } from './places';
 import { print, printTable, typedPath, withDatabase, type Shell } from './shell';
+
+function tariffOf(period: Period): string {
+  const amountsOf = (terms: Band): string =>
+    `${formatMoney(terms.premiumPerHousehold)} + ${formatMoney(terms.premiumPerExtraMember)}`;
+  const extra =
+    period.extraRule === 'core_family'
+      ? 'outside the core family'
+      : `past ${period.includedMembers}`;
+  return [
+    `${formatMoney(period.premiumPerExtraMember)} for each person ${extra}`,
+    ...(period.registrationFee > 0 ? [`fee ${formatMoney(period.registrationFee)}`] : []),
+    ...period.bands.map((band) => `${band.name} ${amountsOf(band)}`),
+  ].join('; ');
+}
 
 function periodRow(period: Period, woreda: string): string[] {
   return [
@@ -14,6 +28,7 @@ function periodRow(period: Period, woreda: string): string[] {
     `${period.coverageStart} to ${period.coverageEnd}`,
     formatMoney(period.premiumPerHousehold),
     woreda,
+    tariffOf(period),
   ];
 }
 
@@ -31,7 +46,11 @@ async function listPeriods(shell: Shell, db: Database, code?: string): Promise<v
     rows.push(...periods.map((period) => periodRow(period, woredaName(scheme))));
   }
   if (rows.length === 0) return print(shell, 'No periods yet. A supervisor opens one in the app.');
-  printTable(shell, ['PERIOD', 'STATUS', 'WINDOW', 'COVERAGE', 'PREMIUM', 'WOREDA'], rows);
+  printTable(
+    shell,
+    ['PERIOD', 'STATUS', 'WINDOW', 'COVERAGE', 'PREMIUM', 'WOREDA', 'TARIFF'],
+    rows,
+  );
 }
 
 async function exportTo(
@@ -63,9 +82,9 @@ export function addPeriodCommands(program: Command, shell: Shell): void {
 
   program
     .command('export')
-    .description("write a period's members, memberships and payments as CSV")
+    .description("write a period's members, memberships, payments and refunds as CSV")
     .argument('<period>', 'an id from "cbhi periods"')
-    .argument('<folder>', 'where the three files go')
+    .argument('<folder>', 'where the files go')
     .action((periodId: string, folder: string) =>
       withDatabase(shell, (db) => exportTo(shell, db, periodId, typedPath(shell, folder))),
     );

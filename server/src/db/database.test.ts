@@ -47,11 +47,14 @@ describe('rows', () => {
     await insertRows(
       server.db,
       'memberships',
-      households.map((one) => ({ ...membershipRow(one, server.period), basePremium: 3e9 })),
+      households.map((one) => ({ ...membershipRow(one, server.period), premiumPerHousehold: 3e9 })),
     );
     const totals = await server.db
       .selectFrom('memberships')
-      .select((eb) => [eb.fn.sum('basePremium').as('totalDue'), eb.fn.countAll().as('count')])
+      .select((eb) => [
+        eb.fn.sum('premiumPerHousehold').as('totalDue'),
+        eb.fn.countAll().as('count'),
+      ])
       .execute();
     expect(totals).toEqual([{ totalDue: 6e9, count: 2 }]);
   });

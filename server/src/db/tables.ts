@@ -1,9 +1,11 @@
 import type {
   Change,
   Delivery,
+  ExtraRule,
   Language,
   MembershipKind,
   MembershipType,
+  PaymentMethod,
   PeriodStatus,
   Relationship,
   RemovalReason,
@@ -112,6 +114,8 @@ interface TermsColumns {
   premiumPerHousehold: number;
   premiumPerExtraMember: number;
   includedMembers: number;
+  extraRule: ExtraRule;
+  registrationFee: number;
   coverageStart: string;
   coverageEnd: string;
 }
@@ -119,6 +123,8 @@ interface TermsColumns {
 /** Append-only: a period is its highest version. */
 export interface PeriodVersionsTable extends InScheme, TermsColumns {
   version: number;
+  /** JSON. */
+  bands: string;
   windowStart: string;
   windowEnd: string;
   status: PeriodStatus;
@@ -140,7 +146,18 @@ export interface HouseholdsTable extends InScheme {
   updatedAt: string;
   version: number;
   mergedInto: string | null;
+  splitFrom: string | null;
+  /** JSON. */
+  formerKebeles: string;
   /** The scheme's sequence at its last change. With the id, it is the pull cursor. */
+  sequence: number;
+}
+
+/** A household that has left a kebele, and the scheme's sequence when it did. */
+export interface DeparturesTable {
+  schemeId: string;
+  kebeleId: string;
+  householdId: string;
   sequence: number;
 }
 
@@ -158,6 +175,10 @@ export interface MembersTable extends InHousehold {
   dobEstimated: Bit;
   relationship: Relationship;
   phone: string | null;
+  disabled: Bit;
+  /** JSON. */
+  keptCover: string;
+  removedOn: string | null;
   removedReason: RemovalReason | null;
   mergedInto: string | null;
 }
@@ -168,10 +189,12 @@ export interface MembershipsTable extends InHousehold, TermsColumns {
   type: MembershipType;
   indigentRef: string | null;
   indigentNote: string | null;
-  basePremium: number;
-  /** Ids joined by spaces. */
-  addedMemberIds: string;
-  replacementIds: string;
+  periodVersion: number;
+  imported: Bit;
+  band: string | null;
+  /** JSON, as `packPlaces` gives it. */
+  places: string;
+  noRefund: Bit;
   enrolledBy: string;
   enrolledAt: string;
   late: Bit;
@@ -184,9 +207,18 @@ export interface PaymentsTable extends InHousehold {
   receiptNumber: string;
   receiptKey: string;
   amount: number;
+  method: PaymentMethod;
+  memberId: string | null;
   receivedBy: string;
   receivedAt: string;
   voidReason: string | null;
+}
+
+export interface RefundsTable extends InHousehold {
+  membershipId: string;
+  amount: number;
+  refundedBy: string;
+  refundedAt: string;
 }
 
 export interface ChangeLogTable extends InScheme, Change {
@@ -305,6 +337,8 @@ export interface Tables {
   members: MembersTable;
   memberships: MembershipsTable;
   payments: PaymentsTable;
+  refunds: RefundsTable;
+  departures: DeparturesTable;
   changeLog: ChangeLogTable;
   duplicateFlags: DuplicateFlagsTable;
   matchKeys: MatchKeysTable;

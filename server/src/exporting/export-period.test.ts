@@ -32,7 +32,7 @@ test("an export opens in Excel with Ge'ez, phones and worked-out money, and no f
   await db.updateTable('members').set({ fullName: 'አልማዝ ተስፋዬ', phone: '0911234567' }).execute();
   await db.updateTable('payments').set({ amount: 100_50 }).execute();
 
-  expect((await run()).map((file) => file.rows)).toEqual([5, 1, 1]);
+  expect((await run()).map((file) => file.rows)).toEqual([5, 1, 1, 0]);
   expect(text('members')).toMatch(/^\uFEFFhousehold_number,/);
   expect(rows('members')[0]).toMatchObject({
     household_number: 'H-000001',
@@ -70,5 +70,10 @@ test('an export never replaces an earlier one', async () => {
   const { run, folder } = await setUp();
   await run();
   await expect(run()).rejects.toThrow(/already exists/);
-  expect(readdirSync(folder).sort()).toEqual(['members.csv', 'memberships.csv', 'payments.csv']);
+  expect(readdirSync(folder).sort()).toEqual([
+    'members.csv',
+    'memberships.csv',
+    'payments.csv',
+    'refunds.csv',
+  ]);
 });

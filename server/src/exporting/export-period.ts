@@ -36,11 +36,15 @@ async function* entryPages(db: Database, period: PeriodKey, now: number): AsyncG
   const kebeles = new Map(places.map((kebele) => [kebele.id, kebele]));
 
   for await (const page of householdsInPeriod(db, period)) {
-    yield page.map((household) => ({
-      household: householdRecord(household, today, () => null),
-      kebele: kebeles.get(household.kebeleId),
-      usernames,
-    }));
+    yield page.map((household) => {
+      const record = householdRecord(household, today, () => null);
+      const memberships = record.memberships.filter(({ periodId }) => periodId === period.id);
+      return {
+        household: { ...record, memberships },
+        kebele: kebeles.get(household.kebeleId),
+        usernames,
+      };
+    });
   }
 }
 

@@ -5,7 +5,7 @@ import { loadHouseholds } from './load';
 const PAGE_SIZE = 200;
 
 /**
- * The households that have a membership in a period, each without its other memberships. Only one
+ * The households that have a membership in a period. Only one
  * page is held at a time. Call it inside a snapshot.
  */
 export async function* householdsInPeriod(
@@ -22,10 +22,10 @@ export async function* householdsInPeriod(
       .limit(PAGE_SIZE)
       .execute();
     const ids = rows.map(({ id }) => id);
-    yield (await loadHouseholds(db, schemeId, ids)).flatMap((household) => {
-      const memberships = household.memberships.filter((one) => one.periodId === periodId);
-      return memberships.length > 0 ? { ...household, memberships } : [];
-    });
+    const households = await loadHouseholds(db, schemeId, ids);
+    yield households.filter(({ memberships }) =>
+      memberships.some((one) => one.periodId === periodId),
+    );
     after = ids[PAGE_SIZE - 1];
   }
 }

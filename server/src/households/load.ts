@@ -1,30 +1,30 @@
-import type { Household, Membership } from '@cbhi/domain';
+import { unpackPlaces, type Household, type Membership } from '@cbhi/domain';
 import type { Database } from '../db';
-
-function splitIds(ids: string): string[] {
-  return ids === '' ? [] : ids.split(' ');
-}
+import { CHILD_TABLES } from './children';
 
 // prettier-ignore
 export const HOUSEHOLD_COLUMNS = [
   'id', 'householdNumber', 'temporaryNumber', 'kebeleId', 'village', 'cardNumber', 'lat', 'lng',
-  'createdBy', 'createdAt', 'updatedAt', 'version', 'mergedInto',
+  'createdBy', 'createdAt', 'updatedAt', 'version', 'mergedInto', 'splitFrom', 'formerKebeles',
 ] as const;
 
 // prettier-ignore
 const MEMBER_COLUMNS = [
   'householdId', 'position', 'id', 'fullName', 'sex', 'dateOfBirth', 'dobEstimated', 'relationship',
-  'phone', 'removedReason', 'mergedInto',
+  'phone', 'disabled', 'removedReason', 'removedOn', 'mergedInto', 'keptCover',
 ] as const;
 
 // prettier-ignore
 const PAYMENT_COLUMNS = [
-  'membershipId', 'position', 'id', 'receiptNumber', 'amount', 'receivedBy', 'receivedAt', 'voidReason',
+  'membershipId', 'position', 'id', 'receiptNumber', 'amount', 'method', 'memberId', 'receivedBy',
+  'receivedAt', 'voidReason',
 ] as const;
 
-type HouseholdRow = Omit<Household, 'members' | 'memberships'>;
+type HouseholdRow = Omit<Household, 'members' | 'memberships' | 'formerKebeles'> & {
+  formerKebeles: string;
+};
 
-/** Gives household rows their members, memberships and payments, in three queries. */
+/** Gives household rows their members, memberships and money, in four queries. */
 export async function withChildren(
   db: Database,
   schemeId: string,
@@ -32,7 +32,10 @@ export async function withChildren(
 ): Promise<Household[]> {
   if (rows.length === 0) return [];
   const households = new Map(
-    rows.map((row): [string, Household] => [row.id, { ...row, members: [], memberships: [] }]),
+    rows.map((row): [string, Household] => [
+      row.id,
+      { ...row, formerKebeles: JSON.parse(row.formerKebeles), members: [], memberships: [] },
+    ]),
   );
   const ids = [...households.keys()];
   const members = await db
@@ -51,8 +54,11 @@ export async function withChildren(
       dobEstimated: row.dobEstimated === 1,
       relationship: row.relationship,
       phone: row.phone,
+      disabled: row.disabled === 1,
       removedReason: row.removedReason,
+      removedOn: row.removedOn,
       mergedInto: row.mergedInto,
+      keptCover: JSON.parse(row.keptCover),
     };
   }
 
@@ -64,15 +70,18 @@ export async function withChildren(
     .where('householdId', 'in', ids)
     .execute();
   for (const { schemeId: _schemeId, householdId, position, ...row } of membershipRows) {
+    const household = households.get(householdId) as Household;
     const membership = {
       ...row,
-      addedMemberIds: splitIds(row.addedMemberIds),
-      replacementIds: splitIds(row.replacementIds),
+      places: unpackPlaces(JSON.parse(row.places), household.members),
+      imported: row.imported === 1,
+      noRefund: row.noRefund === 1,
       late: row.late === 1,
       payments: [],
+      refunds: [],
     };
     memberships.set(row.id, membership);
-    (households.get(householdId) as Household).memberships[position] = membership;
+    household.memberships[position] = membership;
   }
 
   const payments = await db
@@ -83,6 +92,16 @@ export async function withChildren(
     .execute();
   for (const { membershipId, position, ...payment } of payments) {
     (memberships.get(membershipId) as Membership).payments[position] = payment;
+  }
+
+  const refunds = await db
+    .selectFrom('refunds')
+    .select(['membershipId', 'position', 'id', 'amount', 'refundedBy', 'refundedAt'])
+    .where('schemeId', '=', schemeId)
+    .where('householdId', 'in', ids)
+    .execute();
+  for (const { membershipId, position, ...refund } of refunds) {
+    (memberships.get(membershipId) as Membership).refunds[position] = refund;
   }
   return [...households.values()];
 }
@@ -102,29 +121,35 @@ export async function loadHouseholds(
   return withChildren(db, schemeId, rows);
 }
 
-/** The households that hold these records, of whatever table, and those that they were merged into. */
+/** The households that hold these records, of whatever table, and any that the records were merged or moved into. */
 export async function loadOwners(
   db: Database,
   schemeId: string,
   recordIds: readonly string[],
 ): Promise<Household[]> {
-  let wanted = [...recordIds];
-  for (const table of ['members', 'memberships', 'payments'] as const) {
-    const rows = await db
-      .selectFrom(table)
-      .select('householdId')
-      .where('schemeId', '=', schemeId)
-      .where('id', 'in', recordIds)
-      .execute();
-    wanted = wanted.concat(rows.map((row) => row.householdId));
-  }
   const owners = new Map<string, Household>();
-  while (wanted.length > 0) {
-    const found = await loadHouseholds(db, schemeId, wanted);
-    found.forEach((household) => owners.set(household.id, household));
-    wanted = found.flatMap(({ mergedInto }) =>
-      mergedInto && !owners.has(mergedInto) ? [mergedInto] : [],
+  const named = new Set<string>();
+  for (let wanted = [...recordIds]; wanted.length > 0;) {
+    wanted.forEach((id) => named.add(id));
+    let householdIds = wanted;
+    for (const table of CHILD_TABLES) {
+      const rows = await db
+        .selectFrom(table)
+        .select('householdId')
+        .where('schemeId', '=', schemeId)
+        .where('id', 'in', wanted)
+        .execute();
+      householdIds = householdIds.concat(rows.map((row) => row.householdId));
+    }
+    const found = await loadHouseholds(
+      db,
+      schemeId,
+      householdIds.filter((id) => !owners.has(id)),
     );
+    found.forEach((household) => owners.set(household.id, household));
+    wanted = [...owners.values()]
+      .flatMap((household) => [household, ...household.members.filter(({ id }) => named.has(id))])
+      .flatMap(({ mergedInto }) => (mergedInto && !named.has(mergedInto) ? mergedInto : []));
   }
   return [...owners.values()];
 }

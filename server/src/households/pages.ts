@@ -1,5 +1,6 @@
 import { packHouseholds, type KebelePage, type SentMembers } from '@cbhi/domain';
 import type { Database } from '../db';
+import { loadDepartures } from './departures';
 import { HOUSEHOLD_COLUMNS, withChildren } from './load';
 
 export const PAGE_SIZE = 800;
@@ -49,10 +50,19 @@ export async function readPage(
           .select((eb) => eb.fn.countAll<number>().as('total'))
           .executeTakeFirstOrThrow();
   const more = total > rows.length;
-  const end = rows.at(-1) ?? start;
+  const last = rows.at(-1) ?? start;
+  const departures = await loadDepartures(db, schemeId, kebeleId, start.sequence);
+  const end = more
+    ? last
+    : {
+        sequence: Math.max(last.sequence, ...departures.map((one) => one.sequence)),
+        id: undefined,
+      };
   return {
     kebeleId,
     households: packHouseholds(await withChildren(db, schemeId, rows), sent),
+    movedAwayIds:
+      departures.length > 0 ? departures.map(({ householdId }) => householdId) : undefined,
     cursor: [epoch, end.sequence, ...(more && end.id ? [end.id] : [])].join('.'),
     more,
     remaining: total - rows.length,

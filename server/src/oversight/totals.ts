@@ -46,10 +46,11 @@ async function sumPeriod(db: Database, caller: Caller, periodId: string): Promis
     return row;
   };
 
-  const add = ({ kebeleId, memberships }: Household): void => {
-    for (const membership of memberships) {
+  const add = (household: Household): void => {
+    const { kebeleId, memberships } = household;
+    for (const membership of memberships.filter((one) => one.periodId === periodId)) {
       const row = rowOf(kebeleId, membership.enrolledBy);
-      const { outstanding, owedBack } = accountOf(membership);
+      const { outstanding, owedBack } = accountOf(household, membership);
       row.outstanding += outstanding;
       row.owedBack += owedBack;
       for (const { receivedBy, voidReason, amount } of membership.payments) {

@@ -1,18 +1,22 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   firstProblem,
   periodProblems,
+  PLAIN_TARIFF,
   periodSettingsSchema,
   RefusedError,
   toInstant,
 } from '@cbhi/domain';
 import type { Period, PeriodSettings, PeriodVersion, Role } from '@cbhi/domain';
-import { bumpRevision, inScheme, repeatableIds, type Database, type SchemesTable } from '../db';
+import { bumpRevision, inScheme, repeatableIds, type Database } from '../db';
+import { membershipsIn, moveCoverage } from './coverage';
 
 const SETTINGS = periodSettingsSchema.keyof().options;
 
 /** A whole new period, or changes to the one with this id. */
 export type PeriodChange =
-  | (PeriodSettings & { id?: undefined; version?: undefined })
+  | (Omit<PeriodSettings, keyof typeof PLAIN_TARIFF> &
+      Partial<PeriodSettings> & { id?: undefined; version?: undefined })
   | (Partial<PeriodSettings> & { id: string; version?: number });
 
 /** Oldest first. */
@@ -23,7 +27,11 @@ export async function loadPeriodVersions(db: Database, schemeId: string): Promis
     .where('schemeId', '=', schemeId)
     .orderBy('revision')
     .execute();
-  return rows.map((row) => ({ ...row, savedAt: Date.parse(row.savedAt) }));
+  return rows.map((row) => ({
+    ...row,
+    bands: JSON.parse(row.bands),
+    savedAt: Date.parse(row.savedAt),
+  }));
 }
 
 async function currentPeriods(db: Database, schemeId: string): Promise<Period[]> {
@@ -43,30 +51,6 @@ export async function loadPeriods(
   return periods.filter((period) => role === 'supervisor' || period.status !== 'draft');
 }
 
-function membershipsIn(trx: Database, { schemeId, id }: Period) {
-  return trx
-    .selectFrom('memberships')
-    .select('householdId')
-    .where('schemeId', '=', schemeId)
-    .where('periodId', '=', id);
-}
-
-/** Everyone in a period has its coverage, and phones learn of the change by their next pull. */
-async function moveCoverage(trx: Database, scheme: SchemesTable, period: Period): Promise<void> {
-  await trx
-    .updateTable('memberships')
-    .set({ coverageStart: period.coverageStart, coverageEnd: period.coverageEnd })
-    .where('schemeId', '=', scheme.id)
-    .where('periodId', '=', period.id)
-    .execute();
-  await trx
-    .updateTable('households')
-    .set((eb) => ({ sequence: scheme.sequence, version: eb('version', '+', 1) }))
-    .where('schemeId', '=', scheme.id)
-    .where('id', 'in', membershipsIn(trx, period))
-    .execute();
-}
-
 export function savePeriod(
   db: Database,
   { schemeId, userId }: { schemeId: string; userId: string },
@@ -78,11 +62,13 @@ export function savePeriod(
     const before = periods.find((period) => period.id === change.id);
     if (change.id !== undefined && !before) throw new RefusedError('not_found');
 
+    const unchanged: Partial<PeriodSettings> = before ?? PLAIN_TARIFF;
     const settings = Object.fromEntries(
-      SETTINGS.map((field) => [field, change[field] ?? before?.[field]]),
+      SETTINGS.map((field) => [field, change[field] ?? unchanged[field]]),
     ) as unknown as PeriodSettings;
     // Ahead of the version check, so that a save repeated after a lost reply succeeds.
-    if (before && SETTINGS.every((field) => settings[field] === before[field])) return before;
+    if (before && SETTINGS.every((field) => isDeepStrictEqual(settings[field], before[field])))
+      return before;
     if (change.version !== undefined && change.version !== before?.version) {
       throw new RefusedError('stale_version');
     }
@@ -90,7 +76,7 @@ export function savePeriod(
     const problem = firstProblem(periodProblems(settings, others));
     if (problem) throw new RefusedError(problem);
     if (before && settings.status === 'draft') {
-      const used = await membershipsIn(trx, before).limit(1).executeTakeFirst();
+      const used = await membershipsIn(trx, before).select('id').limit(1).executeTakeFirst();
       if (used) throw new RefusedError('period_in_use');
     }
 
@@ -101,12 +87,18 @@ export function savePeriod(
     const revision = await bumpRevision(trx, schemeId);
     await trx
       .insertInto('periodVersions')
-      .values({ ...period, revision, savedAt: toInstant(now), savedBy: userId })
+      .values({
+        ...period,
+        bands: JSON.stringify(period.bands),
+        revision,
+        savedAt: toInstant(now),
+        savedBy: userId,
+      })
       .execute();
     const moved =
       before &&
       (before.coverageStart !== period.coverageStart || before.coverageEnd !== period.coverageEnd);
-    if (moved) await moveCoverage(trx, scheme, period);
+    if (moved) await moveCoverage(trx, scheme, before, period);
     return period;
   });
 }

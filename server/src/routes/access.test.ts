@@ -16,6 +16,7 @@ const RECORD_TABLES = [
   'members',
   'memberships',
   'payments',
+  'refunds',
   'changeLog',
   'duplicateFlags',
   'photos',
@@ -43,7 +44,16 @@ const requests = (ids) => ({
     { action: 'accept' },
   ],
   'POST /payments/:id/void': [`/payments/${ids.payment}/void`, { reason: 'Wrong family' }],
+  'POST /memberships/:id/reprice': [
+    `/memberships/${ids.membership}/reprice`,
+    { type: 'indigent', indigentRef: 'I-1', reason: 'Listed' },
+  ],
   'POST /memberships/:id/cancel': [`/memberships/${ids.membership}/cancel`, { reason: 'Moved' }],
+  'POST /households/:id/move': [`/households/${ids.household}/move`, { kebeleId: ids.kebele }],
+  'POST /households/:id/transfer': [
+    `/households/${ids.household}/transfer`,
+    { members: [{ memberId: ids.member, relationship: 'head' }], newHeadId: ids.child },
+  ],
   'PUT /periods': ['/periods', { id: ids.period, premiumPerHousehold: '1.00' }],
   'PUT /periods/:id': [`/periods/${ids.period}`, { status: 'closed' }],
   'PUT /assignments': ['/assignments', { userId: ids.officer, kebeleIds: [] }],
@@ -78,7 +88,7 @@ const items = (ids) => ({
     receiptNumber: 'R-9',
     amount: '5',
   }),
-  addMember: itemNow(server, 'addMember', randomUUID(), {
+  addMember: itemNow(server, 'addMember', ids.child, {
     householdId: ids.household,
     fullName: 'Abel Girma',
     sex: 'M',
@@ -92,6 +102,9 @@ const items = (ids) => ({
   updateHousehold: itemNow(server, 'updateHousehold', ids.household, {
     changes: { village: { to: 'Elsewhere' } },
   }),
+  refund: itemNow(server, 'refund', randomUUID(), { membershipId: ids.membership, amount: '5' }),
+  restoreMember: itemNow(server, 'restoreMember', ids.member, {}),
+  changeHead: itemNow(server, 'changeHead', ids.member, {}),
   discard: itemNow(server, 'discard', ids.refused, {}),
 });
 
@@ -135,6 +148,7 @@ beforeAll(async () => {
     number: householdNumber,
     household: first.recordId,
     member: first.payload.members[0].id,
+    child: randomUUID(),
     membership: first.payload.membership.id,
     payment: first.payload.membership.payment.id,
     flag: (await server.db.selectFrom('duplicateFlags').select('id').executeTakeFirstOrThrow()).id,
@@ -241,6 +255,9 @@ test('the same attempts succeed for those who may make them, so they were well f
     'synced',
     'synced',
     'new_head_required',
+    'synced',
+    'synced',
+    'synced',
     'synced',
     'synced',
   ]);

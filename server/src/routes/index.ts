@@ -1,5 +1,6 @@
 import { authRoutes } from './auth';
 import { duplicateRoutes } from './duplicates';
+import { householdChangeRoutes } from './household-changes';
 import { householdRoutes } from './households';
 import { oversightRoutes } from './oversight';
 import { photoRoutes } from './photos';
@@ -22,6 +23,7 @@ export const FEATURES: readonly Feature[] = [
   officerRoutes,
   syncRoutes,
   householdRoutes,
+  householdChangeRoutes,
   photoRoutes,
   duplicateRoutes,
   oversightRoutes,

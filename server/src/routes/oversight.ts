@@ -1,19 +1,11 @@
 import {
-  cancelMembership,
-  contextAt,
   emptyReplySchema,
   heldDecisionSchema,
   heldItemsReplySchema,
   idSchema,
-  reasonBodySchema,
-  RefusedError,
   totalsReplySchema,
-  valueOrThrow,
-  voidPayment,
 } from '@cbhi/domain';
 import * as z from 'zod';
-import { inScheme } from '../db';
-import { loadOwners, logChanges, saveHouseholds } from '../households';
 import type { Feature } from '../http/feature';
 import { decideHeldItem, listHeldItems } from '../oversight/held';
 import { readTotals } from '../oversight/totals';
@@ -21,11 +13,6 @@ import { readTotals } from '../oversight/totals';
 const config = { access: 'supervisor' } as const;
 const byId = z.object({ id: idSchema });
 const done = { 200: emptyReplySchema };
-
-const REVERSALS = [
-  { url: '/memberships/:id/cancel', summary: 'Cancel a membership', reverse: cancelMembership },
-  { url: '/payments/:id/void', summary: 'Void a payment', reverse: voidPayment },
-];
 
 export const oversightRoutes: Feature = (app, { db, now }) => {
   app.get(
@@ -56,24 +43,6 @@ export const oversightRoutes: Feature = (app, { db, now }) => {
       return {};
     },
   );
-
-  for (const { url, summary, reverse } of REVERSALS) {
-    app.post(
-      url,
-      { config, schema: { summary, params: byId, body: reasonBodySchema, response: done } },
-      ({ caller, params, body }) =>
-        inScheme(db, caller.schemeId, async (trx, scheme) => {
-          const [household] = await loadOwners(trx, caller.schemeId, [params.id]);
-          if (!household) throw new RefusedError('not_found');
-          const update = valueOrThrow(
-            reverse(household, params.id, body.reason, contextAt(caller.userId, now())),
-          );
-          await saveHouseholds(trx, scheme, [household], [update.household]);
-          await logChanges(trx, caller, update.changes, now());
-          return {};
-        }),
-    );
-  }
 
   app.get(
     '/periods/:id/totals',

@@ -16,12 +16,16 @@ const forSupervisors = { access: 'supervisor' } as const;
 const idParams = z.object({ id: idSchema });
 
 /** Without the defaults, which would overwrite what a partial body leaves out. */
-const { premiumPerExtraMember, includedMembers, status } = periodSettingsSchema.shape;
+const { premiumPerExtraMember, includedMembers, status, extraRule, bands, registrationFee } =
+  periodSettingsSchema.shape;
 const periodEditSchema = periodUpdateSchema
   .extend({
     premiumPerExtraMember: premiumPerExtraMember.unwrap(),
     includedMembers: includedMembers.unwrap(),
     status: status.unwrap(),
+    extraRule: extraRule.unwrap(),
+    bands: bands.unwrap(),
+    registrationFee: registrationFee.unwrap(),
   })
   .partial();
 

@@ -2,7 +2,7 @@ import {
   cashOf,
   createdIdsOf,
   HouseholdSet,
-  referenceKey,
+  receiptKey,
   targetIdOf,
   textProblem,
   type Household,
@@ -24,7 +24,7 @@ export async function loadHouseholdSet(
 
   // A receipt that no database can hold is refused later, and must not reach a query now.
   const receiptKeys = actions
-    .map((action) => referenceKey(cashOf(action)?.receiptNumber ?? ''))
+    .map((action) => receiptKey(cashOf(action)?.receiptNumber ?? ''))
     .filter((key) => key !== '' && textProblem(key, Infinity) === null);
   const receipts = await trx
     .selectFrom('payments')

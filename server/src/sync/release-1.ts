@@ -1,4 +1,4 @@
-import type { ItemResult, Language, Period, Reference } from '@cbhi/domain';
+import { usesNewTerms, type ItemResult, type Language, type Reference } from '@cbhi/domain';
 
 /*
  * How to answer a phone that still runs release 1.0. It may have been offline since before the server
@@ -12,13 +12,8 @@ const UPDATE_NOTICE: Record<Language, string> = {
   ti: 'ነቲ መተግበሪ የሐድስዎ። እዚ ስሪት ስራሖም ይልእኽ፤ ለውጢ ግን ኣይቕበልን።',
 };
 
-/** Whether release 1.0 would quote a family the wrong price under this period. */
-function isMisread(_period: Period): boolean {
-  return false;
-}
-
 export function withoutNewTerms(reference: Reference): Reference {
-  return { ...reference, periods: reference.periods.filter((period) => !isMisread(period)) };
+  return { ...reference, periods: reference.periods.filter((period) => !usesNewTerms(period)) };
 }
 
 /** The officer's name heads Home, and is the only text from the server that 1.0 shows there. */

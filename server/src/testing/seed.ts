@@ -1,4 +1,11 @@
-import { addisDay, shiftDate, type Period, type PeriodSettings, type Role } from '@cbhi/domain';
+import {
+  addisDay,
+  PLAIN_TARIFF,
+  shiftDate,
+  type Period,
+  type PeriodSettings,
+  type Role,
+} from '@cbhi/domain';
 import { inTransaction, type Database } from '../db';
 import { addKebeles, savePeriod } from '../reference';
 import { addUser, hashPassword } from '../users';
@@ -32,6 +39,7 @@ function periodAround(day: string, status: PeriodSettings['status']): PeriodSett
     premiumPerHousehold: 25_000,
     premiumPerExtraMember: 5_000,
     includedMembers: 5,
+    ...PLAIN_TARIFF,
     status,
   };
 }

@@ -19,6 +19,8 @@ const TABLES: Record<keyof Tables, true> = {
   members: true,
   memberships: true,
   payments: true,
+  refunds: true,
+  departures: true,
   changeLog: true,
   duplicateFlags: true,
   matchKeys: true,

@@ -40,9 +40,10 @@ export default function HouseholdScreen(): ReactElement {
       {membershipHistory(household).map((membership) => (
         <MembershipCard
           key={membership.id}
+          household={household}
           membership={membership}
           onPay={
-            membership.id !== runningId && accountOf(membership).outstanding > 0
+            membership.id !== runningId && accountOf(household, membership).outstanding > 0
               ? () => openPayment(id, membership.id)
               : undefined
           }

@@ -1,4 +1,4 @@
-import { accountOf, findById, fullPremium, paysNothing, type Membership } from '@cbhi/domain';
+import { accountOf, findById, paysNothing, type Membership } from '@cbhi/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,7 @@ function PaymentForm({
   const { t } = useTranslation();
   const format = useFormat();
   const [attempted, setAttempted] = useState(false);
-  const { outstanding: due, premiumPaid } = accountOf(membership);
+  const { outstanding: due, premiumPaid, price } = accountOf(subject.household, membership);
   const cash = useCashForm(subject, { due, periodId: membership.periodId, attempted });
   const { amount } = cash;
   const { submit, busy, error } = useSubmit(recordPayment, {
@@ -57,7 +57,7 @@ function PaymentForm({
         {attempted && needsAmount && <FieldNote error={t('pay.amountNeeded')} />}
       </Card>
       <Card tight>
-        <ValueRow label={t('household.premium')} value={format.money(fullPremium(membership))} />
+        <ValueRow label={t('household.premium')} value={format.money(price.total)} />
         <ValueRow label={t('household.paid')} value={format.money(premiumPaid)} />
         <Divider />
         <ValueRow large label={t('pay.due')} value={format.money(due)} />

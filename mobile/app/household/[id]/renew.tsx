@@ -28,7 +28,7 @@ function Renewal({ subject }: { subject: Subject }): ReactElement {
             title={t('problems.already_enrolled')}
             message={t('household.alreadyCovered', { date: format.date(existing.coverageEnd) })}
           />
-          <MembershipCard membership={existing} />
+          <MembershipCard household={subject.household} membership={existing} />
         </>
       ) : (
         <Notice tone="warning" title={t('problems.window_closed')} />

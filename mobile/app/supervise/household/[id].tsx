@@ -26,7 +26,11 @@ export default function SuperviseHousehold(): ReactElement {
                 <Notice tone="warning" title={t('supervise.household.unsynced')} />
               )}
               {membershipHistory(view.household).map((membership) => (
-                <MembershipControls key={membership.id} membership={membership} />
+                <MembershipControls
+                  key={membership.id}
+                  household={view.household}
+                  membership={membership}
+                />
               ))}
             </>
           ) : (

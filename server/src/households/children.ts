@@ -1,0 +1,50 @@
+import { packPlaces, receiptKey, type Household } from '@cbhi/domain';
+import type { Bit, Tables } from '../db';
+
+export const CHILD_TABLES = ['members', 'memberships', 'payments', 'refunds'] as const;
+export type Children = { [Table in (typeof CHILD_TABLES)[number]]: Tables[Table][] };
+
+const bit = (flag: boolean): Bit => (flag ? 1 : 0);
+
+/** The rows that hold these households' members, memberships and money. */
+export function childRowsOf(schemeId: string, households: readonly Household[]): Children {
+  const rows: Children = { members: [], memberships: [], payments: [], refunds: [] };
+  for (const { id: householdId, kebeleId, members, memberships } of households) {
+    members.forEach((member, position) => {
+      rows.members.push({
+        ...member,
+        schemeId,
+        householdId,
+        kebeleId,
+        position,
+        dobEstimated: bit(member.dobEstimated),
+        disabled: bit(member.disabled),
+        keptCover: JSON.stringify(member.keptCover),
+      });
+    });
+    memberships.forEach(({ payments, refunds, ...membership }, position) => {
+      const parent = { schemeId, householdId, membershipId: membership.id };
+      rows.memberships.push({
+        ...membership,
+        schemeId,
+        householdId,
+        position,
+        places: JSON.stringify(packPlaces(membership.places, members)),
+        imported: bit(membership.imported),
+        late: bit(membership.late),
+        noRefund: bit(membership.noRefund),
+      });
+      payments.forEach((payment, position) => {
+        rows.payments.push({
+          ...payment,
+          ...parent,
+          periodId: membership.periodId,
+          position,
+          receiptKey: receiptKey(payment.receiptNumber),
+        });
+      });
+      refunds.forEach((refund, position) => rows.refunds.push({ ...refund, ...parent, position }));
+    });
+  }
+  return rows;
+}
