@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Hero, Page, TopRow } from '@/components/layout';
 import { LoadFailure } from '@/components/supervise/Loaded';
-import { LastBackup, ServerFaults } from '@/components/supervise/ServerNotices';
+import { ServerNotices } from '@/components/supervise/ServerNotices';
 import { ListRow, StatusChip } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useSupervisorQuery } from '@/hooks/useSupervisor';
@@ -51,7 +51,7 @@ export default function SupervisorTab(): ReactElement {
         subtitle={profile.displayName}
       />
       <LoadFailure query={flags.isError ? flags : held} />
-      <ServerFaults status={server.data} />
+      <ServerNotices status={server.data} />
       <Column>
         {SECTIONS.map(({ name, icon }) => (
           <ListRow
@@ -68,7 +68,6 @@ export default function SupervisorTab(): ReactElement {
           </ListRow>
         ))}
       </Column>
-      <LastBackup status={server.data} />
     </Page>
   );
 }

@@ -10,19 +10,19 @@ interface Props {
   status: ServerStatus | undefined;
 }
 
-/** What keeps the server from taking work. */
-export function ServerFaults({ status }: Props): ReactElement | null {
+export function ServerNotices({ status }: Props): ReactElement | null {
   const { t } = useTranslation();
   if (!status) return null;
   return (
     <>
       {status.clock !== 'trusted' && <Notice tone="danger" title={t('supervise.server.clock')} />}
       {status.diskFull && <Notice tone="danger" title={t('supervise.server.full')} />}
+      <LastBackup status={status} />
     </>
   );
 }
 
-export function LastBackup({ status }: Props): ReactElement | null {
+function LastBackup({ status }: Props): ReactElement | null {
   const { t } = useTranslation();
   // An age by a doubted clock would be untrue.
   if (!status?.backup || status.clock !== 'trusted') return null;

@@ -9,18 +9,14 @@ import {
   statSync,
 } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
-import Sqlite from 'better-sqlite3';
 
 // A backup is a SQLite file followed by its SHA-256, which SQLite ignores. Release 1.0 added none.
 const DIGEST_BYTES = 32;
 const SMALLEST_PAGE = 512;
-/** "CBHI", as the file's application id. It says that a checksum follows. */
-const HAS_CHECKSUM = 0x43424849;
 // From SQLite's file format.
 const MAGIC = 'SQLite format 3\0';
 const WRITE_VERSION_AT = 18;
 const ROLLBACK_JOURNAL = 1;
-const APPLICATION_ID_AT = 68;
 
 function readBytes(file: string, position: number, length: number): Buffer {
   const bytes = Buffer.alloc(length);
@@ -39,26 +35,15 @@ async function digestOf(file: string, length: number): Promise<Buffer> {
   return hash.read();
 }
 
-export function setApplicationId(file: string, id: number): void {
-  const sqlite = new Sqlite(file);
-  try {
-    sqlite.pragma(`application_id = ${id}`);
-  } finally {
-    sqlite.close();
-  }
-}
-
 export async function addChecksum(file: string): Promise<void> {
-  setApplicationId(file, HAS_CHECKSUM);
   appendFileSync(file, await digestOf(file, statSync(file).size));
 }
 
 /** Throws if the file has changed since it got its checksum. Returns whether it has one. */
 export async function verifyChecksum(file: string): Promise<boolean> {
   const { size } = statSync(file);
-  // Either sign is enough, so that damage to one of them is noticed too.
-  const marked = readBytes(file, APPLICATION_ID_AT, 4).readUInt32BE() === HAS_CHECKSUM;
-  if (!marked && size % SMALLEST_PAGE !== DIGEST_BYTES) return false;
+  // A SQLite file alone is whole pages.
+  if (size % SMALLEST_PAGE !== DIGEST_BYTES) return false;
   const length = size - DIGEST_BYTES;
   if (length <= 0 || !readBytes(file, length, DIGEST_BYTES).equals(await digestOf(file, length))) {
     throw new Error('its checksum does not match, so it was damaged or changed after it was made');

@@ -4,7 +4,7 @@ import { toInstant } from '@cbhi/domain';
 import Sqlite from 'better-sqlite3';
 import { isDemoDatabase } from '../demo/marker';
 import { connectDatabase, openDatabase, type Database, type DatabaseTarget } from '../db';
-import { isBackup, setApplicationId, verifyChecksum } from './checksum';
+import { isBackup, verifyChecksum } from './checksum';
 import { beginEpoch } from './epoch';
 import {
   COMPANIONS,
@@ -50,7 +50,6 @@ async function copyVerified(
       verifyDatabase(backup);
       backup.prepare('vacuum into ?').run(staging);
     });
-    setApplicationId(staging, 0);
     return hadChecksum;
   } catch (cause) {
     const reason = (cause as Error).message;
