@@ -10,11 +10,11 @@ import * as z from 'zod';
 import { readInstallation } from '../db';
 import type { Feature } from '../http/feature';
 import {
-  asKnownResult,
   forgetLostDeliveries,
   readDownloads,
   receiveItems,
   recordSync,
+  resultsForRelease1,
 } from '../sync';
 
 /** A header that makes no sense must not stop a phone from handing over its work. */
@@ -60,7 +60,7 @@ export const syncRoutes: Feature = (app, { db, now, clock }) => {
       });
       // An outside client names no format either, but only a phone names a revision.
       const isRelease1 = format === UNNAMED_FORMAT && body.revision !== undefined;
-      const results = isRelease1 ? received.map(asKnownResult) : received;
+      const results = isRelease1 ? resultsForRelease1(received, clockDoubted) : received;
       if (caller.deactivated) return { ...status, results, deactivated: true };
 
       const download = { request: body, format, epoch, now: clockDoubted ? undefined : now() };

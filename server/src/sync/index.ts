@@ -7,4 +7,4 @@ export * from './last-sync';
 export * from './receive-batch';
 export * from './receive-items';
 export * from './receive-photo';
-export { asKnownResult } from './release-1';
+export { resultsForRelease1 } from './release-1';

@@ -1,4 +1,10 @@
-import { usesNewTerms, type ItemResult, type Language, type Reference } from '@cbhi/domain';
+import {
+  RefusedError,
+  usesNewTerms,
+  type ItemResult,
+  type Language,
+  type Reference,
+} from '@cbhi/domain';
 
 /*
  * How to answer a phone that still runs release 1.0. It may have been offline since before the server
@@ -23,8 +29,12 @@ export function withUpdateNotice(reference: Reference): Reference {
   return { ...reference, user: { ...user, displayName } };
 }
 
-/** 1.0 would take these for refusals and never resend the item. `blocked` keeps it pending. */
-export function asKnownResult(result: ItemResult): ItemResult {
-  const waitsOnServer = result.error === 'server_clock' || result.error === 'server_error';
-  return waitsOnServer ? { ...result, error: 'blocked' } : result;
+/**
+ * 1.0 would take `server_error` for a refusal and never resend the item, so it gets `blocked`. It also
+ * believes any reply's time: two years ahead, it would delete its copies of accepted work. So while the
+ * server doubts its clock, the items are kept but the request fails.
+ */
+export function resultsForRelease1(results: ItemResult[], clockDoubted: boolean): ItemResult[] {
+  if (clockDoubted) throw new RefusedError('server_clock');
+  return results.map((one) => (one.error === 'server_error' ? { ...one, error: 'blocked' } : one));
 }

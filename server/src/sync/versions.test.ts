@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, MINUTE_MS, SYNC_FORMAT, toInstant } from '@cbhi/domain';
+import { DAY_MS, MINUTE_MS, PHONE_TIME_HEADER, SYNC_FORMAT, toInstant } from '@cbhi/domain';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { startTestServer } from '../testing';
-import { enrollment, itemNow, push } from '../testing/items';
+import { enrollment, fetchHousehold, itemNow, push } from '../testing/items';
 import { outcomesOf, pushAs, supervise, unacceptedCash } from '../testing/sync';
 
 let server, token;
@@ -44,6 +44,35 @@ test('a 1.0 phone hands over its work, gets no pages, and is told at each sync t
     },
   });
   expect(reply).not.toHaveProperty('pages');
+});
+
+test.each([
+  { registrationFee: '10.00' },
+  { extraRule: 'core_family' },
+  { bands: [{ name: 'Town', premiumPerHousehold: '900.00', premiumPerExtraMember: '0.00' }] },
+])('a period with %j is withheld from a 1.0 phone, and not held against it', async (terms) => {
+  const path = `/periods/${server.period.id}`;
+  await supervise(server, 'PUT', path, { ...terms, premiumPerHousehold: '400.00' });
+  expect((await sync({ unnamed: true })).reference.periods).toMatchObject([{ status: 'closed' }]);
+  server.clock.advance(DAY_MS);
+  await push(server, token, [enrollment(server)]);
+  expect((await fetchHousehold(server, token, 'H-000001')).memberships[0].premiumDue).toBe(
+    '250.00',
+  );
+});
+
+test('a doubted clock tells a 1.0 phone no time, and keeps its work', async () => {
+  const item = enrollment(server);
+  await sync({ headers: { [PHONE_TIME_HEADER]: String(server.clock.now()) } });
+  server.clock.setError(20 * DAY_MS);
+  expect(await sync({ unnamed: true }, { items: [item] })).toMatchObject({ error: 'server_clock' });
+  expect(await sync({}, { items: [item] })).toMatchObject({
+    clockDoubted: true,
+    results: [{ error: 'server_clock' }],
+  });
+  server.clock.setError(0);
+  expect(await unacceptedCash(server)).toMatchObject([{ id: item.id }]);
+  expect((await sync({ unnamed: true }, { items: [item] })).results[0].state).toBe('synced');
 });
 
 test.each(['3', 'next'])('a phone on format %s gets results and nothing else', async (format) => {
