@@ -8,6 +8,7 @@ import { addUser } from '../../../server/src/users';
 import { eraseWork } from '../account/eraseWork';
 import { updateHousehold } from '../capture/updateHousehold';
 import { updateMember } from '../capture/updateMember';
+import { withdrawItem } from '../capture/withdrawItem';
 
 const numbersOn = async (phone) =>
   Object.fromEntries((await find(phone)).map((one) => [one.id, one.householdNumber]));
@@ -196,4 +197,31 @@ test("a colleague's correction of a field and a photo stands, whichever phone re
   expect(await find(phone)).toMatchObject([{ members: [{ phone: '0911000001' }] }]);
   const { jpeg } = await server.db.selectFrom('photos').select('jpeg').executeTakeFirstOrThrow();
   expect(jpeg.at(-1)).toBe(1);
+});
+
+test("after a restore, a closed account's phone tells what had become of its held work", async () => {
+  const { server, phone, supervisor } = await startField();
+  await enroll(phone);
+  await enroll(phone);
+  let office = await supervisor();
+  await office.deactivateOfficer(phone.userId);
+  await phone.sync();
+  const restore = await takeSnapshot(server);
+  const [kept, givenUp] = (await office.listHeldItems()).items;
+  await office.decideHeldItem(kept, { action: 'accept' });
+  await office.decideHeldItem(givenUp, { action: 'reject', reason: 'No such family' });
+  await phone.sync();
+  await withdrawItem(phone, givenUp.id);
+  await phone.sync();
+
+  await restore();
+  office = await supervisor();
+  const errors = (await office.listHeldItems()).items.map(({ error }) => error);
+  expect(errors).toEqual(['held_restored', 'held_restored']);
+  await phone.signIn(await server.session('officer'));
+  await phone.sync();
+  expect((await office.listHeldItems()).items).toEqual([]);
+  expect(await find(await startPhone(server, 'supervisor'))).toMatchObject([
+    { householdNumber: 'H-000001' },
+  ]);
 });

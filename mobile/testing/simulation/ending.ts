@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@cbhi/domain';
 import { isWithdrawable } from '../../services/database/queue';
 import { discard } from './fieldwork';
 import { sync } from './steps';
-import { decideHeldItem, supervise } from './supervision';
+import { decideHeldItem, listDecidable, supervise } from './supervision';
 import type { World } from './world';
 
 const MOST_ROUNDS = 60;
@@ -19,7 +19,7 @@ async function queueStates({ officers }: World): Promise<string> {
 /** An item that cannot be accepted stays held, and comes up again until it is rejected. */
 async function decideAllHeld(world: World): Promise<boolean> {
   let decided = await supervise(world, decideHeldItem);
-  while ((await world.supervisor.listHeldItems()).items.length > 0)
+  while ((await listDecidable(world.supervisor)).items.length > 0)
     decided = (await supervise(world, decideHeldItem)) ?? decided;
   return decided !== undefined;
 }

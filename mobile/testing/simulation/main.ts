@@ -3,11 +3,12 @@ import { simulate } from './simulate';
 
 const PROGRESS_EVERY = 50;
 
-function readOptions(): Record<'seeds' | 'from' | 'actions', number> {
+function readOptions(): Record<'seeds' | 'from' | 'step' | 'actions', number> {
   const { values } = parseArgs({
     options: {
       seeds: { type: 'string', default: '20' },
       from: { type: 'string', default: '1' },
+      step: { type: 'string', default: '1' },
       actions: { type: 'string', default: '200' },
     },
   });
@@ -15,14 +16,14 @@ function readOptions(): Record<'seeds' | 'from' | 'actions', number> {
     if (!/^[1-9]\d*$/.test(values[name])) throw new Error(`--${name} takes a whole number above 0`);
     return Number(values[name]);
   };
-  return { seeds: read('seeds'), from: read('from'), actions: read('actions') };
+  return { seeds: read('seeds'), from: read('from'), step: read('step'), actions: read('actions') };
 }
 
 async function main(): Promise<void> {
-  const { seeds, from, actions } = readOptions();
+  const { seeds, from, step, actions } = readOptions();
   const total = { seeds: 0, actions: 0, faults: 0, failedSeeds: [] as number[] };
   const events: Record<string, number> = {};
-  for (let seed = from; seed < from + seeds; seed++) {
+  for (let seed = from; total.seeds < seeds; seed += step) {
     const report = await simulate({ seed, actions }).catch((error: Error) => ({
       actions: 0,
       faults: 0,

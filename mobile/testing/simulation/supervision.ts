@@ -9,8 +9,16 @@ async function latestPeriod(api: SupervisorApi): Promise<Period> {
   return (await api.listPeriods()).reduce((a, b) => (a.windowStart > b.windowStart ? a : b));
 }
 
+/** The supervisor does as the app advises after a restore, and lets the phone sync before deciding. */
+export async function listDecidable(
+  api: SupervisorApi,
+): ReturnType<SupervisorApi['listHeldItems']> {
+  const held = await api.listHeldItems();
+  return { ...held, items: held.items.filter(({ error }) => error !== 'held_restored') };
+}
+
 export const decideHeldItem: Duty = async ({ random }, api) => {
-  const { items } = await api.listHeldItems();
+  const { items } = await listDecidable(api);
   const item = random.pick(items.sort((a, b) => a.id.localeCompare(b.id)));
   if (!item) return undefined;
   const accepts = random.chance(0.75);

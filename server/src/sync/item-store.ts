@@ -77,6 +77,12 @@ export class ItemStore {
     };
   }
 
+  /** The phone has come back after all, and knows better than the backup what became of its items. */
+  reopenRestored(): void {
+    for (const { id, error } of this.items.values())
+      if (error === 'held_restored') this.move(id, 'waiting', { error: 'blocked' });
+  }
+
   accept(arrival: Arrival): void {
     this.judged(arrival, 'accepted', null);
   }
@@ -184,7 +190,7 @@ export async function lastAcceptedOn(
 /**
  * A backup's held items may since have been accepted, corrected or discarded, and only their phones
  * know. So each waits, its cash still listed, until its phone sends it again and it is judged anew.
- * A closed account's phone may never do that, so its items stay with the supervisor.
+ * A closed account's phone may never do that, so its items stay with the supervisor, marked as such.
  */
 export async function reopenHeldItems(trx: Database): Promise<void> {
   await trx
@@ -192,5 +198,10 @@ export async function reopenHeldItems(trx: Database): Promise<void> {
     .set({ state: 'waiting', error: 'blocked' })
     .where('state', '=', 'held')
     .where('userId', 'in', trx.selectFrom('users').select('id').where('deactivatedAt', 'is', null))
+    .execute();
+  await trx
+    .updateTable('syncItems')
+    .set({ error: 'held_restored' })
+    .where('state', '=', 'held')
     .execute();
 }

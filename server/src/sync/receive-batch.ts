@@ -81,6 +81,7 @@ export function receiveBatch(
       acceptedBy,
     };
 
+    if (!acceptedBy) context.store.reopenRestored();
     const verdicts = batch.map((incoming) => judge(incoming, context));
     const accepted = verdicts.filter((verdict) => typeof verdict === 'object');
     const updates = accepted.map((item) => item.update);
