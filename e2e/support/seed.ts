@@ -21,6 +21,7 @@ export interface HouseholdSeed {
   amount?: string;
   /** Makes the membership indigent. */
   indigentRef?: string;
+  band?: string;
   /** Enrolled in last year's period, and so due for renewal. */
   lastYear?: boolean;
   by?: Extract<TestUser, 'officer' | 'officer2'>;
@@ -98,7 +99,9 @@ async function enroll(
         id: membershipId,
         periodId: period.id,
         periodVersion: period.version,
-        ...(indigentRef ? { type: 'indigent', indigentRef } : { type: 'paying', payment }),
+        ...(indigentRef
+          ? { type: 'indigent', indigentRef }
+          : { type: 'paying', payment, band: seed.band }),
       },
     },
   });
