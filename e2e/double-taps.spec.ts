@@ -75,3 +75,19 @@ test('a quick tap somewhere else counts at once', async ({ page }) => {
   });
   await expect(tab('Sync')).toHaveAttribute('aria-selected', 'true');
 });
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a second touch beside the first leaves a sheet open', async ({ page }) => {
+    await signIn(page);
+    const [x, y] = await centreOf(button(page, /Change kebele/));
+    await inOneMoment(page, async () => {
+      await page.touchscreen.tap(x, y);
+      await expect(page.getByRole('dialog')).toBeVisible();
+      await page.touchscreen.tap(x + 15, y - 15);
+    });
+    await expect(page.getByTestId('double-tap-guard')).toHaveCount(0);
+    await expect(page.getByRole('dialog')).toBeVisible();
+  });
+});
