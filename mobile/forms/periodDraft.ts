@@ -4,7 +4,9 @@ import {
   fieldProblems,
   parseMoney,
   periodProblems,
-  PLAIN_TARIFF,
+  type Band,
+  type ExtraRule,
+  type Santim,
   shiftDate,
   type FieldProblems,
   type IsoDate,
@@ -13,10 +15,21 @@ import {
 } from '@cbhi/domain';
 
 export type PeriodDateField = 'windowStart' | 'windowEnd' | 'coverageStart' | 'coverageEnd';
-export type PeriodNumberField = 'premiumPerHousehold' | 'premiumPerExtraMember' | 'includedMembers';
+export type PeriodNumberField =
+  'premiumPerHousehold' | 'premiumPerExtraMember' | 'includedMembers' | 'registrationFee';
+export type BandDraft = Record<keyof Band, string>;
 export type PeriodDraft = Record<PeriodDateField, IsoDate | null> &
-  Record<PeriodNumberField, string> &
-  typeof PLAIN_TARIFF;
+  Record<PeriodNumberField, string> & { extraRule: ExtraRule; bands: BandDraft[] };
+
+function amountsText({
+  premiumPerHousehold,
+  premiumPerExtraMember,
+}: Omit<Band, 'name'>): Omit<BandDraft, 'name'> {
+  return {
+    premiumPerHousehold: displayMoney(premiumPerHousehold),
+    premiumPerExtraMember: displayMoney(premiumPerExtraMember),
+  };
+}
 
 const USUAL_WINDOW_MONTHS = 2;
 
@@ -26,12 +39,11 @@ export function draftOf(period: PeriodSettings): PeriodDraft {
     windowEnd: period.windowEnd,
     coverageStart: period.coverageStart,
     coverageEnd: period.coverageEnd,
-    premiumPerHousehold: displayMoney(period.premiumPerHousehold),
-    premiumPerExtraMember: displayMoney(period.premiumPerExtraMember),
+    ...amountsText(period),
     includedMembers: String(period.includedMembers),
     extraRule: period.extraRule,
-    bands: period.bands,
-    registrationFee: period.registrationFee,
+    bands: period.bands.map((band) => ({ name: band.name, ...amountsText(band) })),
+    registrationFee: displayMoney(period.registrationFee),
   };
 }
 
@@ -57,7 +69,9 @@ export function nextDraft(latest: PeriodSettings | undefined, today: IsoDate): P
     premiumPerHousehold: '',
     premiumPerExtraMember: '0',
     includedMembers: String(DEFAULT_INCLUDED_MEMBERS),
-    ...PLAIN_TARIFF,
+    extraRule: 'headcount',
+    bands: [],
+    registrationFee: '0',
     ...(latest && draftOf(latest)),
     windowStart,
     windowEnd: lastDay(windowStart, USUAL_WINDOW_MONTHS, 'month'),
@@ -73,39 +87,38 @@ export function readDraft(
   others: readonly PeriodSettings[],
 ): { settings: PeriodSettings | null; problems: FieldProblems<keyof PeriodDraft> } {
   const { windowStart, windowEnd, coverageStart, coverageEnd } = draft;
-  const perHousehold = parseMoney(draft.premiumPerHousehold);
-  const perExtraMember = parseMoney(draft.premiumPerExtraMember);
-  const typing = fieldProblems({
+  const typing: FieldProblems<keyof PeriodDraft> = fieldProblems({
     windowStart: windowStart ? null : 'date_invalid',
     windowEnd: windowEnd ? null : 'date_invalid',
     coverageStart: coverageStart ? null : 'date_invalid',
     coverageEnd: coverageEnd ? null : 'date_invalid',
-    premiumPerHousehold: perHousehold.ok ? null : perHousehold.problem,
-    premiumPerExtraMember: perExtraMember.ok ? null : perExtraMember.problem,
   });
-  if (!(
-    windowStart &&
-    windowEnd &&
-    coverageStart &&
-    coverageEnd &&
-    perHousehold.ok &&
-    perExtraMember.ok
-  )) {
+  const amountIn = (field: keyof PeriodDraft, typed: string): Santim => {
+    const amount = parseMoney(typed);
+    if (!amount.ok) typing[field] ??= amount.problem;
+    return amount.ok ? amount.value : 0;
+  };
+  const tariff = {
+    premiumPerHousehold: amountIn('premiumPerHousehold', draft.premiumPerHousehold),
+    premiumPerExtraMember: amountIn('premiumPerExtraMember', draft.premiumPerExtraMember),
+    registrationFee: amountIn('registrationFee', draft.registrationFee.trim() || '0'),
+    // Its field is hidden under the other rule, where a slip in it could not be mended.
+    includedMembers:
+      draft.extraRule === 'headcount' ? Number(draft.includedMembers) : DEFAULT_INCLUDED_MEMBERS,
+    extraRule: draft.extraRule,
+    bands: draft.bands.map((band) => ({
+      name: band.name.trim(),
+      premiumPerHousehold: amountIn('bands', band.premiumPerHousehold),
+      premiumPerExtraMember: amountIn('bands', band.premiumPerExtraMember),
+    })),
+  };
+  if (
+    !(windowStart && windowEnd && coverageStart && coverageEnd) ||
+    Object.keys(typing).length > 0
+  ) {
     return { settings: null, problems: typing };
   }
-  const settings = {
-    windowStart,
-    windowEnd,
-    coverageStart,
-    coverageEnd,
-    premiumPerHousehold: perHousehold.value,
-    premiumPerExtraMember: perExtraMember.value,
-    includedMembers: Number(draft.includedMembers),
-    extraRule: draft.extraRule,
-    bands: draft.bands,
-    registrationFee: draft.registrationFee,
-    status,
-  };
+  const settings = { windowStart, windowEnd, coverageStart, coverageEnd, ...tariff, status };
   const problems = periodProblems(settings, others);
   return { settings: Object.keys(problems).length === 0 ? settings : null, problems };
 }

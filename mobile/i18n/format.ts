@@ -15,6 +15,12 @@ export interface Format {
   money: (santim: number) => string;
 }
 
+/** All that it takes to put something into words outside a component. */
+export interface Wording {
+  t: TFunction;
+  format: Format;
+}
+
 export function createFormat(t: TFunction, usualCalendar: Calendar): Format {
   function date(iso: string, calendar = usualCalendar): string {
     const { year, month, day } = toCalendar(iso, calendar);

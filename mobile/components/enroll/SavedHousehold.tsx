@@ -1,16 +1,11 @@
-import {
-  accountOf,
-  activeMembers,
-  currentMembership,
-  headOf,
-  membershipStatus,
-} from '@cbhi/domain';
+import { accountOf, activeMembers, currentMembership, headOf } from '@cbhi/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MembershipChip, HouseholdSyncChip } from '@/components/household/StateChips';
+import { CoverChip, HouseholdSyncChip } from '@/components/household/StateChips';
 import { Hero } from '@/components/layout';
 import { Balance } from '@/components/membership';
 import { Card, Text, ValueRow } from '@/components/ui';
+import { useHouseholdCover } from '@/hooks/household/useHouseholdCover';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useFormat } from '@/hooks/useFormat';
 import type { HouseholdView } from '@/services/queries/household';
@@ -23,6 +18,7 @@ export function SavedHousehold({
   const format = useFormat();
   const { today } = useWorkspace();
   const membership = currentMembership(household, today);
+  const cover = useHouseholdCover(household);
   const account = membership && accountOf(household, membership);
   return (
     <>
@@ -31,7 +27,7 @@ export function SavedHousehold({
         title={headOf(household)?.fullName ?? ''}
         subtitle={`${household.village} · ${t('enroll.memberCount', { n: activeMembers(household).length })}`}
       >
-        {membership && <MembershipChip status={membershipStatus(household, membership, today)} />}
+        <CoverChip cover={cover} />
         <HouseholdSyncChip state={syncState} />
       </Hero>
       <Card tight>

@@ -1,15 +1,13 @@
-import { headOf, outstandingOn, type Member } from '@cbhi/domain';
+import { headOf, type Member } from '@cbhi/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { MembershipChip, SetbackChip } from '@/components/household/StateChips';
+import { CoverChip, SetbackChip } from '@/components/household/StateChips';
 import { Row } from '@/components/layout';
 import { Text, Touchable } from '@/components/ui';
 import { radius, space } from '@/constants/theme';
-import { useStanding } from '@/hooks/household/useStanding';
-import { useWorkspace } from '@/hooks/useDevice';
-import { useFormat } from '@/hooks/useFormat';
+import { useHouseholdCover } from '@/hooks/household/useHouseholdCover';
 import { createStyles } from '@/hooks/useTheme';
 import type { PhoneHousehold } from '@/services/database/householdView';
 
@@ -22,11 +20,9 @@ interface HouseholdRowProps {
 /** Redrawn at every keystroke, so it holds as few views as it can. */
 export function HouseholdRow({ household, matched = [] }: HouseholdRowProps): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const outstanding = outstandingOn(household, useWorkspace().today);
   const members = matched.map((one) => `${t(`relationship.${one.relationship}`)}: ${one.fullName}`);
   const styles = useStyles();
-  const { status, expiry } = useStanding(household);
+  const cover = useHouseholdCover(household);
   const open = (): void => {
     Keyboard.dismiss();
     router.push({ pathname: '/household/[id]', params: { id: household.id } });
@@ -42,16 +38,12 @@ export function HouseholdRow({ household, matched = [] }: HouseholdRowProps): Re
           {members.join('\n')}
         </Text>
       )}
-      {status && (
-        <Row style={styles.status}>
-          <MembershipChip status={status} />
-          <Text variant="small" color="muted">
-            {outstanding > 0
-              ? `${expiry} · ${t('find.owes', { amount: format.money(outstanding) })}`
-              : expiry}
-          </Text>
-        </Row>
-      )}
+      <Row style={styles.status}>
+        <CoverChip cover={cover} />
+        <Text variant="small" color="muted">
+          {[cover.dates, cover.owing].filter(Boolean).join(' · ')}
+        </Text>
+      </Row>
       {household.setback && (
         <Row style={styles.status}>
           <SetbackChip state={household.setback.state} />

@@ -1,20 +1,20 @@
 import { headOf } from '@cbhi/domain';
 import type { ReactElement } from 'react';
 import { Hero } from '@/components/layout';
-import { useStanding } from '@/hooks/household/useStanding';
+import { useHouseholdCover } from '@/hooks/household/useHouseholdCover';
 import type { HouseholdView } from '@/services/queries/household';
-import { MembershipChip, HouseholdSyncChip, SetbackChip } from './StateChips';
+import { CoverChip, HouseholdSyncChip, SetbackChip } from './StateChips';
 
 export function HouseholdHero({ household, syncState }: HouseholdView): ReactElement {
-  const { status, expiry } = useStanding(household);
+  const cover = useHouseholdCover(household);
   return (
     <Hero
       testID="household-hero"
       eyebrow={household.householdNumber}
       title={headOf(household)?.fullName ?? household.householdNumber}
-      subtitle={[household.village, expiry].filter(Boolean).join(' · ')}
+      subtitle={[household.village, cover.dates].filter(Boolean).join(' · ')}
     >
-      {status && <MembershipChip status={status} />}
+      <CoverChip cover={cover} />
       {household.setback ? (
         <SetbackChip state={household.setback.state} />
       ) : (

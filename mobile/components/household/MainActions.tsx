@@ -1,9 +1,11 @@
 import {
   accountOf,
-  currentMembership,
-  membershipStatus,
+  isClosed,
   isRunning,
   liveMembership,
+  membershipHistory,
+  membershipStatus,
+  peopleToPrice,
   type Household,
 } from '@cbhi/domain';
 import { router } from 'expo-router';
@@ -24,27 +26,50 @@ export function MainActions({ household }: { household: Household }): ReactEleme
   const format = useFormat();
   const { openPeriod, today } = useWorkspace();
   const { id } = household;
-  const renewable = openPeriod && !liveMembership(household, openPeriod.id);
-  const current = currentMembership(household, today);
-  const running = current && isRunning(current, today);
-  const outstanding = current ? accountOf(household, current).outstanding : 0;
-  const renew = (): void => router.push({ pathname: '/household/[id]/renew', params: { id } });
+  if (isClosed(household)) {
+    const addHead = (): void =>
+      router.push({ pathname: '/household/[id]/add-member', params: { id } });
+    return (
+      <ActionTile
+        main
+        icon="person-add-outline"
+        title={t('household.reopen')}
+        caption={t('household.reopenHint')}
+        onPress={addHead}
+      />
+    );
+  }
 
+  const renewable =
+    openPeriod &&
+    !liveMembership(household, openPeriod.id) &&
+    peopleToPrice(household, openPeriod).length > 0;
+  const running = membershipHistory(household).filter((one) => isRunning(one, today));
+  const renew = (): void => router.push({ pathname: '/household/[id]/renew', params: { id } });
   return (
     <>
-      {running &&
-        (outstanding > 0 || membershipStatus(household, current, today) === 'pending_payment') && (
-          <Row>
+      {running.map((membership) => {
+        const { outstanding } = accountOf(household, membership);
+        if (
+          outstanding === 0 &&
+          membershipStatus(household, membership, today) !== 'pending_payment'
+        )
+          return null;
+        const toCollect = t('household.toCollect', { amount: format.money(outstanding) });
+        const year = t('household.renewFor', { date: format.date(membership.coverageEnd) });
+        return (
+          <Row key={membership.id}>
             <ActionTile
               main={!renewable}
               icon="cash-outline"
               tone="warning"
               title={t('household.recordPayment')}
-              caption={t('household.toCollect', { amount: format.money(outstanding) })}
-              onPress={() => openPayment(id, current.id)}
+              caption={running.length > 1 ? `${toCollect} · ${year}` : toCollect}
+              onPress={() => openPayment(id, membership.id)}
             />
           </Row>
-        )}
+        );
+      })}
       {openPeriod && !renewable ? (
         <Button kind="second" icon="refresh" label={t('household.renew')} onPress={renew} />
       ) : (

@@ -1,4 +1,4 @@
-import { accountOf, activeMembers, isRunning, type Household, type Member } from '@cbhi/domain';
+import { activeMembers, type Member } from '@cbhi/domain';
 import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,16 +11,21 @@ import {
   ListRow,
   Subheading,
   StatusChip,
+  Text,
 } from '@/components/ui';
 import { useAgeText } from '@/hooks/useAgeText';
 import { useWorkspace } from '@/hooks/useDevice';
+import { useWording } from '@/hooks/useWording';
+import { personCovers, type PersonCover } from '@/i18n/coverText';
+import type { PhoneHousehold } from '@/services/database/householdView';
 import type { Photo } from '@/services/database/photos';
+import { CoverChip } from './StateChips';
 
 interface ListedMemberProps {
   householdId: string;
   member: Member;
   photo: Photo | undefined;
-  uncovered: boolean;
+  cover: PersonCover | undefined;
   editable: boolean;
 }
 
@@ -28,7 +33,7 @@ function ListedMember({
   householdId,
   member,
   photo,
-  uncovered,
+  cover,
   editable,
 }: ListedMemberProps): ReactElement {
   const { t } = useTranslation();
@@ -59,20 +64,20 @@ function ListedMember({
         )
       }
     >
-      {(uncovered || photoNote) && (
-        <>
-          {uncovered && (
-            <StatusChip tone="warning" icon="cash-outline" label={t('household.notCovered')} />
-          )}
-          {photoNote && <StatusChip icon="camera-outline" label={photoNote} />}
-        </>
+      {cover?.tone === 'success' ? (
+        <Text variant="small" color="link" testID="cover">
+          {cover.label}
+        </Text>
+      ) : (
+        cover && <CoverChip cover={cover} />
       )}
+      {photoNote && <StatusChip icon="camera-outline" label={photoNote} />}
     </ListRow>
   );
 }
 
 interface MemberListProps {
-  household: Household;
+  household: PhoneHousehold;
   photos: Photo[];
   editable?: boolean;
 }
@@ -83,9 +88,7 @@ export function MemberList({ household, photos, editable = true }: MemberListPro
   const { today } = useWorkspace();
   const isHead = (member: Member): number => Number(member.relationship === 'head');
   const members = activeMembers(household).sort((a, b) => isHead(b) - isHead(a));
-  const uncoveredIds = household.memberships
-    .filter((membership) => isRunning(membership, today))
-    .flatMap((membership) => accountOf(household, membership).uncoveredMemberIds);
+  const covers = personCovers(household, today, useWording());
   const add = (): void =>
     router.push({ pathname: '/household/[id]/add-member', params: { id: household.id } });
 
@@ -101,7 +104,7 @@ export function MemberList({ household, photos, editable = true }: MemberListPro
                 householdId={household.id}
                 member={member}
                 photo={photos.find((photo) => photo.memberId === member.id)}
-                uncovered={uncoveredIds.includes(member.id)}
+                cover={covers.get(member.id)}
                 editable={editable}
               />
             </Fragment>
@@ -114,6 +117,15 @@ export function MemberList({ household, photos, editable = true }: MemberListPro
           icon="person-add-outline"
           label={t('household.addDependent')}
           onPress={add}
+        />
+      )}
+      {editable && members.length > 1 && (
+        <Button
+          kind="link"
+          label={t('changeHead.title')}
+          onPress={() =>
+            router.push({ pathname: '/household/[id]/head', params: { id: household.id } })
+          }
         />
       )}
     </>

@@ -1,38 +1,22 @@
 import {
   accountOf,
-  type Household,
+  findById,
   membershipStatus,
   MERGED_REASON,
   type Membership,
-  type Payment,
 } from '@cbhi/domain';
-import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 import { Column, Row } from '@/components/layout';
-import { Button, Card, Divider, ListRow, StatusChip, Text, ValueRow } from '@/components/ui';
+import { Button, Card, Text, ValueRow } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
-import { useFormat } from '@/hooks/useFormat';
-import { MembershipChip } from './StateChips';
-
-function PaymentLine({ payment }: { payment: Payment }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { receiptNumber, receivedAt, amount, voidReason } = payment;
-  return (
-    <ListRow
-      title={t('household.receipt', { number: receiptNumber })}
-      subtitle={format.dateTime(receivedAt)}
-      trailing={<Text color={voidReason === null ? 'text' : 'muted'}>{format.money(amount)}</Text>}
-    >
-      {voidReason !== null && (
-        <StatusChip tone="danger" label={t('household.voided', { reason: voidReason })} />
-      )}
-    </ListRow>
-  );
-}
+import { useWording } from '@/hooks/useWording';
+import { priceRows } from '@/i18n/priceText';
+import { countedOf, type PhoneHousehold } from '@/services/database/householdView';
+import { MoneyLines } from './MoneyLines';
+import { MembershipChip, SetbackChip } from './StateChips';
 
 interface MembershipCardProps {
-  household: Household;
+  household: PhoneHousehold;
   membership: Membership;
   onPay?: () => void;
 }
@@ -42,11 +26,19 @@ export function MembershipCard({
   membership,
   onPay,
 }: MembershipCardProps): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const wording = useWording();
+  const { t, format } = wording;
   const { today } = useWorkspace();
-  const { type, kind, cancelReason, indigentRef, indigentNote, payments } = membership;
+  const { type, kind, cancelReason, indigentRef, indigentNote, band, imported } = membership;
   const { price, premiumPaid, outstanding, owedBack } = accountOf(household, membership);
+  const counted = countedOf(household);
+  const accepted = findById(counted.memberships, membership.id);
+  const rows = priceRows(price, membership, household.members, wording);
+  const facts = [
+    t(`membershipType.${type}`),
+    t(imported ? 'household.imported' : `household.kind.${kind}`),
+    band,
+  ];
   return (
     <Card testID="membership">
       <Column gap="xs">
@@ -57,9 +49,13 @@ export function MembershipCard({
           })}
         </Text>
         <Row>
-          <MembershipChip status={membershipStatus(household, membership, today)} />
+          {accepted ? (
+            <MembershipChip status={membershipStatus(counted, accepted, today)} />
+          ) : (
+            household.setback && <SetbackChip state={household.setback.state} />
+          )}
           <Text variant="small" color="muted">
-            {`${t(`membershipType.${type}`)} · ${t(`household.kind.${kind}`)}`}
+            {facts.filter(Boolean).join(' · ')}
           </Text>
         </Row>
         {cancelReason !== null && (
@@ -79,8 +75,12 @@ export function MembershipCard({
             {indigentNote}
           </Text>
         )}
-        <ValueRow label={t('household.premium')} value={format.money(price.total)} />
-        {type === 'paying' && (
+        {rows.length > 1 &&
+          rows.map(({ label, value, memberId }) => (
+            <ValueRow key={memberId ?? label} label={label} value={value} color="muted" />
+          ))}
+        {!imported && <ValueRow label={t('household.premium')} value={format.money(price.total)} />}
+        {((type === 'paying' && !imported) || premiumPaid > 0) && (
           <ValueRow label={t('household.paid')} value={format.money(premiumPaid)} />
         )}
         {outstanding > 0 && (
@@ -97,12 +97,7 @@ export function MembershipCard({
             color="warning"
           />
         )}
-        {payments.map((payment) => (
-          <Fragment key={payment.id}>
-            <Divider />
-            <PaymentLine payment={payment} />
-          </Fragment>
-        ))}
+        <MoneyLines household={household} membership={membership} />
       </Column>
       {onPay && (
         <Button

@@ -2,6 +2,8 @@ import type { MembershipStatus } from '@cbhi/domain';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusChip } from '@/components/ui';
+import type { Tone } from '@/constants/theme';
+import type { CoverText } from '@/i18n/coverText';
 import type { Setback, SyncState } from '@/services/database/queue';
 
 type Look = Pick<ComponentProps<typeof StatusChip>, 'tone' | 'icon'>;
@@ -33,6 +35,18 @@ export function SetbackChip({ state }: { state: Setback }): ReactElement {
 export function MembershipChip({ status }: { status: MembershipStatus }): ReactElement {
   const { t } = useTranslation();
   return <StatusChip label={t(`status.${status}`)} {...STATUS_LOOKS[status]} />;
+}
+
+const COVER_ICONS: Record<Tone, Look['icon']> = {
+  success: 'shield-checkmark-outline',
+  warning: 'cash-outline',
+  info: 'calendar-outline',
+  neutral: 'hourglass-outline',
+  danger: 'close-circle-outline',
+};
+
+export function CoverChip({ cover: { label, tone } }: { cover: CoverText }): ReactElement {
+  return <StatusChip testID="cover" label={label} tone={tone} icon={COVER_ICONS[tone]} />;
 }
 
 export function SyncChip({ state }: { state: SyncState }): ReactElement {

@@ -1,19 +1,19 @@
 import {
   accountOf,
   activeMembers,
-  currentMembership,
-  membershipStatus,
+  isRunning,
+  membershipHistory,
   validPayments,
   type Household,
   type IsoDate,
   type Membership,
 } from '@cbhi/domain';
-import type { TFunction } from 'i18next';
-import type { createFormat } from '@/i18n/format';
+import { householdCoverText, personCovers } from '@/i18n/coverText';
+import type { Wording } from '@/i18n/format';
+import { priceRows } from '@/i18n/priceText';
+import type { PhoneHousehold } from '@/services/database/householdView';
 
-interface SlipContext {
-  t: TFunction;
-  format: ReturnType<typeof createFormat>;
+interface SlipContext extends Wording {
   language: string;
   today: IsoDate;
   kebeleName: string;
@@ -38,17 +38,19 @@ function table(rows: string[][]): string {
 function membershipRows(
   household: Household,
   membership: Membership,
-  { t, format, today }: SlipContext,
+  context: SlipContext,
 ): string[][] {
-  const { premiumDue, outstanding } = accountOf(household, membership);
+  const { t, format } = context;
+  const { price, outstanding } = accountOf(household, membership);
+  const rows = priceRows(price, membership, household.members, context);
   const coverage = {
     from: format.date(membership.coverageStart),
     to: format.date(membership.coverageEnd),
   };
   return [
-    [t('slip.status'), t(`status.${membershipStatus(household, membership, today)}`)],
     [t('membership.coverage'), t('membership.dateRange', coverage)],
-    [t('membership.premiumDue'), format.money(premiumDue)],
+    ...(rows.length > 1 ? rows.map(({ label, value }) => [label, value]) : []),
+    [t('membership.premiumDue'), format.money(price.total)],
     ...validPayments(membership).flatMap(({ amount, receiptNumber }) => [
       [t('membership.received'), format.money(amount)],
       [t('membership.receipt'), receiptNumber],
@@ -57,16 +59,18 @@ function membershipRows(
   ];
 }
 
-export function slipHtml(household: Household, context: SlipContext): string {
+export function slipHtml(household: PhoneHousehold, context: SlipContext): string {
   const { t, format, language, today, kebeleName } = context;
   const { householdNumber, temporaryNumber, village } = household;
-  const membership = currentMembership(household, today);
-  const uncovered = membership ? accountOf(household, membership).uncoveredMemberIds : [];
+  const running = membershipHistory(household).filter(
+    (one) => isRunning(one, today) && !one.imported,
+  );
+  const covers = personCovers(household, today, context);
   const members = activeMembers(household).map((member) => [
     member.fullName,
     t(`relationship.${member.relationship}`),
     t(`sex.${member.sex}`),
-    uncovered.includes(member.id) ? t('slip.notCovered') : '',
+    covers.get(member.id)?.label ?? '',
   ]);
   return [
     `<!doctype html><html lang="${language}"><head><meta charset="utf-8">`,
@@ -79,8 +83,9 @@ export function slipHtml(household: Household, context: SlipContext): string {
     table([
       [t('slip.kebele'), kebeleName],
       [t('enroll.village'), village],
-      ...(membership ? membershipRows(household, membership, context) : []),
+      [t('slip.status'), householdCoverText(household, today, context).label],
     ]),
+    ...running.map((membership) => table(membershipRows(household, membership, context))),
     element('h2', t('slip.members')),
     table(members),
     element('p', format.date(today)),

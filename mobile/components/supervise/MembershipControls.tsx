@@ -14,7 +14,9 @@ import { Column, Row } from '@/components/layout';
 import { Card, Divider, StatusChip, Text, ValueRow } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useFormat } from '@/hooks/useFormat';
+import { CancelMembershipButton } from './CancelMembershipButton';
 import { ReasonButton } from './ReasonButton';
+import { RepriceButton } from './RepriceButton';
 import { useDateRange } from '@/hooks/supervise/useDateRange';
 
 function PaymentControls({ payment }: { payment: Payment }): ReactElement {
@@ -62,6 +64,7 @@ export function MembershipControls({
         <Row>
           <MembershipChip status={membershipStatus(household, membership, today)} />
           <StatusChip label={t(`membershipType.${membership.type}`)} />
+          {membership.band !== null && <StatusChip label={membership.band} />}
         </Row>
         <Text variant="heading" level={2}>
           {range(membership.coverageStart, membership.coverageEnd)}
@@ -75,12 +78,10 @@ export function MembershipControls({
         )}
       </Column>
       {isLive(membership) ? (
-        <ReasonButton
-          label={t('supervise.household.cancel')}
-          consequence={t('supervise.household.cancelMessage')}
-          done={t('supervise.household.cancelled')}
-          change={(api, reason) => api.cancelMembership(membership.id, reason)}
-        />
+        <>
+          {!membership.imported && <RepriceButton membership={membership} />}
+          <CancelMembershipButton membershipId={membership.id} paid={premiumPaid} />
+        </>
       ) : (
         <Text color="danger">
           {membership.cancelReason === MERGED_REASON

@@ -52,14 +52,31 @@ export function PeriodCard({ period }: { period: Period }): ReactElement {
           label={t('supervise.periods.perHousehold')}
           value={money(period.premiumPerHousehold)}
         />
-        <ValueRow
-          label={t('supervise.periods.includedMembers')}
-          value={String(period.includedMembers)}
-        />
+        {period.extraRule === 'headcount' ? (
+          <ValueRow
+            label={t('supervise.periods.includedMembers')}
+            value={String(period.includedMembers)}
+          />
+        ) : (
+          <ValueRow
+            label={t('supervise.tariff.extraRule')}
+            value={t('supervise.tariff.rules.core_family')}
+          />
+        )}
         <ValueRow
           label={t('supervise.periods.perExtraMember')}
           value={money(period.premiumPerExtraMember)}
         />
+        {period.registrationFee > 0 && (
+          <ValueRow label={t('membership.registrationFee')} value={money(period.registrationFee)} />
+        )}
+        {period.bands.map((band) => (
+          <ValueRow
+            key={band.name}
+            label={band.name}
+            value={`${money(band.premiumPerHousehold)} + ${money(band.premiumPerExtraMember)}`}
+          />
+        ))}
       </Column>
       <Column>
         {canSwitch && (

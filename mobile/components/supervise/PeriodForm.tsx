@@ -1,20 +1,15 @@
 import { firstProblem, type Period, type PeriodSettings } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, DateField, FieldNote, Notice, Subheading, TextField } from '@/components/ui';
+import { Button, Card, DateField, FieldNote, Notice, Subheading } from '@/components/ui';
 import { toast } from '@/stores/toast';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useSupervisorChange } from '@/hooks/useSupervisor';
-import {
-  draftOf,
-  nextDraft,
-  readDraft,
-  type PeriodDateField,
-  type PeriodNumberField,
-} from '@/forms/periodDraft';
+import { draftOf, nextDraft, readDraft, type PeriodDateField } from '@/forms/periodDraft';
 import { SaveFailure } from './SaveFailure';
 import { SupervisePage } from './SupervisePage';
+import { TariffFields } from './TariffFields';
 import { useLeaveWhenSaved } from '@/hooks/supervise/useLeaveWhenSaved';
 
 interface PeriodFormProps {
@@ -54,15 +49,6 @@ export function PeriodForm({ period, others }: PeriodFormProps): ReactElement {
       error={wordProblem(shown[field])}
     />
   );
-  const numberField = (field: PeriodNumberField): ReactElement => (
-    <TextField
-      label={t(`supervise.periods.${field}`)}
-      inputMode={field === 'includedMembers' ? 'numeric' : 'decimal'}
-      value={draft[field]}
-      onChangeText={(text) => setDraft((before) => ({ ...before, [field]: text }))}
-      error={wordProblem(shown[field])}
-    />
-  );
 
   return (
     <SupervisePage
@@ -78,12 +64,11 @@ export function PeriodForm({ period, others }: PeriodFormProps): ReactElement {
       {opened && opened.status !== 'draft' && (
         <Notice tone="info" title={t('supervise.periods.editHint')} />
       )}
-      <Card>
-        <Subheading title={t('supervise.periods.premium')} />
-        {numberField('premiumPerHousehold')}
-        {numberField('includedMembers')}
-        {numberField('premiumPerExtraMember')}
-      </Card>
+      <TariffFields
+        draft={draft}
+        problems={shown}
+        onChange={(change) => setDraft((before) => ({ ...before, ...change }))}
+      />
       <Card>
         <Subheading title={t('supervise.periods.window')} />
         {dateField('windowStart')}

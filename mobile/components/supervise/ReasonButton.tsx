@@ -1,5 +1,5 @@
 import { reasonProblem } from '@cbhi/domain';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Sheet, Text, TextField } from '@/components/ui';
 import { toast } from '@/stores/toast';
@@ -14,6 +14,10 @@ interface ReasonButtonProps {
   /** Announced once the server has made the change. */
   done: string;
   change: (api: SupervisorApi, reason: string) => Promise<unknown>;
+  /** `second` for a change that can be made again. */
+  kind?: 'danger' | 'second';
+  /** Other fields of the change. */
+  children?: ReactNode;
 }
 
 /** Makes a change that needs a reason. What was typed survives closing the sheet. */
@@ -22,6 +26,8 @@ export function ReasonButton({
   consequence,
   done,
   change,
+  kind = 'danger',
+  children,
 }: ReasonButtonProps): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
@@ -46,11 +52,17 @@ export function ReasonButton({
 
   return (
     <>
-      <Button kind="danger" label={label} disabled={isSuccess} onPress={() => setOpen(true)} />
+      <Button
+        kind={kind}
+        label={label}
+        disabled={isSuccess && kind === 'danger'}
+        onPress={() => setOpen(true)}
+      />
       <Sheet visible={open} title={label} onClose={() => setOpen(false)}>
         <Text>{consequence}</Text>
+        {children}
         <TextField
-          autoFocus
+          autoFocus={!children}
           label={t('supervise.reason')}
           value={reason}
           onChangeText={setReason}
@@ -58,7 +70,12 @@ export function ReasonButton({
           error={tried ? problemText(problem) : undefined}
         />
         <SaveFailure error={error} />
-        <Button kind="danger" label={label} busy={isPending} onPress={submit} />
+        <Button
+          kind={kind === 'danger' ? kind : 'main'}
+          label={label}
+          busy={isPending}
+          onPress={submit}
+        />
       </Sheet>
     </>
   );

@@ -28,9 +28,11 @@ export function correctionRoute(action: Action, householdId: string): Href | nul
       };
     case 'updateHousehold':
       return { pathname: '/household/[id]/edit', params };
-    case 'refund':
     case 'restoreMember':
+      return { pathname: '/household/[id]/restore-member', params };
     case 'changeHead':
+      return { pathname: '/household/[id]/head', params };
+    case 'refund':
     case 'discard':
       return null;
   }

@@ -18,6 +18,9 @@ export const API_PATHS = {
   decideHeldItem: (officerId: string, itemId: string): string =>
     `/held-items/${officerId}/${itemId}/resolve`,
   cancelMembership: (membershipId: string): string => `/memberships/${membershipId}/cancel`,
+  repriceMembership: (membershipId: string): string => `/memberships/${membershipId}/reprice`,
+  moveHousehold: (householdId: string): string => `/households/${householdId}/move`,
+  transferPeople: (householdId: string): string => `/households/${householdId}/transfer`,
   voidPayment: (paymentId: string): string => `/payments/${paymentId}/void`,
   totals: (periodId: string): string => `/periods/${periodId}/totals`,
   serverStatus: '/server-status',

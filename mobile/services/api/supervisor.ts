@@ -9,6 +9,9 @@ import {
   signInDetailsReplySchema,
   serverStatusReplySchema,
   totalsReplySchema,
+  transferReplySchema,
+  type Repricing,
+  type Transfer,
   type DuplicateFlag,
   type FlagResolution,
   type HeldDecision,
@@ -42,7 +45,11 @@ export interface SupervisorApi {
     item: Pick<UnacceptedItem, 'id' | 'officerId'>,
     decision: HeldDecision,
   ): Promise<void>;
-  cancelMembership(membershipId: string, reason: string): Promise<void>;
+  cancelMembership(membershipId: string, reason: string, noRefund?: boolean): Promise<void>;
+  repriceMembership(membershipId: string, repricing: Repricing): Promise<void>;
+  moveHousehold(householdId: string, kebeleId: string): Promise<void>;
+  /** Returns the number of the household that they join. */
+  transferPeople(householdId: string, transfer: Transfer): Promise<string>;
   voidPayment(paymentId: string, reason: string): Promise<void>;
   readTotals(periodId: string): Promise<Totals>;
   readServerStatus(): Promise<ServerStatus>;
@@ -84,8 +91,17 @@ export function createSupervisorApi(http: Http, token: string): SupervisorApi {
     listHeldItems: () => get(heldItemsReplySchema, API_PATHS.heldItems),
     decideHeldItem: ({ id, officerId }, decision) =>
       send('POST', API_PATHS.decideHeldItem(officerId, id), decision),
-    cancelMembership: (membershipId, reason) =>
-      send('POST', API_PATHS.cancelMembership(membershipId), { reason }),
+    cancelMembership: (membershipId, reason, noRefund) =>
+      send('POST', API_PATHS.cancelMembership(membershipId), { reason, noRefund }),
+    repriceMembership: (membershipId, repricing) =>
+      send('POST', API_PATHS.repriceMembership(membershipId), repricing),
+    moveHousehold: (householdId, kebeleId) =>
+      send('POST', API_PATHS.moveHousehold(householdId), { kebeleId }),
+    transferPeople: async (householdId, data) => {
+      const url = API_PATHS.transferPeople(householdId);
+      return (await http(transferReplySchema, { method: 'POST', url, token, data }))
+        .householdNumber;
+    },
     voidPayment: (paymentId, reason) => send('POST', API_PATHS.voidPayment(paymentId), { reason }),
     readTotals: (periodId) => get(totalsReplySchema, API_PATHS.totals(periodId)),
     readServerStatus: () => get(serverStatusReplySchema, API_PATHS.serverStatus),

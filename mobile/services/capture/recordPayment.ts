@@ -6,6 +6,8 @@ import type { CashInput } from './inputs';
 export interface PaymentInput extends CashInput {
   householdId: string;
   membershipId: string;
+  /** The later dependent whom it is taken for. */
+  memberId?: string;
 }
 
 /** With `corrects`, it also moves the cash of a refused renewal onto the membership that won. */
@@ -14,10 +16,10 @@ export function recordPayment(
   input: PaymentInput,
   options: CaptureOptions = {},
 ): Promise<Household> {
-  const { householdId, membershipId, receiptNumber, amount } = input;
+  const { householdId, membershipId, memberId, receiptNumber, amount } = input;
   return capture(device, householdId, options, (context) => ({
     kind: 'pay',
     recordId: context.paymentId(),
-    payload: { membershipId, receiptNumber, amount: formatMoney(amount) },
+    payload: { membershipId, memberId, receiptNumber, amount: formatMoney(amount) },
   }));
 }

@@ -1,4 +1,4 @@
-import type { Household, RemovalReason } from '@cbhi/domain';
+import type { Household, Relationships, RemovalReason } from '@cbhi/domain';
 import type { Device } from '../device';
 import { capture, type CaptureOptions } from './capture';
 
@@ -8,6 +8,7 @@ export interface Removal {
   reason: RemovalReason;
   /** Needed when the head goes and others stay. */
   newHeadId?: string;
+  relationships?: Relationships;
 }
 
 export function removeMember(
@@ -15,10 +16,10 @@ export function removeMember(
   removal: Removal,
   options: CaptureOptions = {},
 ): Promise<Household> {
-  const { householdId, memberId, reason, newHeadId } = removal;
+  const { householdId, memberId, reason, newHeadId, relationships } = removal;
   return capture(device, householdId, options, () => ({
     kind: 'removeMember',
     recordId: memberId,
-    payload: { reason, newHeadId },
+    payload: { reason, newHeadId, relationships: relationships && [...relationships] },
   }));
 }

@@ -26,7 +26,14 @@ import {
 import type { Device } from '../device';
 
 const RECENT_SYNCED = 50;
-const UPDATES: ActionKind[] = ['addMember', 'updateMember', 'removeMember', 'updateHousehold'];
+const UPDATES: ActionKind[] = [
+  'addMember',
+  'updateMember',
+  'removeMember',
+  'restoreMember',
+  'changeHead',
+  'updateHousehold',
+];
 
 export interface QueueCounts extends PhotoCounts {
   /** Pending and failed together. A discard counts until the server has heard of it. */

@@ -1,4 +1,4 @@
-import { accountOf, currentMembership, isRunning, membershipHistory } from '@cbhi/domain';
+import { accountOf, isRunning, membershipHistory } from '@cbhi/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,8 +26,6 @@ export default function HouseholdScreen(): ReactElement {
 
   const { household, photos, syncState } = view;
   const { id } = household;
-  const current = currentMembership(household, today);
-  const runningId = current && isRunning(current, today) ? current.id : undefined;
   return (
     <Page top={<TopRow back />} testID="household">
       <HouseholdHero {...view} />
@@ -43,7 +41,7 @@ export default function HouseholdScreen(): ReactElement {
           household={household}
           membership={membership}
           onPay={
-            membership.id !== runningId && accountOf(household, membership).outstanding > 0
+            !isRunning(membership, today) && accountOf(household, membership).outstanding > 0
               ? () => openPayment(id, membership.id)
               : undefined
           }

@@ -6,8 +6,9 @@ import { FormPage } from '@/components/household/FormPage';
 import { HouseholdLoader, NoHousehold } from '@/components/household/HouseholdLoader';
 import { type Subject } from '@/services/queries/subject';
 import { CashFields } from '@/components/membership';
-import { Card, Divider, FieldNote, ValueRow } from '@/components/ui';
+import { Card, ChoiceChips, Divider, FieldNote, ValueRow } from '@/components/ui';
 import { useCashForm } from '@/hooks/household/useCashForm';
+import { usePayee } from '@/hooks/household/usePayee';
 import { useSubmit } from '@/hooks/household/useSubmit';
 import { useFormat } from '@/hooks/useFormat';
 import { recordPayment } from '@/services/capture/recordPayment';
@@ -22,7 +23,9 @@ function PaymentForm({
   const { t } = useTranslation();
   const format = useFormat();
   const [attempted, setAttempted] = useState(false);
-  const { outstanding: due, premiumPaid, price } = accountOf(subject.household, membership);
+  const { premiumPaid, price } = accountOf(subject.household, membership);
+  const payee = usePayee(subject, membership);
+  const { due, memberId } = payee;
   const cash = useCashForm(subject, { due, periodId: membership.periodId, attempted });
   const { amount } = cash;
   const { submit, busy, error } = useSubmit(recordPayment, {
@@ -34,7 +37,13 @@ function PaymentForm({
   const pay = async (): Promise<void> => {
     setAttempted(true);
     const input = needsAmount ? null : await cash.accept();
-    if (input) submit({ householdId: subject.household.id, membershipId: membership.id, ...input });
+    if (input)
+      submit({
+        householdId: subject.household.id,
+        membershipId: membership.id,
+        memberId,
+        ...input,
+      });
   };
 
   return (
@@ -53,6 +62,14 @@ function PaymentForm({
       }}
     >
       <Card>
+        {payee.options.length > 1 && (
+          <ChoiceChips
+            label={t('pay.for')}
+            options={payee.options}
+            value={payee.value}
+            onChange={payee.choose}
+          />
+        )}
         <CashFields cash={cash} autoFocus />
         {attempted && needsAmount && <FieldNote error={t('pay.amountNeeded')} />}
       </Card>

@@ -1,10 +1,12 @@
-import { activeMembers, findById, REMOVAL_REASONS, type Member } from '@cbhi/domain';
+import { activeMembers, REMOVAL_REASONS, type Member } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormPage } from '@/components/household/FormPage';
 import type { Subject } from '@/services/queries/subject';
 import { MemberLoader } from '@/components/household/MemberLoader';
+import { NewHeadFields } from '@/components/household/NewHeadFields';
 import { Card, ChoiceChips, ListRow, Notice } from '@/components/ui';
+import { useNewHead } from '@/hooks/household/useNewHead';
 import { useSubmit } from '@/hooks/household/useSubmit';
 import { useAgeText } from '@/hooks/useAgeText';
 import { useProblemText } from '@/hooks/useProblemText';
@@ -16,7 +18,6 @@ function RemovalForm({ household, corrected, member }: Subject & { member: Membe
   const ageText = useAgeText();
   const earlier = corrected?.action.kind === 'removeMember' ? corrected.action.payload : undefined;
   const [reason, setReason] = useState(earlier?.reason);
-  const [chosenId, setChosenId] = useState(earlier?.newHeadId);
   const [tried, setTried] = useState(false);
   const { submit, busy, error } = useSubmit(removeMember, {
     dirty: false,
@@ -25,12 +26,19 @@ function RemovalForm({ household, corrected, member }: Subject & { member: Membe
 
   const others = activeMembers(household).filter((other) => other.id !== member.id);
   const needsHead = member.relationship === 'head' && others.length > 0;
-  const newHeadId = findById(others, chosenId)?.id;
+  const succession = useNewHead(needsHead ? others : [], earlier);
+  const newHeadId = succession.head?.id;
   const headMissing = needsHead && !newHeadId;
   const remove = (): void => {
     setTried(true);
     if (reason && !headMissing)
-      submit({ householdId: household.id, memberId: member.id, reason, newHeadId });
+      submit({
+        householdId: household.id,
+        memberId: member.id,
+        reason,
+        newHeadId,
+        relationships: needsHead ? succession.relationships : undefined,
+      });
   };
 
   return (
@@ -61,20 +69,8 @@ function RemovalForm({ household, corrected, member }: Subject & { member: Membe
           value={reason}
           onChange={setReason}
         />
-        {needsHead && (
-          <ChoiceChips
-            label={t('removeMember.newHead')}
-            hint={t('removeMember.newHeadHint')}
-            error={tried && headMissing ? problemText('new_head_required') : undefined}
-            options={others.map((other) => ({
-              value: other.id,
-              label: `${other.fullName} · ${ageText(other)}`,
-            }))}
-            value={newHeadId}
-            onChange={setChosenId}
-          />
-        )}
       </Card>
+      {needsHead && <NewHeadFields choice={succession} attempted={tried} />}
     </FormPage>
   );
 }

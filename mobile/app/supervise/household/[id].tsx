@@ -1,11 +1,12 @@
 import { headOf, membershipHistory } from '@cbhi/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/supervise/Loaded';
 import { MembershipControls } from '@/components/supervise/MembershipControls';
+import { MoveHouseholdButton } from '@/components/supervise/MoveHouseholdButton';
 import { SupervisePage } from '@/components/supervise/SupervisePage';
-import { NothingHere, Notice } from '@/components/ui';
+import { Button, NothingHere, Notice } from '@/components/ui';
 import { useDeviceQuery } from '@/hooks/useDevice';
 import { viewHousehold } from '@/services/queries/household';
 
@@ -25,6 +26,18 @@ export default function SuperviseHousehold(): ReactElement {
               {view.syncState !== 'synced' && (
                 <Notice tone="warning" title={t('supervise.household.unsynced')} />
               )}
+              <MoveHouseholdButton household={view.household} />
+              <Button
+                kind="second"
+                icon="git-branch-outline"
+                label={t('supervise.transfer.title')}
+                onPress={() =>
+                  router.push({
+                    pathname: '/supervise/transfer',
+                    params: { id: view.household.id },
+                  })
+                }
+              />
               {membershipHistory(view.household).map((membership) => (
                 <MembershipControls
                   key={membership.id}

@@ -1,0 +1,52 @@
+import { headOf, type Household } from '@cbhi/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceChips, TextField } from '@/components/ui';
+import { useHouseholdSearch } from '@/hooks/household/useHouseholdSearch';
+
+const SHOWN = 5;
+
+interface HouseholdPickerProps {
+  exceptId: string;
+  value: Household | undefined;
+  onChange: (household: Household | undefined) => void;
+  error?: string;
+}
+
+export function HouseholdPicker({
+  exceptId,
+  value,
+  onChange,
+  error,
+}: HouseholdPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { found, searchFor } = useHouseholdSearch({ list: 'all' });
+  const matches = found?.typed.trim()
+    ? found.households.filter(({ id }) => id !== exceptId).slice(0, SHOWN)
+    : [];
+  return (
+    <>
+      <TextField
+        label={t('find.title')}
+        placeholder={t('find.placeholder')}
+        error={error}
+        onChangeText={(typed) => {
+          onChange(undefined);
+          searchFor(typed);
+        }}
+      />
+      {matches.length > 0 && (
+        <ChoiceChips
+          label={t('find.count', { n: matches.length })}
+          labelHidden
+          options={matches.map((one) => ({
+            value: one.id,
+            label: `${headOf(one)?.fullName} · ${one.householdNumber}`,
+          }))}
+          value={value?.id}
+          onChange={(id) => onChange(matches.find((one) => one.id === id))}
+        />
+      )}
+    </>
+  );
+}
