@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { EXTRA_RULES } from '../household/model';
+import { indigentListSchema } from '../indigent-list';
 import { LIMITS } from '../limits';
 import { DEFAULT_INCLUDED_MEMBERS, PERIOD_STATUSES } from '../period';
 import { MINUTE_MS } from '../values/dates';
@@ -144,6 +145,8 @@ const referenceSchema = z.object({
   user: profileSchema,
   kebeles: z.array(kebeleSchema),
   periods: z.array(periodSchema),
+  /** Of the open periods that have one. */
+  indigentLists: z.array(indigentListSchema).optional(),
 });
 export type Reference = z.output<typeof referenceSchema>;
 

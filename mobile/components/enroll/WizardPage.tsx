@@ -109,7 +109,11 @@ function CurrentStep({ opened }: { opened: OpenedDraft }): ReactElement {
           form={draft.membership}
           attempted={wizard.attempted}
           periodId={period.id}
-          householdId={draft.householdId}
+          household={{
+            id: draft.householdId,
+            kebeleId: draft.kebeleId,
+            headName: draft.head.fullName,
+          }}
           dropCash={cash.drop}
           onChange={(change) => {
             if (change.type) wizard.setAttempted(false);

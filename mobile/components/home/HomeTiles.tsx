@@ -8,6 +8,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useQueueCounts } from '@/hooks/useQueueCounts';
 import { summariseCash } from '@/services/queries/cashSummary';
 import { requestSync } from '@/stores/sync';
+import { IndigentListRow } from './IndigentListRow';
 
 export function HomeTiles(): ReactElement {
   const { t } = useTranslation();
@@ -52,6 +53,7 @@ export function HomeTiles(): ReactElement {
         subtitle={cash && format.money(cash.total)}
         onPress={() => router.push('/cash')}
       />
+      <IndigentListRow />
     </>
   );
 }

@@ -1,4 +1,11 @@
-import { activeMembers, isLive, membershipHistory, quotePremium, type Period } from '@cbhi/domain';
+import {
+  headOf,
+  activeMembers,
+  isLive,
+  membershipHistory,
+  quotePremium,
+  type Period,
+} from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CashFields, PremiumCard, TypeFields } from '@/components/membership';
@@ -81,7 +88,7 @@ export function RenewalForm({
           onChange={changeType}
           attempted={attempted}
           periodId={period.id}
-          householdId={household.id}
+          household={{ ...household, headName: headOf(household)?.fullName }}
           dropCash={cash.drop}
         />
         {paying && <CashFields cash={cash} autoFocus />}

@@ -1,19 +1,12 @@
-import {
-  headOf,
-  MEMBERSHIP_TYPES,
-  membershipProblems,
-  referenceKey,
-  type MembershipType,
-} from '@cbhi/domain';
+import { MEMBERSHIP_TYPES, membershipProblems, type MembershipType } from '@cbhi/domain';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Column } from '@/components/layout';
-import { ChoiceChips, Notice, TextField } from '@/components/ui';
-import { useDeviceQuery } from '@/hooks/useDevice';
+import { ChoiceChips, TextField } from '@/components/ui';
 import { useProblemText } from '@/hooks/useProblemText';
-import { findHolders } from '@/services/queries/checks';
 import type { TypeForm } from '@/forms/membershipForm';
+import { IndigentReferenceField, type IndigentApplicant } from './IndigentReferenceField';
 
 const ICONS = { paying: 'cash-outline', indigent: 'document-text-outline' } as const;
 
@@ -22,7 +15,7 @@ interface TypeFieldsProps {
   onChange: (change: Partial<TypeForm>) => void;
   attempted: boolean;
   periodId: string;
-  householdId: string;
+  household: IndigentApplicant;
   /** Asks what became of any typed payment, and gives that in words. Null when the officer keeps it. */
   dropCash: () => Promise<string | null>;
 }
@@ -32,18 +25,13 @@ export function TypeFields({
   onChange,
   attempted,
   periodId,
-  householdId,
+  household,
   dropCash,
 }: TypeFieldsProps): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
   const note = useRef<TextInput>(null);
   const shown = attempted ? membershipProblems(form) : {};
-  const key = referenceKey(form.indigentRef);
-  const holders = useDeviceQuery('holders', findHolders, ['indigent', periodId, key], {
-    enabled: key !== '',
-  });
-  const holder = holders.data?.find((household) => household.id !== householdId);
 
   async function chooseType(type: MembershipType): Promise<void> {
     if (type === 'paying' || form.type === 'indigent') return onChange({ type });
@@ -69,26 +57,14 @@ export function TypeFields({
       />
       {form.type === 'indigent' && (
         <>
-          <TextField
-            label={t('membership.indigentRef')}
-            error={problemText(shown.indigentRef)}
+          <IndigentReferenceField
             value={form.indigentRef}
-            autoFocus={key === ''}
-            autoCapitalize="characters"
-            returnKeyType="next"
-            onChangeText={(indigentRef) => onChange({ indigentRef })}
-            onSubmitEditing={() => note.current?.focus()}
+            error={problemText(shown.indigentRef)}
+            periodId={periodId}
+            household={household}
+            onChange={(indigentRef) => onChange({ indigentRef })}
+            onSubmit={() => note.current?.focus()}
           />
-          {holder && (
-            <Notice
-              tone="warning"
-              title={t('membership.referenceUsed')}
-              message={t('membership.referenceUsedBy', {
-                name: headOf(holder)?.fullName,
-                number: holder.householdNumber,
-              })}
-            />
-          )}
           <TextField
             ref={note}
             multiline

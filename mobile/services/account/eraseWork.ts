@@ -3,7 +3,15 @@ import { deleteNeverAccepted, isQueueEmpty } from '../database/queue';
 import type { Device } from '../device';
 import { listPhotoFiles } from './photoFiles';
 
-const ERASED_AT_SIGN_OUT = ['households', 'listings', 'lookups', 'notices', 'drafts', 'photos'];
+const ERASED_AT_SIGN_OUT = [
+  'households',
+  'listings',
+  'lookups',
+  'notices',
+  'drafts',
+  'photos',
+  'indigentLists',
+];
 
 /**
  * Erases households and unsynced work. Accepted items stay, encrypted, because after a restore they

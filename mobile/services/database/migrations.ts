@@ -79,6 +79,7 @@ export const MIGRATIONS: readonly Migration[] = [
   ALTER TABLE listings ADD COLUMN owingUntil TEXT;
   `,
   storeCoverByPerson,
+  'CREATE TABLE indigentLists (periodId TEXT PRIMARY KEY, entries TEXT NOT NULL);',
 ];
 
 /** All steps or none: a failed update leaves the database as the previous version of the app had it. */

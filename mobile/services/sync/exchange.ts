@@ -6,6 +6,7 @@ import {
   updateDeviceState,
   type DeviceState,
 } from '../database/deviceState';
+import { replaceIndigentLists } from '../database/indigentLists';
 import { recordNoAnswer, recordResults } from '../database/queue';
 import { releaseFormerKebeles } from './formerKebeles';
 import type { Link } from './link';
@@ -69,6 +70,8 @@ async function takeReply(
   const learnt = { ...clocks, epoch: reply.epoch, outdated, ...referenceIn(reply, known) };
   await updateDeviceState(sql, learnt);
   const state = { ...known, ...learnt };
+  if (reply.reference || reply.deactivated)
+    await replaceIndigentLists(sql, reply.reference?.indigentLists ?? []);
 
   const unanswered = await takeResults(sql, batch, reply, state);
   const sent = membersSentIn(batch.items);

@@ -5,11 +5,19 @@ import { addServerState } from './migrations/0002-server-state';
 import { nameItemStates } from './migrations/0003-item-states';
 import { addMatchKeys } from './migrations/0004-match-keys';
 import { storeCoverByPerson } from './migrations/0005-cover';
+import { addIndigentLists } from './migrations/0006-indigent-lists';
 
 export type Engine = 'postgres' | 'sqlite';
 
 /** Append only: a migration's place here is its version. */
-const MIGRATIONS = [createTables, addServerState, nameItemStates, addMatchKeys, storeCoverByPerson];
+const MIGRATIONS = [
+  createTables,
+  addServerState,
+  nameItemStates,
+  addMatchKeys,
+  storeCoverByPerson,
+  addIndigentLists,
+];
 const MIGRATION_LOCK = 0x63626869;
 
 /** The schema's version, if it has one and that is not the latest. */

@@ -2,6 +2,7 @@ import type {
   Change,
   Delivery,
   ExtraRule,
+  IndigentEntry,
   Language,
   MembershipKind,
   MembershipType,
@@ -321,6 +322,13 @@ export interface LastSyncsTable {
   format: number;
 }
 
+export interface IndigentEntriesTable extends IndigentEntry {
+  schemeId: string;
+  periodId: string;
+  /** Its place in the period's list. */
+  position: number;
+}
+
 export interface Tables {
   installation: InstallationTable;
   counters: CountersTable;
@@ -343,6 +351,7 @@ export interface Tables {
   duplicateFlags: DuplicateFlagsTable;
   matchKeys: MatchKeysTable;
   syncItems: SyncItemsTable;
+  indigentEntries: IndigentEntriesTable;
   photos: PhotosTable;
   waitingPhotos: WaitingPhotosTable;
   fieldEdits: FieldEditsTable;

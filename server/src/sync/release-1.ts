@@ -18,7 +18,7 @@ const UPDATE_NOTICE: Record<Language, string> = {
   ti: 'ነቲ መተግበሪ የሐድስዎ። እዚ ስሪት ስራሖም ይልእኽ፤ ለውጢ ግን ኣይቕበልን።',
 };
 
-export function withoutNewTerms(reference: Reference): Reference {
+export function withoutNewTerms({ indigentLists: _unread, ...reference }: Reference): Reference {
   return { ...reference, periods: reference.periods.filter((period) => !usesNewTerms(period)) };
 }
 

@@ -7,6 +7,7 @@ import { createScratchDatabase, type ScratchDatabase } from './database';
 import { authorize, call, exchangeCode, type CallOptions, type TestReply } from './requests';
 import { seedDatabase, TEST_PASSWORD, type Seed } from './seed';
 
+export { saveIndigentEntries } from '../reference';
 export * from './database';
 export * from './release';
 export * from './requests';

@@ -25,6 +25,7 @@ const TABLES: Record<keyof Tables, true> = {
   duplicateFlags: true,
   matchKeys: true,
   syncItems: true,
+  indigentEntries: true,
   photos: true,
   waitingPhotos: true,
   fieldEdits: true,
