@@ -25,6 +25,7 @@ export const PROBLEMS = [
   'member_elsewhere',
   'same_household',
   'temporary_number_taken',
+  'card_shared',
   // Membership and money
   'type_required',
   'indigent_ref_required',

@@ -43,15 +43,15 @@ async function findKebeles(shell: Shell, db: Database, words: string[]): Promise
   printTable(shell, ['CODE', 'KEBELE', 'WOREDA', 'ZONE', 'REGION'], rows);
 }
 
-export function addKebeleCommands(program: Command, shell: Shell): void {
-  program
-    .command('import')
-    .description('import kebeles from a spreadsheet')
+export function addKebeleImport(imports: Command, shell: Shell): void {
+  imports
     .command('kebeles')
     .description('add or correct kebeles by code, with a scheme for each woreda; safe to repeat')
     .argument('<file>', 'CSV or XLSX with the columns code, name, woreda, zone and region')
     .action((file: string) => importKebeles(shell, file));
+}
 
+export function addKebeleCommands(program: Command, shell: Shell): void {
   program
     .command('kebeles')
     .description('list kebeles and their codes')

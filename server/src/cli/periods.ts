@@ -3,7 +3,7 @@ import type { Command } from 'commander';
 import type { Database } from '../db';
 import { exportPeriod } from '../exporting';
 import { loadPeriods } from '../reference';
-import { kebeleByCode, woredaName } from './places';
+import { kebeleByCode, periodById, woredaName } from './places';
 import { print, printTable, typedPath, withDatabase, type Shell } from './shell';
 
 function tariffOf(period: Period): string {
@@ -59,13 +59,7 @@ async function exportTo(
   periodId: string,
   folder: string,
 ): Promise<void> {
-  const period = await db
-    .selectFrom('periodVersions')
-    .select(['id', 'schemeId'])
-    .where('id', '=', periodId)
-    .executeTakeFirstOrThrow(
-      () => new Error(`There is no period "${periodId}". See "cbhi periods".`),
-    );
+  const period = await periodById(db, periodId);
   for (const { file, rows } of await exportPeriod(db, period, folder, Date.now())) {
     print(shell, `Wrote ${rows} rows to ${file}`);
   }

@@ -1,6 +1,6 @@
 import type { Kebele } from '@cbhi/domain';
 import type { Database } from '../db';
-import { selectKebeles } from '../reference';
+import { selectKebeles, type PeriodKey } from '../reference';
 
 export function allKebeles(db: Database): Promise<Kebele[]> {
   return selectKebeles(db).orderBy('code').execute();
@@ -12,6 +12,14 @@ export function kebeleByCode(db: Database, code: string): Promise<Kebele> {
     .executeTakeFirstOrThrow(
       () => new Error(`No kebele has the code "${code}". Find it with "cbhi kebeles NAME".`),
     );
+}
+
+export function periodById(db: Database, id: string): Promise<PeriodKey> {
+  return db
+    .selectFrom('periodVersions')
+    .select(['id', 'schemeId'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new Error(`There is no period "${id}". See "cbhi periods".`));
 }
 
 export function woredaName({

@@ -1,37 +1,13 @@
 import { existsSync, writeFileSync } from 'node:fs';
-import { dirname, join } from 'node:path';
-import { Readable } from 'node:stream';
-import { expect, onTestFinished, test } from 'vitest';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
 import { markAsDemo } from '../demo/marker';
-import { startTestServer } from '../testing';
+import { commandLine, startOffice } from '../testing/command-line';
 import { scratchFolder } from '../testing/folders';
 import { findUser, verifyPassword } from '../users';
-import { runCommand } from './program';
-
-function commandLine(env) {
-  return async (line, typed = '', isTTY = false) => {
-    const result = { out: '', err: '' };
-    const code = await runCommand(line.split(' '), {
-      env,
-      stdin: Object.assign(Readable.from([typed]), { isTTY }),
-      stdout: { write: (text) => (result.out += text) },
-      stderr: { write: (text) => (result.err += text) },
-    });
-    return { ...result, code };
-  };
-}
 
 async function setUp() {
-  const server = await startTestServer();
-  onTestFinished(() => server.close());
-  const { url, file } = server.target;
-  const folder = scratchFolder();
-  const cbhi = commandLine({
-    DATABASE_URL: url,
-    CBHI_DATA_DIR: file && dirname(file),
-    npm_lifecycle_event: 'cbhi',
-    INIT_CWD: folder,
-  });
+  const { server, folder, cbhi } = await startOffice();
   const hasPassword = async (username, password) =>
     verifyPassword((await findUser(server.db, username)).passwordHash, password);
   return { server, folder, cbhi, hasPassword };

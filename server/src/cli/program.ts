@@ -1,6 +1,7 @@
 import { Command, CommanderError } from 'commander';
 import manifest from '../../package.json';
 import { addBackupCommands } from './backup';
+import { addImportCommands } from './imports';
 import { addKebeleCommands } from './kebeles';
 import { addPeriodCommands } from './periods';
 import { addServeCommands } from './serve';
@@ -14,6 +15,8 @@ Settings, from the environment:
   PORT                         port to listen on (8080; 0 takes a free one)
   HOST                         address to listen on (127.0.0.1)
   CBHI_DATA_DIR                folder of the SQLite database (./data)
+  CBHI_BACKUP_DIR              folder of the automatic backups (backups, in the data folder)
+  CBHI_BACKUPS_KEPT            daily backups to keep (7; 0 makes none)
   DATABASE_URL                 postgres://..., to use PostgreSQL instead
   CBHI_TLS_CERT, CBHI_TLS_KEY  PEM files, to serve HTTPS
   CBHI_TRUSTED_PROXY           addresses of the TLS proxy in front
@@ -41,6 +44,7 @@ export async function runCommand(args: string[], shell: Shell): Promise<number> 
     })
     .exitOverride();
   addServeCommands(program, shell);
+  addImportCommands(program, shell);
   addKebeleCommands(program, shell);
   addUserCommands(program, shell);
   addPeriodCommands(program, shell);

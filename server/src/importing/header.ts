@@ -17,12 +17,17 @@ export interface Header<Field extends string> {
 }
 
 export function wordKey(text: string): string {
-  return text.toLowerCase().replace(/[^\p{L}\d]/gu, '');
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\d]/gu, '');
 }
 
 /** The columns under the best of these headings. */
 function columnsUnder(cells: string[], headings: readonly string[]): number[] {
-  const keys = cells.map((cell) => wordKey(cell.replace(/(?<=\S)\s*\(.*\)/s, '')));
+  const keys = cells.map((cell) =>
+    wordKey(cell.normalize('NFKC').replace(/(?<=\S)\s*\(.*\)/s, '')),
+  );
   const best = headings.map(wordKey).find((heading) => keys.includes(heading));
   return keys.flatMap((key, column) => (key === best ? [column] : []));
 }

@@ -93,10 +93,7 @@ test('rows past the size that a sheet claims for itself are read', async () => {
   const rows = Array.from({ length: 10 }, (_, n) => [`K${n}`, 'A', 'W', 'Z', 'R']);
   const parts = unzipSync(await writeXlsxFile([HEADER.split(','), ...rows]).toBuffer());
   const sheet = 'xl/worksheets/sheet1.xml';
-  const claiming = strFromU8(parts[sheet]).replace(
-    /<worksheet[^>]*>/,
-    '$&<dimension ref="A1:E4"/>',
-  );
+  const claiming = strFromU8(parts[sheet]).replace('ref="A1:E11"', 'ref="A1:E4"');
   const file = await read(zipSync({ ...parts, [sheet]: strToU8(claiming) }), 'kebeles.xlsx');
   expect(claiming).toContain('A1:E4');
   expect(file.rows).toHaveLength(10);

@@ -5,13 +5,12 @@ import {
   householdReplySchema,
   idSchema,
   pageReplySchema,
-  RefusedError,
 } from '@cbhi/domain';
 import * as z from 'zod';
 import { readInstallation, readSnapshot } from '../db';
 import { requireKebele } from '../http/access';
 import type { Feature } from '../http/feature';
-import { loadOwners } from '../households/load';
+import { requireHouseholdByNumber } from '../households/by-number';
 import { PAGE_SIZE, readPage } from '../households/pages';
 
 export const householdRoutes: Feature = (app, { db, now }) => {
@@ -46,29 +45,15 @@ export const householdRoutes: Feature = (app, { db, now }) => {
     {
       config: { access: 'user' },
       schema: {
-        summary: 'A household, by its permanent or temporary number',
-        params: z.object({ number: z.string().regex(/^[\x20-\x7e]{1,80}$/) }),
+        summary: 'A household, by its permanent, temporary or card number',
+        params: z.object({ number: z.string().regex(/^\P{C}{1,80}$/u) }),
         response: { 200: householdReplySchema },
       },
     },
     ({ caller, params }) =>
       readSnapshot(db, async (trx) => {
         const { schemeId } = caller;
-        const typed = params.number.trim();
-        const spellings = [typed, typed.toUpperCase()];
-        const column = spellings[1]?.startsWith('T-') ? 'temporaryNumber' : 'householdNumber';
-        const { id } = await trx
-          .selectFrom('households')
-          .select('id')
-          .where('schemeId', '=', schemeId)
-          // Given a list, SQLite would search the whole scheme in place of the number's index.
-          .where((eb) => eb.or(spellings.map((spelling) => eb(column, '=', spelling))))
-          // A temporary number is opaque, so both spellings may be in use.
-          .orderBy((eb) => eb(column, '=', typed), 'desc')
-          .executeTakeFirstOrThrow(() => new RefusedError('not_found'));
-        const household = (await loadOwners(trx, schemeId, [id])).find((one) => !one.mergedInto);
-        if (!household) throw new RefusedError('not_found');
-        requireKebele(caller, household.kebeleId);
+        const household = await requireHouseholdByNumber(trx, caller, params.number);
         const photos = await trx
           .selectFrom('photos')
           .select('memberId')

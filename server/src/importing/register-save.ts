@@ -1,0 +1,97 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import {
+  contextAt,
+  importedHousehold,
+  permanentNumber,
+  shiftDate,
+  temporaryNumber,
+  valueOrThrow,
+  type ActionContext,
+  type Household,
+  type IsoDate,
+} from '@cbhi/domain';
+import { chunksOf, inScheme, takeSerials, type Database, type SchemesTable } from '../db';
+import { flagDuplicates } from '../duplicates/flagging';
+import { saveHouseholds } from '../households';
+import type { PlannedHousehold } from './register-plan';
+
+/** The author of imported records, which no user entered. */
+export const IMPORT_USER_ID = '00000000-0000-0000-0000-000000000000';
+/** Phones' numbers start at 1. */
+const IMPORT_DEVICE = 0;
+
+const BATCH_SIZE = 200;
+/** A server that is waiting for SQLite's write lock tries again about this often. */
+const PAUSE_MS = 25;
+
+export interface SavedBatch {
+  households: number;
+  /** How many of the planned households have now been dealt with. */
+  done: number;
+}
+
+function build(
+  planned: PlannedHousehold,
+  coveredUntil: IsoDate,
+  context: ActionContext,
+): Household {
+  const { id, newId, kebele, village, listed } = planned;
+  const { cardNumber, type, people } = listed;
+  const members = people.map((person) => ({ ...person, id: newId() }));
+  const membership = type
+    ? { type, coveredUntil, coveredIds: members.map((member) => member.id) }
+    : // The file does not say when it lapsed, only that it was before that year.
+      {
+        type: 'paying' as const,
+        coveredUntil: shiftDate(coveredUntil, -1, 'year'),
+        coveredIds: [],
+      };
+  const input = { id, kebeleId: kebele.id, temporaryNumber: '', village, cardNumber, members };
+  return valueOrThrow(importedHousehold(input, { ...membership, id: newId() }, context));
+}
+
+async function saveBatch(trx: Database, scheme: SchemesTable, batch: Household[]): Promise<number> {
+  // Another import of the same file may be running.
+  const stored = await trx
+    .selectFrom('households')
+    .select('id')
+    .where('schemeId', '=', scheme.id)
+    .where(
+      'id',
+      'in',
+      batch.map(({ id }) => id),
+    )
+    .execute();
+  const fresh = batch.filter(({ id }) => !stored.some((row) => row.id === id));
+  const now = Date.now();
+  await flagDuplicates(trx, scheme.id, [], fresh, now);
+  const first = await takeSerials(trx, 'household', fresh.length, now);
+  const numbered = fresh.map((household, index) => ({
+    ...household,
+    householdNumber: permanentNumber(first + index),
+    temporaryNumber: temporaryNumber(IMPORT_DEVICE, first + index),
+  }));
+  await saveHouseholds(trx, scheme, [], numbered);
+  return fresh.length;
+}
+
+/** Each batch commits alone, so phones sync in between, and an interrupted import loses only one. */
+export async function* saveRegister(
+  db: Database,
+  schemeId: string,
+  planned: readonly PlannedHousehold[],
+  coveredUntil: IsoDate,
+): AsyncGenerator<SavedBatch> {
+  const context = contextAt(IMPORT_USER_ID, Date.now());
+  // Duplicates are looked for kebele by kebele, so a batch within one kebele reads the least.
+  const byKebele = [...planned].sort((a, b) => a.kebele.code.localeCompare(b.kebele.code, 'en'));
+  let done = 0;
+  for (const chunk of chunksOf(byKebele, BATCH_SIZE)) {
+    const pause = sleep(PAUSE_MS);
+    const batch = chunk.map((household) => build(household, coveredUntil, context));
+    await pause;
+    const households = await inScheme(db, schemeId, (trx, scheme) => saveBatch(trx, scheme, batch));
+    done += chunk.length;
+    yield { households, done };
+  }
+}
