@@ -65,15 +65,15 @@ for (const way of ['Back', 'browser back', 'browser back after a reload']) {
     await back();
     await expectStep(page, 'Dependents');
     await expect(shown(page, 'Tigist Haile')).toBeVisible();
-    await expect(page).toHaveURL(/enroll$/);
+    await expect(page).toHaveURL(/enroll\?draft=/);
     await back();
     await expectStep(page, 'Head of household');
-    await expect(page).toHaveURL(/enroll$/);
+    await expect(page).toHaveURL(/enroll\?draft=/);
     await back();
     await expect(shown(page, 'Discard draft?')).toBeVisible();
     await button(page, 'Keep editing').click();
     await expect(field(page, 'Full name')).toHaveValue('Abebe Kebede Alemu');
-    await expect(page).toHaveURL(/enroll$/);
+    await expect(page).toHaveURL(/enroll\?draft=/);
     await back();
     await button(page, 'Discard').click();
     await expect(page.getByTestId('sync-tile')).toBeVisible();
@@ -149,7 +149,7 @@ test('a correction says that a later payment is kept, though it does not show it
   await expect(shown(page, 'Active')).toBeVisible();
 });
 
-test('a correction from paying to indigent says to give the cash back', async ({ page }) => {
+test('a correction from paying to indigent asks what became of the cash', async ({ page }) => {
   await signIn(page);
   await goOffline(page);
   await enrollHousehold(page);
@@ -157,9 +157,10 @@ test('a correction from paying to indigent says to give the cash back', async ({
   await button(page, 'Edit enrollment').click();
   await button(page, 'Edit: Membership type').click();
   await page.getByRole('radio', { name: 'Indigent' }).click();
+  await button(page, 'Given back to the family').click();
   await field(page, 'Indigent list reference').fill('IND-7');
   await button(page, 'Next').click();
-  await expect(shown(page, 'Give back the 250 ETB')).toBeVisible();
+  await expect(shown(page, '250 ETB · Given back to the family')).toBeVisible();
 });
 
 test('Home names the head and kebele of a waiting draft', async ({ page }) => {

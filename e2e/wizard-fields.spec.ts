@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, expect, seedHousehold, shown, test } from './support';
+import { button, expect, seedHousehold, shown, signIn, test } from './support';
 import { inspect } from './support/inspect';
 import {
   addDependents,
@@ -15,15 +15,24 @@ import {
 
 test('Ethiopian dates are right at New Year and in Pagume', async ({ page }) => {
   await startWizard(page);
-  await fillHead(page, { head: { born: '2022-09-11' } });
+  await fillHead(page, { head: { born: '2015-01-01' } });
   await button(page, /Switch calendar/).click();
   await expect(shown(page, '1 Meskerem 2015 E.C.')).toBeVisible();
   await fillBirth(page, '2016-13-06');
   await expect(shown(page, 'The Ethiopian calendar has no such day')).toBeVisible();
   await expect(button(page, 'Next')).toBeDisabled();
   await fillBirth(page, '2015-13-06');
+  await expect(shown(page, '6 Pagume 2015 E.C.')).toBeVisible();
+});
+
+test('a saved date stays the same day in the other calendar', async ({ page, server }) => {
+  const { id, memberIds } = await seedHousehold(server, { head: { dateOfBirth: '2003-09-11' } });
+  await signIn(page);
+  await page.goto(`/app/household/${id}/member?memberId=${memberIds[0]}`);
   await button(page, /Switch calendar/).click();
-  await expect(shown(page, '11 Sep 2023')).toBeVisible();
+  await expect(shown(page, '6 Pagume 1995 E.C.')).toBeVisible();
+  await button(page, /Switch calendar/).click();
+  await expect(shown(page, '11 Sep 2003')).toBeVisible();
 });
 
 test('a day that does not exist disables Next at once, and a half-typed one does not', async ({
@@ -134,11 +143,11 @@ for (const size of [100, 200]) {
   });
 }
 
-test('a two-digit year and an age with a fraction each say how to put them right', async ({
+test('an unfinished year and an age with a fraction each say how to put them right', async ({
   page,
 }) => {
   await startWizard(page);
-  await fillHead(page, { head: { born: '85-05-12' } });
+  await fillHead(page, { head: { born: '198-05-12' } });
   await button(page, 'Next').click();
   await expect(field(page, 'Year')).toBeFocused();
   await expect(shown(page, 'all 4 digits of the year')).toBeInViewport();

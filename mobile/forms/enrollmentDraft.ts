@@ -13,6 +13,7 @@ import {
   type Action,
   type FieldProblems,
   type IsoDate,
+  type Period,
   type Problem,
 } from '@cbhi/domain';
 import {
@@ -21,6 +22,7 @@ import {
   memberDetailsOf,
   memberFormOf,
   memberFormProblems,
+  pricedPersonOf,
   shownMemberProblems,
   type DraftMember,
 } from './memberForm';
@@ -30,10 +32,12 @@ import {
   EMPTY_TYPE,
   isBlankCash,
   membershipOf,
+  typeFormOf,
   type CashForm,
   type CashProblems,
   type TypeForm,
 } from './membershipForm';
+import { saleOf, type Sale } from './sale';
 import type { EnrollmentInput } from '@/services/capture/enrollHousehold';
 import { membershipInputOf, type CashInput } from '@/services/capture/inputs';
 import type { Photo } from '@/services/database/photos';
@@ -86,7 +90,7 @@ export function newDraft(kebeleId: string, newId: () => string, village = ''): D
 
 export function correctionDraft(action: Action<'enroll'>, photos: Photo[], day: IsoDate): Draft {
   const { kebeleId, village, cardNumber, lat, lng } = action.payload;
-  const { type, indigentRef, indigentNote, ...cash } = membershipInputOf(action);
+  const sold = membershipInputOf(action);
   const members = action.payload.members.map((member) => ({
     ...memberFormOf(
       tidyDetails(member),
@@ -104,8 +108,8 @@ export function correctionDraft(action: Action<'enroll'>, photos: Photo[], day: 
     village,
     cardNumber: cardNumber ?? '',
     position: typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null,
-    membership: { type, indigentRef, indigentNote },
-    cash: type === 'paying' ? cashFormOf(cash) : EMPTY_CASH,
+    membership: typeFormOf(sold, members),
+    cash: sold.type === 'paying' ? cashFormOf(sold) : EMPTY_CASH,
     corrects: { itemId: action.id, photoUris: members.flatMap((member) => member.photoUri ?? []) },
   };
 }
@@ -157,6 +161,11 @@ export function openAgeDoubts(
   );
 }
 
+export function draftSale(draft: Draft, period: Period, today: IsoDate): Sale {
+  const people = [draft.head, ...filledDependents(draft)].map((one) => pricedPersonOf(one, today));
+  return saleOf(period, 'new', draft.membership, people);
+}
+
 export function homeProblems(
   draft: Draft,
   attempted: boolean,
@@ -206,10 +215,11 @@ export function draftProblems(
 export function enrollmentOf(
   draft: Draft,
   cash: CashInput | null,
+  sale: Sale,
   today: IsoDate,
 ): EnrollmentInput | null {
   const { householdId, kebeleId, village, cardNumber, position } = draft;
-  const membership = membershipOf(draft.membership, cash);
+  const membership = membershipOf(draft.membership, cash, sale);
   const members = membersOf(draft).flatMap((member) => {
     const details = memberDetailsOf(member, today);
     return details ? [{ ...details, id: member.id, photoUri: member.photoUri }] : [];
@@ -220,7 +230,8 @@ export function enrollmentOf(
     kebeleId,
     village,
     members,
-    membership,
+    // No other phone knows this family, so the people need naming only when someone is left out.
+    membership: sale.leftOutIds.length > 0 ? membership : { ...membership, soldForIds: undefined },
     cardNumber: cardNumber.trim() || null,
     lat: position?.lat ?? null,
     lng: position?.lng ?? null,

@@ -17,6 +17,7 @@ import {
   type Sex,
 } from '@cbhi/domain';
 import { NO_DIGITS, type DateFault, type TypedDate } from './dateEntry';
+import type { SalePerson } from './sale';
 
 const PHONE_DIGITS = 10;
 
@@ -35,6 +36,7 @@ export interface MemberForm {
   age: string;
   ageUnit: AgeUnit;
   phone: string;
+  disabled?: boolean;
   photoUri: string | null;
 }
 
@@ -75,6 +77,7 @@ export function memberFormOf(
     dateOfBirth,
     dobEstimated,
     phone: member.phone ?? '',
+    disabled: member.disabled,
     photoUri,
     ...(dobEstimated && estimate),
   });
@@ -132,7 +135,19 @@ export function memberDetailsOf(form: MemberForm, today: IsoDate): MemberDetails
     dateOfBirth,
     dobEstimated,
     phone: parsePhone(form.phone),
-    disabled: false,
+    disabled: form.disabled ?? false,
+  };
+}
+
+/** The person as far as the tariff knows them. Until more is typed they are a newborn child. */
+export function pricedPersonOf(form: DraftMember, today: IsoDate): SalePerson {
+  const { id, fullName, relationship, dateOfBirth, disabled = false } = form;
+  return {
+    id,
+    fullName,
+    relationship: relationship ?? 'child',
+    dateOfBirth: dateOfBirth ?? today,
+    disabled,
   };
 }
 

@@ -5,15 +5,18 @@ import {
   firstProblem,
   membershipProblems,
   parseMoney,
+  receiptNumberProblem,
   receiptProblem,
   type Action,
   type FieldProblems,
   type MembershipType,
+  type PaymentMethod,
   type Santim,
 } from '@cbhi/domain';
 import { cashInputOf, type CashInput, type MembershipInput } from '@/services/capture/inputs';
+import type { Sale, SaleChoices } from './sale';
 
-export interface TypeForm {
+export interface TypeForm extends SaleChoices {
   type: MembershipType | null;
   indigentRef: string;
   indigentNote: string;
@@ -23,19 +26,20 @@ export interface CashForm {
   receiptNumber: string;
   /** Null until it is typed in. Until then, what is due stands as the amount. */
   amount: string | null;
+  method?: PaymentMethod;
   /** What was due when the receipt was typed. */
   offer?: { amount: Santim };
   /** The receipt that the officer last went on with, which is not asked about again. */
   acceptedReceipt?: string;
 }
 
-export type CashProblems = FieldProblems<keyof CashInput>;
+export type CashProblems = FieldProblems<'receiptNumber' | 'amount'>;
 
 export const EMPTY_TYPE: TypeForm = { type: null, indigentRef: '', indigentNote: '' };
 export const EMPTY_CASH: CashForm = { receiptNumber: '', amount: null };
 
-export function cashFormOf({ receiptNumber, amount }: CashInput): CashForm {
-  return { receiptNumber, amount: displayMoney(amount) };
+export function cashFormOf({ receiptNumber, amount, method }: CashInput): CashForm {
+  return { receiptNumber, amount: displayMoney(amount), method };
 }
 
 /** A correction starts from the cash that it held. */
@@ -68,17 +72,34 @@ export function amountOf(form: CashForm, due: Santim): Santim | null {
 
 export function cashProblems(form: CashForm, due: Santim): CashProblems {
   const amount = parseMoney(amountText(form, due));
+  const receipt = form.receiptNumber.trim();
   return fieldProblems({
-    receiptNumber: receiptProblem(form.receiptNumber, amount.ok ? amount.value : 0),
+    receiptNumber:
+      receiptProblem(receipt, amount.ok ? amount.value : 0) ??
+      (receipt ? receiptNumberProblem(receipt) : null),
     amount: amount.ok ? null : amount.problem,
   });
 }
 
+/** The choices that a queued sale was made with. */
+export function typeFormOf(sold: MembershipInput, people: readonly { id: string }[]): TypeForm {
+  const { type, indigentRef, indigentNote, band, soldForIds } = sold;
+  const leftOutIds = people.map(({ id }) => id).filter((id) => soldForIds?.includes(id) === false);
+  return { type, indigentRef, indigentNote, band, leftOutIds };
+}
+
 /** Null while either form has a problem. */
-export function membershipOf(typeForm: TypeForm, cash: CashInput | null): MembershipInput | null {
+export function membershipOf(
+  typeForm: TypeForm,
+  cash: CashInput | null,
+  sale: Sale,
+): MembershipInput | null {
   const { type, indigentRef, indigentNote } = typeForm;
   if (!type || firstProblem(membershipProblems(typeForm))) return null;
-  const terms = { type, indigentRef, indigentNote };
-  if (type === 'indigent') return { ...terms, receiptNumber: '', amount: 0 };
-  return cash && { ...terms, ...cash };
+  const listing = { type, indigentRef, indigentNote };
+  const everyone = sale.people.map(({ id }) => id);
+  if (type === 'indigent')
+    return { ...listing, soldForIds: everyone, receiptNumber: '', amount: 0 };
+  const soldForIds = everyone.filter((id) => !sale.leftOutIds.includes(id));
+  return cash && { ...listing, band: sale.terms.band, soldForIds, ...cash };
 }

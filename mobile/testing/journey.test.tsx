@@ -4,7 +4,9 @@ import { launchCameraAsync } from 'expo-image-picker';
 import { act, screen, within } from 'expo-router/testing-library';
 import { requestAuthorization } from '@/platform/signIn';
 import { createApiClient } from '@/services/api/officer';
+import { saveDraft } from '@/services/database/drafts';
 import { searchHouseholds } from '@/services/queries/search';
+import { useSession } from '@/stores/session';
 import { killApp, launchApp, press, pressSystemBack, settle, type } from './jest/app';
 import { setOnline, wipeDevice } from './jest/device';
 import { Phone } from './phone';
@@ -171,6 +173,49 @@ test.each([
   const photographed = api.households[0].members.filter(({ id }) => api.photos.has(id));
   expect(photographed).toMatchObject([{ fullName: name, dateOfBirth: '2020-03-12' }]);
   expect(screen.queryByText(/not finished/)).toBeNull();
+});
+
+test('a draft as release 1.0 stored it waits beside a new family, and is then confirmed', async () => {
+  const head = {
+    id: randomUUID(),
+    fullName: 'Lemlem Hagos Gidey',
+    sex: 'F',
+    relationship: 'head',
+    dateOfBirth: '1986-10-04',
+    dobEstimated: false,
+    dateFault: null,
+    age: '',
+    ageUnit: 'years',
+    phone: '',
+    photoUri: null,
+  };
+  await saveDraft(useSession.getState().user.device, 'enrollment', {
+    householdId: randomUUID(),
+    kebeleId: KEBELE.id,
+    step: 'premium',
+    head,
+    dependents: [],
+    openId: null,
+    cameraFor: head.id,
+    village: 'Gote 4',
+    cardNumber: '',
+    position: null,
+    membership: { type: 'paying', indigentRef: '', indigentNote: '' },
+    cash: { receiptNumber: 'R-1000', amount: null, offer: { amount: 200_00, memberCount: 1 } },
+    corrects: null,
+  });
+  await enterFamily();
+  await payAndConfirm();
+  await press('Done');
+
+  await press('Continue');
+  await press('Next');
+  await press('Yes, it is right');
+  await press('Confirm 200 ETB received');
+  expect(api.households[1]).toMatchObject({
+    members: [{ fullName: head.fullName, dateOfBirth: head.dateOfBirth }],
+    memberships: [{ payments: [{ receiptNumber: 'R-1000', amount: 200_00 }] }],
+  });
 });
 
 test('a photo taken while the system killed the app lands on the member it was taken of', async () => {

@@ -1,4 +1,5 @@
-import { referenceKey } from '../values/references';
+import { asciiDigits } from '../values/digits';
+import { receiptKey } from '../values/receipt-number';
 
 /** A receipt number as the part that counts up through a book, and the text around it. */
 interface Serial {
@@ -12,7 +13,7 @@ const MOST_DIGITS = 15;
 
 /** The longest number counts, so that 004101/19 is receipt 4101 of the year 19. */
 function serialOf(receiptNumber: string): Serial | null {
-  const text = receiptNumber.normalize('NFKC').trim();
+  const text = asciiDigits(receiptNumber).trim();
   const [longest] = [...text.matchAll(/\d+/g)].reverse().sort((a, b) => b[0].length - a[0].length);
   if (!longest || longest[0].length > MOST_DIGITS) return null;
   const [digits] = longest;
@@ -23,7 +24,7 @@ function serialOf(receiptNumber: string): Serial | null {
   };
 }
 
-const bookOf = ({ before, after }: Serial): string => referenceKey(`${before}0${after}`);
+const bookOf = ({ before, after }: Serial): string => receiptKey(`${before}0${after}`);
 
 /** The following receipt of the same book, written the same way: R-0099 gives R-0100. */
 export function nextReceipt(receiptNumber: string): string | null {
@@ -45,9 +46,9 @@ export function receiptGap(earlier: string, later: string): number | null {
 
 /** The first unwritten receipt after the last one written. `written` is the latest first. */
 export function proposeReceipt(written: readonly string[]): string | null {
-  const taken = new Set(written.map(referenceKey));
+  const taken = new Set(written.map(receiptKey));
   let next = nextReceipt(written[0] ?? '');
-  while (next && taken.has(referenceKey(next))) next = nextReceipt(next);
+  while (next && taken.has(receiptKey(next))) next = nextReceipt(next);
   return next;
 }
 

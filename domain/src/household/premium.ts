@@ -61,23 +61,3 @@ export function extraChargeOf({ lines }: Price, memberId: string): Santim {
   const line = lines.find(({ kind, memberIds }) => kind === 'extra' && memberIds[0] === memberId);
   return line?.amount ?? 0;
 }
-
-export interface PremiumQuote {
-  household: Santim;
-  extraMembers: number;
-  extra: Santim;
-  total: Santim;
-}
-
-/** The itemised premium for a household of this many active members, head included. */
-export function quotePremium(
-  terms: PremiumTerms,
-  type: MembershipType,
-  memberCount: number,
-): PremiumQuote {
-  if (type === 'indigent') return { household: 0, extraMembers: 0, extra: 0, total: 0 };
-  const extraMembers = Math.max(0, memberCount - terms.includedMembers);
-  const extra = extraMembers * terms.premiumPerExtraMember;
-  const household = terms.premiumPerHousehold;
-  return { household, extraMembers, extra, total: household + extra };
-}

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFamilyDuplicates } from '@/hooks/member/useDuplicates';
-import { useFormat } from '@/hooks/useFormat';
 import { Button, Notice } from '@/components/ui';
 import { useProblemText } from '@/hooks/useProblemText';
 import { haptics } from '@/platform/haptics';
@@ -17,16 +16,15 @@ const SPINNER_AFTER_MS = 150;
 export function ConfirmButton({ wizard }: { wizard: Wizard }): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
-  const { money } = useFormat();
-  const { draft, today, cash, blocked, submit, hasEnded } = wizard;
+  const { draft, today, cash, sale, blocked, submit, hasEnded } = wizard;
   const { checking } = useFamilyDuplicates(draft.kebeleId, membersOf(draft));
-  const received = draft.membership.type === 'paying' ? cash.amount : null;
+  const received = draft.membership.type === 'paying' && cash.paidText;
   const [slow, setSlow] = useState(false);
   const [error, setError] = useState<Error | null>(null);
 
   // Not a mutation, whose pending state would be drawn before the save could begin.
   function confirm(): void {
-    const input = enrollmentOf(draft, cash.input, today);
+    const input = sale && enrollmentOf(draft, cash.input, sale, today);
     if (!input || hasEnded()) return;
     const spinner = setTimeout(() => setSlow(true), SPINNER_AFTER_MS);
     void submit(input)
@@ -50,9 +48,7 @@ export function ConfirmButton({ wizard }: { wizard: Wizard }): ReactElement {
       {error && <Notice tone="danger" title={t('enroll.notSaved')} message={problemText(error)} />}
       <Button
         label={
-          received
-            ? t('membership.confirmCash', { amount: money(received) })
-            : t('membership.confirm')
+          received ? t('membership.confirmCash', { amount: received }) : t('membership.confirm')
         }
         disabled={blocked || checking}
         busy={slow}

@@ -96,6 +96,7 @@ export function DependentsStep({ wizard, fields }: DependentsStepProps): ReactEl
                 attempted={attempted && !isBlankMember(member)}
                 autoFocus={member.fullName === ''}
                 kebeleId={draft.kebeleId}
+                tariffs={wizard.period && [wizard.period]}
                 surnames={surnamesFor(draft, member)}
                 onChange={(change) => updateMember(member.id, change)}
                 noteCamera={wizard.noteCamera}

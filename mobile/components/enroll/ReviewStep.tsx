@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CardWarning } from '@/components/household/CardWarning';
 import { DuplicateNotices } from '@/components/member';
 import { useFamilyDuplicates } from '@/hooks/member/useDuplicates';
-import { Balance } from '@/components/membership';
+import { Balance, LeftOutPeople, PriceLines } from '@/components/membership';
 import { Card, IconButton, Notice, Subheading, Text, ValueRow } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useProblemText } from '@/hooks/useProblemText';
@@ -46,7 +46,7 @@ export function ReviewStep({ wizard, period }: { wizard: Wizard; period: Period 
   const { t } = useTranslation();
   const format = useFormat();
   const problemText = useProblemText();
-  const { draft, due, problems, goTo } = wizard;
+  const { draft, sale, due, problems, goTo } = wizard;
   const { type, indigentRef, indigentNote } = draft.membership;
   const { found } = useFamilyDuplicates(draft.kebeleId, membersOf(draft));
   const amount = wizard.cash.amount ?? 0;
@@ -73,10 +73,14 @@ export function ReviewStep({ wizard, period }: { wizard: Wizard; period: Period 
       <DuplicateNotices found={found} />
       <RepeatedMembers wizard={wizard} />
       <CardWarning householdId={draft.householdId} cardNumber={draft.cardNumber} />
-      {type === 'paying' && (
+      {type === 'paying' && sale && (
         <Section step="premium" wizard={wizard}>
+          {(sale.price.lines.length > 1 || !!sale.terms.band) && <PriceLines sale={sale} />}
           {premiumDue}
-          <ValueRow label={t('membership.received')} value={format.money(amount)} />
+          <ValueRow
+            label={t('membership.received')}
+            value={wizard.cash.paidText || format.money(0)}
+          />
           {optionalRow(t('membership.receipt'), draft.cash.receiptNumber)}
           <Balance due={due} amount={amount} />
           {amount < due && (
@@ -84,6 +88,7 @@ export function ReviewStep({ wizard, period }: { wizard: Wizard; period: Period 
               {t('enroll.pendingNote')}
             </Text>
           )}
+          <LeftOutPeople sale={sale} />
         </Section>
       )}
       <Section step="head" wizard={wizard}>

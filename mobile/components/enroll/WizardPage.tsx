@@ -51,7 +51,7 @@ function CurrentStep({ opened }: { opened: OpenedDraft }): ReactElement {
   const { kebeles } = useWorkspace();
   const wizard = useWizard(opened);
   const fields = useRef<MemberFieldsHandle>(null);
-  const { draft, period, cash, update } = wizard;
+  const { draft, period, sale, cash, update } = wizard;
   const { step } = draft;
   const steps = stepsOf(draft);
   const progress = { step: steps.indexOf(step) + 1, steps: steps.length };
@@ -61,7 +61,7 @@ function CurrentStep({ opened }: { opened: OpenedDraft }): ReactElement {
       <IconButton icon="close" label={t('common.close')} onPress={() => void wizard.leave()} />
     </TopRow>
   );
-  if (!period) {
+  if (!period || !sale) {
     return (
       <Page top={top}>
         <NothingHere
@@ -108,7 +108,7 @@ function CurrentStep({ opened }: { opened: OpenedDraft }): ReactElement {
         <TypeFields
           form={draft.membership}
           attempted={wizard.attempted}
-          periodId={period.id}
+          period={period}
           household={{
             id: draft.householdId,
             kebeleId: draft.kebeleId,
@@ -123,7 +123,12 @@ function CurrentStep({ opened }: { opened: OpenedDraft }): ReactElement {
       )}
       {step === 'premium' && (
         <>
-          <PremiumCard terms={period} memberCount={draft.dependents.length + 1} />
+          <PremiumCard
+            sale={sale}
+            onLeaveOut={(leftOutIds) =>
+              void update({ membership: { ...draft.membership, leftOutIds } })
+            }
+          />
           <CashFields cash={cash} autoFocus={draft.cash.receiptNumber === ''} />
         </>
       )}

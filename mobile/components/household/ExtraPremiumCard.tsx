@@ -11,13 +11,22 @@ export function ExtraPremiumCard({
   pays,
   setPays,
   cash,
-}: ExtraPremium): ReactElement | null {
+  anyoneCosts,
+  fullName,
+}: ExtraPremium & { fullName: string }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   if (!charge) return null;
   const owedBefore = charge.due - charge.amount;
   return (
     <Card>
+      {!anyoneCosts && (
+        <ValueRow
+          testID="extra-charge"
+          label={t('membership.extraPerson', { name: fullName.trim() })}
+          value={format.money(charge.amount)}
+        />
+      )}
       <ChoiceChips
         label={t('addMember.when')}
         options={[

@@ -1,15 +1,16 @@
 import {
   headOf,
-  activeMembers,
+  kindOfSale,
   isLive,
   membershipHistory,
-  quotePremium,
+  peopleToPrice,
   type Period,
 } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CashFields, PremiumCard, TypeFields } from '@/components/membership';
-import { EMPTY_TYPE, membershipOf, type TypeForm } from '@/forms/membershipForm';
+import { EMPTY_TYPE, membershipOf, typeFormOf, type TypeForm } from '@/forms/membershipForm';
+import { saleOf } from '@/forms/sale';
 import { Card, Notice, Text } from '@/components/ui';
 import { useCashForm } from '@/hooks/household/useCashForm';
 import { useSubmit } from '@/hooks/household/useSubmit';
@@ -32,11 +33,12 @@ export function RenewalForm({
   const format = useFormat();
   const history = membershipHistory(household);
   const previous = history.find(isLive) ?? history[0];
+  const people = peopleToPrice(household, period);
   // The reference is left empty, since the indigent list is drawn up anew each year.
   const [initial] = useState<TypeForm>(() =>
     corrected?.action.kind === 'renew'
-      ? membershipInputOf(corrected.action)
-      : { ...EMPTY_TYPE, type: previous?.type ?? null },
+      ? typeFormOf(membershipInputOf(corrected.action), people)
+      : { ...EMPTY_TYPE, type: previous?.type ?? null, band: previous?.band },
   );
   const [typeForm, setTypeForm] = useState(initial);
   const [attempted, setAttempted] = useState(false);
@@ -44,8 +46,8 @@ export function RenewalForm({
     setTypeForm((form) => ({ ...form, ...change }));
 
   const paying = typeForm.type === 'paying';
-  const memberCount = activeMembers(household).length;
-  const due = quotePremium(period, 'paying', memberCount).total;
+  const sale = saleOf(period, kindOfSale(household, period.id), typeForm, people);
+  const due = sale.price.total;
   const cash = useCashForm(subject, { due, periodId: period.id, attempted, proposes: paying });
   const { submit, busy, error } = useSubmit(renewMembership, {
     dirty: cash.dirty || typeForm !== initial,
@@ -54,12 +56,12 @@ export function RenewalForm({
 
   const renew = async (): Promise<void> => {
     setAttempted(true);
-    const membership = membershipOf(typeForm, paying ? await cash.accept() : null);
+    const membership = membershipOf(typeForm, paying ? await cash.accept() : null, sale);
     if (membership) submit({ householdId: household.id, membership });
   };
   const label =
-    paying && cash.amount
-      ? cash.withReceipt(t('renew.confirmCash', { amount: format.money(cash.amount) }))
+    paying && cash.paidText
+      ? cash.withReceipt(t('renew.confirmCash', { amount: cash.paidText }))
       : t(paying && cash.amount === 0 ? 'renew.confirmUnpaid' : 'renew.confirm');
   const lastRef = typeForm.type === 'indigent' && !typeForm.indigentRef && previous?.indigentRef;
 
@@ -87,13 +89,15 @@ export function RenewalForm({
           form={typeForm}
           onChange={changeType}
           attempted={attempted}
-          periodId={period.id}
+          period={period}
           household={{ ...household, headName: headOf(household)?.fullName }}
           dropCash={cash.drop}
         />
         {paying && <CashFields cash={cash} autoFocus />}
       </Card>
-      {paying && <PremiumCard terms={period} memberCount={memberCount} />}
+      {paying && (
+        <PremiumCard sale={sale} onLeaveOut={(leftOutIds) => changeType({ leftOutIds })} />
+      )}
       {!corrected && (
         <Text variant="small" color="muted">
           {t('renew.checkMembers')}

@@ -1,4 +1,4 @@
-import { RELATIONSHIPS, SEXES, type IsoDate } from '@cbhi/domain';
+import { disabilityMatters, RELATIONSHIPS, SEXES, type IsoDate, type Tariff } from '@cbhi/domain';
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
@@ -18,6 +18,8 @@ import { PhotoField } from './PhotoField';
 
 const DEPENDENT_RELATIONSHIPS = RELATIONSHIPS.filter((one) => one !== 'head');
 
+const ANSWERS = ['no', 'yes'] as const;
+
 export interface MemberFieldsHandle {
   /** Brings the first field with a problem into view. False when there is none. */
   focusProblem: () => boolean;
@@ -33,6 +35,8 @@ interface MemberFieldsProps {
   kebeleId: string;
   /** Fathers' and grandfathers' names, offered after the person's own. */
   surnames?: string[];
+  /** Those that may price this person. They decide whether disability is asked about. */
+  tariffs?: Pick<Tariff, 'extraRule' | 'coverageStart'>[];
   photoSent?: boolean;
   noteCamera: (memberId: string | null) => Promise<unknown>;
   /** Fields that follow the date of birth. `onBirthDone` moves the focus to them. */
@@ -49,6 +53,7 @@ export function MemberFields({
   autoFocus,
   kebeleId,
   surnames = [],
+  tariffs = [],
   photoSent,
   noteCamera,
   children,
@@ -118,6 +123,15 @@ export function MemberFields({
           value={form.relationship}
           error={problemText(shown.relationship)}
           onChange={(relationship) => onChange({ relationship })}
+        />
+      )}
+      {disabilityMatters(form, tariffs) && (
+        <ChoiceChips
+          label={t('member.disabled')}
+          options={ANSWERS.map((value) => ({ value, label: t(`member.disabledAnswer.${value}`) }))}
+          value={form.disabled ? 'yes' : 'no'}
+          hint={t('member.disabledHint')}
+          onChange={(answer) => onChange({ disabled: answer === 'yes' })}
         />
       )}
       <TextField

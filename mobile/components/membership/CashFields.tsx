@@ -7,6 +7,7 @@ import { amountText, withReceipt } from '@/forms/membershipForm';
 import type { CashCheck } from '@/hooks/membership/useCashCheck';
 import { useProblemText } from '@/hooks/useProblemText';
 import { Balance } from './Balance';
+import { MethodField } from './MethodField';
 
 interface CashFieldsProps {
   cash: CashCheck;
@@ -44,6 +45,7 @@ export function CashFields({ cash, autoFocus }: CashFieldsProps): ReactElement {
         onSubmitEditing={Keyboard.dismiss}
       />
       {amount !== null && <Balance due={due} amount={amount} />}
+      <MethodField method={form.method} onChange={(method) => setForm({ ...form, method })} />
     </Column>
   );
 }

@@ -1,42 +1,53 @@
-import { quotePremium, type PremiumTerms } from '@cbhi/domain';
+import { findById } from '@cbhi/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, ValueRow } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Button, Card, Divider, ValueRow } from '@/components/ui';
+import type { Sale } from '@/forms/sale';
 import { useFormat } from '@/hooks/useFormat';
+import { LeftOutPeople } from './LeftOutPeople';
+import { PriceLines } from './PriceLines';
 
-/** A paying household's premium, line by line, so that it can be explained to the family. */
-export function PremiumCard({
-  terms,
-  memberCount,
-}: {
-  terms: PremiumTerms;
-  memberCount: number;
-}): ReactElement {
+interface PremiumCardProps {
+  sale: Sale;
+  onLeaveOut: (leftOutIds: string[]) => void;
+}
+
+/** A paying household's premium, with the choice to leave out an extra person whom it cannot pay for. */
+export function PremiumCard({ sale, onLeaveOut }: PremiumCardProps): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const { household, extraMembers, extra, total } = quotePremium(terms, 'paying', memberCount);
+  const { price, people, optionalIds, leftOutIds } = sale;
+
+  function toggle(id: string): ReactElement {
+    const isOut = leftOutIds.includes(id);
+    const action = isOut ? 'include' : 'leaveOut';
+    return (
+      <Button
+        kind="link"
+        label={t(`membership.${action}`)}
+        spokenLabel={t(`membership.${action}Named`, { name: findById(people, id)?.fullName })}
+        onPress={() =>
+          onLeaveOut(isOut ? leftOutIds.filter((one) => one !== id) : [...leftOutIds, id])
+        }
+        style={styles.toggle}
+      />
+    );
+  }
+
   return (
     <Card tight>
-      <ValueRow
-        label={t('membership.householdPremium', { n: terms.includedMembers })}
-        value={money(household)}
-      />
-      {extraMembers > 0 && (
-        <ValueRow
-          label={t('membership.extraPremium', {
-            n: extraMembers,
-            amount: money(terms.premiumPerExtraMember),
-          })}
-          value={money(extra)}
-        />
-      )}
+      <PriceLines sale={sale} underExtra={(id) => optionalIds.includes(id) && toggle(id)} />
       <Divider />
       <ValueRow
         large
         testID="premium-due"
         label={t('membership.premiumDue')}
-        value={money(total)}
+        value={money(price.total)}
       />
+      <LeftOutPeople sale={sale} under={toggle} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ toggle: { alignSelf: 'flex-start', paddingHorizontal: 0 } });

@@ -1,4 +1,9 @@
-import { MEMBERSHIP_TYPES, membershipProblems, type MembershipType } from '@cbhi/domain';
+import {
+  MEMBERSHIP_TYPES,
+  membershipProblems,
+  type MembershipType,
+  type Period,
+} from '@cbhi/domain';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
@@ -6,6 +11,7 @@ import { Column } from '@/components/layout';
 import { ChoiceChips, TextField } from '@/components/ui';
 import { useProblemText } from '@/hooks/useProblemText';
 import type { TypeForm } from '@/forms/membershipForm';
+import { BandField } from './BandField';
 import { IndigentReferenceField, type IndigentApplicant } from './IndigentReferenceField';
 
 const ICONS = { paying: 'cash-outline', indigent: 'document-text-outline' } as const;
@@ -14,7 +20,7 @@ interface TypeFieldsProps {
   form: TypeForm;
   onChange: (change: Partial<TypeForm>) => void;
   attempted: boolean;
-  periodId: string;
+  period: Period;
   household: IndigentApplicant;
   /** Asks what became of any typed payment, and gives that in words. Null when the officer keeps it. */
   dropCash: () => Promise<string | null>;
@@ -24,7 +30,7 @@ export function TypeFields({
   form,
   onChange,
   attempted,
-  periodId,
+  period,
   household,
   dropCash,
 }: TypeFieldsProps): ReactElement {
@@ -55,12 +61,15 @@ export function TypeFields({
         error={problemText(shown.type)}
         onChange={(type) => void chooseType(type)}
       />
+      {form.type === 'paying' && (
+        <BandField period={period} band={form.band} onChange={(band) => onChange({ band })} />
+      )}
       {form.type === 'indigent' && (
         <>
           <IndigentReferenceField
             value={form.indigentRef}
             error={problemText(shown.indigentRef)}
-            periodId={periodId}
+            periodId={period.id}
             household={household}
             onChange={(indigentRef) => onChange({ indigentRef })}
             onSubmit={() => note.current?.focus()}

@@ -1,15 +1,9 @@
-import {
-  ageDoubtKey,
-  captureTerms,
-  quotePremium,
-  type IsoDate,
-  type Period,
-  type Santim,
-} from '@cbhi/domain';
+import { ageDoubtKey, captureTerms, type IsoDate, type Period, type Santim } from '@cbhi/domain';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import {
   draftProblems,
+  draftSale,
   filledDependents,
   openAgeDoubts,
   stepsOf,
@@ -17,6 +11,7 @@ import {
   type DraftProblem,
   type Step,
 } from '@/forms/enrollmentDraft';
+import type { Sale } from '@/forms/sale';
 import { useAgeQuestion } from '@/hooks/member/useAgeQuestion';
 import { useCashCheck, type CashCheck } from '@/hooks/membership/useCashCheck';
 import { useWorkspace } from '@/hooks/useDevice';
@@ -32,6 +27,8 @@ export interface Wizard extends DraftState<Draft>, Pick<OpenedDraft, 'submit'> {
   today: IsoDate;
   /** Undefined when the window has closed, which may happen halfway through a draft. */
   period: Period | undefined;
+  /** Undefined with the period. */
+  sale: Sale | undefined;
   due: Santim;
   cash: CashCheck;
   /** The officer has tried to go on from this step. */
@@ -57,10 +54,8 @@ export function useWizard({ store, corrected, submit }: OpenedDraft): Wizard {
   const exit = useWizardExit(() => back());
 
   const { day: today, period } = captureTerms(workspace.periods, workspace.today, corrected);
-  const memberCount = draft.dependents.length + 1;
-  const due = period
-    ? quotePremium(period, draft.membership.type ?? 'paying', memberCount).total
-    : 0;
+  const sale = period && draftSale(draft, period, today);
+  const due = sale && draft.membership.type !== 'indigent' ? sale.price.total : 0;
   const cash = useCashCheck(draft.cash, (form) => void update({ cash: form }), {
     due,
     attempted,
@@ -116,6 +111,7 @@ export function useWizard({ store, corrected, submit }: OpenedDraft): Wizard {
     submit,
     today,
     period,
+    sale,
     due,
     cash,
     attempted,

@@ -1,5 +1,13 @@
-import { accountOf, chargesForNewMember, findById, type Charge } from '@cbhi/domain';
+import {
+  accountOf,
+  chargesForNewMember,
+  currentMembership,
+  findById,
+  type Charge,
+} from '@cbhi/domain';
 import type { MemberDraft } from '@/forms/memberDraft';
+import { pricedPersonOf } from '@/forms/memberForm';
+import { isBlankCash } from '@/forms/membershipForm';
 import type { Subject } from '@/services/queries/subject';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useCashCheck, type CashCheck } from '@/hooks/membership/useCashCheck';
@@ -10,6 +18,8 @@ export interface ExtraPremium {
   charge: Charge | undefined;
   /** A family that has renewed early has two running memberships. */
   otherCharges: Charge[];
+  /** The charge does not depend on who joins, so it can be told before anything is typed. */
+  anyoneCosts: boolean;
   pays: MemberDraft['pays'];
   setPays: (pays: MemberDraft['pays']) => Promise<void>;
   cash: CashCheck;
@@ -25,13 +35,12 @@ export function useExtraPremium(
   const { today } = useWorkspace();
   const earlier =
     corrected?.action.kind === 'addMember' ? corrected.action.payload.payment : undefined;
-  const charges = chargesForNewMember(
-    household,
-    { relationship: 'other', dateOfBirth: today, disabled: false },
-    corrected?.entry.day ?? today,
-  );
-  // Cash already taken stays in a correction, even where the charge has since gone.
-  const paid = findById(household.memberships, earlier?.membershipId);
+  const day = corrected?.entry.day ?? today;
+  const charges = chargesForNewMember(household, pricedPersonOf(draft.member, day), day);
+  // Cash that was taken or typed stays on the form, even where the charge has since gone.
+  const paid =
+    findById(household.memberships, earlier?.membershipId) ??
+    (charges.length > 0 || isBlankCash(draft.cash) ? undefined : currentMembership(household, day));
   const charge = paid
     ? (charges.find(({ membership }) => membership === paid) ?? {
         membership: paid,
@@ -53,5 +62,6 @@ export function useExtraPremium(
     if (pays === 'now' || (await cash.drop()) !== null) await update({ pays });
   }
   const otherCharges = charges.filter((other) => other !== charge);
-  return { charge, otherCharges, pays: draft.pays, setPays, cash };
+  const anyoneCosts = !!charge?.amount && charge.membership.extraRule === 'headcount';
+  return { charge, otherCharges, anyoneCosts, pays: draft.pays, setPays, cash };
 }

@@ -7,7 +7,7 @@ import {
   proposeReceipt,
   receiptsOf,
   receiptUseProblem,
-  referenceKey,
+  receiptKey,
   textProblem,
   type Action,
   type Santim,
@@ -25,6 +25,7 @@ import {
 } from '@/forms/membershipForm';
 import { useDeviceQuery } from '@/hooks/useDevice';
 import { useWaitingDrafts } from '@/hooks/useDrafts';
+import { useFormat } from '@/hooks/useFormat';
 import type { CashInput } from '@/services/capture/inputs';
 import { findHolders } from '@/services/queries/checks';
 import { listRecentReceipts } from '@/services/queries/proposals';
@@ -58,6 +59,8 @@ export interface CashCheck {
   shown: CashProblems;
   /** Says who has this receipt already. */
   usedBy: string | undefined;
+  /** The amount as the saving button names it. Empty when nothing is paid. */
+  paidText: string;
   /** The label of the button that calls `accept`. It names a proposed receipt, which is then never unseen. */
   withReceipt: (label: string) => string;
   /** Asks about an unlikely receipt or amount. Gives what to save, or null when the form must stay open. */
@@ -73,6 +76,7 @@ export function useCashCheck(
   { due, periodId, householdId, attempted, corrected, draftName, proposes = true }: CashTerms,
 ): CashCheck {
   const { t } = useTranslation();
+  const { money } = useFormat();
   const ask = useCashQuestions();
   const drafts = useWaitingDrafts().filter(
     ({ name, receiptNumber }) => name !== draftName && receiptNumber,
@@ -83,8 +87,8 @@ export function useCashCheck(
   const amount = amountOf(form, due);
   const typed = form.receiptNumber.trim();
   const next = proposes && !typed && amount ? proposeReceipt(written) : null;
-  const key = referenceKey(next ?? typed);
-  const isThis = (receipt?: string | null): boolean => !!receipt && referenceKey(receipt) === key;
+  const key = receiptKey(next ?? typed);
+  const isThis = (receipt?: string | null): boolean => !!receipt && receiptKey(receipt) === key;
   const isOwn =
     isThis(form.acceptedReceipt) || isThis(corrected && cashOf(corrected)?.receiptNumber);
 
@@ -111,7 +115,12 @@ export function useCashCheck(
     amount: form.amount?.trim() ? problems.amount : null,
   });
   const { receiptNumber } = filled;
-  const input = amount === null || firstProblem(problems) ? null : { receiptNumber, amount };
+  const input =
+    amount === null || firstProblem(problems)
+      ? null
+      : { receiptNumber, amount, method: form.method };
+
+  const paid = amount ? money(amount) : '';
 
   function usedBy(): string | undefined {
     if (!used) return undefined;
@@ -148,6 +157,7 @@ export function useCashCheck(
     problems,
     shown: attempted ? problems : typedWrong,
     usedBy: usedBy(),
+    paidText: form.method === 'bank' && paid ? t('membership.atBank', { amount: paid }) : paid,
     withReceipt: (action) =>
       proposed ? t('membership.withReceipt', { action, receipt: proposed }) : action,
     accept,

@@ -16,10 +16,10 @@ export function recordPayment(
   input: PaymentInput,
   options: CaptureOptions = {},
 ): Promise<Household> {
-  const { householdId, membershipId, memberId, receiptNumber, amount } = input;
+  const { householdId, membershipId, memberId, receiptNumber, amount, method } = input;
   return capture(device, householdId, options, (context) => ({
     kind: 'pay',
     recordId: context.paymentId(),
-    payload: { membershipId, memberId, receiptNumber, amount: formatMoney(amount) },
+    payload: { membershipId, memberId, receiptNumber, amount: formatMoney(amount), method },
   }));
 }

@@ -1,4 +1,4 @@
-import { activeMembers, surnameProposals } from '@cbhi/domain';
+import { activeMembers, isClosed, surnameProposals } from '@cbhi/domain';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -9,9 +9,10 @@ import { DuplicateWarning, MemberFields, type MemberFieldsHandle } from '@/compo
 import { MemberDraftLoader } from '@/components/member/MemberDraftLoader';
 import { Card, Notice } from '@/components/ui';
 import { additionDraft, type MemberDraft } from '@/forms/memberDraft';
-import { memberDetailsOf } from '@/forms/memberForm';
+import { memberDetailsOf, type DraftMember } from '@/forms/memberForm';
 import { useExtraPremium } from '@/hooks/household/useExtraPremium';
 import { useMemberSubmit } from '@/hooks/member/useMemberSubmit';
+import { useTariffs } from '@/hooks/member/useTariffs';
 import { useDevice, useWorkspace } from '@/hooks/useDevice';
 import { useFormat } from '@/hooks/useFormat';
 import { addDependent } from '@/services/capture/addDependent';
@@ -29,8 +30,14 @@ function DependentForm({
   const { t } = useTranslation();
   const format = useFormat();
   const { today } = useWorkspace();
-  const state = useStore(store);
-  const form = state.draft.member;
+  const stored = useStore(store);
+  // A household that nobody is left in reopens with a head.
+  const reopens = isClosed(household);
+  const form: DraftMember = reopens
+    ? { ...stored.draft.member, relationship: 'head' }
+    : stored.draft.member;
+  const state = { ...stored, draft: { ...stored.draft, member: form } };
+  const tariffs = useTariffs(household);
   const [attempted, setAttempted] = useState(false);
   const fields = useRef<MemberFieldsHandle>(null);
   const extra = useExtraPremium(subject, state, attempted);
@@ -55,20 +62,20 @@ function DependentForm({
     if (paid) submit({ ...dependent, payment: { ...paid, membershipId: charge.membership.id } });
   };
   const label =
-    paysNow && cash.amount
-      ? cash.withReceipt(t('addMember.confirmCash', { amount: format.money(cash.amount) }))
-      : t('household.addDependent');
+    paysNow && cash.paidText
+      ? cash.withReceipt(t('addMember.confirmCash', { amount: cash.paidText }))
+      : t(reopens ? 'common.save' : 'household.addDependent');
 
   return (
     <FormPage
-      title={t('household.addDependent')}
+      title={t(reopens ? 'enroll.steps.head' : 'household.addDependent')}
       household={household}
       corrected={corrected}
       error={error}
       action={{ label, busy, onPress: () => void add() }}
     >
       {state.unsaved && <Notice tone="warning" title={t('enroll.draftNotSaved')} />}
-      {charge && (
+      {charge && extra.anyoneCosts && (
         <Notice
           icon="cash-outline"
           title={t('addMember.extra', { amount: format.money(charge.amount) })}
@@ -84,6 +91,7 @@ function DependentForm({
           onChange={(change) => state.updateMember(form.id, change)}
           noteCamera={state.noteCamera}
           today={today}
+          tariffs={tariffs}
           attempted={attempted}
           // Most who join later are babies.
           surnames={surnameProposals(form.relationship ?? 'child', activeMembers(household))}
@@ -91,7 +99,7 @@ function DependentForm({
           <DuplicateWarning kebeleId={household.kebeleId} member={form} />
         </MemberFields>
       </Card>
-      <ExtraPremiumCard {...extra} />
+      <ExtraPremiumCard {...extra} fullName={form.fullName} />
     </FormPage>
   );
 }

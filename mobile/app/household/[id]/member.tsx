@@ -11,6 +11,7 @@ import { editDraft, savedPhotoOf, type MemberDraft } from '@/forms/memberDraft';
 import { memberDetailsOf } from '@/forms/memberForm';
 import { useFamilyDuplicates } from '@/hooks/member/useDuplicates';
 import { useMemberSubmit } from '@/hooks/member/useMemberSubmit';
+import { useTariffs } from '@/hooks/member/useTariffs';
 import { useWorkspace } from '@/hooks/useDevice';
 import { updateMember } from '@/services/capture/updateMember';
 import type { Subject } from '@/services/queries/subject';
@@ -33,6 +34,7 @@ function UpdateForm({
   const form = state.draft.member;
   const shown = state.draft.shown ?? subject.member;
   const photo = savedPhotoOf(subject, form.id);
+  const tariffs = useTariffs(household);
   const [attempted, setAttempted] = useState(false);
   const fields = useRef<MemberFieldsHandle>(null);
   const { submit, acceptAges, busy, error } = useMemberSubmit(updateMember, state, {
@@ -86,6 +88,7 @@ function UpdateForm({
           onChange={(change) => state.updateMember(form.id, change)}
           noteCamera={state.noteCamera}
           today={today}
+          tariffs={tariffs}
           attempted={attempted}
           photoSent={photo?.state === 'sent'}
         >

@@ -55,7 +55,7 @@ function PaymentForm({
       error={error}
       action={{
         label: amount
-          ? cash.withReceipt(t('pay.confirm', { amount: format.money(amount) }))
+          ? cash.withReceipt(t('pay.confirm', { amount: cash.paidText }))
           : t('household.recordPayment'),
         busy,
         onPress: () => void pay(),

@@ -1,4 +1,4 @@
-import { captureTerms, liveMembership } from '@cbhi/domain';
+import { captureTerms, liveMembership, peopleToPrice, isClosed } from '@cbhi/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormPage } from '@/components/household/FormPage';
@@ -17,18 +17,22 @@ function Renewal({ subject }: { subject: Subject }): ReactElement {
   const { household, corrected } = subject;
   const { period } = captureTerms(periods, today, corrected?.entry);
   const existing = period && liveMembership(household, period.id);
-  if (period && !existing) return <RenewalForm subject={subject} period={period} />;
+  // People who came by a split or a merge may have brought cover for the whole period.
+  const covered = period && !isClosed(household) && peopleToPrice(household, period).length === 0;
+  if (period && !existing && !covered) return <RenewalForm subject={subject} period={period} />;
 
   return (
     <FormPage title={t('renew.title')} household={household}>
-      {existing ? (
+      {period ? (
         <>
           <Notice
             tone="warning"
             title={t('problems.already_enrolled')}
-            message={t('household.alreadyCovered', { date: format.date(existing.coverageEnd) })}
+            message={t('household.alreadyCovered', {
+              date: format.date((existing ?? period).coverageEnd),
+            })}
           />
-          <MembershipCard household={subject.household} membership={existing} />
+          {existing && <MembershipCard household={household} membership={existing} />}
         </>
       ) : (
         <Notice tone="warning" title={t('problems.window_closed')} />
