@@ -14,6 +14,8 @@ const WEIGHTS = {
   addMember: 4,
   updateMember: 3,
   removeMember: 3,
+  restoreMember: 2,
+  changeHead: 2,
   updateHousehold: 2,
   mend: 10,
 };

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { DAY_MS, sumOf, type Household } from '@cbhi/domain';
+import { DAY_MS, findById, sumOf, type Household } from '@cbhi/domain';
 import { TEST_START } from '@cbhi/server/testing';
 import { isWithdrawable, type QueueEntry } from '../../services/database/queue';
 import { photoOf } from './plans';
@@ -20,15 +20,25 @@ function* exactlyOnce(accepted: Tracked[], held: string[]): Generator<string> {
 }
 
 function* removalsHold(accepted: Tracked[], households: Household[]): Generator<string> {
-  const removedIds = accepted.map(({ plan }) => plan.removedMemberId);
-  for (const { id, removedReason, mergedInto } of households.flatMap(({ members }) => members)) {
-    if (!mergedInto && removedIds.includes(id) !== (removedReason !== null))
-      yield `removal missing or unexplained: ${id}`;
+  const members = households.flatMap((household) => household.members);
+  // Work on a record that was merged or transferred may reach the person's later records.
+  const withLaterRecords = (id: string | null | undefined): string[] =>
+    id ? [id, ...withLaterRecords(findById(members, id)?.mergedInto)] : [];
+  const namedIds = accepted.map(({ plan }) => plan.removedMemberId);
+  const reachedIds = namedIds.flatMap(withLaterRecords);
+  const restoredIds = accepted.flatMap(({ plan }) => withLaterRecords(plan.restoredMemberId));
+  for (const { id, removedReason } of members.filter(({ mergedInto }) => !mergedInto)) {
+    if (removedReason && !reachedIds.includes(id)) yield `removal unexplained: ${id}`;
+    if (!removedReason && namedIds.includes(id) && !restoredIds.includes(id))
+      yield `removal missing: ${id}`;
   }
 }
 
 function* rulesHold(households: Household[]): Generator<string> {
-  const numbers = households.flatMap((one) => [one.householdNumber, one.temporaryNumber]);
+  // A household that the supervisor split off has one number for both.
+  const numbers = households.flatMap((one) => [
+    ...new Set([one.householdNumber, one.temporaryNumber]),
+  ]);
   for (const number of repeats(numbers)) yield `number used twice: ${number}`;
   const receipts = households
     .flatMap(({ memberships }) => memberships)
@@ -87,10 +97,21 @@ function* datesArePossible({ server }: World, households: Household[]): Generato
   }
 }
 
-async function* photosArrive({ server }: World, accepted: Tracked[]): AsyncGenerator<string> {
+async function* photosArrive(
+  { server }: World,
+  accepted: Tracked[],
+  households: Household[],
+): AsyncGenerator<string> {
   const photos = await server.db.selectFrom('photos').select(['memberId', 'jpeg']).execute();
+  const members = households.flatMap((household) => household.members);
+  // A merge or a transfer passes a photo on to the person's later record.
+  const withEarlierRecords = (id: string): string[] => [
+    id,
+    ...members.filter((one) => one.mergedInto === id).flatMap((one) => withEarlierRecords(one.id)),
+  ];
   for (const { memberId, jpeg } of photos)
-    if (!photoOf(memberId).equals(jpeg)) yield `wrong photo: ${memberId}`;
+    if (!withEarlierRecords(memberId).some((id) => photoOf(id).equals(jpeg)))
+      yield `wrong photo: ${memberId}`;
   const dueIds = accepted.flatMap(({ plan, photosErased }) =>
     photosErased ? [] : (plan.photographedIds ?? []),
   );
@@ -153,11 +174,14 @@ export async function* violationsIn(world: World): AsyncGenerator<string> {
     yield* phoneEqualsServer(world, officer, queue, households);
   }
   const accepted = deeds.filter(({ entry }) => entry.state === 'synced');
-  yield* exactlyOnce(accepted, facts);
+  yield* exactlyOnce(
+    accepted,
+    facts.filter((fact) => !world.madeBySupervisor.has(fact)),
+  );
   yield* removalsHold(accepted, households);
   yield* numbersKept(accepted, households);
   yield* rulesHold(households);
   yield* datesArePossible(world, households);
-  yield* photosArrive(world, accepted);
+  yield* photosArrive(world, accepted, households);
   yield* cashAddsUp(world, deeds);
 }

@@ -1,6 +1,7 @@
 import { activeMembers, isLive, REMOVAL_REASONS, type Household } from '@cbhi/domain';
 import type { SamplePerson } from '@cbhi/domain/testing';
 import { addDependent } from '../../services/capture/addDependent';
+import { capture } from '../../services/capture/capture';
 import { enrollHousehold } from '../../services/capture/enrollHousehold';
 import type { MembershipInput, NewMemberInput } from '../../services/capture/inputs';
 import { recordPayment } from '../../services/capture/recordPayment';
@@ -111,7 +112,7 @@ export const HOUSEHOLD_PLANS = {
     if (!member) return undefined;
     const details = { phone: `0900${String(serial()).padStart(6, '0')}` };
     return {
-      facts: [`edit ${member.id} ${details.phone}`],
+      facts: [`phone ${details.phone}`],
       perform: (_receipt, options) =>
         updateMember(phone, { householdId: household.id, memberId: member.id, details }, options),
     };
@@ -131,6 +132,37 @@ export const HOUSEHOLD_PLANS = {
       facts: [],
       removedMemberId: member.id,
       perform: (_receipt, options) => removeMember(phone, removal, options),
+    };
+  },
+
+  restoreMember({ random }, phone, { id: householdId, members }) {
+    const member = random.pick(members.filter((one) => one.removedReason && !one.mergedInto));
+    if (!member) return undefined;
+    return {
+      facts: [],
+      restoredMemberId: member.id,
+      perform: (_receipt, options) =>
+        capture(phone, householdId, options, () => ({
+          kind: 'restoreMember',
+          recordId: member.id,
+          payload: {},
+        })),
+    };
+  },
+
+  changeHead({ random }, phone, household) {
+    const member = random.pick(
+      activeMembers(household).filter((one) => one.relationship !== 'head'),
+    );
+    if (!member) return undefined;
+    return {
+      facts: [],
+      perform: (_receipt, options) =>
+        capture(phone, household.id, options, () => ({
+          kind: 'changeHead',
+          recordId: member.id,
+          payload: {},
+        })),
     };
   },
 

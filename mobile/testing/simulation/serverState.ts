@@ -17,15 +17,25 @@ function without<Row extends object, Key extends keyof Row>(
 
 const SET_BY_AN_EDIT = /^(Village |0900)\d+$/;
 
-/** An edit is logged as a new value, or, when a later edit overruled it, as an old one that never stood. */
+/**
+ * An edit is known by its value, since a merge can send it to another record. It is logged as a new
+ * value, or, when a later edit overruled it, as an old one that never stood.
+ */
 function editFacts(changes: Change[]): string[] {
-  return changes.flatMap(({ field, entityId, oldValue, newValue }) => {
+  const edits = changes.flatMap(({ field, entityId, oldValue, newValue }) => {
     const overruled =
       SET_BY_AN_EDIT.test(oldValue ?? '') && !changes.some((one) => one.newValue === oldValue);
-    const value = overruled ? oldValue : newValue;
-    if (field === 'phone') return `edit ${entityId} ${value}`;
-    return field === 'village' ? `village ${value}` : [];
+    const value = (overruled ? oldValue : newValue) ?? '';
+    if (!SET_BY_AN_EDIT.test(value)) return [];
+    // A new head with no phone is given the family's, which is logged just like an edit.
+    const mayBeInherited =
+      oldValue === null &&
+      changes.some((one) => one.entityId === entityId && one.newValue === 'head');
+    return { fact: `${field} ${value}`, mayBeInherited };
   });
+  const certain = edits.filter((edit) => !edit.mayBeInherited).map(({ fact }) => fact);
+  const others = edits.map(({ fact }) => fact).filter((fact) => !certain.includes(fact));
+  return [...certain, ...new Set(others)];
 }
 
 /** Read straight from the tables, so that a fault in the server's own reading cannot hide itself. */

@@ -1,5 +1,6 @@
 import { addisDay, ApiError, DAY_MS, shiftDate, type Period } from '@cbhi/domain';
 import type { SupervisorApi } from '../../services/api/supervisor';
+import { moveHousehold, repriceMembership, transferMember } from './householdDuties';
 import { signInSupervisor, type World } from './world';
 
 /** Returns the name of what was done, or nothing if there was nothing to do. */
@@ -31,6 +32,9 @@ export const decideHeldItem: Duty = async ({ random }, api) => {
 
 const DUTIES = {
   decideHeldItem,
+  moveHousehold,
+  repriceMembership,
+  transferMember,
 
   async resolveFlag({ random }, api) {
     const { flags } = await api.listFlags();
@@ -69,8 +73,7 @@ const DUTIES = {
   },
 
   async switchAccess({ random, server }, api) {
-    const officers = (await api.listOfficers()).filter(({ role }) => role === 'officer');
-    const closed = officers.find(({ active }) => !active);
+    const closed = (await api.listOfficers()).find(({ active }) => !active);
     if (closed) return api.reactivateOfficer(closed.id).then(() => 'reactivate');
     if (random.chance(0.5)) return undefined;
     await api.deactivateOfficer(random.pick([server.userIds.officer, server.userIds.officer2]));
@@ -116,6 +119,9 @@ const WEIGHTS: Record<keyof typeof DUTIES, number> = {
   resolveFlag: 7,
   voidPayment: 3,
   cancelMembership: 3,
+  moveHousehold: 2,
+  repriceMembership: 2,
+  transferMember: 2,
   reassign: 2,
   switchAccess: 3,
   changeWindow: 3,

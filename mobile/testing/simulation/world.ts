@@ -17,6 +17,7 @@ export interface Plan {
   amount?: Santim;
   opensMembership?: boolean;
   removedMemberId?: string;
+  restoredMemberId?: string;
   /** The new members who have a photo. */
   photographedIds?: string[];
   perform(receiptNumber: string, options: CaptureOptions): Promise<Household>;
@@ -51,6 +52,8 @@ export interface World {
   /** A number that has not been used in this run. */
   serial(): number;
   supervisor: SupervisorApi;
+  /** Records that the supervisor made, in the words of `Plan.facts`. A restore may undo them. */
+  madeBySupervisor: Set<string>;
   /** Counts something that happened. */
   note(event: string): void;
   events: Record<string, number>;
@@ -99,6 +102,7 @@ export async function createWorld(seed: number): Promise<World> {
     heads: [],
     serial: () => ++serial,
     supervisor,
+    madeBySupervisor: new Set(),
     note: (event) => void (events[event] = (events[event] ?? 0) + 1),
     events,
   };
