@@ -102,7 +102,7 @@ test("a part-paid early renewal leaves today's cover in view, and later cover na
   await button(page, /^Renew/).click();
   await field(page, /Receipt/).fill('R-0400');
   await field(page, /Amount/).fill('100');
-  await button(page, /^Confirm/).click();
+  await button(page, /100 ETB/).click();
   await expect(householdHero(page)).toContainText('Active');
   await expect(rowOf(page, 'Dawit')).toContainText('Covered until');
   await expect(button(page, /150 ETB outstanding/)).toBeVisible();

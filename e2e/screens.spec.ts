@@ -1,15 +1,7 @@
-import { LANGUAGES } from '@cbhi/domain';
 import { button, expect, goOffline, goOnline, seedHousehold, shown, test } from './support';
-import { Tour } from './support/tour';
+import { LOOKS, Tour } from './support/tour';
 
 // CBHI_ALL_LOOKS=1 tours all eight pairs. CBHI_SCREENSHOTS=<folder> saves each screen there.
-const USUAL = ['en navy', 'am daylight', 'om navy', 'ti daylight'];
-const LOOKS = LANGUAGES.flatMap((language) =>
-  (['navy', 'daylight'] as const).map((palette) => ({ language, palette })),
-).filter(
-  ({ language, palette }) => process.env.CBHI_ALL_LOOKS || USUAL.includes(`${language} ${palette}`),
-);
-
 test.describe.configure({ timeout: 240_000 });
 
 async function enroll(tour: Tour) {

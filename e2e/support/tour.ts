@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { makeItem, toInstant, type Language } from '@cbhi/domain';
+import { LANGUAGES, makeItem, toInstant, type Language } from '@cbhi/domain';
 import { TEST_PASSWORD, type TestServer, type TestUser } from '@cbhi/server/testing';
 import { expect, type Page } from '@playwright/test';
 import { button, openTab } from './app';
@@ -8,6 +8,13 @@ import { labelsOf } from './labels';
 import { changePeriod, seedHousehold } from './seed';
 
 export type Palette = 'navy' | 'daylight';
+
+const USUAL = ['en navy', 'am daylight', 'om navy', 'ti daylight'];
+export const LOOKS = LANGUAGES.flatMap((language) =>
+  (['navy', 'daylight'] as const).map((palette) => ({ language, palette })),
+).filter(
+  ({ language, palette }) => process.env.CBHI_ALL_LOOKS || USUAL.includes(`${language} ${palette}`),
+);
 
 const LATIN = {
   due: ['Almaz Tesfaye Wolde', 'Dawit Kebede Alemu', 'Selamawit Kebede Alemu'],

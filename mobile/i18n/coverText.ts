@@ -94,6 +94,11 @@ export function householdCoverText(
   const dates = t('find.until', { date: format.date(best.until) });
   const some = count < members && t('cover.some', { n: count, total: members });
   if (best.state === 'covered')
-    return { label: some || t('status.active'), tone: some ? 'warning' : 'success', dates, owing };
+    return {
+      label: some ? `${t('status.active')} · ${some}` : t('status.active'),
+      tone: some ? 'warning' : 'success',
+      dates,
+      owing,
+    };
   return { ...coverText(best, wording), dates: some ? `${some} · ${dates}` : dates, owing };
 }
