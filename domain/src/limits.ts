@@ -6,6 +6,8 @@ export const LIMITS = {
   paymentsPerMembership: 100,
   bands: 20,
   batchItems: 200,
+  /** Entries of one cash book in one reply. */
+  cashEntriesShown: 20_000,
   /** Kebeles that one phone holds: a supervisor's whole woreda. */
   kebelesPerUser: 1000,
   shortText: 80,

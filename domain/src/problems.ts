@@ -33,6 +33,8 @@ export const PROBLEMS = [
   'receipt_required',
   'receipt_needs_digit',
   'receipt_used',
+  'reference_required',
+  'refund_too_large',
   'band_unknown',
   'left_out',
   'amount_required',

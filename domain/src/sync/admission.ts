@@ -117,6 +117,13 @@ export function trueArrival(recordedAt: number, capturedAt: number, now: number)
   return serverWasBehind ? capturedAt : Math.min(recordedAt, now);
 }
 
+/** When work counts as done: at the time that it claims, unless that is impossible. */
+export function captureTime(claimed: number, arrivedAt: number): number {
+  const plausible =
+    claimed <= arrivedAt + MAX_CAPTURE_LEAD_MS && claimed >= arrivedAt - MAX_CAPTURE_AGE_MS;
+  return plausible ? claimed : arrivedAt;
+}
+
 /** Judges work by when it was captured, under the terms and assignment that its phone then knew. */
 export function admit(
   action: HouseholdAction,
@@ -125,9 +132,8 @@ export function admit(
 ): Outcome<ActionContext> {
   const { arrivedAt, approvedBy } = input;
   const claimed = Date.parse(action.payload.capturedAt);
-  const plausible =
-    claimed <= arrivedAt + MAX_CAPTURE_LEAD_MS && claimed >= arrivedAt - MAX_CAPTURE_AGE_MS;
-  const capturedAt = plausible ? claimed : arrivedAt;
+  const capturedAt = captureTime(claimed, arrivedAt);
+  const plausible = capturedAt === claimed;
 
   const problem = assignmentProblem(kebeleId, Math.min(capturedAt, arrivedAt), input);
   if (problem) return refuse(problem);

@@ -5,7 +5,7 @@ import { HouseholdSet } from '../sync/household-set';
 import { isProvisional } from '../sync/results';
 import { permanentNumber } from '../values/references';
 import type { ItemResult, KebelePage } from '../wire/api';
-import type { Action } from '../wire/items';
+import { isHouseholdAction, type Action } from '../wire/items';
 import { packHouseholds } from '../wire/packing';
 import { readItem } from '../wire/read-item';
 
@@ -68,7 +68,7 @@ export class FakeRegister {
 
   private apply(action: Action, input: AdmissionInput): ItemResult {
     const { id, after } = action;
-    if (action.kind === 'discard') return { id, state: 'synced' };
+    if (!isHouseholdAction(action)) return { id, state: 'synced' };
     if (after && this.results.get(`${input.userId} ${after}`)?.state !== 'synced')
       return failed(id, 'blocked');
     const outcome = this.householdSet.submit(action, input);

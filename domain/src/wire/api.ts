@@ -5,6 +5,7 @@ import { LIMITS } from '../limits';
 import { DEFAULT_INCLUDED_MEMBERS, PERIOD_STATUSES } from '../period';
 import { MINUTE_MS } from '../values/dates';
 import { LANGUAGES } from '../values/language';
+import { cashPageSchema } from './cash';
 import {
   dateSchema,
   idSchema,
@@ -126,6 +127,8 @@ export const syncRequestSchema = z.object({
   revision: versionSchema.optional(),
   /** By kebele id. When present, the reply carries the first changes of every kebele in scope. */
   cursors: z.record(idSchema, cursorSchema).optional(),
+  /** Asks for the changes to the caller's cash book. Empty for the whole book. */
+  cashCursor: cursorSchema.optional(),
 });
 export type SyncRequest = z.input<typeof syncRequestSchema>;
 
@@ -171,6 +174,7 @@ const downloadsPart = {
   reference: referenceSchema.optional(),
   /** A page for each kebele that has changes past its cursor, or that had no cursor. */
   pages: z.array(kebelePageSchema).optional(),
+  cash: cashPageSchema.optional(),
 };
 const downloadsSchema = z.object(downloadsPart);
 
@@ -187,8 +191,8 @@ export type SyncReply = z.output<typeof syncReplySchema> & {
  */
 export const receivedSyncReplySchema = replyOf({ ...resultsPart, results: z.array(z.unknown()) })
   .loose()
-  .transform(({ results, revision, reference, pages, ...rest }): SyncReply => {
-    const downloads = downloadsSchema.safeParse({ revision, reference, pages });
+  .transform(({ results, revision, reference, pages, cash, ...rest }): SyncReply => {
+    const downloads = downloadsSchema.safeParse({ revision, reference, pages, cash });
     return {
       ...rest,
       results: results.flatMap((result) => itemResultSchema.safeParse(result).data ?? []),

@@ -39,6 +39,12 @@ export const moneySchema = z.codec(z.string().max(20, 'amount_too_large'), z.int
   encode: formatMoney,
 });
 
+/** Like an amount, but a sum may pass the limit on one, and a balance may be below zero. */
+export const totalSchema = z.codec(z.string().regex(/^-?\d+\.\d\d$/), z.int(), {
+  decode: (text) => Number(text.replace('.', '')),
+  encode: formatMoney,
+});
+
 export const reasonSchema = textSchema.check((context) => {
   const problem = reasonProblem(context.value);
   if (problem) context.issues.push({ code: 'custom', message: problem, input: context.value });

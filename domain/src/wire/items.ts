@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { CASH_FATES, CASH_KINDS } from '../cash/entry';
 import {
   MEMBERSHIP_TYPES,
   PAYMENT_METHODS,
@@ -41,6 +42,19 @@ const cash = {
   amount: moneySchema,
   method: z.enum(PAYMENT_METHODS).optional(),
 };
+
+/** The cash on work that an officer gives up, and where it went. The server may never have seen that work. */
+export const discardedCashSchema = z.object({
+  id: idSchema,
+  kind: z.enum(CASH_KINDS),
+  method: cash.method,
+  amount: moneySchema,
+  at: instantSchema,
+  reference: textSchema.optional(),
+  householdNumber: textSchema.optional(),
+  headName: textSchema.optional(),
+  fate: z.enum(CASH_FATES).optional(),
+});
 
 /** How the others are related to a new head. */
 const relationships = relationshipsSchema.optional();
@@ -129,7 +143,8 @@ export const ITEM_TYPES = [
   itemOf('restoreMember', 'removals', 'delete', { relationship: z.enum(RELATIONSHIPS).optional() }),
   itemOf('changeHead', 'heads', 'update', { relationships }),
   itemOf('updateHousehold', 'households', 'update', { changes: editsOf(householdDetails) }),
-  itemOf('discard', 'syncItems', 'delete', {}),
+  itemOf('handover', 'handovers', 'insert', { amount: moneySchema, reference: textSchema }),
+  itemOf('discard', 'syncItems', 'delete', { cash: discardedCashSchema.optional() }),
 ] as const;
 
 type ItemType = (typeof ITEM_TYPES)[number];
@@ -144,7 +159,11 @@ export type Action<Kind extends ActionKind = ActionKind> = {
   [Each in Kind]: z.output<WireOf<Each>> & { kind: Each };
 }[Kind];
 
-export type HouseholdAction = Action<Exclude<ActionKind, 'discard'>>;
+export type HouseholdAction = Action<Exclude<ActionKind, 'handover' | 'discard'>>;
+
+export function isHouseholdAction(action: Action): action is HouseholdAction {
+  return action.kind !== 'handover' && action.kind !== 'discard';
+}
 
 export function makeItem<Kind extends ActionKind>(
   kind: Kind,

@@ -1,13 +1,13 @@
 import * as z from 'zod';
 import { periodSchema, periodSettingsSchema, replyOf } from './api';
-import { idSchema, instantSchema, memberFields, reasonSchema, versionSchema } from './fields';
-import { formatMoney } from '../values/money';
-
-/** Like an amount, but a woreda's sum may pass the limit on one. */
-const totalSchema = z.codec(z.string().regex(/^\d+\.\d\d$/), z.int().min(0), {
-  decode: (text) => Number(text.replace('.', '')),
-  encode: formatMoney,
-});
+import {
+  idSchema,
+  instantSchema,
+  memberFields,
+  reasonSchema,
+  totalSchema,
+  versionSchema,
+} from './fields';
 
 /** `version`, when given, must be the current one, so that two supervisors cannot overwrite each other. */
 export const periodUpdateSchema = periodSettingsSchema.extend({

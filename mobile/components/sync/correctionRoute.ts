@@ -33,6 +33,7 @@ export function correctionRoute(action: Action, householdId: string): Href | nul
     case 'changeHead':
       return { pathname: '/household/[id]/head', params };
     case 'refund':
+    case 'handover':
     case 'discard':
       return null;
   }

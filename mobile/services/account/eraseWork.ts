@@ -10,6 +10,7 @@ const ERASED_AT_SIGN_OUT = [
   'notices',
   'drafts',
   'photos',
+  'cashEntries',
   'indigentLists',
 ];
 
@@ -23,7 +24,13 @@ export async function eraseWork(device: Device): Promise<boolean> {
     const photos = await listPhotoFiles(sql);
     for (const table of ERASED_AT_SIGN_OUT) await sql.run(`DELETE FROM ${table}`);
     await deleteNeverAccepted(sql);
-    await updateDeviceState(sql, { pulls: {}, revision: 0, lastSyncAt: null });
+    await updateDeviceState(sql, {
+      pulls: {},
+      revision: 0,
+      cashCursor: '',
+      cashComplete: false,
+      lastSyncAt: null,
+    });
     return { photos, keepsItems: !(await isQueueEmpty(sql)) };
   });
   await Promise.allSettled(photos.map((uri) => device.files.remove(uri)));

@@ -2,6 +2,7 @@ import {
   addisDay,
   applyAction,
   captureTerms,
+  cashEntryOf,
   cashOf,
   clockAfterSeeing,
   contextAt,
@@ -36,6 +37,7 @@ import { putPhotos } from '../database/photos';
 import {
   actionOf,
   addEntries,
+  cashOn,
   isWithdrawable,
   readEntry,
   type QueueEntry,
@@ -179,6 +181,10 @@ export function capture(
         householdNumber: household.householdNumber,
       },
     ]);
+    // A correction that drops a payment must not make its cash vanish unseen.
+    const cash = entry && cashOn(entry);
+    if (cash && cash.id !== cashEntryOf(item, 'pending')?.id)
+      await addEntries(sql, [discardOf(device, entry, entry.id, clock.now, { cash })]);
     await putPhotos(sql, household.id, composed.photos ?? []);
     await updateDeviceState(sql, {
       ...composed.state,

@@ -1,15 +1,24 @@
-import { makeItem, toInstant } from '@cbhi/domain';
-import type { NewEntry, QueueEntry } from '../database/queue';
+import { discardedCashOf, makeItem, toInstant, type CashEntry, type CashFate } from '@cbhi/domain';
+import type { NewEntry } from '../database/queue';
 import type { Device } from '../device';
 
-/** Tells the server that the officer has given up `recordId`: this entry, or the item it corrected. */
+type About = Omit<NewEntry, 'position' | 'id' | 'kind' | 'item' | 'period'>;
+
+/**
+ * Tells the server that the officer has given up `recordId`, which is this entry or the item that it
+ * corrected, and where any cash on it went.
+ */
 export function discardOf(
   device: Device,
-  entry: QueueEntry,
+  about: About,
   recordId: string,
   now: number,
+  { cash, fate }: { cash?: CashEntry | null; fate?: CashFate } = {},
 ): NewEntry {
-  const payload = { capturedAt: toInstant(now) };
+  const payload = {
+    capturedAt: toInstant(now),
+    cash: cash ? discardedCashOf(cash, fate) : undefined,
+  };
   const item = makeItem('discard', { id: device.newId(), recordId, payload });
-  return { ...entry, position: null, id: item.id, kind: 'discard', item, period: null };
+  return { ...about, position: null, id: item.id, kind: 'discard', item, period: null };
 }

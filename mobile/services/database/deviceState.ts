@@ -40,6 +40,9 @@ export interface DeviceState {
   kebeles: Kebele[];
   periods: Period[];
   pulls: Record<string, PullState>;
+  cashCursor: string;
+  /** The cash book has arrived whole at least once. */
+  cashComplete: boolean;
   lastSyncAt: number | null;
   deactivated: boolean;
   /** How many batches have included an item that was sent before. */
@@ -57,6 +60,8 @@ const BEFORE_FIRST_SYNC: Omit<DeviceState, 'profile' | 'clock' | 'numbering'> = 
   kebeles: [],
   periods: [],
   pulls: {},
+  cashCursor: '',
+  cashComplete: false,
   lastSyncAt: null,
   deactivated: false,
   resends: 0,

@@ -1,4 +1,4 @@
-import { applyAction, contextAt, type Household } from '@cbhi/domain';
+import { applyAction, contextAt, isHouseholdAction, type Household } from '@cbhi/domain';
 import { actionOf, setbackOf, type QueueEntry, type Setback } from './queue';
 
 /** A household with all of this phone's work on it, whatever the server made of that work. */
@@ -20,7 +20,7 @@ export function applyEntries(
 ): Household | undefined {
   return entries.reduce((household, entry) => {
     const action = actionOf(entry);
-    if (action.kind === 'discard') return household;
+    if (!isHouseholdAction(action)) return household;
     const context = contextAt(userId, Date.parse(action.payload.capturedAt));
     const outcome = applyAction(household, action, {
       ...context,

@@ -1,3 +1,4 @@
+import { startCashBook } from './cashMigration';
 import type { DeviceDatabase, Sql } from './connection';
 import { storeCoverByPerson } from './coverMigration';
 import { rebuildEveryHousehold } from './households';
@@ -80,6 +81,7 @@ export const MIGRATIONS: readonly Migration[] = [
   `,
   storeCoverByPerson,
   'CREATE TABLE indigentLists (periodId TEXT PRIMARY KEY, entries TEXT NOT NULL);',
+  startCashBook,
 ];
 
 /** All steps or none: a failed update leaves the database as the previous version of the app had it. */

@@ -13,6 +13,7 @@ import type { Link } from './link';
 import type { Batch } from './outbox';
 import { outdatedSideIn, referenceIn } from './replyState';
 import { startEpoch } from './startEpoch';
+import { storeCash } from './storeCash';
 import { openPage, storePages, type Page } from './storePages';
 
 export interface Exchange {
@@ -21,9 +22,11 @@ export interface Exchange {
   unanswered: number;
   /** The first page, not stored yet, of each kebele that has more to pull. */
   behind: Page[];
+  moreCash: boolean;
 }
 
-function requestFor(batch: Batch, { epoch, revision, format, pulls }: DeviceState): SyncRequest {
+function requestFor(batch: Batch, state: DeviceState): SyncRequest {
+  const { epoch, revision, format, pulls, cashCursor } = state;
   // What an older app pulled lacks what this one needs, so it asks as if it had nothing.
   const current = format === SYNC_FORMAT;
   const cursors = current ? Object.entries(pulls).map(([id, { cursor }]) => [id, cursor]) : [];
@@ -32,6 +35,8 @@ function requestFor(batch: Batch, { epoch, revision, format, pulls }: DeviceStat
     epoch: epoch ?? undefined,
     revision: current ? revision : 0,
     cursors: batch.last ? Object.fromEntries(cursors) : undefined,
+    // With every batch, so that the book changes in one step with the results.
+    cashCursor: current ? cashCursor : '',
   };
 }
 
@@ -62,11 +67,13 @@ async function takeReply(
   if (known.epoch !== null && known.epoch !== whole.epoch) {
     await updateDeviceState(sql, clocks);
     await startEpoch(sql, whole.epoch);
-    return { restored: true, unanswered: 0, behind: [] };
+    return { restored: true, unanswered: 0, behind: [], moreCash: false };
   }
   const outdated = outdatedSideIn(whole);
   // Terms and pages in another format could be misread. Results mean the same in every format.
-  const reply = outdated ? { ...whole, reference: undefined, pages: undefined } : whole;
+  const reply = outdated
+    ? { ...whole, reference: undefined, pages: undefined, cash: undefined }
+    : whole;
   const learnt = { ...clocks, epoch: reply.epoch, outdated, ...referenceIn(reply, known) };
   await updateDeviceState(sql, learnt);
   const state = { ...known, ...learnt };
@@ -74,6 +81,7 @@ async function takeReply(
     await replaceIndigentLists(sql, reply.reference?.indigentLists ?? []);
 
   const unanswered = await takeResults(sql, batch, reply, state);
+  const moreCash = await storeCash(sql, batch.entries, reply);
   const sent = membersSentIn(batch.items);
   const pages = (reply.pages ?? []).map((page) => openPage(page, sent));
   const behind = pages.filter((page) => page.more);
@@ -85,7 +93,7 @@ async function takeReply(
     changedIds: batch.entries.map((entry) => entry.householdId),
   });
   await releaseFormerKebeles(sql, device.userId);
-  return { restored: false, unanswered, behind };
+  return { restored: false, unanswered, behind, moreCash };
 }
 
 /** One request: a batch goes up, and with the last batch the server's changes come down. */

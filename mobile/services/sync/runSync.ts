@@ -53,7 +53,7 @@ async function push(link: Link): Promise<{ behind: Page[]; unanswered: number }>
       if (done.restored) tried.clear();
       else batch.entries.forEach((entry) => tried.add(entry.id));
       unanswered += done.unanswered;
-      behind = batch.last && !done.restored ? done.behind : undefined;
+      behind = batch.last && !done.restored && !done.moreCash ? done.behind : undefined;
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       if (batch.entries.length > 1) {

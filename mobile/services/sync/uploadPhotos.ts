@@ -1,4 +1,4 @@
-import { ApiError, createdIdsOf, type Problem } from '@cbhi/domain';
+import { ApiError, createdIdsOf, isHouseholdAction, type Problem } from '@cbhi/domain';
 import type { Sql } from '../database/connection';
 import {
   readPhotosToSend,
@@ -25,7 +25,7 @@ async function readReadyPhotos(sql: Sql): Promise<Photo[]> {
   const unknownIds = new Set(
     (await readUnsynced(sql)).flatMap((entry) => {
       const action = actionOf(entry);
-      return entry.status === 'held' || action.kind === 'discard' ? [] : createdIdsOf(action);
+      return entry.status === 'held' || !isHouseholdAction(action) ? [] : createdIdsOf(action);
     }),
   );
   return photos.filter(({ memberId }) => !unknownIds.has(memberId));

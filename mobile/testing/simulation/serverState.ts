@@ -76,10 +76,12 @@ export async function readServerState({ db, userIds }: TestServer): Promise<Serv
             places: unpackPlaces(JSON.parse(membership.places), own),
             payments: payments
               .filter(({ membershipId }) => membershipId === membership.id)
-              .map((one) => without(one, ...placement, 'membershipId', 'periodId', 'receiptKey')),
+              .map((one) =>
+                without(one, ...placement, 'membershipId', 'periodId', 'receiptKey', 'sequence'),
+              ),
             refunds: refunds
               .filter(({ membershipId }) => membershipId === membership.id)
-              .map((one) => without(one, ...placement, 'membershipId')),
+              .map((one) => without(one, ...placement, 'membershipId', 'sequence')),
           })),
       };
     }),

@@ -6,6 +6,7 @@ import { nameItemStates } from './migrations/0003-item-states';
 import { addMatchKeys } from './migrations/0004-match-keys';
 import { storeCoverByPerson } from './migrations/0005-cover';
 import { addIndigentLists } from './migrations/0006-indigent-lists';
+import { addCashBook } from './migrations/0007-cash-book';
 
 export type Engine = 'postgres' | 'sqlite';
 
@@ -17,6 +18,7 @@ const MIGRATIONS = [
   addMatchKeys,
   storeCoverByPerson,
   addIndigentLists,
+  addCashBook,
 ];
 const MIGRATION_LOCK = 0x63626869;
 

@@ -202,7 +202,12 @@ export interface MembershipsTable extends InHousehold, TermsColumns {
   cancelReason: string | null;
 }
 
-export interface PaymentsTable extends InHousehold {
+interface InCashBook {
+  /** The scheme's sequence at its last change. It is the cursor of its officer's cash book. */
+  sequence: number;
+}
+
+export interface PaymentsTable extends InHousehold, InCashBook {
   membershipId: string;
   periodId: string;
   receiptNumber: string;
@@ -215,11 +220,23 @@ export interface PaymentsTable extends InHousehold {
   voidReason: string | null;
 }
 
-export interface RefundsTable extends InHousehold {
+export interface RefundsTable extends InHousehold, InCashBook {
   membershipId: string;
   amount: number;
   refundedBy: string;
   refundedAt: string;
+}
+
+export interface HandoversTable extends InScheme, InCashBook {
+  /** As the officer entered it. */
+  amount: number;
+  reference: string;
+  handedBy: string;
+  handedAt: string;
+  /** Null until a supervisor has confirmed it. */
+  counted: number | null;
+  /** JSON: who counted it, when, and why the amount changed. */
+  counts: string;
 }
 
 export interface ChangeLogTable extends InScheme, Change {
@@ -346,6 +363,7 @@ export interface Tables {
   memberships: MembershipsTable;
   payments: PaymentsTable;
   refunds: RefundsTable;
+  handovers: HandoversTable;
   departures: DeparturesTable;
   changeLog: ChangeLogTable;
   duplicateFlags: DuplicateFlagsTable;

@@ -2,7 +2,9 @@ import { packPlaces, receiptKey, type Household } from '@cbhi/domain';
 import type { Bit, Tables } from '../db';
 
 export const CHILD_TABLES = ['members', 'memberships', 'payments', 'refunds'] as const;
-export type Children = { [Table in (typeof CHILD_TABLES)[number]]: Tables[Table][] };
+export type Children = {
+  [Table in (typeof CHILD_TABLES)[number]]: Omit<Tables[Table], 'sequence'>[];
+};
 
 const bit = (flag: boolean): Bit => (flag ? 1 : 0);
 

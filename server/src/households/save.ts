@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { toInstant, type Change, type Household } from '@cbhi/domain';
-import { insertRows, type Database, type SchemesTable } from '../db';
+import { insertRows, type Database, type SchemesTable, type Tables } from '../db';
 import { CHILD_TABLES, childRowsOf } from './children';
 import { recordDepartures } from './departures';
 import { withBorrowers } from './lent-places';
@@ -52,7 +52,10 @@ export async function saveHouseholds(
         .where('id', 'in', outdatedIds)
         .execute();
     }
-    await insertRows(trx, table, differing);
+    // A cash book is sent to its phone by these sequences, since it spans kebeles.
+    const isMoney = table === 'payments' || table === 'refunds';
+    const written = isMoney ? differing.map((row) => ({ ...row, sequence })) : differing;
+    await insertRows(trx, table, written as Tables[typeof table][]);
   }
   await recordDepartures(trx, scheme, loaded, changed);
   await saveMatchKeys(trx, schemeId, loaded, changed);

@@ -5,6 +5,7 @@ import {
   findById,
   isLive,
   RefusedError,
+  sumCash,
   type Action,
   type Household,
   type HouseholdSet,
@@ -53,8 +54,11 @@ async function sumPeriod(db: Database, caller: Caller, periodId: string): Promis
       const { outstanding, owedBack } = accountOf(household, membership);
       row.outstanding += outstanding;
       row.owedBack += owedBack;
-      for (const { receivedBy, voidReason, amount } of membership.payments) {
-        rowOf(kebeleId, receivedBy)[voidReason === null ? 'cash' : 'voided'] += amount;
+      for (const { receivedBy, voidReason, method, amount } of membership.payments) {
+        const collector = rowOf(kebeleId, receivedBy);
+        const state = voidReason === null ? 'recorded' : 'voided';
+        collector.cash += sumCash([{ kind: 'receipt', state, method, amount }]).received;
+        if (state === 'voided') collector.voided += amount;
       }
       if (!isLive(membership)) continue;
       row[membership.kind === 'new' ? 'new' : 'renewed'] += 1;
@@ -85,8 +89,8 @@ export function readTotals(db: Database, caller: Caller, periodId: string): Prom
     const periods = await loadPeriods(trx, caller);
     if (!findById(periods, periodId)) throw new RefusedError('not_found');
     const { items, householdSet } = await loadUnaccepted(trx, caller.schemeId);
-    const unacceptedCash = items.filter(({ action, summary }) => {
-      if (summary.amount === 0) return false;
+    const unacceptedCash = items.filter(({ action, cash }) => {
+      if (!cash?.amount || cash.kind !== 'receipt' || action?.kind === 'discard') return false;
       if (action && householdSet.ownerOf(cashOf(action)?.id ?? '')) return false;
       // Cash that names no known period shows in every period, so that it is never out of sight.
       const named = action && findById(periods, periodIdOf(action, householdSet));

@@ -1,12 +1,14 @@
 import {
-  cashClaimedIn,
+  cashEntryOf,
   cashOf,
   findById,
   headOf,
   HouseholdSet,
+  isHouseholdAction,
   knownPartOf,
   targetIdOf,
   type Action,
+  type CashEntry,
   type UnacceptedItem,
 } from '@cbhi/domain';
 import type { Database } from '../db';
@@ -22,6 +24,7 @@ export interface Unaccepted {
   summary: UnacceptedItem;
   /** Undefined when too little of the item can be read. */
   action: Action | undefined;
+  cash: CashEntry | null;
 }
 
 function captureTimeOf(action: Action | undefined): string | null {
@@ -32,7 +35,7 @@ function captureTimeOf(action: Action | undefined): string | null {
 }
 
 function subjectOf(action: Action | undefined, householdSet: HouseholdSet): string | null {
-  if (!action || action.kind === 'discard') return null;
+  if (!action || !isHouseholdAction(action)) return null;
   if (action.kind === 'enroll') {
     const head = action.payload.members.find((member) => member.relationship === 'head');
     return [head?.fullName, action.payload.temporaryNumber].filter(Boolean).join(' · ');
@@ -53,13 +56,13 @@ export async function loadUnaccepted(
     return { row, sent, action: knownPartOf(sent) };
   });
   const recordIds = read.flatMap(({ action }) =>
-    action && action.kind !== 'discard'
+    action && isHouseholdAction(action)
       ? [targetIdOf(action), cashOf(action)?.id ?? action.recordId]
       : [],
   );
   const householdSet = new HouseholdSet(await loadOwners(db, schemeId, recordIds));
   const items = read.map(({ row, sent, action }) => {
-    const cash = cashClaimedIn(sent?.payload);
+    const cash = cashEntryOf(sent, 'pending', Date.parse(row.receivedAt));
     const summary = {
       id: row.id,
       officerId: row.userId,
@@ -69,11 +72,11 @@ export async function loadUnaccepted(
       error: row.error ?? '',
       capturedAt: captureTimeOf(action),
       receivedAt: row.receivedAt,
-      receiptNumber: cash.receiptNumber,
-      amount: cash.amount,
+      receiptNumber: cash?.reference ?? null,
+      amount: cash?.amount ?? 0,
       discarded: row.state === 'discarded',
     };
-    return { summary, action };
+    return { summary, action, cash };
   });
   return { items, householdSet };
 }

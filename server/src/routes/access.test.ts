@@ -17,6 +17,7 @@ const RECORD_TABLES = [
   'memberships',
   'payments',
   'refunds',
+  'handovers',
   'changeLog',
   'duplicateFlags',
   'photos',
@@ -42,6 +43,14 @@ const requests = (ids) => ({
   'POST /held-items/:officerId/:itemId/resolve': [
     `/held-items/${ids.officer}/${ids.held}/resolve`,
     { action: 'accept' },
+  ],
+  'GET /cash': [`/cash?officer=${ids.officer}`],
+  'GET /cash/entries': [`/cash/entries?officer=${ids.officer}`],
+  'GET /cash/officers': ['/cash/officers'],
+  'POST /handovers/:id/confirm': [`/handovers/${ids.handover}/confirm`, {}],
+  'POST /payments/:id/correct': [
+    `/payments/${ids.payment}/correct`,
+    { amount: '9', reason: 'Slip' },
   ],
   'POST /payments/:id/void': [`/payments/${ids.payment}/void`, { reason: 'Wrong family' }],
   'POST /memberships/:id/reprice': [
@@ -75,6 +84,8 @@ const requests = (ids) => ({
   'POST /auth/revoke': ['/auth/revoke', {}],
 });
 
+const handover = () => itemNow(server, 'handover', randomUUID(), { amount: '5', reference: 'S-1' });
+
 const items = (ids) => ({
   enroll: enrollment(server, { kebeleId: ids.kebele }),
   renew: itemNow(server, 'renew', randomUUID(), {
@@ -105,6 +116,7 @@ const items = (ids) => ({
   refund: itemNow(server, 'refund', randomUUID(), { membershipId: ids.membership, amount: '5' }),
   restoreMember: itemNow(server, 'restoreMember', ids.member, {}),
   changeHead: itemNow(server, 'changeHead', ids.member, {}),
+  handover: handover(),
   discard: itemNow(server, 'discard', ids.refused, {}),
 });
 
@@ -135,11 +147,13 @@ beforeAll(async () => {
   const first = enrollment(server, { fullName: NAME, receiptNumber: 'R-1' });
   const refused = enrollment(server, { fullName: NAME, receiptNumber: 'R-1' });
   const held = enrollment(server, { fullName: NAME, capturedAt: 0 });
+  const handed = handover();
   const [{ householdNumber }] = await push(server, officer, [
     first,
     enrollment(server, { fullName: NAME }),
     refused,
     held,
+    handed,
   ]);
   real = {
     kebele: server.kebeleIds[0],
@@ -153,6 +167,7 @@ beforeAll(async () => {
     payment: first.payload.membership.payment.id,
     flag: (await server.db.selectFrom('duplicateFlags').select('id').executeTakeFirstOrThrow()).id,
     held: held.id,
+    handover: handed.recordId,
     refused: refused.id,
   };
   unreal = {
@@ -229,7 +244,8 @@ describe.each([
       });
       return { status, ...body.results?.[0], id: undefined };
     };
-    for (const { kind } of ITEM_TYPES) {
+    // A hand-over names no record, and changes only its sender's own book.
+    for (const { kind } of ITEM_TYPES.filter((type) => type.kind !== 'handover')) {
       const answer = await answerTo(items(real)[kind]);
       expect(answer, kind).toEqual(await answerTo(items(unreal)[kind]));
       if (kind !== 'discard') expect(answer.state, kind).not.toBe('synced');
@@ -255,6 +271,7 @@ test('the same attempts succeed for those who may make them, so they were well f
     'synced',
     'synced',
     'new_head_required',
+    'synced',
     'synced',
     'synced',
     'synced',

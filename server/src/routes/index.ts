@@ -1,4 +1,5 @@
 import { authRoutes } from './auth';
+import { cashRoutes } from './cash';
 import { duplicateRoutes } from './duplicates';
 import { householdChangeRoutes } from './household-changes';
 import { householdRoutes } from './households';
@@ -27,4 +28,5 @@ export const FEATURES: readonly Feature[] = [
   photoRoutes,
   duplicateRoutes,
   oversightRoutes,
+  cashRoutes,
 ];

@@ -7,6 +7,7 @@ import {
   type SyncReply,
   type SyncRequest,
 } from '@cbhi/domain';
+import { readCashPage } from '../cash';
 import { readSnapshot, type Database } from '../db';
 import { readFirstPages } from '../households/pages';
 import { recordDelivery } from '../reference';
@@ -67,16 +68,19 @@ export async function readDownloads(
   db: Database,
   caller: Caller,
   download: Download,
-): Promise<Pick<SyncReply, 'revision' | 'reference' | 'pages'>> {
+): Promise<Pick<SyncReply, 'revision' | 'reference' | 'pages' | 'cash'>> {
   const { format, epoch } = download;
   if (format !== SYNC_FORMAT && format !== UNNAMED_FORMAT) return {};
   const { schemeId, kebeleIds, revision } = caller;
-  const { items, cursors } = download.request;
+  const { items, cursors, cashCursor } = download.request;
   const reference = await deliverReference(db, caller, download);
-  if (format !== SYNC_FORMAT || !cursors) return { revision, reference };
+  if (format !== SYNC_FORMAT) return { revision, reference };
+  const cash =
+    cashCursor === undefined ? undefined : await readCashPage(db, caller, epoch, cashCursor);
+  if (!cursors) return { revision, reference, cash };
   const scope = { schemeId, epoch, sent: membersSentIn(items) };
   const pages = await readSnapshot(db, (trx) =>
     readFirstPages(trx, scope, kebeleIds, cursors, FIRST_PAGES_SIZE),
   );
-  return { revision, reference, pages };
+  return { revision, reference, pages, cash };
 }

@@ -31,7 +31,7 @@ const BLANK = {
 
 /**
  * The stored items of one sender that a batch names. This file has every change of an item's state,
- * and all the SQL on `sync_items`. Changes stay in memory until `save`.
+ * and all the SQL that writes `sync_items`. Changes stay in memory until `save`.
  */
 export class ItemStore {
   private readonly changedIds = new Set<string>();
@@ -88,7 +88,7 @@ export class ItemStore {
   }
 
   /** From here on the acknowledgement proves what the item said, so the item need not be kept. */
-  acknowledge(id: string, householdNumber: string, ack: string): void {
+  acknowledge(id: string, householdNumber: string | null, ack: string): void {
     this.put({ ...(this.get(id) as StoredItem), householdNumber, ack, body: null });
   }
 

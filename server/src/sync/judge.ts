@@ -4,6 +4,7 @@ import {
   isProvisional,
   refuse,
   trueArrival,
+  type Action,
   type AdmissionInput,
   type EditAction,
   type HouseholdAction,
@@ -12,6 +13,7 @@ import {
   type Outcome,
   type Problem,
 } from '@cbhi/domain';
+import type { NewHandovers } from '../cash';
 import type { Acknowledgement, Acknowledgements } from './acknowledgements';
 import { isOutdatedCopy, isSameItem } from './copies';
 import { firstArrivalOf, itemsReplacedBy, originalOf } from './corrections';
@@ -23,6 +25,7 @@ import type { Arrival, ItemStore } from './item-store';
 export interface BatchContext {
   store: ItemStore;
   householdSet: HouseholdSet;
+  handovers: NewHandovers;
   editOrder: EditOrder;
   acknowledgements: Acknowledgements;
   admission: Omit<AdmissionInput, 'arrivedAt' | 'approvedBy'>;
@@ -117,6 +120,28 @@ function judgeAction(incoming: Incoming, action: HouseholdAction, context: Batch
   return { incoming, action, update: outcome.value, arrivedAt, edit, formerNumber };
 }
 
+function judgeHandover(
+  incoming: Incoming,
+  action: Action<'handover'>,
+  context: BatchContext,
+): Verdict {
+  const { store, acknowledgements, acceptedBy } = context;
+  const ack = acknowledgements.read(incoming.item, action.ack);
+  const first = arrivalOf(incoming, context);
+  const arrivedAt = ack?.arrivedAt ?? first.arrivedAt;
+  const arrival = { ...first, arrivedAt, decidedBy: acceptedBy };
+  const isHeld = context.deactivated && !ack && !acceptedBy;
+  const problem = isHeld ? 'held_deactivated' : context.handovers.add(action, arrivedAt);
+  if (problem) {
+    store.fail(arrival, problem);
+    return 'stored';
+  }
+  store.accept(arrival);
+  const signed = acknowledgements.sign(incoming.item, { issuedNumber: '', arrivedAt });
+  store.acknowledge(incoming.id, null, signed);
+  return 'stored';
+}
+
 /** Decides one item in memory, unless it has been decided already. */
 export function judge(incoming: Incoming, context: BatchContext): Verdict {
   const { store } = context;
@@ -137,6 +162,7 @@ export function judge(incoming: Incoming, context: BatchContext): Verdict {
     return 'stored';
   }
   const action = incoming.action.value;
+  if (action.kind === 'handover') return judgeHandover(incoming, action, context);
   if (action.kind !== 'discard') return judgeAction(incoming, action, context);
   // Giving up an enrollment gives up its later items too, and one of them may be held. The discard
   // then waits for the supervisor, or the item's cash would be listed as still with the officer.

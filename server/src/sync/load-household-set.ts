@@ -2,14 +2,12 @@ import {
   cashOf,
   createdIdsOf,
   HouseholdSet,
-  receiptKey,
   targetIdOf,
-  textProblem,
   type Household,
   type HouseholdAction,
 } from '@cbhi/domain';
 import type { Database } from '../db';
-import { loadOwners } from '../households';
+import { loadOwners, loadReceiptUses } from '../households';
 
 /** Loads all of a scheme that these actions could touch or clash with, in a fixed number of queries. */
 export async function loadHouseholdSet(
@@ -22,17 +20,8 @@ export async function loadHouseholdSet(
   );
   const loaded = await loadOwners(trx, schemeId, [...recordIds]);
 
-  // A receipt that no database can hold is refused later, and must not reach a query now.
-  const receiptKeys = actions
-    .map((action) => receiptKey(cashOf(action)?.receiptNumber ?? ''))
-    .filter((key) => key !== '' && textProblem(key, Infinity) === null);
-  const receipts = await trx
-    .selectFrom('payments')
-    .select(['periodId', 'receiptKey', 'id as paymentId'])
-    .where('schemeId', '=', schemeId)
-    .where('receiptKey', 'in', receiptKeys)
-    .where('voidReason', 'is', null)
-    .execute();
+  const receiptNumbers = actions.map((action) => cashOf(action)?.receiptNumber);
+  const receipts = await loadReceiptUses(trx, schemeId, receiptNumbers);
 
   const numbers = actions.flatMap((action) =>
     action.kind === 'enroll' ? [action.payload.temporaryNumber] : [],

@@ -1,4 +1,5 @@
-import type { HouseholdAction, ItemResult, Role } from '@cbhi/domain';
+import { isHouseholdAction, type ItemResult, type Role } from '@cbhi/domain';
+import { NewHandovers } from '../cash';
 import { inScheme, readInstallation, type Database } from '../db';
 import { flagDuplicates } from '../duplicates/flagging';
 import { logChanges, saveHouseholds } from '../households';
@@ -58,15 +59,15 @@ export function receiveBatch(
   acceptedBy?: string,
 ): Promise<ItemResult[]> {
   const { schemeId, userId } = sender;
-  const actions = batch.flatMap(({ action }): HouseholdAction[] =>
-    action.ok && action.value.kind !== 'discard' ? [action.value] : [],
-  );
+  const readable = batch.flatMap(({ action }) => (action.ok ? [action.value] : []));
+  const actions = readable.filter(isHouseholdAction);
 
   return inScheme(db, schemeId, async (trx, scheme) => {
     const { householdSet, loaded } = await loadHouseholdSet(trx, schemeId, actions);
     const context: BatchContext = {
       store: await ItemStore.load(trx, sender, batch.flatMap(itemIdsNamedBy)),
       householdSet,
+      handovers: await NewHandovers.load(trx, scheme, userId, readable),
       editOrder: await EditOrder.load(trx, schemeId, actions),
       acknowledgements: new Acknowledgements((await readInstallation(trx)).secret, userId),
       admission: {
@@ -99,6 +100,7 @@ export function receiveBatch(
       householdNumber: issued.get(household.id) ?? household.householdNumber,
     }));
     await saveHouseholds(trx, scheme, loaded, numbered);
+    await context.handovers.save(trx);
     await context.store.save(trx);
 
     return batch.map(({ id, sentId }, index) =>

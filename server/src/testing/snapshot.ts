@@ -20,6 +20,7 @@ const TABLES: Record<keyof Tables, true> = {
   memberships: true,
   payments: true,
   refunds: true,
+  handovers: true,
   departures: true,
   changeLog: true,
   duplicateFlags: true,

@@ -1,0 +1,5 @@
+export * from './book';
+export * from './handovers';
+export * from './lists';
+export * from './pages';
+export * from './totals';

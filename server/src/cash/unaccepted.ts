@@ -1,0 +1,73 @@
+import { cashEntryOf, oneEntryEach, type CashState } from '@cbhi/domain';
+import { sql } from 'kysely';
+import type { Database, SyncItemsTable } from '../db';
+import type { OfficerEntry } from './accepted';
+
+// Spelt as in the index `sync_items_kept`. Of accepted items, only a discard keeps its body.
+const KEPT = sql<boolean>`body is not null and state <> 'corrected'`;
+
+const MONEY_TABLES = ['payments', 'refunds', 'handovers'] as const;
+const OFFICER_COLUMNS = {
+  payments: 'receivedBy',
+  refunds: 'refundedBy',
+  handovers: 'handedBy',
+} as const;
+
+function cashStateOf({ state }: Pick<SyncItemsTable, 'state'>): CashState {
+  if (state === 'waiting') return 'pending';
+  return state === 'accepted' || state === 'corrected' ? 'discarded' : state;
+}
+
+/** Which of these entries are in their officer's book already, through an accepted item. */
+async function loadAcceptedKeys(
+  db: Database,
+  schemeId: string,
+  entries: OfficerEntry[],
+): Promise<Set<string>> {
+  const ids = entries.map(({ id }) => id);
+  const keys = new Set<string>();
+  for (const table of MONEY_TABLES) {
+    const rows = await db
+      .selectFrom(table)
+      .select(['id', sql.ref<string>(OFFICER_COLUMNS[table]).as('officerId')])
+      .where('schemeId', '=', schemeId)
+      .where('id', 'in', ids)
+      .execute();
+    rows.forEach(({ id, officerId }) => keys.add(officerId + id));
+  }
+  return keys;
+}
+
+/**
+ * The cash on work that is waiting, held, refused, rejected or discarded. No household is looked up
+ * for it, since an item may name one that its sender has no right to see.
+ */
+export async function loadUnacceptedCash(
+  db: Database,
+  schemeId: string,
+  userId?: string,
+): Promise<OfficerEntry[]> {
+  let query = db
+    .selectFrom('syncItems')
+    .select(['id', 'userId', 'state', 'error', 'body', 'receivedAt', 'position'])
+    .where('schemeId', '=', schemeId)
+    .where(KEPT);
+  if (userId) query = query.where('userId', '=', userId);
+  const rows = await query.execute();
+  rows.sort((a, b) => a.receivedAt.localeCompare(b.receivedAt) || a.position - b.position);
+
+  const byOfficer = new Map<string, OfficerEntry[]>();
+  for (const row of rows) {
+    // A second correction of work that has been put right already brings no new money.
+    if (row.state === 'refused' && row.error === 'already_decided') continue;
+    const item: unknown = JSON.parse(row.body as string);
+    const entry = cashEntryOf(item, cashStateOf(row), Date.parse(row.receivedAt));
+    if (!entry) continue;
+    if (!byOfficer.has(row.userId)) byOfficer.set(row.userId, []);
+    byOfficer.get(row.userId)?.push({ ...entry, officerId: row.userId });
+  }
+  const entries = [...byOfficer.values()].flatMap(oneEntryEach);
+  if (entries.length === 0) return [];
+  const accepted = await loadAcceptedKeys(db, schemeId, entries);
+  return entries.filter(({ officerId, id }) => !accepted.has(officerId + id));
+}
