@@ -1,4 +1,9 @@
-export const HOLD_REASONS = ['held_late', 'held_clock', 'held_deactivated'] as const;
+export const HOLD_REASONS = [
+  'held_late',
+  'held_clock',
+  'held_deactivated',
+  'held_restored',
+] as const;
 
 /** Every reason for which input or work can be refused. The codes are stable; the app translates them. */
 export const PROBLEMS = [

@@ -26,12 +26,14 @@ function serialOf(receiptNumber: string): Serial | null {
 
 const bookOf = ({ before, after }: Serial): string => receiptKey(`${before}0${after}`);
 
+function numbered({ before, digits, after }: Serial, later: number): string {
+  return before + String(Number(digits) + later).padStart(digits.length, '0') + after;
+}
+
 /** The following receipt of the same book, written the same way: R-0099 gives R-0100. */
 export function nextReceipt(receiptNumber: string): string | null {
   const serial = serialOf(receiptNumber);
-  if (!serial) return null;
-  const { before, digits, after } = serial;
-  return before + String(Number(digits) + 1).padStart(digits.length, '0') + after;
+  return serial && numbered(serial, 1);
 }
 
 /**
@@ -56,4 +58,36 @@ export function proposeReceipt(written: readonly string[]): string | null {
 export function isOutOfOrder(receiptNumber: string, written: readonly string[]): boolean {
   const gaps = written.map((earlier) => receiptGap(earlier, receiptNumber));
   return typeof gaps[0] === 'number' && !gaps.includes(0);
+}
+
+/** Receipts that were never written, from `first` to `last`. The receipt `before` comes next. */
+export interface ReceiptGap {
+  first: string;
+  last: string;
+  before: string;
+}
+
+// A jump of more than a whole book is the start of another.
+const LONGEST_GAP = 50;
+
+export function receiptGaps(written: readonly string[]): ReceiptGap[] {
+  const books = new Map<string, (Serial & { receipt: string; number: number })[]>();
+  for (const receipt of written) {
+    const serial = serialOf(receipt);
+    if (!serial) continue;
+    const book = bookOf(serial);
+    if (!books.has(book)) books.set(book, []);
+    books.get(book)?.push({ ...serial, receipt, number: Number(serial.digits) });
+  }
+  return [...books.values()].flatMap((book) =>
+    book
+      .sort((a, b) => a.number - b.number)
+      .flatMap((later, index) => {
+        const earlier = book[index - 1];
+        const missing = earlier ? later.number - earlier.number - 1 : 0;
+        if (!earlier || missing < 1 || missing > LONGEST_GAP) return [];
+        const [first, last] = [numbered(earlier, 1), numbered(earlier, missing)];
+        return { first, last, before: later.receipt };
+      }),
+  );
 }
