@@ -9,12 +9,11 @@ import {
   recordNoAnswer,
   restartAttempts,
 } from '../database/queue';
-import { exchange } from './exchange';
+import { exchange, type Exchange } from './exchange';
 import { failureOf } from './failures';
 import type { Link } from './link';
 import { takeBatch, type Batch } from './outbox';
 import { pullKebele } from './pull';
-import type { Page } from './storePages';
 import { uploadPhotos } from './uploadPhotos';
 
 export type SyncPhase = 'sending' | 'receiving' | 'photos';
@@ -40,20 +39,20 @@ async function chargeAttempt({ device }: Link, batch: Batch, { problem }: ApiErr
 }
 
 /** Sends every item that is ready, at most once each. */
-async function push(link: Link): Promise<{ behind: Page[]; unanswered: number }> {
+async function push(link: Link): Promise<Omit<Exchange, 'restored'>> {
   const tried = new Set<string>();
   let size = (await link.device.db.read(readDeviceState)).batchSize;
   let unanswered = 0;
-  let behind: Page[] | undefined;
+  let last: Exchange | undefined;
   for (;;) {
     const batch = await link.device.db.writeQuietly((sql) => takeBatch(sql, size, tried));
-    if (behind && batch.entries.length === 0) return { behind, unanswered };
+    if (last && batch.entries.length === 0) return { ...last, unanswered };
     try {
       const done = await exchange(link, batch);
       if (done.restored) tried.clear();
       else batch.entries.forEach((entry) => tried.add(entry.id));
       unanswered += done.unanswered;
-      behind = batch.last && !done.restored && !done.moreCash ? done.behind : undefined;
+      last = batch.last && !done.restored ? done : undefined;
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       if (batch.entries.length > 1) {
@@ -69,11 +68,18 @@ async function push(link: Link): Promise<{ behind: Page[]; unanswered: number }>
   }
 }
 
+/** After the households, which the officer needs first. */
+async function pullCashBook(link: Link): Promise<void> {
+  const nothing: Batch = { entries: [], items: [], last: false };
+  while ((await exchange(link, nothing)).moreCash);
+}
+
 async function exchangeRecords(link: Link, { onPhase }: SyncOptions): Promise<void> {
   onPhase?.('sending');
-  const { behind, unanswered } = await push(link);
+  const { behind, moreCash, unanswered } = await push(link);
   onPhase?.('receiving');
   for (const firstPage of behind) await pullKebele(link, firstPage);
+  if (moreCash) await pullCashBook(link);
   if (unanswered > 0) throw new ApiError('bad_reply');
 }
 

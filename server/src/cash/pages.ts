@@ -4,9 +4,6 @@ import { readSnapshot, type Database } from '../db';
 import { loadAccepted } from './accepted';
 import { loadUnacceptedCash } from './unaccepted';
 
-// Results must not wait behind a long download on a weak link.
-const RECEIPTS_PER_PAGE = 500;
-
 interface Position {
   sequence: number;
   /** Of the unaccepted entries that the phone has. They have no sequence, as they can also vanish. */
@@ -25,6 +22,7 @@ export function readCashPage(
   { schemeId, userId }: { schemeId: string; userId: string },
   epoch: string,
   cursor: string,
+  receiptsPerPage: number,
 ): Promise<CashPage | undefined> {
   return readSnapshot(db, async (trx) => {
     const known = readCursor(cursor, epoch);
@@ -45,7 +43,7 @@ export function readCashPage(
       .where('sequence', '>', since)
       .orderBy('sequence')
       .limit(1)
-      .offset(RECEIPTS_PER_PAGE)
+      .offset(receiptsPerPage)
       .executeTakeFirst();
     const until = lastOnPage?.sequence ?? latest;
     const accepted = await loadAccepted(trx, { schemeId, userId, changed: [since, until] });

@@ -17,6 +17,7 @@ import { withoutNewTerms, withUpdateNotice } from './release-1';
 
 // Results must not wait behind a long download on a weak link.
 const FIRST_PAGES_SIZE = 400;
+const RECEIPTS_PER_PAGE = { besideOtherWork: 250, alone: 2000 };
 // The officer may be enrolling under the old terms while the reply is still on its way.
 const REPLY_TRANSIT_MS = LONGEST_CALL_MS;
 
@@ -75,8 +76,9 @@ export async function readDownloads(
   const { items, cursors, cashCursor } = download.request;
   const reference = await deliverReference(db, caller, download);
   if (format !== SYNC_FORMAT) return { revision, reference };
+  const size = RECEIPTS_PER_PAGE[items.length > 0 || cursors ? 'besideOtherWork' : 'alone'];
   const cash =
-    cashCursor === undefined ? undefined : await readCashPage(db, caller, epoch, cashCursor);
+    cashCursor === undefined ? undefined : await readCashPage(db, caller, epoch, cashCursor, size);
   if (!cursors) return { revision, reference, cash };
   const scope = { schemeId, epoch, sent: membersSentIn(items) };
   const pages = await readSnapshot(db, (trx) =>
