@@ -26,7 +26,7 @@ test('a broken first pull of 2,000 households resumes, and each arrives once', a
   const line = (works) => (real) => ({
     sync: async (token, request) => {
       const reply = await real.sync(token, request);
-      arrived.push(...reply.pages.flatMap((page) => page.households.households.id));
+      arrived.push(...(reply.pages ?? []).flatMap((page) => page.households.households.id));
       return reply;
     },
     pull: async (...request) => {
