@@ -24,7 +24,10 @@ test("the demo has last year's households, and a period open on whichever day it
     expect(openPeriod(periods, addisDay(now))).toMatchObject({ premiumPerHousehold: 250_00 });
   }
   const memberships = await db.selectFrom('memberships').selectAll().execute();
-  expect(memberships).toHaveLength(100);
+  expect(memberships).toHaveLength(150);
+  const lawful = await loadPeriods(db, await findUser(db, 'officer3'));
+  expect(openPeriod(lawful, addisDay(NOW))).toMatchObject({ extraRule: 'core_family' });
+  expect(memberships.filter((one) => one.band === 'Town')).toHaveLength(14);
   expect(memberships.filter((one) => one.late || one.coverageEnd >= addisDay(NOW))).toEqual([]);
   expect(await verifyPassword((await findUser(db, 'officer2')).passwordHash, DEMO_PASSWORD)).toBe(
     true,
