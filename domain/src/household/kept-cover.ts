@@ -42,6 +42,16 @@ export function coverSpansOf(family: Family, member: Member): KeptCover[] {
   return [...paid, ...member.keptCover];
 }
 
+/** When this cover began for the person: on its first day, or later if they were paid for later. */
+export function coveredSince(
+  family: Family,
+  member: Member,
+  { membershipId, from }: KeptCover,
+): IsoDate {
+  const membership = findById(family.memberships, membershipId);
+  return (membership && paidSpanOf(family, membership, member.id)?.from) || from;
+}
+
 /** Gives a member whichever days of these spans they would otherwise lack. */
 export function withCoverKept<T extends Family>(
   family: T,

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { accountOf, membershipStatus } from '../household/account';
 import { coverOf, UNCOVERED_REASONS, type Cover } from '../household/cover';
+import { coveredSince } from '../household/kept-cover';
 import { isActive, isClosed } from '../household/members';
 import {
   EXTRA_RULES,
@@ -10,6 +11,7 @@ import {
   MEMBERSHIP_TYPES,
   REMOVAL_REASONS,
   type Household,
+  type Member,
 } from '../household/model';
 import type { IsoDate } from '../values/dates';
 import { replyOf } from './api';
@@ -22,7 +24,7 @@ import {
   versionSchema,
 } from './fields';
 
-const coverSchema = z.union([
+export const coverSchema = z.union([
   z.object({ state: z.enum(['covered', 'upcoming']), from: dateSchema, until: dateSchema }),
   z.object({
     state: z.literal('uncovered'),
@@ -131,6 +133,12 @@ export function householdRecord(
 ): HouseholdRecord {
   const parent = { householdId: household.id, version: household.version };
   const covers = coverOf(household, today);
+  const datedCover = (member: Member): Cover => {
+    const cover = covers.get(member.id) as Cover;
+    return cover.state === 'uncovered'
+      ? cover
+      : { ...cover, from: coveredSince(household, member, cover) };
+  };
   return {
     ...household,
     closed: isClosed(household),
@@ -139,7 +147,7 @@ export function householdRecord(
       ...parent,
       active: isActive(member),
       covered: covers.get(member.id)?.state === 'covered',
-      cover: covers.get(member.id) as Cover,
+      cover: datedCover(member),
       photoUri: photoUriOf(member.id),
     })),
     memberships: household.memberships.map((membership) => {

@@ -27,7 +27,10 @@ async function skipIssuedNumbers(trx: Database, now: number, later?: Lineage): P
   }
 }
 
-async function carryOverAccess(trx: Database, { users }: Lineage): Promise<void> {
+async function carryOverAccess(trx: Database, { users, clinicKeys }: Lineage): Promise<void> {
+  for (const { id, revokedAt } of clinicKeys) {
+    await trx.updateTable('clinicKeys').set({ revokedAt }).where('id', '=', id).execute();
+  }
   for (const { id, ...access } of users) {
     await trx.updateTable('users').set(access).where('id', '=', id).execute();
   }

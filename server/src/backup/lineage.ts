@@ -1,6 +1,6 @@
-import type { CountersTable, Database, UsersTable } from '../db';
+import type { ClinicKeysTable, CountersTable, Database, UsersTable } from '../db';
 
-/** What a restore needs to know of a database. These columns are the same in every release. */
+/** What a restore needs to know of a database. It may be of any release. */
 export interface Lineage {
   /** The same in all copies of one installation. */
   secret: string;
@@ -9,12 +9,18 @@ export interface Lineage {
   writes: number;
   counters: Partial<Record<CountersTable['name'], number>>;
   users: Pick<UsersTable, 'id' | 'passwordHash' | 'deactivatedAt'>[];
+  clinicKeys: Pick<ClinicKeysTable, 'id' | 'revokedAt'>[];
 }
 
 export async function readLineage(db: Database): Promise<Lineage> {
   const schemes = await db.selectFrom('schemes').select('sequence').execute();
   const counters = await db.selectFrom('counters').select(['name', 'value']).execute();
+  // Release 1.0 had no keys.
+  const hasKeys = (await db.introspection.getTables()).some(({ name }) => name === 'clinic_keys');
   return {
+    clinicKeys: hasKeys
+      ? await db.selectFrom('clinicKeys').select(['id', 'revokedAt']).execute()
+      : [],
     ...(await db.selectFrom('installation').select(['secret', 'epoch']).executeTakeFirstOrThrow()),
     writes: schemes.reduce((sum, { sequence }) => sum + sequence + 1, 0),
     counters: Object.fromEntries(counters.map(({ name, value }) => [name, value])),

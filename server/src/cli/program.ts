@@ -3,6 +3,7 @@ import manifest from '../../package.json';
 import { addBackupCommands } from './backup';
 import { addImportCommands } from './imports';
 import { addKebeleCommands } from './kebeles';
+import { addKeyCommands } from './keys';
 import { addPeriodCommands } from './periods';
 import { addServeCommands } from './serve';
 import type { Shell } from './shell';
@@ -48,6 +49,7 @@ export async function runCommand(args: string[], shell: Shell): Promise<number> 
   addKebeleCommands(program, shell);
   addUserCommands(program, shell);
   addPeriodCommands(program, shell);
+  addKeyCommands(program, shell);
   addBackupCommands(program, shell);
 
   try {

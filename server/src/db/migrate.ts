@@ -7,6 +7,7 @@ import { addMatchKeys } from './migrations/0004-match-keys';
 import { storeCoverByPerson } from './migrations/0005-cover';
 import { addIndigentLists } from './migrations/0006-indigent-lists';
 import { addCashBook } from './migrations/0007-cash-book';
+import { addClinicKeys } from './migrations/0008-clinic-keys';
 
 export type Engine = 'postgres' | 'sqlite';
 
@@ -19,6 +20,7 @@ const MIGRATIONS = [
   storeCoverByPerson,
   addIndigentLists,
   addCashBook,
+  addClinicKeys,
 ];
 const MIGRATION_LOCK = 0x63626869;
 

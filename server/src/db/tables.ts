@@ -346,6 +346,22 @@ export interface IndigentEntriesTable extends IndigentEntry {
   position: number;
 }
 
+export interface ClinicKeysTable extends InScheme {
+  name: string;
+  keyHash: string;
+  createdAt: string;
+  revokedAt: string | null;
+}
+
+export interface ClinicLookupsTable {
+  schemeId: string;
+  keyId: string;
+  householdId: string | null;
+  /** The day that was asked about. */
+  day: string;
+  at: string;
+}
+
 export interface Tables {
   installation: InstallationTable;
   counters: CountersTable;
@@ -371,6 +387,8 @@ export interface Tables {
   syncItems: SyncItemsTable;
   indigentEntries: IndigentEntriesTable;
   photos: PhotosTable;
+  clinicKeys: ClinicKeysTable;
+  clinicLookups: ClinicLookupsTable;
   waitingPhotos: WaitingPhotosTable;
   fieldEdits: FieldEditsTable;
   lastSyncs: LastSyncsTable;

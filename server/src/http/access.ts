@@ -1,11 +1,12 @@
 import { PHONE_TIME_HEADER, RefusedError } from '@cbhi/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { readReachedAt } from '../clock';
+import { findClinic, type Clinic } from '../users/clinic-keys';
 import { findCaller, type Caller } from '../users/sessions';
 import type { Services } from './feature';
 
-/** `sync` is `user`, but also admits a deactivated user, whose last queue is held for review. */
-export type Access = 'public' | 'user' | 'supervisor' | 'sync';
+/** `sync` is `user`, but also admits a deactivated user, whose last queue is held for review. `clinic` takes a clinic's key, and no user's token. */
+export type Access = 'public' | 'user' | 'supervisor' | 'sync' | 'clinic';
 
 export interface RouteEntry {
   method: string;
@@ -20,6 +21,8 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Set on every route but a public one. */
     caller: Caller;
+    /** Set in place of `caller` on a clinic's route. */
+    clinic: Clinic;
     /** The server's clock may be wrong, so nothing final may be decided by it. */
     clockDoubted: boolean;
   }
@@ -56,11 +59,19 @@ export function phoneTimeOf(request: FastifyRequest): number | undefined {
 
 export function identifyCallers(app: FastifyInstance, { db, now, clock }: Services): void {
   app.decorateRequest('caller');
+  app.decorateRequest('clinic');
   app.decorateRequest('clockDoubted', false);
   app.addHook('onRequest', async (request) => {
     if (accessOf(request) === 'public') return;
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) return;
+    if (accessOf(request) === 'clinic') {
+      const clinic = await findClinic(db, token);
+      if (!clinic) return;
+      request.clinic = clinic;
+      request.clockDoubted = await clock.hear(clinic.keyId, undefined);
+      return;
+    }
     const caller = await findCaller(db, token, now());
     // A clock that is far ahead expires every token, and their phones must still be heard.
     const holder = caller ?? (await findCaller(db, token, await readReachedAt(db)));
@@ -75,7 +86,7 @@ export function identifyCallers(app: FastifyInstance, { db, now, clock }: Servic
 export function enforceAccess(app: FastifyInstance): void {
   app.addHook('onRequest', async (request) => {
     const access = accessOf(request);
-    if (access === 'public') return;
+    if (access === 'public' || (access === 'clinic' && request.clinic)) return;
     const caller = callerOf(request);
     if (!caller && request.clockDoubted) throw new RefusedError('server_clock');
     if (!caller || (caller.deactivated && access !== 'sync'))

@@ -1,6 +1,7 @@
 import { authRoutes } from './auth';
 import { cashRoutes } from './cash';
 import { duplicateRoutes } from './duplicates';
+import { fhirRoutes } from './fhir';
 import { householdChangeRoutes } from './household-changes';
 import { householdRoutes } from './households';
 import { oversightRoutes } from './oversight';
@@ -25,6 +26,7 @@ export const FEATURES: readonly Feature[] = [
   syncRoutes,
   householdRoutes,
   householdChangeRoutes,
+  fhirRoutes,
   photoRoutes,
   duplicateRoutes,
   oversightRoutes,

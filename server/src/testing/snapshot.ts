@@ -20,6 +20,8 @@ const TABLES: Record<keyof Tables, true> = {
   memberships: true,
   payments: true,
   refunds: true,
+  clinicKeys: true,
+  clinicLookups: true,
   handovers: true,
   departures: true,
   changeLog: true,
