@@ -26,7 +26,8 @@ const FAMILY = {
   ],
 };
 
-const rowOf = (page, name) => page.getByTestId('member-row').filter({ hasText: name });
+const rowOf = (page, name) =>
+  page.getByTestId('household').getByTestId('member-row').filter({ hasText: name });
 const choose = (page, group, name) =>
   page.getByRole('radiogroup', { name: group }).getByRole('radio', { name }).click();
 

@@ -1,4 +1,5 @@
 import { Asset } from 'expo-asset';
+import { shareFile } from './shareFile';
 
 const FAMILY = 'PrintedText';
 const FACES = [
@@ -26,4 +27,9 @@ export async function printHtml(html: string): Promise<void> {
   page.document.body.style.fontFamily = `${FAMILY}, sans-serif`;
   page.addEventListener('afterprint', () => setTimeout(() => frame.remove()));
   page.print();
+}
+
+/** A browser cannot make a PDF, so it downloads the page itself. */
+export function shareHtml(html: string, name: string): Promise<void> {
+  return shareFile({ name: `${name}.html`, mimeType: 'text/html', content: html });
 }

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page, TopRow } from '@/components/layout';
+import { CardButton } from '@/components/card/CardButton';
 import { PrintSlipButton } from '@/components/slip';
 import { Button, NothingHere } from '@/components/ui';
 import { useDeviceQuery, useWorkspace } from '@/hooks/useDevice';
@@ -36,6 +37,7 @@ export function EnrolledPage({ saved }: { saved: Household }): ReactElement {
       {view !== null && (
         <>
           <PrintSlipButton household={household} />
+          <CardButton household={household} />
           <Button
             kind="link"
             label={t('enroll.openHousehold')}

@@ -8,6 +8,7 @@ import {
   type IsoDate,
   type Membership,
 } from '@cbhi/domain';
+import { element, printedPage, table } from '@/components/print/html';
 import { householdCoverText, personCovers } from '@/i18n/coverText';
 import type { Wording } from '@/i18n/format';
 import { priceRows } from '@/i18n/priceText';
@@ -22,17 +23,6 @@ interface SlipContext extends Wording {
 const STYLE = `body{max-width:130mm;margin:8mm auto;font-size:11pt}h1{font-size:24pt;margin:0}
 h2{font-size:12pt;margin:5mm 0 1mm}p{margin:1mm 0}table{width:100%;border-collapse:collapse;margin-top:2mm}
 td{border-top:1px solid;padding:1.5mm 2mm 1.5mm 0;vertical-align:top}`;
-
-function element(tag: string, text: string): string {
-  return `<${tag}>${text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`)}</${tag}>`;
-}
-
-function table(rows: string[][]): string {
-  const lines = rows.map(
-    (cells) => `<tr>${cells.map((cell) => element('td', cell)).join('')}</tr>`,
-  );
-  return `<table>${lines.join('')}</table>`;
-}
 
 /** The slip leaves out the membership type, so that it marks no family as indigent. */
 function membershipRows(
@@ -72,10 +62,7 @@ export function slipHtml(household: PhoneHousehold, context: SlipContext): strin
     t(`sex.${member.sex}`),
     covers.get(member.id)?.label ?? '',
   ]);
-  return [
-    `<!doctype html><html lang="${language}"><head><meta charset="utf-8">`,
-    element('title', householdNumber),
-    `<style>${STYLE}</style></head><body>`,
+  return printedPage(householdNumber, language, STYLE, [
     element('h2', t('slip.title')),
     element('p', t('slip.number')),
     element('h1', householdNumber),
@@ -89,6 +76,5 @@ export function slipHtml(household: PhoneHousehold, context: SlipContext): strin
     element('h2', t('slip.members')),
     table(members),
     element('p', format.date(today)),
-    '</body></html>',
-  ].join('');
+  ]);
 }

@@ -11,6 +11,7 @@ import { MemberList } from '@/components/household/MemberList';
 import { MembershipCard } from '@/components/household/MembershipCard';
 import { UnsyncedWork } from '@/components/household/UnsyncedWork';
 import { Page, TopRow } from '@/components/layout';
+import { CardButton } from '@/components/card/CardButton';
 import { PrintSlipButton } from '@/components/slip';
 import { Button, Subheading } from '@/components/ui';
 import { useDeviceQuery, useWorkspace } from '@/hooks/useDevice';
@@ -32,6 +33,7 @@ export default function HouseholdScreen(): ReactElement {
       {syncState === 'failed' && <UnsyncedWork {...view} />}
       <MainActions household={household} />
       <PrintSlipButton household={household} />
+      <CardButton household={household} />
       <MemberList household={household} photos={photos} />
       {syncState === 'pending' && <UnsyncedWork {...view} />}
       <Subheading title={t('household.history')} />
