@@ -2,7 +2,7 @@ import { IN_LIST, type Sql } from '../database/connection';
 import { readDeviceState, updateDeviceState } from '../database/deviceState';
 import { forgetServerCopies } from '../database/households';
 import { forgetNotices } from '../database/notices';
-import { archiveAccepted, summariseUnsynced } from '../database/queue';
+import { archiveInHouseholds, summariseUnsynced } from '../database/queue';
 
 /** Households of kebeles that are no longer the user's leave the phone, each once its work is accepted. */
 export async function releaseFormerKebeles(sql: Sql, userId: string): Promise<void> {
@@ -18,7 +18,7 @@ export async function releaseFormerKebeles(sql: Sql, userId: string): Promise<vo
   if (former.length === 0) return;
   const waiting = new Set((await summariseUnsynced(sql)).map((entry) => entry.householdId));
   const ids = former.map((row) => row.householdId).filter((id) => !waiting.has(id));
-  await archiveAccepted(sql, 'householdId', ids);
+  await archiveInHouseholds(sql, ids);
   await forgetNotices(sql, ids);
   await forgetServerCopies(sql, userId, ids);
 }

@@ -9,7 +9,7 @@ import {
 } from '../database/households';
 import { noteDifferences } from '../database/notices';
 import { movePhotos } from '../database/photos';
-import { archiveAccepted, moveUnsynced } from '../database/queue';
+import { archiveInKebeles, moveUnsynced } from '../database/queue';
 
 export type Page = Omit<KebelePage, 'households'> & { households: Household[] };
 
@@ -55,7 +55,7 @@ export async function storePages(
   const pulled = pages.flatMap((page) => page.households);
   const changedIds = [
     ...download.changedIds,
-    ...(await archiveAccepted(sql, 'kebeleId', currentKebeleIds)),
+    ...(await archiveInKebeles(sql, currentKebeleIds)),
     ...(await followMerges(sql, pulled)),
   ];
   await noteDifferences(sql, await rebuildHouseholds(sql, userId, changedIds, pulled));

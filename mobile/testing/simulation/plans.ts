@@ -1,12 +1,13 @@
 import { activeMembers, isLive, REMOVAL_REASONS, type Household } from '@cbhi/domain';
 import type { SamplePerson } from '@cbhi/domain/testing';
 import { addDependent } from '../../services/capture/addDependent';
-import { capture } from '../../services/capture/capture';
+import { changeHead } from '../../services/capture/changeHead';
 import { enrollHousehold } from '../../services/capture/enrollHousehold';
 import type { MembershipInput, NewMemberInput } from '../../services/capture/inputs';
 import { recordPayment } from '../../services/capture/recordPayment';
 import { removeMember } from '../../services/capture/removeMember';
 import { renewMembership } from '../../services/capture/renewMembership';
+import { restoreMember } from '../../services/capture/restoreMember';
 import { updateHousehold } from '../../services/capture/updateHousehold';
 import { updateMember } from '../../services/capture/updateMember';
 import { enrollmentInput, indigentInput, payingInput, type Phone } from '../phone';
@@ -75,10 +76,11 @@ export const HOUSEHOLD_PLANS = {
     };
   },
 
-  pay(world, phone, { id: householdId, memberships }) {
+  pay(world, phone, { id: householdId, members, memberships }) {
     const membership = world.random.pick(memberships.filter(({ type }) => type === 'paying'));
     if (!membership) return undefined;
-    const cash = { householdId, membershipId: membership.id, amount: newAmount(world) };
+    const memberId = world.random.chance(0.3) ? world.random.pick(members)?.id : undefined;
+    const cash = { householdId, membershipId: membership.id, memberId, amount: newAmount(world) };
     return {
       facts: [],
       amount: cash.amount,
@@ -142,11 +144,7 @@ export const HOUSEHOLD_PLANS = {
       facts: [],
       restoredMemberId: member.id,
       perform: (_receipt, options) =>
-        capture(phone, householdId, options, () => ({
-          kind: 'restoreMember',
-          recordId: member.id,
-          payload: {},
-        })),
+        restoreMember(phone, { householdId, memberId: member.id }, options),
     };
   },
 
@@ -158,11 +156,11 @@ export const HOUSEHOLD_PLANS = {
     return {
       facts: [],
       perform: (_receipt, options) =>
-        capture(phone, household.id, options, () => ({
-          kind: 'changeHead',
-          recordId: member.id,
-          payload: {},
-        })),
+        changeHead(
+          phone,
+          { householdId: household.id, newHeadId: member.id, relationships: [] },
+          options,
+        ),
     };
   },
 

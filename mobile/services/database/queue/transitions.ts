@@ -43,7 +43,11 @@ export async function markSending(sql: Sql, entries: QueueEntry[]): Promise<void
 }
 
 /** → whatever the server answered. */
-export async function recordResults(sql: Sql, results: ItemResult[], retentionClock: number): Promise<void> {
+export async function recordResults(
+  sql: Sql,
+  results: ItemResult[],
+  retentionClock: number,
+): Promise<void> {
   if (results.length === 0) return;
   const rows = results.map((result) => {
     const { id, state, error, note, ack, householdNumber } = result;
@@ -88,18 +92,28 @@ export async function restartAttempts(sql: Sql): Promise<boolean> {
   return restarted.length > 0;
 }
 
-/** accepted → archived, for kebeles or households that are now up to date. Returns the households. */
-export async function archiveAccepted(
-  sql: Sql,
-  column: 'kebeleId' | 'householdId',
-  ids: string[],
-): Promise<string[]> {
+async function archive(sql: Sql, condition: string, ...lists: string[]): Promise<string[]> {
   const rows = await sql.all<{ householdId: string }>(
-    `UPDATE queue SET status = 'archived' WHERE ${OPEN} AND status = 'accepted' AND ${column} ${IN_LIST}
+    `UPDATE queue SET status = 'archived' WHERE ${OPEN} AND status = 'accepted' AND (${condition})
      RETURNING householdId`,
-    JSON.stringify(ids),
+    ...lists,
   );
   return rows.map((row) => row.householdId);
+}
+
+/**
+ * accepted → archived, for kebeles that are now up to date. Returns the households. A household may
+ * have moved since the work was done, so the kebele that it is in now counts too.
+ */
+export function archiveInKebeles(sql: Sql, kebeleIds: string[]): Promise<string[]> {
+  const list = JSON.stringify(kebeleIds);
+  const presentKebele = '(SELECT kebeleId FROM households WHERE households.id = householdId)';
+  return archive(sql, `kebeleId ${IN_LIST} OR ${presentKebele} ${IN_LIST}`, list, list);
+}
+
+/** accepted → archived, for households that are leaving the phone. */
+export async function archiveInHouseholds(sql: Sql, householdIds: string[]): Promise<void> {
+  await archive(sql, `householdId ${IN_LIST}`, JSON.stringify(householdIds));
 }
 
 /**
