@@ -111,7 +111,7 @@ test('a merge leaves a person in the household that covers them, unless told oth
   await button(page, /Possible duplicates/).click();
   const flag = page.getByTestId('flag');
   await expect(flag).toContainText(`stays in ${covered.householdNumber}`);
-  await expect(flag).toContainText(/Expired.*Active/);
+  await expect(flag).toContainText(/Not covered.*Covered until/);
   await flag.getByRole('radio', { name: 'Earlier record' }).click();
   await expect(flag).toContainText(`removed from ${covered.householdNumber}`);
   await flag.getByRole('radio', { name: 'Later record' }).click();

@@ -55,6 +55,7 @@ export * from './wire/cash';
 export * from './wire/cash-supervision';
 export * from './wire/client';
 export * from './wire/fields';
+export * from './wire/flags';
 export * from './wire/household-changes';
 export * from './wire/items';
 export * from './wire/places';

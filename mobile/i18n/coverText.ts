@@ -2,7 +2,9 @@ import {
   coverOf,
   householdCoverOf,
   type Cover,
+  type Covered,
   type IsoDate,
+  type Uncovered,
   type UncoveredReason,
 } from '@cbhi/domain';
 import type { Tone } from '@/constants/theme';
@@ -27,7 +29,10 @@ const TONES: Record<UncoveredReason, Tone> = {
   left: 'neutral',
 };
 
-export function coverText(cover: Cover, { t, format }: Wording): CoverText {
+export function coverText(
+  cover: Omit<Covered, 'membershipId'> | Uncovered,
+  { t, format }: Wording,
+): CoverText {
   if (cover.state === 'covered')
     return { label: t('cover.until', { date: format.date(cover.until) }), tone: 'success' };
   if (cover.state !== 'uncovered')

@@ -1,7 +1,7 @@
 export { birthRange } from './births';
 export { createDuplicateIndex, findDuplicates } from './duplicates';
 export type { Duplicate, DuplicateIndex, Person } from './duplicates';
-export { isOneFamily, pairPeople, personSimilarity } from './families';
+export { isOneFamily, pairPeople } from './families';
 export type { PersonPair } from './families';
 export * from './match-keys';
 export { searchPrefixes, searchTerms } from './search';

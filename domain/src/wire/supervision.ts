@@ -1,13 +1,6 @@
 import * as z from 'zod';
 import { periodSchema, periodSettingsSchema, replyOf } from './api';
-import {
-  idSchema,
-  instantSchema,
-  memberFields,
-  reasonSchema,
-  totalSchema,
-  versionSchema,
-} from './fields';
+import { idSchema, instantSchema, reasonSchema, totalSchema, versionSchema } from './fields';
 
 /** `version`, when given, must be the current one, so that two supervisors cannot overwrite each other. */
 export const periodUpdateSchema = periodSettingsSchema.extend({
@@ -15,45 +8,6 @@ export const periodUpdateSchema = periodSettingsSchema.extend({
   version: versionSchema.optional(),
 });
 export const periodReplySchema = replyOf({ period: periodSchema });
-
-const flaggedMemberSchema = z.object({
-  id: idSchema,
-  ...memberFields,
-  householdId: idSchema,
-  householdNumber: z.string(),
-  village: z.string(),
-  /** The other active members, which is what tells namesakes apart. */
-  relatives: z.array(z.string()),
-});
-export type FlaggedMember = z.output<typeof flaggedMemberSchema>;
-
-/** The strongest first. */
-export const FLAG_REASONS = ['people', 'card', 'phone'] as const;
-export type FlagReason = (typeof FLAG_REASONS)[number];
-
-const duplicateFlagSchema = z.object({
-  id: idSchema,
-  memberId: idSchema,
-  matchMemberId: idSchema,
-  score: z.number(),
-  status: z.enum(['open', 'merged', 'kept']),
-  reasons: z.array(z.enum(FLAG_REASONS)),
-  kebeleId: idSchema,
-  member: flaggedMemberSchema,
-  matchMember: flaggedMemberSchema,
-});
-export type DuplicateFlag = z.output<typeof duplicateFlagSchema>;
-/** The oldest open flags; `more` says that others wait behind them. */
-export const flagsReplySchema = replyOf({ flags: z.array(duplicateFlagSchema), more: z.boolean() });
-
-export const flagResolutionSchema = z.object({
-  action: z.enum(['merge', 'keep']),
-  /** The record that a merge keeps. By default the earlier one, `matchMemberId`. */
-  keepMemberId: idSchema.optional(),
-});
-export type FlagResolution = z.output<typeof flagResolutionSchema>;
-
-export const cardReplySchema = replyOf({ heldElsewhere: z.boolean() });
 
 export const reasonBodySchema = z.object({ reason: reasonSchema });
 

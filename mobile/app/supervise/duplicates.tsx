@@ -1,17 +1,18 @@
-import { useEffect, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlagCard } from '@/components/supervise/FlagCard';
 import { Loaded } from '@/components/supervise/Loaded';
 import { SupervisePage } from '@/components/supervise/SupervisePage';
-import { NothingHere, Text } from '@/components/ui';
+import { Button, NothingHere, Text } from '@/components/ui';
 import { useSupervisorQuery } from '@/hooks/useSupervisor';
-import { requestSync } from '@/stores/sync';
+
+/** Each card asks the server for its preview. */
+const CARDS_AT_ONCE = 5;
 
 export default function Duplicates(): ReactElement {
   const { t } = useTranslation();
   const query = useSupervisorQuery('listFlags');
-  // The cards read each household's status from this phone's copy.
-  useEffect(() => void requestSync('foreground'), []);
+  const [shown, setShown] = useState(CARDS_AT_ONCE);
   return (
     <SupervisePage title={t('supervise.duplicates.title')}>
       <Loaded query={query}>
@@ -25,10 +26,19 @@ export default function Duplicates(): ReactElement {
                 message={t('supervise.duplicates.emptyHint')}
               />
             )}
-            {flags.map((flag) => (
+            {flags.slice(0, shown).map((flag) => (
               <FlagCard key={flag.id} flag={flag} />
             ))}
-            {more && <Text color="muted">{t('supervise.moreWaiting')}</Text>}
+            {flags.length > shown && (
+              <Button
+                kind="second"
+                label={t('supervise.duplicates.showMore')}
+                onPress={() => setShown(shown + CARDS_AT_ONCE)}
+              />
+            )}
+            {more && flags.length <= shown && (
+              <Text color="muted">{t('supervise.moreWaiting')}</Text>
+            )}
           </>
         )}
       </Loaded>

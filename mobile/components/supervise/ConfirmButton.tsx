@@ -9,7 +9,7 @@ import type { SupervisorApi } from '@/services/api/supervisor';
 
 interface ConfirmButtonProps extends Pick<
   ComponentProps<typeof Button>,
-  'label' | 'kind' | 'icon'
+  'label' | 'kind' | 'icon' | 'disabled'
 > {
   question: string;
   consequence: string;

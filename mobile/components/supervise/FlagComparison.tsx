@@ -1,20 +1,20 @@
-import type { FlaggedMember } from '@cbhi/domain';
+import { findById, type FlaggedMember } from '@cbhi/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MembershipChip } from '@/components/household/StateChips';
-import { Column, Row } from '@/components/layout';
+import { Column } from '@/components/layout';
 import { Divider, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgeText } from '@/hooks/useAgeText';
 import { useFormat } from '@/hooks/useFormat';
-import type { FlaggedRecord } from '@/hooks/supervise/useFlaggedRecord';
+import { useCoverText } from '@/hooks/supervise/useCoverText';
+import { useWorkspace } from '@/hooks/useDevice';
 
 const NOTHING = '–';
 
 interface FlagComparisonProps {
-  earlier: FlaggedRecord;
-  later: FlaggedRecord;
+  earlier: FlaggedMember;
+  later: FlaggedMember;
 }
 
 /** The two records side by side, fact by fact, so that each fact lines up with its counterpart. */
@@ -22,6 +22,8 @@ export function FlagComparison({ earlier, later }: FlagComparisonProps): ReactEl
   const { t } = useTranslation();
   const format = useFormat();
   const ageText = useAgeText();
+  const coverText = useCoverText();
+  const { kebeles } = useWorkspace();
   const sides = [
     { title: t('supervise.duplicates.earlier'), person: earlier },
     { title: t('supervise.duplicates.later'), person: later },
@@ -51,11 +53,9 @@ export function FlagComparison({ earlier, later }: FlagComparisonProps): ReactEl
             </Text>
             <Text variant="strong">{person.fullName}</Text>
             <Text>{`${t(`sex.${person.sex}`)} · ${t(`relationship.${person.relationship}`)}`}</Text>
-            {person.status && (
-              <Row>
-                <MembershipChip status={person.status} />
-              </Row>
-            )}
+            <Text variant="small" color="muted">
+              {coverText(person.cover)}
+            </Text>
           </View>
         ))}
       </View>
@@ -64,7 +64,11 @@ export function FlagComparison({ earlier, later }: FlagComparisonProps): ReactEl
         t('supervise.duplicates.born'),
         (one) => `${format.date(one.dateOfBirth)}\n${ageText(one)}`,
       )}
-      {fact(t('supervise.duplicates.household'), (one) => `${one.householdNumber}\n${one.village}`)}
+      {fact(t('supervise.duplicates.household'), (one) =>
+        [one.householdNumber, findById(kebeles, one.kebeleId)?.name, one.village].join('\n'),
+      )}
+      {!!(earlier.cardNumber ?? later.cardNumber) &&
+        fact(t('household.cardNumber'), (one) => one.cardNumber)}
       {fact(t('supervise.duplicates.phone'), (one) => one.phone)}
       {fact(t('supervise.duplicates.relatives'), (one) => one.relatives.join('\n'))}
     </Column>

@@ -2,6 +2,7 @@ import {
   emptyReplySchema,
   flagsReplySchema,
   heldItemsReplySchema,
+  mergePreviewReplySchema,
   officersReplySchema,
   periodReplySchema,
   periodSettingsSchema,
@@ -15,6 +16,8 @@ import {
   type DuplicateFlag,
   type FlagResolution,
   type HeldDecision,
+  type MergeDecision,
+  type MergePreview,
   type NewOfficer,
   type Officer,
   type Period,
@@ -39,6 +42,7 @@ export interface SupervisorApi {
   addOfficer(officer: NewOfficer): Promise<SignInDetails>;
   resetPassword(userId: string, password?: string): Promise<SignInDetails>;
   listFlags(): Promise<{ flags: DuplicateFlag[]; more: boolean }>;
+  previewMerge(flagId: string, decision: MergeDecision): Promise<MergePreview>;
   resolveFlag(flagId: string, resolution: FlagResolution): Promise<void>;
   listHeldItems(): Promise<{ items: UnacceptedItem[]; more: boolean }>;
   decideHeldItem(
@@ -87,6 +91,10 @@ export function createSupervisorApi(http: Http, token: string): SupervisorApi {
         data: { password },
       }),
     listFlags: () => get(flagsReplySchema, API_PATHS.flags),
+    previewMerge: async (flagId, data) => {
+      const url = API_PATHS.previewMerge(flagId);
+      return (await http(mergePreviewReplySchema, { method: 'POST', url, token, data })).preview;
+    },
     resolveFlag: (flagId, resolution) => send('POST', API_PATHS.resolveFlag(flagId), resolution),
     listHeldItems: () => get(heldItemsReplySchema, API_PATHS.heldItems),
     decideHeldItem: ({ id, officerId }, decision) =>

@@ -1,11 +1,11 @@
 import {
   activeMembers,
+  findDuplicates,
   headOf,
   isOneFamily,
   keysToFind,
   pairPeople,
   parentsOf,
-  personSimilarity,
   sharedKeysOf,
   sharedKindOf,
   type Household,
@@ -47,14 +47,15 @@ function leadsOf(search: Search, holders: Map<string, KeyHolder[]>, today: IsoDa
   const { household } = search;
   const shared = new Map<string, string[]>();
   for (const { person, keys } of search.parents) {
-    const namesakes = keys
-      .flatMap((key) => holders.get(key) ?? [])
-      .filter(({ kebeleId, fullName, dateOfBirth, dobEstimated }) => {
-        if (kebeleId === household.kebeleId || !fullName || !dateOfBirth) return false;
-        const other = { fullName, sex: person.sex, dateOfBirth, dobEstimated: dobEstimated === 1 };
-        return personSimilarity(person, other, today) > 0;
-      });
-    for (const { householdId } of namesakes.slice(0, MAX_NAMESAKES)) shared.set(householdId, []);
+    const candidates: (Person & { householdId: string })[] = [];
+    for (const holder of keys.flatMap((key) => holders.get(key) ?? [])) {
+      const { householdId, kebeleId, fullName, dateOfBirth } = holder;
+      if (kebeleId === household.kebeleId || !fullName || !dateOfBirth) continue;
+      const dobEstimated = holder.dobEstimated === 1;
+      candidates.push({ householdId, fullName, sex: person.sex, dateOfBirth, dobEstimated });
+    }
+    for (const { match } of findDuplicates(person, candidates, today).slice(0, MAX_NAMESAKES))
+      shared.set(match.householdId, []);
   }
   for (const key of search.sharedKeys) {
     const kind = sharedKindOf(key);

@@ -1,54 +1,66 @@
 import {
   activeMembers,
+  addisDay,
+  coverOf,
   findById,
   HouseholdSet,
+  type Cover,
   type DuplicateFlag,
   type FlaggedMember,
-  type Household,
+  type IsoDate,
   type Member,
+  type MergeSide,
 } from '@cbhi/domain';
 import { readSnapshot, type Database } from '../db';
 import { loadOwners } from '../households';
-import { loadOpenFlags, reasonOf, type OpenFlag } from './open-flags';
+import { loadOpenFlags, reasonOf, sidesOf, type OpenFlag } from './open-flags';
 
 const FLAGS_PER_PAGE = 100;
 
-function describeMember(householdSet: HouseholdSet, memberId: string): FlaggedMember {
-  const household = householdSet.ownerOf(memberId) as Household;
-  const member = findById(household.members, memberId) as Member;
-  const { id: householdId, householdNumber, village } = household;
-  const relatives = activeMembers(household).filter((other) => other !== member);
+function describeSide({ household, memberId }: MergeSide, today: IsoDate): FlaggedMember {
+  const { id: householdId, householdNumber, cardNumber, kebeleId, village } = household;
+  const family = activeMembers(household).filter(({ id }) => id !== memberId);
   return {
-    ...member,
+    ...(findById(household.members, memberId) as Member),
+    cover: coverOf(household, today).get(memberId) as Cover,
     householdId,
     householdNumber,
+    cardNumber,
+    kebeleId,
     village,
-    relatives: relatives.map((other) => other.fullName),
+    family,
+    relatives: family.map(({ fullName }) => fullName),
   };
 }
 
-function describe(householdSet: HouseholdSet, findings: OpenFlag): DuplicateFlag {
-  const [leading] = findings;
+function describe(households: HouseholdSet, flag: OpenFlag, today: IsoDate): DuplicateFlag {
+  const [{ id, score }] = flag;
+  const { earlier, later } = sidesOf(households, flag);
   return {
-    ...leading,
+    id,
+    score,
     status: 'open',
-    reasons: [...new Set(findings.map(reasonOf))],
-    member: describeMember(householdSet, leading.memberId),
-    matchMember: describeMember(householdSet, leading.matchMemberId),
+    reasons: [...new Set(flag.map(reasonOf))],
+    kebeleId: later.household.kebeleId,
+    memberId: later.memberId,
+    matchMemberId: earlier.memberId,
+    member: describeSide(later, today),
+    matchMember: describeSide(earlier, today),
   };
 }
 
 export function listOpenFlags(
   db: Database,
   schemeId: string,
+  now: number,
 ): Promise<{ flags: DuplicateFlag[]; more: boolean }> {
   return readSnapshot(db, async (trx) => {
     const open = await loadOpenFlags(trx, schemeId);
     const page = open.slice(0, FLAGS_PER_PAGE);
     const memberIds = page.flatMap(([{ memberId, matchMemberId }]) => [memberId, matchMemberId]);
-    const householdSet = new HouseholdSet(await loadOwners(trx, schemeId, memberIds));
+    const households = new HouseholdSet(await loadOwners(trx, schemeId, memberIds));
     return {
-      flags: page.map((findings) => describe(householdSet, findings)),
+      flags: page.map((flag) => describe(households, flag, addisDay(now))),
       more: open.length > page.length,
     };
   });

@@ -1,4 +1,14 @@
-import { FLAG_REASONS, sharedKindOf, type FlagReason } from '@cbhi/domain';
+import {
+  findById,
+  FLAG_REASONS,
+  headOf,
+  RefusedError,
+  sharedKindOf,
+  type FlagReason,
+  type Household,
+  type HouseholdSet,
+  type MergeSide,
+} from '@cbhi/domain';
 import type { Database } from '../db';
 import { findKeyHolders } from '../households';
 import { MAX_HOLDERS, type Finding } from './finding';
@@ -81,4 +91,33 @@ export async function loadOpenFlags(trx: Database, schemeId: string): Promise<Op
     else flags.set(key, [finding]);
   }
   return [...flags.values()];
+}
+
+/** The flag that a finding belongs to. One that has dropped out of the list counts as decided. */
+export async function requireOpenFlag(
+  trx: Database,
+  schemeId: string,
+  findingId: string,
+): Promise<OpenFlag> {
+  await trx
+    .selectFrom('duplicateFlags')
+    .select('id')
+    .where('schemeId', '=', schemeId)
+    .where('id', '=', findingId)
+    .executeTakeFirstOrThrow(() => new RefusedError('not_found'));
+  const flag = (await loadOpenFlags(trx, schemeId)).find((one) => findById(one, findingId));
+  if (!flag) throw new RefusedError('already_decided');
+  return flag;
+}
+
+/** The two records that a flag shows: the alike people who lead it, or else today's heads. */
+export function sidesOf(
+  households: HouseholdSet,
+  [{ memberId, matchMemberId, sharedKey }]: OpenFlag,
+): { earlier: MergeSide; later: MergeSide } {
+  const sideOf = (id: string): MergeSide => {
+    const household = households.ownerOf(id) as Household;
+    return { household, memberId: (sharedKey && headOf(household)?.id) || id };
+  };
+  return { earlier: sideOf(matchMemberId), later: sideOf(memberId) };
 }

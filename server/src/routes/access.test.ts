@@ -39,6 +39,7 @@ const requests = (ids) => ({
   'GET /periods/:id/totals': [`/periods/${ids.period}/totals`],
   'POST /sync': ['/sync', { items: [], revision: 0, cursors: { [ids.kebele]: '' } }],
   'PUT /photos/:memberId': [`/photos/${ids.member}`, JPEG, { 'content-type': 'image/jpeg' }],
+  'POST /duplicate-flags/:id/preview': [`/duplicate-flags/${ids.flag}/preview`, {}],
   'POST /duplicate-flags/:id/resolve': [`/duplicate-flags/${ids.flag}/resolve`, { action: 'keep' }],
   'POST /held-items/:officerId/:itemId/resolve': [
     `/held-items/${ids.officer}/${ids.held}/resolve`,

@@ -4,13 +4,15 @@ import {
   flagResolutionSchema,
   flagsReplySchema,
   idSchema,
+  mergeDecisionSchema,
+  mergePreviewReplySchema,
   textSchema,
 } from '@cbhi/domain';
 import * as z from 'zod';
 import type { Feature } from '../http/feature';
 import { isCardHeldElsewhere } from '../duplicates/cards';
 import { listOpenFlags } from '../duplicates/listing';
-import { resolveFlag } from '../duplicates/review';
+import { previewFlag, resolveFlag } from '../duplicates/review';
 
 const config = { access: 'supervisor' } as const;
 
@@ -24,7 +26,7 @@ export const duplicateRoutes: Feature = (app, { db, now }) => {
         response: { 200: flagsReplySchema },
       },
     },
-    ({ caller }) => listOpenFlags(db, caller.schemeId),
+    ({ caller }) => listOpenFlags(db, caller.schemeId, now()),
   );
 
   app.get(
@@ -43,11 +45,27 @@ export const duplicateRoutes: Feature = (app, { db, now }) => {
   );
 
   app.post(
+    '/duplicate-flags/:id/preview',
+    {
+      config,
+      schema: {
+        summary: "What a merge would do, with each person's cover before and after",
+        params: z.object({ id: idSchema }),
+        body: mergeDecisionSchema,
+        response: { 200: mergePreviewReplySchema },
+      },
+    },
+    async ({ caller, params, body }) => ({
+      preview: await previewFlag(db, caller, params.id, body, now()),
+    }),
+  );
+
+  app.post(
     '/duplicate-flags/:id/resolve',
     {
       config,
       schema: {
-        summary: 'Merge two records of one person, or keep both',
+        summary: 'Merge two records of one person or family, or keep both',
         params: z.object({ id: idSchema }),
         body: flagResolutionSchema,
         response: { 200: emptyReplySchema },
