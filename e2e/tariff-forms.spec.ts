@@ -72,7 +72,7 @@ test('the wizard prices a band, the fee and each extra person, and leaves one ou
   await expectStep(page, 'Review and confirm');
   await expect(shown(page, 'Dawit Abebe is not covered until 80 ETB more is paid')).toBeVisible();
   await inspect(page, 'tariff-review');
-  await button(page, 'Confirm 420 ETB at the bank received').click();
+  await button(page, 'Record 420 ETB at the bank').click();
 
   await expect(page.getByTestId('household-number')).toHaveText(/^H-/);
   const number = await page.getByTestId('household-number').innerText();

@@ -32,6 +32,27 @@ test('each word of a name is completed from the kebele, and the focus moves on',
   await expect(field(page, 'Day')).toBeFocused();
 });
 
+test('a common name proposes the sex, and a child’s whole name is one tap', async ({
+  page,
+  server,
+}) => {
+  await seedHousehold(server, {
+    head: { fullName: 'Abebe Girma Alemu', sex: 'M' },
+    dependents: [{ fullName: 'Dawit Abebe Girma' }, { fullName: 'Yonas Abebe Girma' }],
+  });
+  await startWizard(page);
+  await field(page, 'Full name').fill('Ab');
+  await button(page, 'Use the name Abebe').click();
+  await expect(page.getByRole('radio', { name: 'Male', exact: true })).toBeChecked();
+  await fillHead(page);
+  await button(page, 'Next').click();
+  await button(page, 'Add: Son').click();
+  await field(page, 'Full name').fill('D');
+  await button(page, 'Use the name Dawit Abebe Kebede').click();
+  await expect(field(page, 'Full name')).toHaveValue('Dawit Abebe Kebede');
+  await expect(field(page, 'Day')).toBeFocused();
+});
+
 test('a widow’s second child is offered the first one’s father', async ({ page }) => {
   await startWizard(page);
   await fillHead(page, { head: { name: 'Tigist Worku Desta', sex: 'Female' } });

@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { completeName, countNames, nameCompletions, surnameProposals } from './name-proposals';
+import {
+  completeName,
+  countNames,
+  nameCompletions,
+  sexOfName,
+  surnameProposals,
+} from './name-proposals';
 
 const KNOWN = countNames([
   { fullName: 'Almaz Alemu Abebe', sex: 'F' },
@@ -23,6 +29,13 @@ test('an own name suits the sex, and a father’s name is a man’s', () => {
 
 test('nothing is proposed before a word is begun, or for an unknown one', () => {
   for (const typed of ['', 'Almaz ', 'አልማዝ፡', 'Z']) expect(completions(typed)).toEqual([]);
+});
+
+test('a name tells the sex only when several people bear it, all of one sex', () => {
+  expect(sexOfName('Alemu', KNOWN)).toBe('M');
+  expect(sexOfName('Almaz', KNOWN)).toBeNull();
+  expect(sexOfName('Desta', [{ name: 'Desta', M: 40, F: 1 }])).toBeNull();
+  expect(sexOfName('Hana', [{ name: 'Hana', M: 0, F: 3 }])).toBe('F');
 });
 
 test('a completed word leaves room for the next, until the name is whole', () => {

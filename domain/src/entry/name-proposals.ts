@@ -8,6 +8,7 @@ export const WORDS_IN_FULL_NAME = 3;
 
 const MOST_COMPLETIONS = 3;
 const MOST_SURNAMES = 2;
+const BEARERS_TO_TELL_SEX = 3;
 
 export interface NamedPerson {
   fullName: string;
@@ -49,6 +50,13 @@ export function nameCompletions(
     .sort((a, b) => bearers(b) - bearers(a))
     .slice(0, MOST_COMPLETIONS)
     .map(({ name }) => name);
+}
+
+/** The sex that an own name tells, when several people bear it and all are of that sex. */
+export function sexOfName(ownName: string, known: readonly KnownName[]): Sex | null {
+  const { M = 0, F = 0 } = known.find(({ name }) => name === ownName) ?? {};
+  if (M + F < BEARERS_TO_TELL_SEX || (M > 0 && F > 0)) return null;
+  return M > 0 ? 'M' : 'F';
 }
 
 /** The name with the word being typed replaced, and a space after it while more names should follow. */

@@ -48,7 +48,11 @@ export function ConfirmButton({ wizard }: { wizard: Wizard }): ReactElement {
       {error && <Notice tone="danger" title={t('enroll.notSaved')} message={problemText(error)} />}
       <Button
         label={
-          received ? t('membership.confirmCash', { amount: received }) : t('membership.confirm')
+          received
+            ? t(cash.form.method === 'bank' ? 'pay.confirm' : 'membership.confirmCash', {
+                amount: received,
+              })
+            : t('membership.confirm')
         }
         disabled={blocked || checking}
         busy={slow}

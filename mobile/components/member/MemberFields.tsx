@@ -90,7 +90,7 @@ export function MemberFields({
         surnames={surnames}
         error={problemText(shown.fullName)}
         autoFocus={autoFocus}
-        onChange={(fullName) => onChange({ fullName })}
+        onChange={onChange}
         onDone={() => birth.current?.focus()}
       />
       <ChoiceChips

@@ -1,4 +1,10 @@
-import { completeName, nameCompletions, wordsOf, WORDS_IN_FULL_NAME } from '@cbhi/domain';
+import {
+  completeName,
+  nameCompletions,
+  sexOfName,
+  wordsOf,
+  WORDS_IN_FULL_NAME,
+} from '@cbhi/domain';
 import { useState, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
@@ -17,7 +23,7 @@ interface NameFieldProps {
   surnames: string[];
   error?: string;
   autoFocus?: boolean;
-  onChange: (fullName: string) => void;
+  onChange: (change: Partial<MemberForm>) => void;
   onDone: () => void;
   ref: RefObject<TextInput | null>;
 }
@@ -38,14 +44,20 @@ export function NameField({
   const { field, reveal } = useField(null);
   // A saved or completed name gets no proposals until a letter is typed in it.
   const [typing, setTyping] = useState(false);
-  const completions = typing ? nameCompletions(form, known) : [];
   const [ownName, ...otherNames] = wordsOf(form.fullName);
-  const offeredSurnames = ownName && otherNames.length === 0 ? surnames : [];
+  const atOwnName = !!ownName && otherNames.length === 0;
+  // A child's whole name is one tap, since it nearly always goes on with the likeliest surname.
+  const [childSurname] = atOwnName && form.relationship === 'child' ? surnames : [];
+  const completions = typing ? nameCompletions(form, known) : [];
+  const offeredSurnames = atOwnName
+    ? surnames.slice(childSurname && completions.length > 0 ? 1 : 0)
+    : [];
 
-  function accept(fullName: string, whole: boolean): void {
+  function accept(fullName: string): void {
+    const [own = '', ...others] = wordsOf(fullName);
     setTyping(false);
-    onChange(fullName);
-    if (whole) onDone();
+    onChange({ fullName, sex: form.sex ?? sexOfName(own, known) });
+    if (others.length + 1 >= WORDS_IN_FULL_NAME) onDone();
     else ref.current?.focus();
   }
 
@@ -68,27 +80,28 @@ export function NameField({
         onFocus={reveal}
         onChangeText={(fullName) => {
           setTyping(true);
-          onChange(fullName);
+          onChange({ fullName });
         }}
         onSubmitEditing={onDone}
       />
       <Row gap="xs" style={styles.proposals} testID="name-proposals">
-        {completions.map((word) => (
-          <Pill
-            key={word}
-            label={word}
-            spokenLabel={t('member.useName', { name: word })}
-            onPress={() =>
-              accept(completeName(form.fullName, word), otherNames.length + 1 >= WORDS_IN_FULL_NAME)
-            }
-          />
-        ))}
+        {completions.map((word) => {
+          const name = childSurname ? `${word} ${childSurname}` : word;
+          return (
+            <Pill
+              key={word}
+              label={name}
+              spokenLabel={t('member.useName', { name })}
+              onPress={() => accept(childSurname ? name : completeName(form.fullName, word))}
+            />
+          );
+        })}
         {offeredSurnames.map((surname) => (
           <Pill
             key={surname}
             icon="add"
             label={t('member.addSurname', { names: surname })}
-            onPress={() => accept(`${ownName} ${surname}`, true)}
+            onPress={() => accept(`${ownName} ${surname}`)}
           />
         ))}
         {completions.length + offeredSurnames.length === 0 && (
