@@ -8,9 +8,6 @@ const COMMONJS_GLOBALS = `
 const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);
 const __dirname = import.meta.dirname;`;
 
-// The XLSX reader's unzipper asks for it only to open a file on S3, which we never do.
-const UNUSED_S3_CLIENT = '@aws-sdk/client-s3';
-
 await build({
   entryPoints: [join(repoRoot, 'server/src/cli/main.ts')],
   outfile: join(repoRoot, manifest.bin.cbhi),
@@ -18,8 +15,9 @@ await build({
   platform: 'node',
   target: 'node20',
   format: 'esm',
-  // Native modules and the sign-in font cannot be bundled, so they are installed with the package.
-  external: [...Object.keys(manifest.dependencies), UNUSED_S3_CLIENT],
+  // Native modules, the sign-in font and the XLSX reader, which a thread loads, are installed with
+  // the package.
+  external: Object.keys(manifest.dependencies),
   banner: { js: COMMONJS_GLOBALS },
   logLevel: 'warning',
 });

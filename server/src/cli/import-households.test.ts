@@ -158,7 +158,7 @@ test('a place is never guessed, and a places file settles it, also against a keb
 test('phones sync between batches, and an interrupted import is finished by a second run', async () => {
   const { server, folder, write, importRows, stored, token } = await setUp();
   const rows = Array.from(
-    { length: 250 },
+    { length: 550 },
     (_, n) => `${n},Abebe Kebede,M,${1900 + (n % 99)}-1-1,head,K1,Paying,`,
   );
   write('first.csv', [HEADER, ...rows]);
@@ -173,9 +173,9 @@ test('phones sync between batches, and an interrupted import is finished by a se
   await interrupted.next();
   expect(await push(server, token, [enrollment(server)])).toMatchObject([{ state: 'synced' }]);
 
-  expect((await importRows(rows)).out).toContain('Imported 50 households. Already imported: 200');
-  expect((await interrupted.next()).value).toEqual({ households: 0, done: 250 });
-  expect(await stored()).toHaveLength(251);
+  expect((await importRows(rows)).out).toContain('Imported 50 households. Already imported: 500');
+  expect((await interrupted.next()).value).toEqual({ households: 0, done: 550 });
+  expect(await stored()).toHaveLength(551);
 });
 
 test('an empty file, a missing calendar and an Ethiopian last day are refused', async () => {

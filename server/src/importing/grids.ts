@@ -1,8 +1,8 @@
 import { readFile, stat } from 'node:fs/promises';
 import { extname } from 'node:path';
 import { parse } from 'csv-parse/sync';
-import { unzipSync } from 'fflate';
-import readXlsxFile, { type Sheet } from 'read-excel-file/node';
+import type { Sheet } from 'read-excel-file/node';
+import { readWorkbook } from './workbook';
 
 /** One way to read a file as rows of cells: a workbook's sheet, or text split at one delimiter. */
 export interface Grid {
@@ -14,8 +14,6 @@ export interface Grid {
 }
 
 const MAX_FILE_MB = 100;
-/** About 200,000 rows of a register. A workbook is read whole, in several times this much memory. */
-const MAX_UNPACKED_MB = 150;
 /** Room for titles and notes above the header. */
 const HEADER_WITHIN_ROWS = 50;
 /** A spreadsheet picks one of these by the computer's language. */
@@ -59,36 +57,11 @@ function sheetGrid({ sheet, data }: Sheet): Grid {
   };
 }
 
-function unpackedBytes(workbook: Buffer): number {
-  let total = 0;
-  unzipSync(workbook, {
-    filter({ originalSize }) {
-      total += originalSize;
-      return false;
-    },
-  });
-  return total;
-}
-
-async function sheetGrids(workbook: Buffer): Promise<Grid[]> {
-  try {
-    if (unpackedBytes(workbook) <= MAX_UNPACKED_MB * 1e6) {
-      return (await readXlsxFile(workbook)).map(sheetGrid);
-    }
-  } catch (cause) {
-    throw new Error('it is not a whole workbook. Save it again as XLSX, with no password', {
-      cause,
-    });
-  }
-  throw new Error('the workbook is too large to read. Save it as "CSV UTF-8", or split it');
-}
-
 export async function readGrids(file: string): Promise<Grid[]> {
   if ((await stat(file)).size > MAX_FILE_MB * 1e6) {
     throw new Error(`it is larger than ${MAX_FILE_MB} MB. Split it`);
   }
+  if (extname(file).toLowerCase() === '.xlsx') return (await readWorkbook(file)).map(sheetGrid);
   const bytes = await readFile(file);
-  return extname(file).toLowerCase() === '.xlsx'
-    ? sheetGrids(bytes)
-    : DELIMITERS.map((delimiter) => textGrid(bytes, delimiter));
+  return DELIMITERS.map((delimiter) => textGrid(bytes, delimiter));
 }

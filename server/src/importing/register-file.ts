@@ -37,21 +37,25 @@ function isPerson({ cells }: Row): boolean {
  * A household's rows need not be together. A row with no id is put with the rows above it, unless it
  * is a head's, so that a family is never imported with someone missing.
  */
-function groupByHousehold(rows: Row[]): Row[][] {
-  const groups = new Map<string | number, Row[]>();
+function groupByHousehold(rows: Row[]): { idKey: string; group: Row[] }[] {
+  const groups = new Map<string | number, { idKey: string; group: Row[] }>();
   let key: string | number = 0;
   for (const row of rows) {
-    const idKey = isBlank(row.cells.id) ? '' : cardKey(row.cells.id);
+    const idKey = hasId(row.cells) ? cardKey(row.cells.id) : '';
     if (idKey || isListedAsHead(row.cells) || !isPerson(row)) key = idKey || row.line;
-    const group = groups.get(key);
+    const group = groups.get(key)?.group;
     if (group) group.push(row);
-    else groups.set(key, [row]);
+    else groups.set(key, { idKey, group: [row] });
   }
   return [...groups.values()];
 }
 
-function idFault({ id }: Row['cells']): string | undefined {
-  return isBlank(id) || !cardKey(id) ? 'no household id' : textFault('household id', id);
+function hasId({ id }: Row['cells']): boolean {
+  return !isBlank(id) && /[\p{L}\p{N}]/u.test(id);
+}
+
+function idFault(cells: Row['cells']): string | undefined {
+  return hasId(cells) ? textFault('household id', cells.id) : 'no household id';
 }
 
 /** What belongs to the whole household may be on any of its rows, and must not differ between them. */
@@ -100,14 +104,14 @@ export async function readRegisterFile(
   const { rows, present } = await readTable(file, REGISTER);
   const inOtherCalendar: Row[] = [];
 
-  const households = groupByHousehold(rows).map((group): ListedHousehold => {
+  const households = groupByHousehold(rows).map(({ idKey, group }): ListedHousehold => {
     const { line, cells } = group[0] as Row;
     const faults = rosterFaults(group, line);
     const people: ListedPerson[] = [];
     const seen = new Map<string, number>();
     for (const row of group) {
       const reading = readPerson(row.cells, style, today);
-      const identity = `${wordKey(row.cells.fullName)} ${row.cells.birth}`;
+      const identity = `${row.cells.fullName.toLowerCase()} ${row.cells.birth}`;
       const repeat = seen.has(identity) && `the same person as on row ${seen.get(identity)}`;
       seen.set(identity, row.line);
       const reasons = row.fault ? [row.fault] : [idFault(row.cells), ...reading.faults, repeat];
@@ -122,7 +126,6 @@ export async function readRegisterFile(
     const type = present.has('type') ? readType(group, line, faults) : 'paying';
     faults.sort((a, b) => a.line - b.line);
     if (!group.some(isPerson)) faults.splice(0, Infinity, { line, reason: NO_PERSON });
-    const idKey = cardKey(cells.id);
     return { cardNumber: cells.id, idKey, line, place, village, type, people, faults };
   });
 

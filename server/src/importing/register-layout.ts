@@ -32,7 +32,7 @@ function vocabulary<Value extends string>(
       [value, ...list.split(',')].map((word) => [wordKey(word), value as Value] as const),
     ),
   );
-  return (cell) => values.get(wordKey(cell));
+  return (cell) => (cell ? values.get(wordKey(cell)) : undefined);
 }
 
 export const sexOf = vocabulary<Sex>({

@@ -20,7 +20,8 @@ export const IMPORT_USER_ID = '00000000-0000-0000-0000-000000000000';
 /** Phones' numbers start at 1. */
 const IMPORT_DEVICE = 0;
 
-const BATCH_SIZE = 200;
+/** A phone's sync waits for one batch at most, and each commit rewrites much of every index. */
+const BATCH_SIZE = 500;
 /** A server that is waiting for SQLite's write lock tries again about this often. */
 const PAUSE_MS = 25;
 
@@ -62,7 +63,8 @@ async function saveBatch(trx: Database, scheme: SchemesTable, batch: Household[]
       batch.map(({ id }) => id),
     )
     .execute();
-  const fresh = batch.filter(({ id }) => !stored.some((row) => row.id === id));
+  const storedIds = new Set(stored.map(({ id }) => id));
+  const fresh = batch.filter(({ id }) => !storedIds.has(id));
   const now = Date.now();
   await flagDuplicates(trx, scheme.id, [], fresh, now);
   const first = await takeSerials(trx, 'household', fresh.length, now);
