@@ -1,6 +1,6 @@
 import type { Device } from '../device';
 import { IN_LIST, putRows, type Sql } from './connection';
-import { householdsInQueue, MAX_ATTEMPTS } from './queue';
+import { householdsInQueue, isNamedInQueue, MAX_ATTEMPTS } from './queue';
 
 export interface Photo {
   memberId: string;
@@ -98,7 +98,11 @@ export async function removeOrphanedPhotos(
       sql,
       homeless.map((photo) => photo.householdId),
     );
-    const orphans = homeless.filter((photo) => !queued.has(photo.householdId) && isChosen(photo));
+    const orphans: Photo[] = [];
+    for (const photo of homeless.filter((one) => !queued.has(one.householdId) && isChosen(one))) {
+      // After a merge the photo is filed under the kept household, and its item under the other.
+      if (!(await isNamedInQueue(sql, photo.memberId))) orphans.push(photo);
+    }
     await forgetPhotos(
       sql,
       orphans.map((photo) => photo.memberId),

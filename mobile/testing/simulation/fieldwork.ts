@@ -40,8 +40,9 @@ async function carryOut(
   const facts = [...plan.facts];
   if (plan.amount) facts.push(`payment ${plan.amount} ${receipt} ${officer.phone.userId}`);
   if (plan.opensMembership) facts.push(`membership ${household.memberships.at(-1)?.id}`);
+  const photosErased = officer.deeds.get(corrects ?? '')?.photosErased;
   if (corrects) officer.deeds.delete(corrects);
-  officer.deeds.set(officer.lastId(), { plan, facts });
+  officer.deeds.set(officer.lastId(), { plan, facts, photosErased });
   return true;
 }
 
