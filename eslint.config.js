@@ -181,7 +181,9 @@ export default defineConfig(
     ['mobile/plugins/**'],
   ),
   restrict(['mobile/constants/theme.ts'], { syntax: [...NOT_IN_HERMES, PLATFORM_CHECK] }),
-  restrict(['mobile/services/database/{migrations.ts,queue/**}'], { syntax: NOT_IN_HERMES }),
+  restrict(['mobile/services/database/{migrations.ts,*Migration.ts,queue/**}'], {
+    syntax: NOT_IN_HERMES,
+  }),
   restrict(['mobile/platform/**'], { syntax: [...NOT_IN_HERMES, COLOUR] }),
   APP_LAYERS.map((layer) =>
     restrict([`mobile/${layer}/**`], {
