@@ -25,7 +25,10 @@ async function enroll(tour: Tour) {
   await tour.see('dependents');
   await next();
   await tour.choose('membershipType.indigent');
+  await expect(button(page, t('indigentList.pick'))).toBeVisible();
   await tour.see('type');
+  await tour.press('indigentList.pick');
+  await tour.seeDialog('indigent-list', 'common.close');
   await tour.choose('membershipType.paying');
   await next();
   await tour.fill('membership.receipt', '004512');
@@ -174,6 +177,12 @@ for (const { language, palette } of LOOKS) {
     await button(page, /Hirut Bekele/).click();
     await expect(page.getByRole('checkbox').first()).toBeVisible();
     await tour.see('officer');
+    await tour.press('supervise.officers.resetPassword');
+    await tour.seeDialog('reset-password', 'common.close');
+    await tour.back();
+    await tour.press('supervise.officers.add');
+    await expect(page.getByRole('checkbox').first()).toBeVisible();
+    await tour.see('new-officer');
     await tour.back();
     await tour.back();
     for (const section of ['duplicates', 'held', 'totals']) {

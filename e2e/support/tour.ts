@@ -3,6 +3,7 @@ import { LANGUAGES, makeItem, toInstant, type Language } from '@cbhi/domain';
 import { TEST_PASSWORD, type TestServer, type TestUser } from '@cbhi/server/testing';
 import { expect, type Page } from '@playwright/test';
 import { button, openTab } from './app';
+import { seedIndigentList } from './indigent-list';
 import { inspect } from './inspect';
 import { labelsOf } from './labels';
 import { changePeriod, seedHousehold } from './seed';
@@ -134,6 +135,7 @@ export class Tour {
   /** A family due to renew, a part-paid one with a held payment, and an indigent one twice. */
   async seedKebele(server: TestServer): Promise<void> {
     const { due, owing, indigent, village } = this.names;
+    await seedIndigentList(server, [indigent, owing]);
     await seedHousehold(server, {
       lastYear: true,
       village,
