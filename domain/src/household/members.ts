@@ -1,5 +1,4 @@
-import { offeredChildSurname } from '../names';
-import type { Household, Member, Relationship, Sex } from './model';
+import type { Household, Member } from './model';
 
 export function isActive(member: Member): boolean {
   return member.removedReason === null;
@@ -29,17 +28,6 @@ export function findById<T extends { id: string }>(
 
 export function replaceById<T extends { id: string }>(records: readonly T[], record: T): T[] {
   return records.map((other) => (other.id === record.id ? record : other));
-}
-
-/** The names that a child of this family would follow its own with, if the father is among these members. */
-export function childSurnameIn(
-  members: readonly { fullName: string; sex: Sex | null; relationship: Relationship | null }[],
-): string | undefined {
-  const father = members.find(
-    ({ sex, relationship }) =>
-      sex === 'M' && (relationship === 'head' || relationship === 'spouse'),
-  );
-  return father && offeredChildSurname(father.fullName);
 }
 
 /** A member's record, or the one in this household that it was merged into. */
