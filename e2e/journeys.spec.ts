@@ -201,8 +201,8 @@ test('a refused enrollment is discarded after a warning about its cash', async (
 }) => {
   const number = await haveEnrollmentRefused(page, server);
   await button(page, 'Discard').click();
-  await expect(page.getByRole('dialog')).toContainText('250 ETB, receipt R-0012');
-  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+  await expect(page.getByRole('dialog')).toContainText(/250 ETB.*R-0012/s);
+  await button(page, 'Given back to the family').click();
   await syncNow(page);
   await expect(shown(page, 'Everything is sent')).toBeVisible();
 

@@ -65,7 +65,7 @@ test('a refused renewal gives no cover, and its offline discard is named at sign
   await goOffline(page);
   await button(page, /Renewal.*Failed/).click();
   await button(page, 'Discard').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+  await button(page, 'Given back to the family').click();
   await expect(shown(page, 'Waiting to send: 1')).toBeVisible();
   await inspect(page, 'en-navy/discard-waiting');
   await openTab(page, 'Settings');

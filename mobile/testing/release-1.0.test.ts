@@ -12,7 +12,7 @@ import * as expected from '../../fixtures/release-1.0/expected';
 import { restoreBackup } from '../../server/src/backup';
 import { listPhotoFiles } from '../services/account/photoFiles';
 import { loadDraft } from '../services/database/drafts';
-import { summariseCash } from '../services/queries/cashSummary';
+import { receivedOn } from './cash';
 import { countQueue } from '../services/queries/queue';
 import { find } from './field';
 import { Phone } from './phone';
@@ -99,7 +99,7 @@ async function unsyncedOn(phone) {
 
 async function expectCash(phone) {
   for (const [day, birr] of Object.entries(expected.CASH_BY_DAY)) {
-    expect((await summariseCash(phone, day)).total, day).toBe(birr * 100);
+    expect(await receivedOn(phone, day), day).toBe(birr * 100);
   }
 }
 

@@ -19,6 +19,7 @@ const totals = {
 export const cashReplySchema = replyOf(totals);
 
 export const cashBookReplySchema = replyOf({
+  officerName: z.string(),
   ...totals,
   /** The newest first. */
   entries: z.array(cashEntrySchema),

@@ -13,6 +13,7 @@ const SECTIONS = [
   { name: 'periods', icon: 'calendar-outline' },
   { name: 'officers', icon: 'people-outline' },
   { name: 'duplicates', icon: 'copy-outline' },
+  { name: 'cash', icon: 'cash-outline' },
   { name: 'held', icon: 'pause-circle-outline' },
   { name: 'totals', icon: 'stats-chart-outline' },
 ] as const;

@@ -1,21 +1,21 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { inHandLabel } from '@/components/cash/cashText';
 import { Row } from '@/components/layout';
 import { ActionTile, ListRow } from '@/components/ui';
 import { useDeviceQuery, useWorkspace } from '@/hooks/useDevice';
-import { useFormat } from '@/hooks/useFormat';
 import { useQueueCounts } from '@/hooks/useQueueCounts';
-import { summariseCash } from '@/services/queries/cashSummary';
+import { useWording } from '@/hooks/useWording';
+import { readCashTotals } from '@/services/queries/cashBook';
 import { requestSync } from '@/stores/sync';
 import { IndigentListRow } from './IndigentListRow';
 
 export function HomeTiles(): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { openPeriod, deactivated, today } = useWorkspace();
+  const wording = useWording();
+  const { t, format } = wording;
+  const { openPeriod, deactivated } = useWorkspace();
   const counts = useQueueCounts();
-  const cash = useDeviceQuery('cash', summariseCash, [today]).data;
+  const cash = useDeviceQuery('cashTotals', readCashTotals, []).data;
   return (
     <>
       <Row>
@@ -49,8 +49,8 @@ export function HomeTiles(): ReactElement {
       <ListRow
         card
         icon="cash-outline"
-        title={t('cash.title')}
-        subtitle={cash && format.money(cash.total)}
+        title={inHandLabel(cash?.inHand ?? 0, wording)}
+        subtitle={cash && format.money(Math.abs(cash.inHand))}
         onPress={() => router.push('/cash')}
       />
       <IndigentListRow />

@@ -34,15 +34,12 @@ function SubmitButton({ onPress, ...button }: ButtonProps): ReactElement {
   );
 }
 
-export function FormPage({
-  title,
-  eyebrow,
-  household,
-  corrected,
+/** A form's page, with its button, and any failure to save, pinned above the keyboard. */
+export function FormShell({
   action,
   error,
   children,
-}: FormPageProps): ReactElement {
+}: Pick<FormPageProps, 'action' | 'error' | 'children'>): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
   const footer = action && (
@@ -55,6 +52,21 @@ export function FormPage({
   );
   return (
     <Page top={<TopRow back />} footer={footer}>
+      {children}
+    </Page>
+  );
+}
+
+export function FormPage({
+  title,
+  eyebrow,
+  household,
+  corrected,
+  children,
+  ...shell
+}: FormPageProps): ReactElement {
+  return (
+    <FormShell {...shell}>
       <Hero
         slim
         title={title}
@@ -63,6 +75,6 @@ export function FormPage({
       />
       {corrected?.entry.state === 'failed' && <EntryProblem entry={corrected.entry} />}
       {children}
-    </Page>
+    </FormShell>
   );
 }

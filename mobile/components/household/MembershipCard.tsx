@@ -6,6 +6,7 @@ import {
   type Membership,
 } from '@cbhi/domain';
 import type { ReactElement } from 'react';
+import { RefundButton } from '@/components/cash/RefundButton';
 import { Column, Row } from '@/components/layout';
 import { Button, Card, Text, ValueRow } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
@@ -107,6 +108,7 @@ export function MembershipCard({
           onPress={onPay}
         />
       )}
+      <RefundButton household={household} membershipId={membership.id} />
     </Card>
   );
 }

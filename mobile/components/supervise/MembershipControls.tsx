@@ -15,6 +15,7 @@ import { Card, Divider, StatusChip, Text, ValueRow } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useFormat } from '@/hooks/useFormat';
 import { CancelMembershipButton } from './CancelMembershipButton';
+import { CorrectPaymentButton } from './CorrectPaymentButton';
 import { ReasonButton } from './ReasonButton';
 import { RepriceButton } from './RepriceButton';
 import { useDateRange } from '@/hooks/supervise/useDateRange';
@@ -30,6 +31,12 @@ function PaymentControls({ payment }: { payment: Payment }): ReactElement {
       <Text variant="small" color="muted">
         {format.dateTime(payment.receivedAt)}
       </Text>
+      {payment.voidReason === null && (
+        <CorrectPaymentButton
+          key={`${payment.amount} ${payment.receiptNumber}`}
+          payment={payment}
+        />
+      )}
       {payment.voidReason === null ? (
         <ReasonButton
           label={t('supervise.household.void')}

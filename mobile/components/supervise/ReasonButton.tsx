@@ -18,6 +18,9 @@ interface ReasonButtonProps {
   kind?: 'danger' | 'second';
   /** Other fields of the change. */
   children?: ReactNode;
+  /** False while one of those fields shows a problem. */
+  ready?: boolean;
+  needsReason?: boolean;
 }
 
 /** Makes a change that needs a reason. What was typed survives closing the sheet. */
@@ -28,6 +31,8 @@ export function ReasonButton({
   change,
   kind = 'danger',
   children,
+  ready = true,
+  needsReason = true,
 }: ReasonButtonProps): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
@@ -35,12 +40,12 @@ export function ReasonButton({
   const [reason, setReason] = useState('');
   const [tried, setTried] = useState(false);
   const { mutateAsync, isPending, isSuccess, error } = useSupervisorChange(change);
-  const problem = reasonProblem(reason);
+  const problem = needsReason ? reasonProblem(reason) : null;
 
   function submit(): void {
     setTried(true);
-    if (problem || isPending) return;
-    mutateAsync(reason).then(
+    if (problem || !ready || isPending) return;
+    mutateAsync(needsReason ? reason : '').then(
       () => {
         setOpen(false);
         toast(done);
@@ -61,14 +66,16 @@ export function ReasonButton({
       <Sheet visible={open} title={label} onClose={() => setOpen(false)}>
         <Text>{consequence}</Text>
         {children}
-        <TextField
-          autoFocus={!children}
-          label={t('supervise.reason')}
-          value={reason}
-          onChangeText={setReason}
-          onSubmitEditing={submit}
-          error={tried ? problemText(problem) : undefined}
-        />
+        {needsReason && (
+          <TextField
+            autoFocus={!children}
+            label={t('supervise.reason')}
+            value={reason}
+            onChangeText={setReason}
+            onSubmitEditing={submit}
+            error={tried ? problemText(problem) : undefined}
+          />
+        )}
         <SaveFailure error={error} />
         <Button
           kind={kind === 'danger' ? kind : 'main'}

@@ -1,11 +1,12 @@
-import { cashOf } from '@cbhi/domain';
+import { cashOf, type CashFate } from '@cbhi/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layout';
-import { Button } from '@/components/ui';
+import { Button, Notice, Text } from '@/components/ui';
 import { confirm } from '@/stores/dialog';
 import { toast } from '@/stores/toast';
+import { useCashFate } from '@/hooks/cash/useCashFate';
 import { useSave } from '@/hooks/useDevice';
 import { useFormat } from '@/hooks/useFormat';
 import { useProblemText } from '@/hooks/useProblemText';
@@ -17,7 +18,8 @@ import { correctionRoute } from './correctionRoute';
 
 /** The ways forward for one record, the likeliest first. */
 export function EntryActions({ view }: { view: EntryView }): ReactElement {
-  const { entry, action, before, canCorrect, canWithdraw, movablePayment } = view;
+  const { entry, action, before, canCorrect, canWithdraw, movablePayment, receiptHolder, cash } =
+    view;
   const { t } = useTranslation();
   const format = useFormat();
   const problemText = useProblemText();
@@ -25,7 +27,9 @@ export function EntryActions({ view }: { view: EntryView }): ReactElement {
   const move = useSave((device, payment: PaymentInput) =>
     recordPayment(device, payment, { corrects: entry.id }),
   );
-  const withdraw = useSave(withdrawItem);
+  const withdraw = useSave((device, fate?: CashFate) => withdrawItem(device, entry.id, fate));
+  const askFate = useCashFate();
+  const receipt = cashOf(action)?.receiptNumber;
   const failed = entry.state === 'failed';
   const removal = failed ? 'discard' : 'delete';
   const form = canCorrect && correctionRoute(action, entry.householdId);
@@ -41,30 +45,43 @@ export function EntryActions({ view }: { view: EntryView }): ReactElement {
   }
 
   async function askToWithdraw(): Promise<void> {
-    const cash = cashOf(action);
-    const warnings = [
-      t('syncItem.withdrawHelp', {
-        record: `${entry.headName} · ${t(`actionKind.${entry.kind}`)}`,
-      }),
-      cash &&
-        t('syncItem.withdrawCash', {
-          amount: format.money(cash.amount),
-          receipt: cash.receiptNumber,
-        }),
-      entry.kind === 'enroll' && t('syncItem.withdrawLater'),
-    ];
-    const agreed = await confirm({
-      danger: true,
-      title: t(`syncItem.${removal}Title`),
-      message: warnings.filter(Boolean).join('\n\n'),
-      confirmLabel: t(`syncItem.${removal}`),
-    });
-    if (agreed) await finish(withdraw.mutateAsync(entry.id), t('common.done'));
+    const record = [entry.headName, t(`actionKind.${entry.kind}`), receipt].filter(Boolean);
+    const warnings = [t('syncItem.withdrawHelp', { record: record.join(' · ') })];
+    if (entry.kind === 'enroll') warnings.push(t('syncItem.withdrawLater'));
+    const fate = cash && (await askFate(cash.kind, cash.amount, warnings));
+    const agreed = cash
+      ? fate !== null
+      : await confirm({
+          danger: true,
+          title: t(`syncItem.${removal}Title`),
+          message: warnings.join('\n\n'),
+          confirmLabel: t(`syncItem.${removal}`),
+        });
+    if (!agreed) return;
+    const done =
+      cash && fate === 'other_record'
+        ? t('cash.recordItNow', { amount: format.money(cash.amount) })
+        : t('common.done');
+    await finish(withdraw.mutateAsync(fate ?? undefined), done);
   }
 
   return (
     <Column>
-      {movablePayment && (
+      {receiptHolder && (
+        <Notice title={t('syncItem.receiptTaken', { receipt, name: receiptHolder })} />
+      )}
+      {movablePayment && receiptHolder && (
+        <Button
+          icon="create-outline"
+          label={t('syncItem.changeReceipt')}
+          onPress={() => {
+            const { householdId: id, membershipId } = movablePayment;
+            const params = { id, membershipId, corrects: entry.id };
+            router.replace({ pathname: '/household/[id]/pay', params });
+          }}
+        />
+      )}
+      {movablePayment && !receiptHolder && (
         <Button
           label={t('syncItem.move', { amount: format.money(movablePayment.amount) })}
           busy={move.isPending}
@@ -94,6 +111,11 @@ export function EntryActions({ view }: { view: EntryView }): ReactElement {
           label={t('syncItem.open')}
           onPress={() => router.push(`/household/${entry.householdId}`)}
         />
+      )}
+      {canWithdraw && failed && cash?.kind === 'receipt' && (
+        <Text variant="small" color="muted">
+          {t('syncItem.cashWays')}
+        </Text>
       )}
       {canWithdraw && (
         <Button

@@ -1,17 +1,23 @@
-import { cashOf } from '@cbhi/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncChip } from '@/components/household/StateChips';
 import { Hero } from '@/components/layout';
 import { Card, ValueRow } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { cashOn } from '@/services/database/queue';
 import type { EntryView } from '@/services/queries/queue';
 import { EntryProblem } from './EntryProblem';
+
+const AMOUNT_LABELS = {
+  receipt: 'syncItem.cash',
+  refund: 'cash.refunded',
+  handover: 'cash.handedOver',
+} as const;
 
 export function EntryDetails({ view: { entry, action } }: { view: EntryView }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const cash = cashOf(action);
+  const cash = cashOn(entry);
   return (
     <>
       <Hero
@@ -24,10 +30,12 @@ export function EntryDetails({ view: { entry, action } }: { view: EntryView }): 
       <EntryProblem entry={entry} />
       <Card tight>
         <ValueRow label={t('syncItem.saved')} value={format.dateTime(action.payload.capturedAt)} />
-        {!!cash?.receiptNumber && (
-          <ValueRow label={t('syncItem.receipt')} value={cash.receiptNumber} />
+        {cash?.kind === 'receipt' && !!cash.reference && (
+          <ValueRow label={t('syncItem.receipt')} value={cash.reference} />
         )}
-        {cash && <ValueRow large label={t('syncItem.cash')} value={format.money(cash.amount)} />}
+        {cash && (
+          <ValueRow large label={t(AMOUNT_LABELS[cash.kind])} value={format.money(cash.amount)} />
+        )}
       </Card>
     </>
   );

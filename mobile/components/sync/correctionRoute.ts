@@ -33,6 +33,10 @@ export function correctionRoute(action: Action, householdId: string): Href | nul
     case 'changeHead':
       return { pathname: '/household/[id]/head', params };
     case 'refund':
+      return {
+        pathname: '/household/[id]/refund',
+        params: { ...params, membershipId: action.payload.membershipId },
+      };
     case 'handover':
     case 'discard':
       return null;

@@ -20,20 +20,22 @@ export interface Submission<Input> {
   error: Error | null;
 }
 
-interface SubmitOptions {
+interface SubmitOptions<Result> {
   dirty: boolean;
   doneMessage: string;
   /** Deletes the form's draft, if it keeps one. */
   onDiscard?: () => Promise<void>;
+  /** Leaves the form, where that is not by going back. It must be the same function at each render. */
+  onSaved?: (result: Result) => void;
 }
 
 /** Saves a household form once, then says so and leaves. Leaving with unsaved changes asks first. */
-export function useSubmit<Input>(
-  save: (device: Device, input: Input, options: CaptureOptions) => Promise<unknown>,
-  { dirty, doneMessage, onDiscard }: SubmitOptions,
+export function useSubmit<Input, Result = unknown>(
+  save: (device: Device, input: Input, options: CaptureOptions) => Promise<Result>,
+  { dirty, doneMessage, onDiscard, onSaved }: SubmitOptions<Result>,
 ): Submission<Input> {
   const { id, corrects } = useLocalSearchParams<{ id: string; corrects?: string }>();
-  const { mutate, isPending, isSuccess, error } = useSave((device, input: Input) =>
+  const { mutate, data, isPending, isSuccess, error } = useSave((device, input: Input) =>
     save(device, input, { corrects }),
   );
 
@@ -44,8 +46,9 @@ export function useSubmit<Input>(
     if (!isSuccess) return;
     // The corrected record has a new id, so its old page is no place to return to.
     if (corrects) router.dismissTo('/sync');
+    else if (onSaved) onSaved(data as Result);
     else leaveScreen({ pathname: '/household/[id]', params: { id } });
-  }, [isSuccess, corrects, id]);
+  }, [isSuccess, corrects, id, onSaved, data]);
 
   // A second press, by key or at the button's other end, can land before the button is redrawn as busy.
   const started = useRef(false);

@@ -23,5 +23,9 @@ export const API_PATHS = {
   transferPeople: (householdId: string): string => `/households/${householdId}/transfer`,
   voidPayment: (paymentId: string): string => `/payments/${paymentId}/void`,
   totals: (periodId: string): string => `/periods/${periodId}/totals`,
+  correctPayment: (paymentId: string): string => `/payments/${paymentId}/correct`,
+  confirmHandover: (handoverId: string): string => `/handovers/${handoverId}/confirm`,
+  officersCash: '/cash/officers',
+  cashEntries: '/cash/entries',
   serverStatus: '/server-status',
 } as const;

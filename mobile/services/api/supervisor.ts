@@ -28,11 +28,12 @@ import {
   type UnacceptedItem,
 } from '@cbhi/domain';
 import type { ZodType } from 'zod';
+import { createCashApi, type CashApi } from './cash';
 import { API_PATHS } from './endpoints';
 import type { Http } from './http';
 
 /** Supervisor actions go straight to the server, so they alone need a connection. */
-export interface SupervisorApi {
+export interface SupervisorApi extends CashApi {
   listPeriods(): Promise<Period[]>;
   savePeriod(settings: PeriodSettings, existing?: Period): Promise<Period>;
   listOfficers(): Promise<Officer[]>;
@@ -66,6 +67,7 @@ export function createSupervisorApi(http: Http, token: string): SupervisorApi {
     await http(emptyReplySchema, { method, url, token, data });
   };
   return {
+    ...createCashApi(http, token),
     listPeriods: async () => (await get(periodsReplySchema, API_PATHS.periods)).periods,
     savePeriod: async (settings, existing) => {
       const data = {

@@ -28,8 +28,8 @@ export function handOver(device: Device, input: HandoverInput): Promise<string> 
     const { now } = readClock(clock, device.phoneTime());
     const reference = input.reference.trim();
     const item = makeItem('handover', {
-      id: device.newId(),
       recordId: device.newId(),
+      id: device.newId(),
       payload: { capturedAt: toInstant(now), amount: formatMoney(input.amount), reference },
     });
     await addEntries(sql, [

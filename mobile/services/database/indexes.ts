@@ -31,7 +31,7 @@ export const lookupKeys = {
   indigent: (periodId: string, reference: string): string =>
     `indigent ${referenceKey(reference)} ${periodId}`,
   card: (cardNumber: string): string => `card ${cardKey(cardNumber)}`,
-  /** A day on which this phone's user enrolled the household or took its cash. */
+  /** A day on which this phone's user enrolled or renewed the household. */
   workday: (day: IsoDate): string => `workday ${day}`,
 };
 
@@ -79,9 +79,8 @@ function lookupsOf(household: Household, userId: string): string[] {
     const { periodId, indigentRef, enrolledBy, enrolledAt } = membership;
     if (indigentRef && isLive(membership)) keys.push(lookupKeys.indigent(periodId, indigentRef));
     if (enrolledBy === userId) keys.push(lookupKeys.workday(addisDayOf(enrolledAt)));
-    for (const { receiptNumber, voidReason, receivedBy, receivedAt } of membership.payments) {
+    for (const { receiptNumber, voidReason } of membership.payments) {
       if (voidReason === null) keys.push(lookupKeys.receipt(periodId, receiptNumber));
-      if (receivedBy === userId) keys.push(lookupKeys.workday(addisDayOf(receivedAt)));
     }
   }
   return [...new Set(keys)];

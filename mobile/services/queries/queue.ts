@@ -1,23 +1,37 @@
 import {
+  addisDayOf,
   cashOf,
   findById,
+  headOf,
+  isLive,
   liveMembership,
+  sumCash,
   type Action,
+  receiptKey,
+  receiptsOf,
+  receiptUseProblem,
   type ActionKind,
   type Household,
   type IsoDate,
+  type CashKind,
+  type Santim,
 } from '@cbhi/domain';
 import { cashInputOf } from '../capture/inputs';
 import type { PaymentInput } from '../capture/recordPayment';
-import { readHouseholdBefore } from '../database/households';
+import type { Sql } from '../database/connection';
+import { readHouseholdBefore, readHouseholds } from '../database/households';
+import { countedOf } from '../database/householdView';
+import { lookUp, lookupKeys } from '../database/indexes';
 import { countPhotos, readPhotos, type Photo, type PhotoCounts } from '../database/photos';
 import {
   actionOf,
+  cashOn,
   isWithdrawable,
   MEANINGS,
   readEntry,
   readLatestSynced,
   readUnsynced,
+  readUnsyncedOf,
   setbackOf,
   summariseDay,
   summariseUnsynced,
@@ -56,18 +70,26 @@ export interface DayCounts {
   updated: number;
 }
 
-/** Households that were worked on that day, leaving out work that is held, refused or rejected. */
-export async function countDay(device: Device, kebeleId: string, day: IsoDate): Promise<DayCounts> {
-  const entries = await device.db.read((sql) => summariseDay(sql, kebeleId, day));
-  const householdsWith = (kinds: ActionKind[]): number => {
-    const counting = entries.filter((entry) => kinds.includes(entry.kind) && !setbackOf(entry));
-    return new Set(counting.map((entry) => entry.householdId)).size;
-  };
-  return {
-    new: householdsWith(['enroll']),
-    renewed: householdsWith(['renew']),
-    updated: householdsWith(UPDATES),
-  };
+/**
+ * Households that were worked on that day, leaving out work that is held, refused or rejected. New and
+ * renewed ones are counted from their memberships, as the server counts them, whichever phone made them.
+ */
+export function countDay(device: Device, kebeleId: string, day: IsoDate): Promise<DayCounts> {
+  return device.db.read(async (sql) => {
+    const households = await readHouseholds(sql, await lookUp(sql, lookupKeys.workday(day)));
+    const sold = households
+      .filter((household) => household.kebeleId === kebeleId)
+      .flatMap((household) => countedOf(household).memberships.filter(isLive))
+      .filter((one) => one.enrolledBy === device.userId && addisDayOf(one.enrolledAt) === day);
+    const updates = (await summariseDay(sql, kebeleId, day)).filter(
+      (entry) => UPDATES.includes(entry.kind) && !setbackOf(entry),
+    );
+    return {
+      new: sold.filter(({ kind }) => kind === 'new').length,
+      renewed: sold.filter(({ kind }) => kind === 'renewal').length,
+      updated: new Set(updates.map((entry) => entry.householdId)).size,
+    };
+  });
 }
 
 /** Failed records first, then pending ones, then the latest that synced. */
@@ -93,6 +115,37 @@ export interface EntryView {
   canCorrect: boolean;
   /** Set when another membership won the period: pass it to `recordPayment` as a correction. */
   movablePayment: PaymentInput | undefined;
+  /** The head of the household whose payment has this entry's receipt number, where the phone knows it. */
+  receiptHolder: string | undefined;
+  /** The cash that would leave the book with this entry, and with an enrollment's later ones. */
+  cash: { kind: CashKind; amount: Santim } | undefined;
+}
+
+async function receiptHolderOf(
+  sql: Sql,
+  { period }: QueueEntry,
+  action: Action,
+): Promise<string | undefined> {
+  const cash = cashOf(action);
+  if (!period || !cash?.receiptNumber) return undefined;
+  const use = {
+    periodId: period.id,
+    receiptKey: receiptKey(cash.receiptNumber),
+    paymentId: cash.id,
+  };
+  const ids = await lookUp(sql, lookupKeys.receipt(period.id, cash.receiptNumber));
+  const holder = (await readHouseholds(sql, ids)).find((one) =>
+    receiptUseProblem(use, receiptsOf(one)),
+  );
+  return holder && (headOf(holder)?.fullName ?? holder.householdNumber);
+}
+
+async function cashLeavingWith(sql: Sql, entry: QueueEntry): Promise<EntryView['cash']> {
+  const entries = entry.kind === 'enroll' ? await readUnsyncedOf(sql, entry.householdId) : [entry];
+  const { inHand } = sumCash(entries.flatMap((one) => cashOn(one) ?? []));
+  if (inHand === 0) return undefined;
+  const kind = entry.kind === 'handover' ? 'handover' : inHand < 0 ? 'refund' : 'receipt';
+  return { kind, amount: Math.abs(inHand) };
 }
 
 function movablePaymentOf(
@@ -127,6 +180,8 @@ export function viewEntry(device: Device, itemId: string): Promise<EntryView | n
       canWithdraw,
       canCorrect: correctable && !beaten && (action.kind === 'enroll') === (before === undefined),
       movablePayment: correctable ? movablePaymentOf(entry, action, before) : undefined,
+      receiptHolder: correctable ? await receiptHolderOf(sql, entry, action) : undefined,
+      cash: await cashLeavingWith(sql, entry),
     };
   });
 }

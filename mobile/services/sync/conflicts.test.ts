@@ -14,7 +14,8 @@ import { recordPayment } from '../capture/recordPayment';
 import { renewMembership } from '../capture/renewMembership';
 import { withdrawItem } from '../capture/withdrawItem';
 import { listNotices } from '../database/notices';
-import { summariseCash } from '../queries/cashSummary';
+import { receivedOn } from '../../testing/cash';
+import { readCashBook } from '../queries/cashBook';
 import { listQueue, viewEntry } from '../queries/queue';
 
 const cashIn = (totals) => sumOf(totals.rows, (row) => row.cash);
@@ -74,7 +75,7 @@ test('two renewals of one household make one membership and lose no cash', async
   ]);
   const after = await office.readTotals(server.period.id);
   expect([cashIn(after), after.unacceptedCash]).toEqual([50_000, []]);
-  expect((await summariseCash(second, addisDay(server.clock.now()))).total).toBe(25_000);
+  expect(await receivedOn(second, addisDay(server.clock.now()))).toBe(25_000);
 });
 
 test("the server's premium wins, and the officer is told", async () => {
@@ -162,8 +163,7 @@ test("the day's cash summary equals the server's totals to the santim", async ()
     payment: pay(full, 5_000),
   });
   const mistaken = await enroll(phone, { membership: payingInput({ amount: 2_507 }) });
-  const today = addisDay(server.clock.now());
-  expect(await summariseCash(phone, today)).toMatchObject({ total: 67_570, unsynced: 67_570 });
+  expect(await readCashBook(phone, 10)).toMatchObject({ inHand: 67_570, unaccepted: 67_570 });
   await phone.sync();
   const office = await supervisor();
   await office.voidPayment(mistaken.memberships[0].payments[0].id, 'Wrong amount');
@@ -171,9 +171,8 @@ test("the day's cash summary equals the server's totals to the santim", async ()
 
   const { rows } = await office.readTotals(server.period.id);
   expect(rows).toMatchObject([{ cash: 65_063, outstanding: 39_970, voided: 2_507 }]);
-  expect(await summariseCash(phone, today)).toMatchObject({
-    total: rows[0].cash,
-    outstanding: rows[0].outstanding,
-    unsynced: 0,
+  expect(await readCashBook(phone, 10)).toMatchObject({
+    inHand: rows[0].cash,
+    unaccepted: 0,
   });
 });

@@ -2,7 +2,7 @@ import { isAcceptedCash, type ItemResult, type SyncReply } from '@cbhi/domain';
 import { putCashEntries, readCashEntries, storeCashPage } from '../database/cashEntries';
 import type { Sql } from '../database/connection';
 import { updateDeviceState } from '../database/deviceState';
-import { archiveAccepted, cashOn, NO_KEBELE, type QueueEntry } from '../database/queue';
+import { archiveInKebeles, cashOn, NO_KEBELE, type QueueEntry } from '../database/queue';
 
 /**
  * Accepted cash leaves the queue's part of the book. A reply with no page, as to a closed account or an
@@ -35,8 +35,7 @@ async function keepAccepted(
 export async function storeCash(sql: Sql, sent: QueueEntry[], reply: SyncReply): Promise<boolean> {
   const { cash } = reply;
   if (!cash || cash.more) await keepAccepted(sql, sent, reply);
-  if (sent.some(({ kebeleId }) => kebeleId === NO_KEBELE))
-    await archiveAccepted(sql, 'kebeleId', [NO_KEBELE]);
+  if (sent.some(({ kebeleId }) => kebeleId === NO_KEBELE)) await archiveInKebeles(sql, [NO_KEBELE]);
   if (!cash) return false;
   await storeCashPage(sql, cash);
   await updateDeviceState(sql, {

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { enroll, find, startField, syncThrough, verdicts } from '@/testing/field';
 import { startPhone } from '@/testing/phone';
 import { noteTimeSeen } from '../account/noteTimeSeen';
-import { summariseCash } from '../queries/cashSummary';
+import { receivedOn } from '../../testing/cash';
 import { readWorkspace } from '../queries/workspace';
 
 function telling(time, clockDoubted = undefined) {
@@ -82,8 +82,8 @@ test.each([3, 8])(
 
     await acceptHeld(await supervisor());
     await phone.sync();
-    expect((await summariseCash(phone, today)).total).toBe(50_000);
-    expect((await summariseCash(phone, wrongDay)).total).toBe(0);
+    expect(await receivedOn(phone, today)).toBe(50_000);
+    expect(await receivedOn(phone, wrongDay)).toBe(0);
   },
 );
 

@@ -1,16 +1,21 @@
 import { liveMembership, openPeriod, addisDay, RefusedError, type Household } from '@cbhi/domain';
 import { recordPayment } from '../../services/capture/recordPayment';
+import { refundableOn } from '../../services/capture/recordRefund';
 import { withdrawItem } from '../../services/capture/withdrawItem';
 import { readHouseholds } from '../../services/database/households';
 import { isWithdrawable, readUnsynced } from '../../services/database/queue';
 import { viewEntry } from '../../services/queries/queue';
 import { HOUSEHOLD_PLANS, planEnrollment } from './plans';
+import { CASH_PLANS, planHandover } from './pockets';
 import type { Officer, Plan, World } from './world';
 
 const WEIGHTS = {
   enroll: 9,
   renew: 6,
   pay: 5,
+  payAtBank: 1,
+  refund: 5,
+  handOver: 2,
   addMember: 4,
   updateMember: 3,
   removeMember: 3,
@@ -29,7 +34,7 @@ async function carryOut(
 ): Promise<boolean> {
   // Receipt books overlap now and then.
   const receipt = random.chance(0.12) ? `R-${random.between(1, 6)}` : `B-${serial()}`;
-  let household: Household;
+  let household: Household | undefined;
   try {
     household = await plan.perform(receipt, { corrects });
   } catch (error) {
@@ -39,7 +44,7 @@ async function carryOut(
   }
   const facts = [...plan.facts];
   if (plan.amount) facts.push(`payment ${plan.amount} ${receipt} ${officer.phone.userId}`);
-  if (plan.opensMembership) facts.push(`membership ${household.memberships.at(-1)?.id}`);
+  if (plan.opensMembership) facts.push(`membership ${household?.memberships.at(-1)?.id}`);
   const photosErased = officer.deeds.get(corrects ?? '')?.photosErased;
   if (corrects) officer.deeds.delete(corrects);
   officer.deeds.set(officer.lastId(), { plan, facts, photosErased });
@@ -58,7 +63,7 @@ export async function discard(officer: Officer, itemId: string): Promise<void> {
       : [entry];
   const { commits } = battery;
   try {
-    await withdrawItem(phone, itemId);
+    await withdrawItem(phone, itemId, 'given_back');
   } finally {
     if (battery.commits > commits) givenUp.forEach(({ id }) => deeds.delete(id));
   }
@@ -81,6 +86,7 @@ async function mend(world: World, officer: Officer): Promise<string | undefined>
     const plan: Plan = {
       facts: [],
       amount: deed.plan.amount,
+      atBank: deed.plan.atBank,
       perform: (receiptNumber, options) =>
         recordPayment(phone, { ...movablePayment, receiptNumber }, options),
     };
@@ -92,6 +98,10 @@ async function mend(world: World, officer: Officer): Promise<string | undefined>
   return 'discard';
 }
 
+function isOwedMoney(household: Household): boolean {
+  return household.memberships.some(({ id }) => refundableOn(household, id) > 0);
+}
+
 async function choosePlan(
   world: World,
   { phone }: Officer,
@@ -99,6 +109,7 @@ async function choosePlan(
 ): Promise<Plan | undefined> {
   const { random, server } = world;
   const { profile, periods } = await phone.state();
+  if (kind === 'handOver') return planHandover(world, phone);
   if (kind === 'enroll') {
     const kebeleId = random.pick(server.kebeleIds.filter((id) => profile.kebeleIds.includes(id)));
     return kebeleId ? planEnrollment(world, phone, kebeleId) : undefined;
@@ -117,8 +128,8 @@ async function choosePlan(
   const household =
     kind === 'renew'
       ? households.find((one) => !liveMembership(one, periodId))
-      : random.pick(households);
-  return household && HOUSEHOLD_PLANS[kind](world, phone, household);
+      : random.pick(kind === 'refund' ? households.filter(isOwedMoney) : households);
+  return household && { ...HOUSEHOLD_PLANS, ...CASH_PLANS }[kind](world, phone, household);
 }
 
 /** One thing that an officer does on the phone. Returns its name, or nothing if it could not be done. */

@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import { DAY_MS, findById, sumOf, type Household } from '@cbhi/domain';
+import { DAY_MS, findById, type Household } from '@cbhi/domain';
 import { TEST_START } from '@cbhi/server/testing';
 import { isWithdrawable, type QueueEntry } from '../../services/database/queue';
 import { photoOf } from './plans';
+import { pocketsAgree } from './pockets';
 import { readServerState } from './serverState';
 import type { Deed, Officer, World } from './world';
 
@@ -61,30 +62,6 @@ function* numbersKept(accepted: Tracked[], households: Household[]): Generator<s
     if (number !== entry.householdNumber || number !== (numberTold ?? number))
       yield `number changed: ${entry.householdId}`;
   }
-}
-
-/** The supervisor's totals hold every accepted birr, and list every refused one exactly once. */
-async function* cashAddsUp(world: World, deeds: Tracked[]): AsyncGenerator<string> {
-  const api = world.supervisor;
-  const listed = new Map<string, number>();
-  let counted = 0;
-  for (const { id } of await api.listPeriods()) {
-    const { rows, unacceptedCash } = await api.readTotals(id);
-    counted += sumOf(rows, (row) => row.cash + row.voided);
-    for (const item of unacceptedCash) if (!item.discarded) listed.set(item.id, item.amount);
-  }
-  const amountsOf = (synced: boolean): number[] =>
-    deeds.flatMap(({ entry, plan }) =>
-      plan.amount && (entry.state === 'synced') === synced ? plan.amount : [],
-    );
-  const taken = sumOf(amountsOf(true), (amount) => amount);
-  if (counted !== taken) yield `cash: the totals say ${counted}, the officers took ${taken}`;
-  const [refused, known] = [amountsOf(false), [...listed.values()]];
-  for (const amount of refused)
-    if (!known.includes(amount)) yield `cash known to a phone alone: ${amount}`;
-  for (const [index, amount] of known.entries())
-    if (!refused.includes(amount) || known.indexOf(amount) !== index)
-      yield `cash listed in error: ${amount}`;
 }
 
 /** Whatever any clock said, no cash is dated before the run began or days after it ended. */
@@ -183,5 +160,5 @@ export async function* violationsIn(world: World): AsyncGenerator<string> {
   yield* rulesHold(households);
   yield* datesArePossible(world, households);
   yield* photosArrive(world, accepted, households);
-  yield* cashAddsUp(world, deeds);
+  yield* pocketsAgree(world);
 }

@@ -1,5 +1,6 @@
 import { unpackPlaces, type Change, type Household } from '@cbhi/domain';
 import type { TestServer } from '@cbhi/server/testing';
+import { firstAmountOf } from './pockets';
 
 export interface ServerState {
   households: Household[];
@@ -89,7 +90,9 @@ export async function readServerState({ db, userIds }: TestServer): Promise<Serv
       ...households.map(({ id }) => `household ${id}`),
       ...members.map(({ id }) => `member ${id}`),
       ...memberships.map(({ id }) => `membership ${id}`),
-      ...payments.map((one) => `payment ${one.amount} ${one.receiptNumber} ${one.receivedBy}`),
+      ...payments.map(
+        (one) => `payment ${firstAmountOf(one.amount)} ${one.receiptNumber} ${one.receivedBy}`,
+      ),
       ...editFacts(changes),
     ],
   };

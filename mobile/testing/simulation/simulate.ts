@@ -31,9 +31,16 @@ async function noteNumbersTold({ officers }: World): Promise<void> {
   }
 }
 
+/** The supervisor's changes are on no phone, so a restore loses the later ones. */
+async function backUp(world: World): Promise<() => Promise<void>> {
+  const restore = await takeSnapshot(world.server);
+  const mended = new Map(world.mended);
+  return () => restore().then(() => void (world.mended = mended));
+}
+
 async function play(world: World, scenario: Scenario, report: Report): Promise<void> {
   const { seed, actions, tamper } = scenario;
-  const { random, server, note } = world;
+  const { random, note } = world;
   const backUpAt = seed % RESTORE_EVERY === 0 ? random.between(0, actions - 1) : Infinity;
   const restoreAt = backUpAt === Infinity ? Infinity : random.between(backUpAt, actions - 1);
   let restore: (() => Promise<void>) | undefined;
@@ -49,7 +56,7 @@ async function play(world: World, scenario: Scenario, report: Report): Promise<v
       note(fault);
       report.faults++;
     }
-    if (report.actions === backUpAt) restore = await takeSnapshot(server);
+    if (report.actions === backUpAt) restore = await backUp(world);
     if (report.actions === restoreAt) {
       await noteNumbersTold(world);
       await restore?.();

@@ -28,5 +28,6 @@ describe('several phones and a server, with faults', () => {
       tamper: ({ server }) => server.db.deleteFrom('payments').execute(),
     });
     expect(violations).toContainEqual(expect.stringMatching(/^missing: payment/));
+    expect(violations).toContainEqual(expect.stringMatching(/^cash: /));
   });
 });

@@ -1,10 +1,11 @@
 import { addisDay, ApiError, DAY_MS, shiftDate, type Period } from '@cbhi/domain';
 import type { SupervisorApi } from '../../services/api/supervisor';
 import { moveHousehold, repriceMembership, transferMember } from './householdDuties';
+import { correctPayment, countHandover, firstAmountOf } from './pockets';
 import { signInSupervisor, type World } from './world';
 
 /** Returns the name of what was done, or nothing if there was nothing to do. */
-type Duty = (world: World, api: SupervisorApi) => Promise<string | undefined>;
+export type Duty = (world: World, api: SupervisorApi) => Promise<string | undefined>;
 
 async function latestPeriod(api: SupervisorApi): Promise<Period> {
   return (await api.listPeriods()).reduce((a, b) => (a.windowStart > b.windowStart ? a : b));
@@ -31,6 +32,8 @@ export const decideHeldItem: Duty = async ({ random }, api) => {
 };
 
 const DUTIES = {
+  correctPayment,
+  countHandover,
   decideHeldItem,
   moveHousehold,
   repriceMembership,
@@ -47,11 +50,12 @@ const DUTIES = {
     return action;
   },
 
-  async voidPayment({ random, server }, api) {
-    const rows = await server.db.selectFrom('payments').select('id').orderBy('id').execute();
+  async voidPayment({ random, server, mended }, api) {
+    const rows = await server.db.selectFrom('payments').selectAll().orderBy('id').execute();
     const payment = random.pick(rows);
     if (!payment) return undefined;
     await api.voidPayment(payment.id, 'Wrong amount');
+    mended.set(firstAmountOf(payment.amount), 0);
     return 'void';
   },
 
@@ -118,6 +122,8 @@ const WEIGHTS: Record<keyof typeof DUTIES, number> = {
   decideHeldItem: 10,
   resolveFlag: 7,
   voidPayment: 3,
+  correctPayment: 3,
+  countHandover: 3,
   cancelMembership: 3,
   moveHousehold: 2,
   repriceMembership: 2,

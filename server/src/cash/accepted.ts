@@ -2,7 +2,7 @@ import type { CashChange, CashEntry } from '@cbhi/domain';
 import { sql } from 'kysely';
 import type { Database } from '../db';
 import { handoverEntryOf } from './handovers';
-import { householdNames, supervisorNames } from './names';
+import { householdNames, userNames } from './names';
 
 /** An entry, and the officer in whose book it is. */
 export type OfficerEntry = CashEntry & { officerId: string };
@@ -32,7 +32,7 @@ async function loadPaymentChanges(
     .orderBy('at')
     .orderBy('field')
     .execute();
-  const nameOf = await supervisorNames(
+  const nameOf = await userNames(
     db,
     rows.map(({ userId }) => userId),
   );

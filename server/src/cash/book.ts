@@ -2,6 +2,7 @@ import { newestFirst, RefusedError, type OfficerBook } from '@cbhi/domain';
 import { readSnapshot, type Database } from '../db';
 import type { Caller } from '../users';
 import { loadAccepted, loadHandovers } from './accepted';
+import { userNames } from './names';
 import { readCashTotals } from './totals';
 import { loadUnacceptedCash } from './unaccepted';
 
@@ -36,6 +37,7 @@ export function readCashBook(
     ].sort(newestFirst);
     const unconfirmed = await loadHandovers(trx, { schemeId, userId }, { unconfirmed: true });
     return {
+      officerName: (await userNames(trx, [userId]))(userId),
       ...(await readCashTotals(trx, schemeId, userId)),
       entries: entries.slice(0, limit),
       more: entries.length > limit,

@@ -13,7 +13,7 @@ import {
 } from '@cbhi/domain';
 import { inScheme, insertRows, type Database, type HandoversTable, type SchemesTable } from '../db';
 import type { Caller } from '../users';
-import { supervisorNames } from './names';
+import { userNames } from './names';
 
 export function handoverEntryOf(row: HandoversTable): CashEntry {
   const { id, amount, counted, reference, handedAt: at } = row;
@@ -89,7 +89,7 @@ export function countHandover(
     if (counted === handover.counted) throw new RefusedError('already_decided');
     if (counted !== before && !reason) throw new RefusedError('reason_required');
 
-    const by = (await supervisorNames(trx, [userId]))(userId);
+    const by = (await userNames(trx, [userId]))(userId);
     const made = { by, byId: userId, at: toInstant(now), reason: reason?.trim() };
     const change: CashChange =
       counted === before

@@ -36,7 +36,7 @@ export async function householdNames(
   });
 }
 
-export async function supervisorNames(
+export async function userNames(
   db: Database,
   userIds: readonly string[],
 ): Promise<(userId: string) => string> {

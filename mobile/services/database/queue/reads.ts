@@ -55,10 +55,6 @@ export async function readLatest(sql: Sql, limit: number): Promise<QueueEntry[]>
   return (await select(sql, "kind <> 'discard' ORDER BY position DESC LIMIT ?", limit)).reverse();
 }
 
-export function readEntriesOfDay(sql: Sql, day: IsoDate): Promise<QueueEntry[]> {
-  return select(sql, 'day = ?', day);
-}
-
 export async function readLastEnrollment(sql: Sql): Promise<QueueEntry | undefined> {
   return (await select(sql, "kind = 'enroll' ORDER BY position DESC LIMIT 1"))[0];
 }

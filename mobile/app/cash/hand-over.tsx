@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { HandoverForm } from '@/components/cash/HandoverForm';
+import { Page, TopRow } from '@/components/layout';
+import { ErrorState, LoadingState } from '@/components/ui';
+import { useLatest } from '@/hooks/cash/useLatest';
+import { useDeviceQuery } from '@/hooks/useDevice';
+import { readCashTotals } from '@/services/queries/cashBook';
+
+export default function HandoverScreen(): ReactElement {
+  const { data, error, isFetching, refetch } = useDeviceQuery('cashTotals', readCashTotals, []);
+  // The form proposes the amount that it opens with, so it waits for a fresh read.
+  const totals = useLatest(isFetching ? undefined : data);
+  if (totals) return <HandoverForm inHand={totals.inHand} />;
+  return (
+    <Page top={<TopRow back />}>
+      {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />}
+    </Page>
+  );
+}

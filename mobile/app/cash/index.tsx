@@ -1,0 +1,64 @@
+import type { CashEntry } from '@cbhi/domain';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CashList } from '@/components/cash/CashList';
+import { CashRow } from '@/components/cash/CashRow';
+import { CashSums } from '@/components/cash/CashSums';
+import { Column, Page, TopRow } from '@/components/layout';
+import { Button, ErrorState, LoadingState, Notice, Subheading } from '@/components/ui';
+import { useDeviceQuery, useWorkspace } from '@/hooks/useDevice';
+import { useLatest } from '@/hooks/cash/useLatest';
+import { readCashBook, type CashBook } from '@/services/queries/cashBook';
+
+const FIRST_ENTRIES = 60;
+const ENTRIES_IN_SIGHT = 5;
+
+const open = (entry: CashEntry) => (): void => router.push(`/cash/${entry.id}`);
+
+function BookHeader({ book }: { book: CashBook }): ReactElement {
+  const { t } = useTranslation();
+  const { profile } = useWorkspace();
+  // A change to a recent entry is seen in its place.
+  const buried = book.changed.filter(
+    ({ id }) => !book.entries.slice(0, ENTRIES_IN_SIGHT).some((one) => one.id === id),
+  );
+  return (
+    <Column gap="md">
+      <CashSums totals={book} officerName={profile.displayName} />
+      {!book.complete && <Notice tone="warning" title={t('cash.incomplete')} />}
+      {buried.length > 0 && <Subheading title={t('cash.changedLately')} />}
+      {buried.map((entry) => (
+        <CashRow key={entry.id} dated entry={entry} onPress={open(entry)} />
+      ))}
+    </Column>
+  );
+}
+
+export default function CashScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [limit, setLimit] = useState(FIRST_ENTRIES);
+  const { data, error, refetch } = useDeviceQuery('cashBook', readCashBook, [limit]);
+  const book = useLatest(data);
+  const footer = book && book.inHand > 0 && (
+    <Button
+      icon="arrow-redo-outline"
+      label={t('handover.action')}
+      onPress={() => router.push('/cash/hand-over')}
+    />
+  );
+  return (
+    <Page scroll={false} top={<TopRow back />} footer={footer}>
+      {!book && !error && <LoadingState />}
+      {error && <ErrorState error={error} onRetry={() => void refetch()} />}
+      {book && (
+        <CashList
+          book={book}
+          header={<BookHeader book={book} />}
+          renderEntry={(entry) => <CashRow entry={entry} onPress={open(entry)} />}
+          onMore={() => setLimit(limit * 2)}
+        />
+      )}
+    </Page>
+  );
+}
