@@ -70,7 +70,7 @@ export function FlagComparison({ earlier, later }: FlagComparisonProps): ReactEl
       {!!(earlier.cardNumber ?? later.cardNumber) &&
         fact(t('household.cardNumber'), (one) => one.cardNumber)}
       {fact(t('supervise.duplicates.phone'), (one) => one.phone)}
-      {fact(t('supervise.duplicates.relatives'), (one) => one.relatives.join('\n'))}
+      {fact(t('supervise.duplicates.relatives'), (one) => one.relatives.join(',\n'))}
     </Column>
   );
 }

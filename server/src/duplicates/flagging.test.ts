@@ -55,7 +55,7 @@ test.each([0, 1])(
   'one card on two families is flagged until it is corrected (%i)',
   async (kebele) => {
     const first = await enroll(0, stranger(0), { cardNumber: 'AB-0012' });
-    await enroll(kebele, stranger(1), { cardNumber: 'ab 12' });
+    await enroll(kebele, stranger(1), { cardNumber: 'ab ፲፪' });
     expect(await reasons()).toEqual(['card']);
     const changes = { cardNumber: { to: 'AB-0013' } };
     await edit('officer', itemNow(server, 'updateHousehold', first.id, { changes }));
