@@ -3,6 +3,7 @@ export const HOLD_REASONS = [
   'held_clock',
   'held_deactivated',
   'held_restored',
+  'held_reopened',
 ] as const;
 
 /** Every reason for which input or work can be refused. The codes are stable; the app translates them. */

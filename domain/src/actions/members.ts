@@ -8,7 +8,7 @@ import { accept, firstProblem, refuse, type Outcome } from '../problems';
 import type { Instant, IsoDate } from '../values/dates';
 import { parsePhone } from '../values/phone';
 import type { Action } from '../wire/items';
-import { changesBetween, editedValues, unlogged } from './changes';
+import { changesBetween, editedValues } from './changes';
 import type { ActionContext } from './context';
 import { appointHead, type Relationships } from './heads';
 import { addPayment } from './payments';
@@ -70,10 +70,17 @@ export function addMember(
   if (!member.ok) return member;
   const joined = takeIn(household, member.value, context.at);
   const { payment } = payload;
-  if (!joined.ok || !payment) return unlogged(joined);
-  return unlogged(
-    addPayment(joined.value, payment.membershipId, { ...payment, memberId: recordId }, context),
-  );
+  const paid =
+    joined.ok && payment
+      ? addPayment(joined.value, payment.membershipId, { ...payment, memberId: recordId }, context)
+      : joined;
+  if (!paid.ok) return paid;
+  // A member's record does not say who added it, or when.
+  const joining = { field: 'joined', oldValue: null, newValue: member.value.relationship };
+  return accept({
+    household: paid.value,
+    changes: [{ entity: 'member', entityId: recordId, ...joining }],
+  });
 }
 
 export function updateMember(

@@ -4,6 +4,10 @@ import type { Change, Household } from '../household/model';
 import type { Action, HouseholdAction } from '../wire/items';
 
 export type EditAction = Action<'updateMember' | 'updateHousehold'>;
+
+/** The `reason` of a logged value that lost to another edit. */
+export const OVERRULED = 'overruled';
+
 type Fields = { id: string } & Record<string, unknown>;
 
 export function isEdit(action: Action): action is EditAction {
@@ -48,6 +52,8 @@ export function withoutFields(
   const entity = action.kind === 'updateMember' ? 'member' : 'household';
   return {
     action: { ...action, payload: { ...action.payload, changes } },
-    overruled: changesBetween(entity, { ...current, ...lost }, current, Object.keys(lost)),
+    overruled: changesBetween(entity, { ...current, ...lost }, current, Object.keys(lost)).map(
+      (change) => ({ ...change, reason: OVERRULED }),
+    ),
   };
 }

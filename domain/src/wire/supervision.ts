@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { MEMBERSHIP_TYPES, PAYMENT_METHODS } from '../household/model';
 import { periodSchema, periodSettingsSchema, replyOf } from './api';
 import { idSchema, instantSchema, reasonSchema, totalSchema, versionSchema } from './fields';
 
@@ -19,11 +20,16 @@ const unacceptedItemSchema = z.object({
   kind: z.string().nullable(),
   /** Whom it is about: a name or a household number. */
   subject: z.string().nullable(),
+  kebeleName: z.string().nullable(),
+  type: z.enum(MEMBERSHIP_TYPES).nullable(),
   error: z.string(),
+  /** The supervisor's reason for a rejection. */
+  note: z.string().nullable(),
   capturedAt: instantSchema.nullable(),
   receivedAt: instantSchema,
   receiptNumber: z.string().nullable(),
   amount: totalSchema,
+  method: z.enum(PAYMENT_METHODS),
   /** The officer has given it up on the phone. */
   discarded: z.boolean(),
 });
@@ -34,7 +40,9 @@ export const heldItemsReplySchema = replyOf({
 });
 
 export const heldDecisionSchema = z.discriminatedUnion('action', [
-  z.object({ action: z.literal('accept') }),
+  // Reopened work is accepted only after its phone has synced, unless `withoutPhone` says otherwise.
+  z.object({ action: z.literal('accept'), withoutPhone: z.boolean().optional() }),
+  z.object({ action: z.literal('reopen') }),
   z.object({ action: z.literal('reject'), reason: reasonSchema }),
 ]);
 export type HeldDecision = z.output<typeof heldDecisionSchema>;

@@ -8,6 +8,7 @@ import { storeCoverByPerson } from './migrations/0005-cover';
 import { addIndigentLists } from './migrations/0006-indigent-lists';
 import { addCashBook } from './migrations/0007-cash-book';
 import { addClinicKeys } from './migrations/0008-clinic-keys';
+import { addChecks } from './migrations/0009-checks';
 
 export type Engine = 'postgres' | 'sqlite';
 
@@ -21,6 +22,7 @@ const MIGRATIONS = [
   addIndigentLists,
   addCashBook,
   addClinicKeys,
+  addChecks,
 ];
 const MIGRATION_LOCK = 0x63626869;
 

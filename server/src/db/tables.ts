@@ -1,5 +1,6 @@
 import type {
   Change,
+  CheckKind,
   Delivery,
   ExtraRule,
   IndigentEntry,
@@ -242,6 +243,20 @@ export interface HandoversTable extends InScheme, InCashBook {
 export interface ChangeLogTable extends InScheme, Change {
   userId: string;
   at: string;
+  /** When an officer saved it on the phone, which may be days before `at`. */
+  madeAt: string | null;
+}
+
+export interface ChecksTable extends InScheme {
+  kind: CheckKind;
+  at: string;
+  userId: string;
+  /** JSON. */
+  householdIds: string;
+  /** JSON. */
+  facts: string;
+  seenBy: string | null;
+  seenAt: string | null;
 }
 
 export interface DuplicateFlagsTable extends InScheme {
@@ -382,6 +397,7 @@ export interface Tables {
   handovers: HandoversTable;
   departures: DeparturesTable;
   changeLog: ChangeLogTable;
+  checks: ChecksTable;
   duplicateFlags: DuplicateFlagsTable;
   matchKeys: MatchKeysTable;
   syncItems: SyncItemsTable;

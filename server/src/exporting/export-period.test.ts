@@ -32,7 +32,7 @@ test("an export opens in Excel with Ge'ez, phones and worked-out money, and no f
   await db.updateTable('members').set({ fullName: 'አልማዝ ተስፋዬ', phone: '0911234567' }).execute();
   await db.updateTable('payments').set({ amount: 100_50 }).execute();
 
-  expect((await run()).map((file) => file.rows)).toEqual([5, 1, 1, 0]);
+  expect((await run()).map((file) => file.rows)).toEqual([5, 1, 1, 0, 3]);
   expect(text('members')).toMatch(/^\uFEFFhousehold_number,/);
   expect(rows('members')[0]).toMatchObject({
     household_number: 'H-000001',
@@ -47,6 +47,11 @@ test("an export opens in Excel with Ge'ez, phones and worked-out money, and no f
   ]);
   expect(rows('payments')).toMatchObject([
     { amount: '100.50', received_by: 'officer', voided: 'false' },
+  ]);
+  expect(rows('history')).toMatchObject([
+    { household_number: 'H-000001', event: 'enrolled', by: 'officer' },
+    { event: 'sold', to: 'paying' },
+    { event: 'paid', to: '100.50' },
   ]);
 });
 
@@ -71,6 +76,7 @@ test('an export never replaces an earlier one', async () => {
   await run();
   await expect(run()).rejects.toThrow(/already exists/);
   expect(readdirSync(folder).sort()).toEqual([
+    'history.csv',
     'members.csv',
     'memberships.csv',
     'payments.csv',

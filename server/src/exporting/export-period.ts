@@ -5,6 +5,7 @@ import { addisDay, householdRecord, type Period } from '@cbhi/domain';
 import { stringify, type Options } from 'csv-stringify/sync';
 import { readSnapshot, type Database } from '../db';
 import { householdsInPeriod } from '../households';
+import { loadHistories } from '../oversight/history';
 import { listUsers } from '../users';
 import { SHEETS, type Entry } from './sheets';
 
@@ -36,11 +37,13 @@ async function* entryPages(db: Database, period: PeriodKey, now: number): AsyncG
   const kebeles = new Map(places.map((kebele) => [kebele.id, kebele]));
 
   for await (const page of householdsInPeriod(db, period)) {
+    const historyOf = await loadHistories(db, schemeId, page);
     yield page.map((household) => {
       const record = householdRecord(household, today, () => null);
       const memberships = record.memberships.filter(({ periodId }) => periodId === period.id);
       return {
         household: { ...record, memberships },
+        history: historyOf(household),
         kebele: kebeles.get(household.kebeleId),
         usernames,
       };

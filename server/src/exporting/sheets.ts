@@ -1,4 +1,11 @@
-import { addisDayOf, formatMoney, sumOf, type HouseholdRecord, type PriceLine } from '@cbhi/domain';
+import {
+  addisDayOf,
+  formatMoney,
+  sumOf,
+  type HistoryEvent,
+  type HouseholdRecord,
+  type PriceLine,
+} from '@cbhi/domain';
 import type { KebelesTable } from '../db';
 
 type MembershipRecord = HouseholdRecord['memberships'][number];
@@ -7,6 +14,8 @@ type Cell = string | boolean | null | undefined;
 /** A household with only the exported period's memberships, and the names behind its ids. */
 export interface Entry {
   household: HouseholdRecord;
+  /** Whole, whatever the period. */
+  history: HistoryEvent[];
   kebele: KebelesTable | undefined;
   usernames: ReadonlyMap<string, string>;
 }
@@ -28,7 +37,7 @@ const HOUSEHOLD_COLUMNS: Columns<unknown> = {
 /** New columns go in `last`, so that a reader that counts columns finds the earlier ones in place. */
 function sheet<Row>(
   name: string,
-  rowsOf: (household: HouseholdRecord) => Row[],
+  rowsOf: (household: HouseholdRecord, entry: Entry) => Row[],
   own: Columns<Row>,
   last: Columns<Row> = {},
 ): Sheet {
@@ -42,7 +51,8 @@ function sheet<Row>(
   return {
     name,
     header: Object.keys(columns),
-    rows: (entry) => rowsOf(entry.household).map((row) => cells.map((cell) => cell(row, entry))),
+    rows: (entry) =>
+      rowsOf(entry.household, entry).map((row) => cells.map((cell) => cell(row, entry))),
   };
 }
 
@@ -152,4 +162,15 @@ export const SHEETS = [
       membership_id: (refund) => refund.membershipId,
     },
   ),
+  sheet('history', (_, { history }) => history, {
+    on: (event) => addisDayOf(event.at),
+    at: (event) => event.at,
+    by: (event, { usernames }) => usernames.get(event.userId),
+    event: (event) => event.kind,
+    subject: (event) => event.subject,
+    field: (event) => event.field,
+    from: ({ field, from }) => (field === 'phone' ? spacedPhone(from ?? null) : from),
+    to: ({ field, to }) => (field === 'phone' ? spacedPhone(to ?? null) : to),
+    reason: (event) => event.reason,
+  }),
 ];

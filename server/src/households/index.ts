@@ -1,3 +1,5 @@
+export * from './change-log';
+export * from './checks';
 export * from './in-period';
 export * from './load';
 export * from './match-keys';

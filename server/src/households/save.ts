@@ -64,7 +64,7 @@ export async function saveHouseholds(
 export function logChanges(
   trx: Database,
   { schemeId, userId }: { schemeId: string; userId: string },
-  changes: readonly Change[],
+  changes: readonly (Change & { madeAt?: string })[],
   now: number,
 ): Promise<void> {
   const at = toInstant(now);
@@ -74,6 +74,7 @@ export function logChanges(
     changes.map((change) => ({
       ...change,
       reason: change.reason ?? null,
+      madeAt: change.madeAt ?? null,
       id: randomUUID(),
       schemeId,
       userId,

@@ -19,6 +19,7 @@ const RECORD_TABLES = [
   'refunds',
   'handovers',
   'changeLog',
+  'checks',
   'duplicateFlags',
   'photos',
 ];
@@ -53,6 +54,13 @@ const requests = (ids) => ({
     `/payments/${ids.payment}/correct`,
     { amount: '9', reason: 'Slip' },
   ],
+  'POST /held-items/resolve': [
+    '/held-items/resolve',
+    { items: [{ officerId: ids.officer, id: ids.held }], decision: { action: 'accept' } },
+  ],
+  'GET /households/:id/history': [`/households/${ids.household}/history`],
+  'GET /checks': ['/checks'],
+  'POST /checks/seen': ['/checks/seen', { ids: [ids.check.slice(0, 22)] }],
   'POST /payments/:id/void': [`/payments/${ids.payment}/void`, { reason: 'Wrong family' }],
   'POST /memberships/:id/reprice': [
     `/memberships/${ids.membership}/reprice`,
@@ -147,6 +155,7 @@ beforeAll(async () => {
   officer = await server.token('officer');
   supervisor = await server.token('supervisor');
   const first = enrollment(server, { fullName: NAME, receiptNumber: 'R-1' });
+  first.payload.membership.payment.method = 'bank';
   const refused = enrollment(server, { fullName: NAME, receiptNumber: 'R-1' });
   const held = enrollment(server, { fullName: NAME, capturedAt: 0 });
   const handed = handover();
@@ -169,6 +178,7 @@ beforeAll(async () => {
     payment: first.payload.membership.payment.id,
     flag: (await server.db.selectFrom('duplicateFlags').select('id').executeTakeFirstOrThrow()).id,
     held: held.id,
+    check: (await server.db.selectFrom('checks').select('id').executeTakeFirstOrThrow()).id,
     handover: handed.recordId,
     refused: refused.id,
   };

@@ -1,5 +1,6 @@
 import { authRoutes } from './auth';
 import { cashRoutes } from './cash';
+import { checkRoutes } from './checks';
 import { duplicateRoutes } from './duplicates';
 import { fhirRoutes } from './fhir';
 import { householdChangeRoutes } from './household-changes';
@@ -30,5 +31,6 @@ export const FEATURES: readonly Feature[] = [
   photoRoutes,
   duplicateRoutes,
   oversightRoutes,
+  checkRoutes,
   cashRoutes,
 ];

@@ -1,13 +1,17 @@
 import {
   emptyReplySchema,
   heldDecisionSchema,
+  heldDecisionsReplySchema,
+  heldDecisionsSchema,
   heldItemsReplySchema,
+  heldQuerySchema,
   idSchema,
+  RefusedError,
   totalsReplySchema,
 } from '@cbhi/domain';
 import * as z from 'zod';
 import type { Feature } from '../http/feature';
-import { decideHeldItem, listHeldItems } from '../oversight/held';
+import { decideHeldItems, listHeldItems } from '../oversight/held';
 import { readTotals } from '../oversight/totals';
 
 const config = { access: 'supervisor' } as const;
@@ -20,11 +24,27 @@ export const oversightRoutes: Feature = (app, { db, now }) => {
     {
       config,
       schema: {
-        summary: 'Work that waits for a decision',
+        summary: 'Work that waits for a decision, or that was rejected',
+        querystring: heldQuerySchema,
         response: { 200: heldItemsReplySchema },
       },
     },
-    ({ caller }) => listHeldItems(db, caller.schemeId),
+    ({ caller, query }) => listHeldItems(db, caller.schemeId, query),
+  );
+
+  app.post(
+    '/held-items/resolve',
+    {
+      config,
+      schema: {
+        summary: 'Accept, reject or reopen many items of held work',
+        body: heldDecisionsSchema,
+        response: { 200: heldDecisionsReplySchema },
+      },
+    },
+    async ({ caller, body }) => ({
+      errors: await decideHeldItems(db, caller, body.items, body.decision, now()),
+    }),
   );
 
   app.post(
@@ -32,14 +52,16 @@ export const oversightRoutes: Feature = (app, { db, now }) => {
     {
       config,
       schema: {
-        summary: 'Accept or reject held work',
+        summary: 'Accept, reject or reopen one item of held work',
         params: z.object({ officerId: idSchema, itemId: idSchema }),
         body: heldDecisionSchema,
         response: done,
       },
     },
     async ({ caller, params, body }) => {
-      await decideHeldItem(db, caller, params, body, now());
+      const item = { officerId: params.officerId, id: params.itemId };
+      const [problem] = await decideHeldItems(db, caller, [item], body, now());
+      if (problem) throw new RefusedError(problem);
       return {};
     },
   );

@@ -2,7 +2,7 @@ export { sentAs } from './copies';
 export * from './downloads';
 export { readIncoming } from './incoming';
 export type { ItemState, StoredItem } from './item-states';
-export { ItemStore, reopenHeldItems, selectUnaccepted } from './item-store';
+export { ItemStore, reopenHeldItems, selectUnaccepted, type ItemSelection } from './item-store';
 export * from './last-sync';
 export * from './receive-batch';
 export * from './receive-items';

@@ -13,7 +13,7 @@ const NEXT: Record<ItemState | 'new', readonly ItemState[]> = {
   waiting: [...JUDGED, 'corrected', 'discarded'],
   held: [...JUDGED, 'rejected'],
   refused: ['corrected', 'discarded'],
-  rejected: ['corrected', 'discarded'],
+  rejected: ['held', 'corrected', 'discarded'],
   discarded: ['corrected'],
   // When its correction is refused too, the next correction takes the place of both.
   corrected: ['corrected'],

@@ -77,10 +77,11 @@ export class ItemStore {
     };
   }
 
-  /** The phone has come back after all, and knows better than the backup what became of its items. */
-  reopenRestored(): void {
+  /** The phone has come back, and it alone knows what became of these since the backup or the rejection. */
+  leaveToPhone(): void {
     for (const { id, error } of this.items.values())
-      if (error === 'held_restored') this.move(id, 'waiting', { error: 'blocked' });
+      if (error === 'held_restored' || error === 'held_reopened')
+        this.move(id, 'waiting', { error: 'blocked' });
   }
 
   accept(arrival: Arrival): void {
@@ -98,6 +99,10 @@ export class ItemStore {
 
   reject(id: string, supervisorId: string, note: string): void {
     this.move(id, 'rejected', { error: 'rejected', decidedBy: supervisorId, note });
+  }
+
+  reopen(id: string): void {
+    this.move(id, 'held', { error: 'held_reopened', decidedBy: null, note: null });
   }
 
   markCorrected(id: string, correctionId: string): void {
@@ -151,22 +156,32 @@ export class ItemStore {
 // Spelt as in the index `sync_items_unaccepted`, which SQLite would otherwise not use.
 const UNACCEPTED = sql<boolean>`state not in ('accepted', 'corrected')`;
 
-/** A scheme's items that are neither accepted nor corrected, oldest first. */
+export interface ItemSelection {
+  state?: ItemState;
+  userId?: string;
+  newestFirst?: boolean;
+  limit?: number;
+  /** With `limit`. */
+  offset?: number;
+}
+
+/** A scheme's items that are neither accepted nor corrected, by default oldest first. */
 export function selectUnaccepted(
   db: Database,
   schemeId: string,
-  only: { state?: ItemState; userId?: string; limit?: number } = {},
+  only: ItemSelection = {},
 ): Promise<StoredItem[]> {
+  const order = only.newestFirst ? 'desc' : 'asc';
   let query = db
     .selectFrom('syncItems')
     .selectAll()
     .where('schemeId', '=', schemeId)
     .where(UNACCEPTED)
-    .orderBy('receivedAt')
-    .orderBy('position');
+    .orderBy('receivedAt', order)
+    .orderBy('position', order);
   if (only.state) query = query.where('state', '=', only.state);
   if (only.userId) query = query.where('userId', '=', only.userId);
-  return (only.limit ? query.limit(only.limit) : query).execute();
+  return (only.limit ? query.limit(only.limit).offset(only.offset ?? 0) : query).execute();
 }
 
 /** When the sender's latest accepted work on any of these households arrived. */

@@ -2,7 +2,7 @@ import { isHouseholdAction, type ItemResult, type Role } from '@cbhi/domain';
 import { NewHandovers } from '../cash';
 import { inScheme, readInstallation, type Database } from '../db';
 import { flagDuplicates } from '../duplicates/flagging';
-import { logChanges, saveHouseholds } from '../households';
+import { saveHouseholds } from '../households';
 import { loadAssignments, loadDeliveries, loadPeriodVersions, schemeKebeleIds } from '../reference';
 import { Acknowledgements } from './acknowledgements';
 import { EditOrder } from './edit-order';
@@ -12,6 +12,7 @@ import { judge, type AcceptedItem, type BatchContext } from './judge';
 import { loadHouseholdSet } from './load-household-set';
 import { issueNumbers } from './numbers';
 import { releaseWaitingPhotos } from './photos';
+import { recordLateDiscards, recordWork } from './record-work';
 
 export interface Sender {
   schemeId: string;
@@ -82,15 +83,15 @@ export function receiveBatch(
       acceptedBy,
     };
 
-    if (!acceptedBy) context.store.reopenRestored();
+    if (!acceptedBy) context.store.leaveToPhone();
     const verdicts = batch.map((incoming) => judge(incoming, context));
     const accepted = verdicts.filter((verdict) => typeof verdict === 'object');
     const updates = accepted.map((item) => item.update);
     const latest = [...new Map(updates.map(({ household }) => [household.id, household])).values()];
-    const changes = updates.flatMap((update) => update.changes);
 
     await flagDuplicates(trx, schemeId, loaded, latest, now);
-    await logChanges(trx, sender, changes, now);
+    await recordWork(trx, sender, loaded, accepted, context);
+    await recordLateDiscards(trx, sender, readable, context);
     await context.editOrder.save(trx);
     await releaseWaitingPhotos(trx, sender, accepted, context.store);
     // Late, because every scheme waits for the lock on the number counter.

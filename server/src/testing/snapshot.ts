@@ -25,6 +25,7 @@ const TABLES: Record<keyof Tables, true> = {
   handovers: true,
   departures: true,
   changeLog: true,
+  checks: true,
   duplicateFlags: true,
   matchKeys: true,
   syncItems: true,

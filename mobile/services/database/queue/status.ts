@@ -15,9 +15,9 @@ export type QueueStatus =
   | 'held'
   /** It breaks a rule. The officer corrects or discards it. */
   | 'refused'
-  /** Refused for a reason that can pass, and sent again. It cannot change until the answer comes. */
+  /** Rejected, or refused for a reason that can pass, and sent again. It cannot change until the answer comes. */
   | 'rechecking'
-  /** A supervisor said no. It can only be discarded. */
+  /** A supervisor said no. It can only be discarded, and until then is sent again in case they reopen it. */
   | 'rejected'
   /** The server applied it, and the phone has not pulled the result yet. */
   | 'accepted'
@@ -53,7 +53,12 @@ export function statusAfter({ state, error }: ItemResult): QueueStatus {
   return error === 'unsupported' || error === 'server_clock' ? 'deferred' : 'refused';
 }
 
-export function setbackOf({ status }: { status: QueueStatus }): Setback | undefined {
+export function setbackOf(entry: {
+  status: QueueStatus;
+  error?: string | null;
+}): Setback | undefined {
+  const { status, error } = entry;
+  if (status === 'rechecking' && error === 'rejected') return 'rejected';
   return MEANINGS[status].setback;
 }
 
@@ -76,5 +81,7 @@ export function wantsSending({
 }): boolean {
   // A code from a newer server may be one that passes, and asking again is harmless.
   if (status === 'refused') return isProvisional(error, ack !== null) || !isProblem(error);
-  return ['unsent', 'sent', 'blocked', 'deferred', 'held', 'rechecking'].includes(status);
+  return ['unsent', 'sent', 'blocked', 'deferred', 'held', 'rechecking', 'rejected'].includes(
+    status,
+  );
 }

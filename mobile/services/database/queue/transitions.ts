@@ -30,14 +30,14 @@ export function addEntries(sql: Sql, entries: NewEntry[]): Promise<void> {
 }
 
 /**
- * unsent → sent, refused → rechecking. This commits before the request leaves. Otherwise the officer
+ * unsent → sent, refused or rejected → rechecking. This commits before the request leaves. Otherwise the officer
  * could correct an item that the server is accepting at that moment, and its cash would count twice.
  */
 export async function markSending(sql: Sql, entries: QueueEntry[]): Promise<void> {
   if (entries.length === 0) return;
   await sql.run(
     `UPDATE queue SET status = iif(status = 'unsent', 'sent', 'rechecking')
-     WHERE status IN ('unsent', 'refused') AND id ${IN_LIST}`,
+     WHERE status IN ('unsent', 'refused', 'rejected') AND id ${IN_LIST}`,
     idsOf(entries),
   );
 }
