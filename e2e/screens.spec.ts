@@ -120,7 +120,7 @@ for (const { language, palette } of LOOKS) {
     await tour.tab('home');
     await expect(page.getByTestId('sync-tile')).toContainText('3');
     await tour.see('home');
-    await tour.press('cash.title');
+    await tour.press('cash.inHand');
     await expect(page.getByTestId('cash-unsynced')).toContainText('650');
     await tour.see('cash');
     await tour.back();
