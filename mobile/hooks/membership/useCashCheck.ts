@@ -23,9 +23,11 @@ import {
   type CashForm,
   type CashProblems,
 } from '@/forms/membershipForm';
-import { useDeviceQuery } from '@/hooks/useDevice';
+import { useDevice, useDeviceQuery } from '@/hooks/useDevice';
 import { useWaitingDrafts } from '@/hooks/useDrafts';
 import { useFormat } from '@/hooks/useFormat';
+import { useFailureToast } from '@/hooks/useFailureToast';
+import { noteDroppedCash } from '@/services/capture/discards';
 import type { CashInput } from '@/services/capture/inputs';
 import { findHolders } from '@/services/queries/checks';
 import { listRecentReceipts } from '@/services/queries/proposals';
@@ -78,6 +80,8 @@ export function useCashCheck(
   const { t } = useTranslation();
   const { money } = useFormat();
   const ask = useCashQuestions();
+  const device = useDevice();
+  const showFailure = useFailureToast();
   const drafts = useWaitingDrafts().filter(
     ({ name, receiptNumber }) => name !== draftName && receiptNumber,
   );
@@ -142,9 +146,13 @@ export function useCashCheck(
 
   async function drop(): Promise<string | null> {
     const taken = isBlankCash(form) ? 0 : (amount ?? offeredAmount(form, due));
-    const fate = taken > 0 ? await ask.aboutFate({ receiptNumber: typed, amount: taken }) : '';
-    if (fate !== null) setForm(EMPTY_CASH);
-    return fate;
+    const answer = taken > 0 && (await ask.aboutFate({ receiptNumber: typed, amount: taken }));
+    if (answer === null) return null;
+    // If this fails, the supervisor still sees the cash, as a discard that does not say.
+    if (answer && corrected)
+      await noteDroppedCash(device, corrected.id, answer.fate).catch(showFailure);
+    setForm(EMPTY_CASH);
+    return answer ? answer.words : '';
   }
 
   return {

@@ -1,17 +1,21 @@
-import { amountDoubt, type Santim } from '@cbhi/domain';
+import { amountDoubt, type CashFate, type Santim } from '@cbhi/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import type { CashInput } from '@/services/capture/inputs';
 import { choose, confirm } from '@/stores/dialog';
 
-const FATES = ['givenBack', 'neverTaken'] as const;
+const FATE_LABELS = {
+  given_back: 'membership.cashFate.givenBack',
+  never_taken: 'membership.cashFate.neverTaken',
+} as const;
+const FATES = ['given_back', 'never_taken'] as const;
 
 interface CashQuestions {
   aboutGap: (receipt: string, last: string) => Promise<boolean>;
   /** True at once when the amount is an ordinary one. */
   aboutAmount: (amount: Santim, due: Santim) => Promise<boolean>;
-  /** What became of a payment that will not be recorded, in words. Null when the officer keeps it. */
-  aboutFate: (cash: CashInput) => Promise<string | null>;
+  /** What became of a payment that will not be recorded. Null when the officer keeps it. */
+  aboutFate: (cash: CashInput) => Promise<{ fate: CashFate; words: string } | null>;
 }
 
 export function useCashQuestions(): CashQuestions {
@@ -46,13 +50,13 @@ export function useCashQuestions(): CashQuestions {
         message: t('membership.cashFateMessage'),
         answers: FATES.map((value) => ({
           value,
-          label: t(`membership.cashFate.${value}`),
+          label: t(FATE_LABELS[value]),
           kind: 'second',
         })),
         cancelLabel: t('membership.keepPayment'),
       });
       const written = receipt ? [t('drafts.receipt', { receipt })] : [];
-      return fate && [...written, money(amount), t(`membership.cashFate.${fate}`)].join(' · ');
+      return fate && { fate, words: [...written, money(amount), t(FATE_LABELS[fate])].join(' · ') };
     },
   };
 }

@@ -184,7 +184,9 @@ export function capture(
     // A correction that drops a payment must not make its cash vanish unseen.
     const cash = entry && cashOn(entry);
     if (cash && cash.id !== cashEntryOf(item, 'pending')?.id)
-      await addEntries(sql, [discardOf(device, entry, entry.id, clock.now, { cash })]);
+      await addEntries(sql, [
+        discardOf(device, entry, entry.id, clock.now, { cash, fate: state.droppedCash[entry.id] }),
+      ]);
     await putPhotos(sql, household.id, composed.photos ?? []);
     await updateDeviceState(sql, {
       ...composed.state,

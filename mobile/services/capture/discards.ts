@@ -1,4 +1,5 @@
 import { discardedCashOf, makeItem, toInstant, type CashEntry, type CashFate } from '@cbhi/domain';
+import { updateDeviceState } from '../database/deviceState';
 import type { NewEntry } from '../database/queue';
 import type { Device } from '../device';
 
@@ -21,4 +22,11 @@ export function discardOf(
   };
   const item = makeItem('discard', { id: device.newId(), recordId, payload });
   return { ...about, position: null, id: item.id, kind: 'discard', item, period: null };
+}
+
+/** A form asks this when the payment is dropped, and the answer is needed only once the correction is saved. */
+export function noteDroppedCash(device: Device, itemId: string, fate: CashFate): Promise<void> {
+  return device.db.writeQuietly((sql) =>
+    updateDeviceState(sql, { droppedCash: { [itemId]: fate } }),
+  );
 }

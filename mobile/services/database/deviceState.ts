@@ -4,6 +4,7 @@ import {
   LIMITS,
   timeAgreedBetween,
   UNNAMED_FORMAT,
+  type CashFate,
   type ClockMemory,
   type Kebele,
   type Period,
@@ -43,6 +44,8 @@ export interface DeviceState {
   cashCursor: string;
   /** The cash book has arrived whole at least once. */
   cashComplete: boolean;
+  /** Where the cash went, by the id of an item whose correction is being typed and drops its payment. */
+  droppedCash: Record<string, CashFate>;
   lastSyncAt: number | null;
   deactivated: boolean;
   /** How many batches have included an item that was sent before. */
@@ -62,6 +65,7 @@ const BEFORE_FIRST_SYNC: Omit<DeviceState, 'profile' | 'clock' | 'numbering'> = 
   pulls: {},
   cashCursor: '',
   cashComplete: false,
+  droppedCash: {},
   lastSyncAt: null,
   deactivated: false,
   resends: 0,

@@ -5,6 +5,7 @@ import { enroll, losingTheReply, startField, syncThrough, verdicts } from '../..
 import { enrollmentInput, indigentInput, payingInput, startPhone } from '../../testing/phone';
 import { eraseWork } from '../account/eraseWork';
 import { discardLostWork } from '../capture/discardLostWork';
+import { noteDroppedCash } from '../capture/discards';
 import { enrollHousehold } from '../capture/enrollHousehold';
 import { handOver } from '../capture/handOver';
 import { recordPayment } from '../capture/recordPayment';
@@ -132,6 +133,7 @@ test('deleting unsent work, or dropping its payment, tells the supervisor of the
   const [deleted, edited] = await phone.queue();
   await withdrawItem(phone, deleted.id, 'given_back');
   const indigent = enrollmentInput(kebeleId, { householdId, membership: indigentInput() });
+  await noteDroppedCash(phone, edited.id, 'never_taken');
   await enrollHousehold(phone, indigent, { corrects: edited.id });
   expect(await inHand(phone)).toBe(0);
   await phone.sync();
@@ -139,7 +141,7 @@ test('deleting unsent work, or dropping its payment, tells the supervisor of the
   expect(left).toBe(0);
   expect(entries.map(({ amount, state, fate }) => [amount, state, fate]).sort()).toEqual([
     [100, 'discarded', 'given_back'],
-    [200, 'discarded', undefined],
+    [200, 'discarded', 'never_taken'],
   ]);
 });
 
