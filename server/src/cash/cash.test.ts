@@ -123,6 +123,12 @@ describe('work that is not accepted', () => {
     ]);
   });
 
+  test('that waits is told so once another phone has given it up', async () => {
+    const waiting = { ...payment('R-2', '1'), after: randomUUID() };
+    await send(waiting, itemNow(server, 'discard', waiting.id, {}));
+    expect(await send({ ...waiting, resend: 1 })).toEqual(['already_decided']);
+  });
+
   test('a discard cannot take accepted cash out of the book', async () => {
     const at = toInstant(server.clock.now());
     const cash = { id: paymentId, kind: 'receipt', amount: '250', at, fate: 'given_back' };

@@ -13,8 +13,11 @@ const OFFICER_COLUMNS = {
   handovers: 'handedBy',
 } as const;
 
-function cashStateOf({ state }: Pick<SyncItemsTable, 'state'>): CashState {
-  if (state === 'waiting') return 'pending';
+// No rule has seen such work. Other waiting work was refused, though for a reason that can pass.
+const UNJUDGED = new Set<string | null>(['blocked', 'unsupported', 'server_clock']);
+
+function cashStateOf({ state, error }: Pick<SyncItemsTable, 'state' | 'error'>): CashState {
+  if (state === 'waiting') return UNJUDGED.has(error) ? 'pending' : 'refused';
   return state === 'accepted' || state === 'corrected' ? 'discarded' : state;
 }
 

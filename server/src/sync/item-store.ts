@@ -116,7 +116,9 @@ export class ItemStore {
     if (!canBecome(item, 'discarded')) return;
     // The item may still be on its way, and must not be accepted when it arrives.
     const unseen = { error: 'already_decided', position, receivedAt: at };
-    this.move(id, 'discarded', { ...(!item && unseen), discardedAt: at });
+    // Another of the officer's phones may still be resending it, and must learn that it waits in vain.
+    const final = item?.state === 'waiting' && { error: 'already_decided' };
+    this.move(id, 'discarded', { ...(!item && unseen), ...final, discardedAt: at });
   }
 
   async save(trx: Database): Promise<void> {
