@@ -38,6 +38,7 @@ export * from './sync/capture-terms';
 export * from './sync/clock';
 export * from './sync/edits';
 export * from './sync/household-set';
+export * from './sync/life-events';
 export * from './sync/receipts';
 export * from './sync/results';
 export * from './sync/unreadable';
