@@ -13,6 +13,7 @@ const SECTIONS = [
   { name: 'periods', icon: 'calendar-outline' },
   { name: 'officers', icon: 'people-outline' },
   { name: 'duplicates', icon: 'copy-outline' },
+  { name: 'checks', icon: 'eye-outline' },
   { name: 'cash', icon: 'cash-outline' },
   { name: 'held', icon: 'pause-circle-outline' },
   { name: 'totals', icon: 'stats-chart-outline' },
@@ -27,20 +28,24 @@ export default function SupervisorTab(): ReactElement {
   const { profile, kebeles } = useWorkspace();
   const flags = useSupervisorQuery('listFlags');
   const held = useSupervisorQuery('listHeldItems');
+  const checks = useSupervisorQuery('listChecks');
   const server = useSupervisorQuery('readServerStatus');
   const { refetch: refetchServer } = server;
   const { refetch: refetchFlags } = flags;
   const { refetch: refetchHeld } = held;
+  const { refetch: refetchChecks } = checks;
   const focused = useIsFocused();
   // A tab stays mounted, so its counts are read again each time that it comes into view.
   useEffect(() => {
     if (!focused) return;
     void refetchFlags({ cancelRefetch: false });
     void refetchHeld({ cancelRefetch: false });
+    void refetchChecks({ cancelRefetch: false });
     void refetchServer({ cancelRefetch: false });
-  }, [focused, refetchServer, refetchFlags, refetchHeld]);
+  }, [focused, refetchServer, refetchFlags, refetchHeld, refetchChecks]);
   const waiting: Partial<Record<string, string>> = {
     duplicates: countOf(flags.data?.flags.length, flags.data?.more),
+    checks: countOf(checks.data?.checks.length, checks.data?.more),
     held: countOf(held.data?.items.length, held.data?.more),
   };
 

@@ -1,58 +1,102 @@
-import type { UnacceptedItem } from '@cbhi/domain';
-import type { ReactElement } from 'react';
+import type { HeldQuery } from '@cbhi/domain';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column } from '@/components/layout';
-import { ConfirmButton } from '@/components/supervise/ConfirmButton';
+import { HeldCard } from '@/components/supervise/HeldCard';
+import { HeldDecisions } from '@/components/supervise/HeldDecisions';
 import { Loaded } from '@/components/supervise/Loaded';
-import { ReasonButton } from '@/components/supervise/ReasonButton';
+import { Pager } from '@/components/supervise/Pager';
 import { SupervisePage } from '@/components/supervise/SupervisePage';
-import { UnacceptedCard } from '@/components/supervise/UnacceptedCard';
-import { NothingHere, Text } from '@/components/ui';
+import { Tick } from '@/components/supervise/Tick';
+import { ChoiceChips, NothingHere, Notice, Text } from '@/components/ui';
+import { heldKeyOf, useHeldChoice } from '@/hooks/supervise/useHeldChoice';
+import { useProblemText } from '@/hooks/useProblemText';
 import { useSupervisorQuery } from '@/hooks/useSupervisor';
 
-function HeldCard({ item }: { item: UnacceptedItem }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <UnacceptedCard item={item}>
-      <Column>
-        <ConfirmButton
-          label={t('supervise.held.accept')}
-          question={t('supervise.held.acceptTitle')}
-          consequence={t('supervise.held.acceptMessage')}
-          done={t('supervise.held.accepted')}
-          change={(api) => api.decideHeldItem(item, { action: 'accept' })}
-        />
-        <ReasonButton
-          label={t('supervise.held.reject')}
-          consequence={t('supervise.held.rejectMessage')}
-          done={t('supervise.held.rejected')}
-          change={(api, reason) => api.decideHeldItem(item, { action: 'reject', reason })}
-        />
-      </Column>
-    </UnacceptedCard>
-  );
-}
+const STATES = ['held', 'rejected'] as const;
+const EVERYONE = '';
 
 export default function HeldWork(): ReactElement {
   const { t } = useTranslation();
-  const query = useSupervisorQuery('listHeldItems');
+  const problemText = useProblemText();
+  const [list, setList] = useState<HeldQuery>({ state: 'held', page: 0 });
+  const [wanted, setWanted] = useState(EVERYONE);
+  const query = useSupervisorQuery('listHeldItems', list);
+  const items = query.data?.items ?? [];
+  const officers = new Map(items.map((item) => [item.officerId, item.officerName]));
+  const officerId = officers.has(wanted) ? wanted : EVERYONE;
+  const shown = items.filter((item) => officerId === EVERYONE || item.officerId === officerId);
+  const { chosen, toggle, toggleAll, decide, outcome, clear } = useHeldChoice(shown);
+
+  function show(change: Partial<HeldQuery>): void {
+    clear();
+    setList({ ...list, ...change });
+  }
+
   return (
-    <SupervisePage title={t('supervise.held.title')}>
+    <SupervisePage
+      title={t('supervise.held.title')}
+      footer={
+        chosen.length > 0 && (
+          <HeldDecisions state={list.state} count={chosen.length} decide={decide} />
+        )
+      }
+    >
+      <ChoiceChips
+        labelHidden
+        label={t('supervise.show')}
+        options={STATES.map((value) => ({ value, label: t(`supervise.held.states.${value}`) }))}
+        value={list.state}
+        onChange={(state) => show({ state, page: 0 })}
+      />
+      {!!outcome?.failures.length && (
+        <Notice
+          tone="warning"
+          title={t('supervise.held.someLeft', { n: outcome.failures.length, all: outcome.count })}
+        >
+          {outcome.failures.map(({ item, error }) => (
+            <Text key={heldKeyOf(item)} variant="small">
+              {`${item.subject ?? item.officerName}: ${problemText(error)}`}
+            </Text>
+          ))}
+        </Notice>
+      )}
       <Loaded query={query}>
-        {({ items, more }) => (
+        {({ more }) => (
           <>
             {items.length === 0 && (
               <NothingHere
                 icon="checkmark-done-outline"
                 tone="success"
-                title={t('supervise.held.empty')}
-                message={t('supervise.held.emptyHint')}
+                title={t(`supervise.held.${list.state === 'held' ? 'empty' : 'noneRejected'}`)}
+                message={list.state === 'held' ? t('supervise.held.emptyHint') : undefined}
               />
             )}
-            {items.map((item) => (
-              <HeldCard key={`${item.officerId} ${item.id}`} item={item} />
+            {officers.size > 1 && (
+              <ChoiceChips
+                label={t('supervise.held.officer')}
+                options={[[EVERYONE, t('supervise.all')] as const, ...officers].map(
+                  ([value, label]) => ({ value, label }),
+                )}
+                value={officerId}
+                onChange={setWanted}
+              />
+            )}
+            {shown.length > 1 && (
+              <Tick
+                label={t('supervise.held.chooseAll', { n: shown.length })}
+                checked={chosen.length === shown.length}
+                onPress={toggleAll}
+              />
+            )}
+            {shown.map((item) => (
+              <HeldCard
+                key={heldKeyOf(item)}
+                item={item}
+                chosen={chosen.includes(item)}
+                onToggle={toggle}
+              />
             ))}
-            {more && <Text color="muted">{t('supervise.moreWaiting')}</Text>}
+            <Pager page={list.page} more={more} onChange={(page) => show({ page })} />
           </>
         )}
       </Loaded>

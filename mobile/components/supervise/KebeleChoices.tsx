@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Card, Icon, Subheading, Text, Touchable } from '@/components/ui';
-import { space } from '@/constants/theme';
+import { Card, Subheading, Text } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
+import { Tick } from './Tick';
 
 interface KebeleChoicesProps {
   chosen: string[];
@@ -23,28 +22,15 @@ export function KebeleChoices({ chosen, onChange }: KebeleChoicesProps): ReactEl
       />
       <Card tight>
         {kebeles.map(({ id, name, code }) => (
-          <Touchable
+          <Tick
             key={id}
-            role="checkbox"
-            aria-checked={chosen.includes(id)}
+            label={name}
+            detail={code}
+            checked={chosen.includes(id)}
             onPress={() => toggle(id)}
-            style={styles.kebele}
-          >
-            <Icon name={chosen.includes(id) ? 'checkbox' : 'square-outline'} size={26} />
-            <Text variant="strong" style={styles.name}>
-              {name}
-            </Text>
-            <Text variant="small" color="muted">
-              {code}
-            </Text>
-          </Touchable>
+          />
         ))}
       </Card>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  kebele: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  name: { flex: 1 },
-});

@@ -18,26 +18,37 @@ export function UnacceptedCard({ item, children }: UnacceptedCardProps): ReactEl
   const problemText = useProblemText();
   const kind = ITEM_TYPES.find((type) => type.kind === item.kind)?.kind;
   const action = kind ? t(`actionKind.${kind}`) : t('supervise.held.unreadable');
+  const amount = format.money(item.amount);
+  // A hand-over's number is that of a bank slip.
+  const cashLabel =
+    item.receiptNumber && kind !== 'handover'
+      ? t('supervise.held.receipt', { number: item.receiptNumber })
+      : (item.receiptNumber ?? t('supervise.held.cash'));
   return (
     <Card testID="unaccepted">
       <Column gap="xxs">
         <Text variant="strong">{item.subject ? `${action} · ${item.subject}` : action}</Text>
         <Text color="warning">{problemText(item.error)}</Text>
+        {!!item.note && <Text>{t('history.reason', { reason: item.note })}</Text>}
+        {!!item.kebeleName && <ValueRow label={t('household.kebele')} value={item.kebeleName} />}
+        {item.type && (
+          <ValueRow label={t('membership.type')} value={t(`membershipType.${item.type}`)} />
+        )}
         <ValueRow label={t('supervise.held.officer')} value={item.officerName} />
         {item.capturedAt !== null && (
           <ValueRow label={t('supervise.held.captured')} value={format.dateTime(item.capturedAt)} />
         )}
         <ValueRow label={t('supervise.held.received')} value={format.dateTime(item.receivedAt)} />
-        {item.amount > 0 && (
-          <ValueRow
-            label={
-              item.receiptNumber
-                ? t('supervise.held.receipt', { number: item.receiptNumber })
-                : t('supervise.totals.cash')
-            }
-            value={format.money(item.amount)}
-          />
-        )}
+        <ValueRow
+          label={cashLabel}
+          value={
+            item.amount === 0
+              ? t('supervise.held.noCash')
+              : item.method === 'bank'
+                ? t('membership.atBank', { amount })
+                : amount
+          }
+        />
         {item.discarded && (
           <Row>
             <StatusChip label={t('supervise.held.discarded')} icon="trash-outline" />

@@ -14,7 +14,11 @@ export const API_PATHS = {
   previewMerge: (flagId: string): string => `/duplicate-flags/${flagId}/preview`,
   flags: '/duplicate-flags',
   resolveFlag: (flagId: string): string => `/duplicate-flags/${flagId}/resolve`,
+  history: (householdId: string): string => `/households/${householdId}/history`,
+  checks: '/checks',
+  seenChecks: '/checks/seen',
   heldItems: '/held-items',
+  decideHeldItems: '/held-items/resolve',
   decideHeldItem: (officerId: string, itemId: string): string =>
     `/held-items/${officerId}/${itemId}/resolve`,
   cancelMembership: (membershipId: string): string => `/memberships/${membershipId}/cancel`,

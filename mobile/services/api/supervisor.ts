@@ -16,6 +16,7 @@ import {
   type DuplicateFlag,
   type FlagResolution,
   type HeldDecision,
+  type HeldQuery,
   type MergeDecision,
   type MergePreview,
   type NewOfficer,
@@ -31,9 +32,10 @@ import type { ZodType } from 'zod';
 import { createCashApi, type CashApi } from './cash';
 import { API_PATHS } from './endpoints';
 import type { Http } from './http';
+import { createOversightApi, type OversightApi } from './oversight';
 
 /** Supervisor actions go straight to the server, so they alone need a connection. */
-export interface SupervisorApi extends CashApi {
+export interface SupervisorApi extends CashApi, OversightApi {
   listPeriods(): Promise<Period[]>;
   savePeriod(settings: PeriodSettings, existing?: Period): Promise<Period>;
   listOfficers(): Promise<Officer[]>;
@@ -45,7 +47,7 @@ export interface SupervisorApi extends CashApi {
   listFlags(): Promise<{ flags: DuplicateFlag[]; more: boolean }>;
   previewMerge(flagId: string, decision: MergeDecision): Promise<MergePreview>;
   resolveFlag(flagId: string, resolution: FlagResolution): Promise<void>;
-  listHeldItems(): Promise<{ items: UnacceptedItem[]; more: boolean }>;
+  listHeldItems(query?: HeldQuery): Promise<{ items: UnacceptedItem[]; more: boolean }>;
   decideHeldItem(
     item: Pick<UnacceptedItem, 'id' | 'officerId'>,
     decision: HeldDecision,
@@ -98,7 +100,9 @@ export function createSupervisorApi(http: Http, token: string): SupervisorApi {
       return (await http(mergePreviewReplySchema, { method: 'POST', url, token, data })).preview;
     },
     resolveFlag: (flagId, resolution) => send('POST', API_PATHS.resolveFlag(flagId), resolution),
-    listHeldItems: () => get(heldItemsReplySchema, API_PATHS.heldItems),
+    ...createOversightApi(http, token),
+    listHeldItems: (params) =>
+      http(heldItemsReplySchema, { url: API_PATHS.heldItems, token, params }),
     decideHeldItem: ({ id, officerId }, decision) =>
       send('POST', API_PATHS.decideHeldItem(officerId, id), decision),
     cancelMembership: (membershipId, reason, noRefund) =>

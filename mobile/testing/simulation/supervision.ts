@@ -11,12 +11,14 @@ async function latestPeriod(api: SupervisorApi): Promise<Period> {
   return (await api.listPeriods()).reduce((a, b) => (a.windowStart > b.windowStart ? a : b));
 }
 
-/** The supervisor does as the app advises after a restore, and lets the phone sync before deciding. */
+const WAITS_FOR_PHONE = ['held_restored', 'held_reopened'];
+
+/** The supervisor does as the app advises after a restore or a reopening, and lets the phone sync before deciding. */
 export async function listDecidable(
   api: SupervisorApi,
 ): ReturnType<SupervisorApi['listHeldItems']> {
   const held = await api.listHeldItems();
-  return { ...held, items: held.items.filter(({ error }) => error !== 'held_restored') };
+  return { ...held, items: held.items.filter(({ error }) => !WAITS_FOR_PHONE.includes(error)) };
 }
 
 export const decideHeldItem: Duty = async ({ random }, api) => {
@@ -38,6 +40,14 @@ const DUTIES = {
   moveHousehold,
   repriceMembership,
   transferMember,
+
+  async reopenRejected({ random }, api) {
+    const { items } = await api.listHeldItems({ state: 'rejected', page: 0 });
+    const item = random.pick(items.sort((a, b) => a.id.localeCompare(b.id)));
+    if (!item) return undefined;
+    await api.decideHeldItem(item, { action: 'reopen' });
+    return 'reopen';
+  },
 
   async resolveFlag({ random }, api) {
     const { flags } = await api.listFlags();
@@ -120,6 +130,7 @@ const DUTIES = {
 
 const WEIGHTS: Record<keyof typeof DUTIES, number> = {
   decideHeldItem: 10,
+  reopenRejected: 4,
   resolveFlag: 7,
   voidPayment: 3,
   correctPayment: 3,

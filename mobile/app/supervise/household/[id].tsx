@@ -26,6 +26,12 @@ export default function SuperviseHousehold(): ReactElement {
               {view.syncState !== 'synced' && (
                 <Notice tone="warning" title={t('supervise.household.unsynced')} />
               )}
+              <Button
+                kind="second"
+                icon="time-outline"
+                label={t('history.title')}
+                onPress={() => router.push({ pathname: '/supervise/history', params: { id } })}
+              />
               <MoveHouseholdButton household={view.household} />
               <Button
                 kind="second"

@@ -1,0 +1,38 @@
+import type { HeldDecision, HeldQuery } from '@cbhi/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '@/components/layout';
+import type { SupervisorApi } from '@/services/api/supervisor';
+import { ConfirmButton } from './ConfirmButton';
+import { ReasonButton } from './ReasonButton';
+
+interface HeldDecisionsProps {
+  state: HeldQuery['state'];
+  count: number;
+  decide: (api: SupervisorApi, decision: HeldDecision) => Promise<void>;
+}
+
+/** The buttons that decide all the chosen items. */
+export function HeldDecisions({ state, count: n, decide }: HeldDecisionsProps): ReactElement {
+  const { t } = useTranslation();
+  const action = state === 'held' ? 'accept' : 'reopen';
+  return (
+    <Column>
+      <ConfirmButton
+        label={t(`supervise.held.${action}Many`, { n })}
+        question={t(`supervise.held.${action}Title`)}
+        consequence={t(`supervise.held.${action}Message`)}
+        done={t('common.done')}
+        change={(api) => decide(api, { action })}
+      />
+      {state === 'held' && (
+        <ReasonButton
+          label={t('supervise.held.rejectMany', { n })}
+          consequence={t('supervise.held.rejectMessage')}
+          done={t('common.done')}
+          change={(api, reason) => decide(api, { action: 'reject', reason })}
+        />
+      )}
+    </Column>
+  );
+}
