@@ -185,11 +185,19 @@ for (const { language, palette } of LOOKS) {
     await tour.see('new-officer');
     await tour.back();
     await tour.back();
-    for (const section of ['duplicates', 'held', 'totals']) {
+    for (const section of ['duplicates', 'held']) {
       await tour.press(`supervise.${section}.title`);
       await tour.see(section);
       await tour.back();
     }
+    await tour.press('supervise.report.title');
+    await tour.press('report.eligible');
+    await page.getByRole('textbox', { name: 'Ambo Mesk' }).fill('5');
+    await tour.see('eligible');
+    await tour.press('common.save');
+    await expect(page.getByTestId('progress')).toContainText('40%');
+    await tour.see('report');
+    await tour.back();
 
     await tour.openHousehold(tour.names.owing);
     await tour.press('household.supervise');

@@ -141,13 +141,14 @@ test('held work is accepted or rejected, and the totals account for all its cash
   await expect(shown(page, 'No held work')).toBeVisible();
 
   await button(page, 'Back').click();
-  await button(page, /Totals/).click();
+  await button(page, /Report/).click();
   const figures = page.getByTestId('figures');
-  await expect(figures.filter({ hasText: 'Whole period' })).toContainText(
-    /Cash received450 ETBOutstanding50 ETB/,
-  );
-  await expect(figures.filter({ hasText: 'Bachima · Tolosa Gemechu' })).toContainText('Indigent1');
+  await expect(figures.filter({ hasText: 'Money' })).toContainText('Paid in cash450 ETB');
+  await expect(figures.filter({ hasText: 'to date' })).toContainText('Outstanding50 ETB');
   await expect(items).toContainText(/rejected.*Receipt R-2/);
+  await button(page, /Figures for/).click();
+  await page.getByRole('radio', { name: /Tolosa Gemechu/ }).click();
+  await expect(figures.first()).toContainText('New, indigent1');
 });
 
 test('a payment is voided and a membership cancelled, each with its reason', async ({

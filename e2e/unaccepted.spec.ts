@@ -25,6 +25,6 @@ test('the supervisor sees the cash of work from the year 9999, and of work from 
   const cards = page.getByTestId('unaccepted');
   await expect(cards).toHaveText([/Almaz Tesfaye.*Receipt R-1250 ETB/]);
   await button(page, 'Back').click();
-  await button(page, /Totals/).click();
+  await button(page, /Report/).click();
   await expect(cards).toHaveText([/Receipt R-1250 ETB/, /too old.*Receipt R-2250 ETB/]);
 });

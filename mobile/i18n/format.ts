@@ -2,7 +2,7 @@ import { addisDay, addisTime, displayMoney, toCalendar, type Calendar } from '@c
 import type { TFunction } from 'i18next';
 
 const MONTHS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '10', '11', '12'] as const;
-const MONTH_LABELS = {
+export const MONTH_LABELS = {
   gregorian: MONTHS.map((month) => `date.gregorianMonths.${month}` as const),
   ethiopian: [...MONTHS, '13' as const].map((month) => `date.ethiopianMonths.${month}` as const),
 };

@@ -25,7 +25,7 @@ export interface Account {
 }
 
 /** As sold, or at the end of any day since. A price rises only on a day when someone joins. */
-function highestPrice(family: Family, membership: Membership): Santim {
+export function highestPrice(family: Family, membership: Membership): Santim {
   const soldOn = addisDayOf(membership.enrolledAt);
   const occupants = occupantsOf(family, membership);
   const sold = occupants.filter(

@@ -16,7 +16,7 @@ const SECTIONS = [
   { name: 'checks', icon: 'eye-outline' },
   { name: 'cash', icon: 'cash-outline' },
   { name: 'held', icon: 'pause-circle-outline' },
-  { name: 'totals', icon: 'stats-chart-outline' },
+  { name: 'report', icon: 'stats-chart-outline' },
 ] as const;
 
 function countOf(length: number | undefined, more: boolean | undefined): string | undefined {

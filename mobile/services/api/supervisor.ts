@@ -7,6 +7,7 @@ import {
   periodReplySchema,
   periodSettingsSchema,
   periodsReplySchema,
+  reportReplySchema,
   signInDetailsReplySchema,
   serverStatusReplySchema,
   totalsReplySchema,
@@ -25,12 +26,16 @@ import {
   type PeriodSettings,
   type SignInDetails,
   type ServerStatus,
+  type Eligible,
+  type Report,
+  type ReportScope,
   type Totals,
   type UnacceptedItem,
 } from '@cbhi/domain';
 import type { ZodType } from 'zod';
 import { createCashApi, type CashApi } from './cash';
 import { API_PATHS } from './endpoints';
+import { WORKBOOK_REQUEST, workbookSchema } from './workbook';
 import type { Http } from './http';
 import { createOversightApi, type OversightApi } from './oversight';
 
@@ -58,6 +63,9 @@ export interface SupervisorApi extends CashApi, OversightApi {
   /** Returns the number of the household that they join. */
   transferPeople(householdId: string, transfer: Transfer): Promise<string>;
   voidPayment(paymentId: string, reason: string): Promise<void>;
+  readReport(scope: ReportScope): Promise<Report>;
+  downloadReport(scope: ReportScope): Promise<Uint8Array<ArrayBuffer>>;
+  saveEligible(periodId: string, kebeles: Eligible): Promise<void>;
   readTotals(periodId: string): Promise<Totals>;
   readServerStatus(): Promise<ServerStatus>;
 }
@@ -117,6 +125,10 @@ export function createSupervisorApi(http: Http, token: string): SupervisorApi {
         .householdNumber;
     },
     voidPayment: (paymentId, reason) => send('POST', API_PATHS.voidPayment(paymentId), { reason }),
+    readReport: (params) => http(reportReplySchema, { url: API_PATHS.report, token, params }),
+    downloadReport: (params) =>
+      http(workbookSchema, { ...WORKBOOK_REQUEST, url: API_PATHS.reportWorkbook, token, params }),
+    saveEligible: (periodId, kebeles) => send('PUT', API_PATHS.eligible(periodId), { kebeles }),
     readTotals: (periodId) => get(totalsReplySchema, API_PATHS.totals(periodId)),
     readServerStatus: () => get(serverStatusReplySchema, API_PATHS.serverStatus),
   };

@@ -1,4 +1,5 @@
 import {
+  addisDayOf,
   captureTime,
   firstProblem,
   formatMoney,
@@ -12,6 +13,7 @@ import {
   type Problem,
 } from '@cbhi/domain';
 import { inScheme, insertRows, type Database, type HandoversTable, type SchemesTable } from '../db';
+import { noteChangedDays } from '../households';
 import type { Caller } from '../users';
 import { userNames } from './names';
 
@@ -64,8 +66,10 @@ export class NewHandovers {
     return undefined;
   }
 
-  save(trx: Database): Promise<void> {
-    return insertRows(trx, 'handovers', this.rows);
+  async save(trx: Database, now: number): Promise<void> {
+    await insertRows(trx, 'handovers', this.rows);
+    const days = this.rows.map(({ handedAt }) => addisDayOf(handedAt));
+    await noteChangedDays(trx, this.scheme.id, days, now);
   }
 }
 
@@ -88,6 +92,8 @@ export function countHandover(
     const { counted = before, reason } = count;
     if (counted === handover.counted) throw new RefusedError('already_decided');
     if (counted !== before && !reason) throw new RefusedError('reason_required');
+    if (counted !== before)
+      await noteChangedDays(trx, schemeId, [addisDayOf(handover.handedAt)], now);
 
     const by = (await userNames(trx, [userId]))(userId);
     const made = { by, byId: userId, at: toInstant(now), reason: reason?.trim() };

@@ -27,11 +27,18 @@ export interface CashFilter {
 // Spelt as in the index `payments_by_day`, which then gives the groups with no sorting.
 const PAYMENT_DAY = sql`substr(received_at, 1, 10)`;
 
+function instantsOf({ from, to }: CashFilter): { start?: Instant; end?: Instant } {
+  return {
+    start: from && toInstant(startOfAddisDay(from)),
+    end: to && toInstant(startOfAddisDay(to) + DAY_MS),
+  };
+}
+
 /** A woreda's receipts are too many to read one by one, so the database adds up those alike in a day. */
-async function loadAmounts(
+async function loadPaymentAmounts(
   db: Database,
   schemeId: string,
-  { userId, from, to }: CashFilter,
+  filter: CashFilter,
 ): Promise<OfficerAmount[]> {
   let payments = db
     .selectFrom('payments')
@@ -40,6 +47,23 @@ async function loadAmounts(
     .select(sql<number>`cast(sum(amount) as bigint)`.as('amount'))
     .where('schemeId', '=', schemeId)
     .groupBy(['receivedBy', 'method', 'voidReason', PAYMENT_DAY]);
+  const { start, end } = instantsOf(filter);
+  if (filter.userId) payments = payments.where('receivedBy', '=', filter.userId);
+  if (start) payments = payments.where('receivedAt', '>=', start);
+  if (end) payments = payments.where('receivedAt', '<', end);
+  return (await payments.execute()).map(({ officerId, method, voidReason, at, amount }) => {
+    const state = voidReason === null ? 'recorded' : 'voided';
+    return { officerId, kind: 'receipt', state, method, at, amount };
+  });
+}
+
+/** All that a book holds besides accepted payments: refunds, hand-overs and cash on other work. */
+export async function loadOtherAmounts(
+  db: Database,
+  schemeId: string,
+  filter: CashFilter,
+): Promise<OfficerAmount[]> {
+  const { userId } = filter;
   let refunds = db
     .selectFrom('refunds')
     .select(['refundedBy as officerId', 'amount', 'refundedAt as at'])
@@ -49,27 +73,28 @@ async function loadAmounts(
     .select(['handedBy as officerId', 'amount', 'counted', 'handedAt as at'])
     .where('schemeId', '=', schemeId);
   if (userId) {
-    payments = payments.where('receivedBy', '=', userId);
     refunds = refunds.where('refundedBy', '=', userId);
     handovers = handovers.where('handedBy', '=', userId);
   }
-  const start = from && toInstant(startOfAddisDay(from));
-  const end = to && toInstant(startOfAddisDay(to) + DAY_MS);
-  if (start) payments = payments.where('receivedAt', '>=', start);
-  if (end) payments = payments.where('receivedAt', '<', end);
 
   const amounts: OfficerAmount[] = await loadUnacceptedCash(db, schemeId, userId);
-  for (const { officerId, method, voidReason, at, amount } of await payments.execute()) {
-    const state = voidReason === null ? 'recorded' : 'voided';
-    amounts.push({ officerId, kind: 'receipt', state, method, at, amount });
-  }
   for (const row of await refunds.execute())
     amounts.push({ ...row, kind: 'refund', state: 'recorded' });
   for (const { officerId, at, amount, counted } of await handovers.execute()) {
     const state = counted === null ? 'recorded' : 'confirmed';
     amounts.push({ officerId, kind: 'handover', state, at, amount: counted ?? amount });
   }
+  const { start, end } = instantsOf(filter);
   return amounts.filter(({ at }) => (!start || at >= start) && (!end || at < end));
+}
+
+async function loadAmounts(
+  db: Database,
+  schemeId: string,
+  filter: CashFilter,
+): Promise<OfficerAmount[]> {
+  const payments = await loadPaymentAmounts(db, schemeId, filter);
+  return payments.concat(await loadOtherAmounts(db, schemeId, filter));
 }
 
 export function readCashTotals(

@@ -5,6 +5,7 @@ import { addImportCommands } from './imports';
 import { addKebeleCommands } from './kebeles';
 import { addKeyCommands } from './keys';
 import { addPeriodCommands } from './periods';
+import { addReportCommand } from './report';
 import { addServeCommands } from './serve';
 import type { Shell } from './shell';
 import { addUserCommands } from './users';
@@ -49,6 +50,7 @@ export async function runCommand(args: string[], shell: Shell): Promise<number> 
   addKebeleCommands(program, shell);
   addUserCommands(program, shell);
   addPeriodCommands(program, shell);
+  addReportCommand(program, shell);
   addKeyCommands(program, shell);
   addBackupCommands(program, shell);
 

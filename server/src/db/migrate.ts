@@ -9,6 +9,7 @@ import { addIndigentLists } from './migrations/0006-indigent-lists';
 import { addCashBook } from './migrations/0007-cash-book';
 import { addClinicKeys } from './migrations/0008-clinic-keys';
 import { addChecks } from './migrations/0009-checks';
+import { addTallies } from './migrations/0010-tallies';
 
 export type Engine = 'postgres' | 'sqlite';
 
@@ -23,6 +24,7 @@ const MIGRATIONS = [
   addCashBook,
   addClinicKeys,
   addChecks,
+  addTallies,
 ];
 const MIGRATION_LOCK = 0x63626869;
 

@@ -1,9 +1,14 @@
-import type { CompiledQuery, InsertObject } from 'kysely';
+import type { CompiledQuery, InsertObject, InsertQueryBuilder } from 'kysely';
 import { isPostgres, type Database } from './database';
 import type { Tables } from './tables';
 
 /** Well under PostgreSQL's 65,535. */
 const MAX_PARAMETERS = 10_000;
+
+interface InsertOptions<Table extends keyof Tables> {
+  skipExisting?: boolean;
+  onConflict?: Parameters<InsertQueryBuilder<Tables, Table, unknown>['onConflict']>[0];
+}
 
 export function chunksOf<T>(items: readonly T[], size: number): T[][] {
   const chunks: T[][] = [];
@@ -15,13 +20,13 @@ export function chunksOf<T>(items: readonly T[], size: number): T[][] {
 
 /**
  * Any number of rows, none included. It is atomic only inside a transaction. With `skipExisting`, a
- * row that would break a unique index is left out.
+ * row that would break a unique index is left out. `onConflict` can do otherwise, but binds no values.
  */
 export async function insertRows<Table extends keyof Tables>(
   db: Database,
   table: Table,
   rows: readonly Tables[Table][],
-  { skipExisting = false } = {},
+  { skipExisting = false, onConflict }: InsertOptions<Table> = {},
 ): Promise<void> {
   const [first] = rows;
   if (!first) return;
@@ -31,6 +36,7 @@ export async function insertRows<Table extends keyof Tables>(
       .insertInto(table)
       .values(Array<InsertObject<Tables, Table>>(rowCount).fill(first as never))
       .$if(skipExisting, (insert) => insert.onConflict((conflict) => conflict.doNothing()))
+      .$call((insert) => (onConflict ? insert.onConflict(onConflict) : insert))
       .compile();
 
   // PostgreSQL's cost is in round trips, and SQLite's in preparing long statements.

@@ -13,6 +13,7 @@ import type {
   RemovalReason,
   Role,
   Sex,
+  Tally,
 } from '@cbhi/domain';
 
 // One set of types serves both databases: money is santim, days and moments are ISO text, and
@@ -377,6 +378,34 @@ export interface ClinicLookupsTable {
   at: string;
 }
 
+/** Derived from the households, and changed with them. */
+export interface TalliesTable extends Tally {
+  schemeId: string;
+}
+
+/** A kebele whose tallies are out of date. */
+export interface RecountsTable {
+  schemeId: string;
+  kebeleId: string;
+  /** Null when no record changed, as at an upgrade. */
+  changedAt: string | null;
+}
+
+/** A day whose figures changed after its Ethiopian month had ended, and when they last did. */
+export interface LateChangesTable {
+  schemeId: string;
+  day: string;
+  changedAt: string;
+}
+
+export interface EligibleHouseholdsTable {
+  schemeId: string;
+  periodId: string;
+  kebeleId: string;
+  /** Null once it is cleared, so that an earlier period's number does not return. */
+  eligible: number | null;
+}
+
 export interface Tables {
   installation: InstallationTable;
   counters: CountersTable;
@@ -396,6 +425,10 @@ export interface Tables {
   refunds: RefundsTable;
   handovers: HandoversTable;
   departures: DeparturesTable;
+  tallies: TalliesTable;
+  recounts: RecountsTable;
+  lateChanges: LateChangesTable;
+  eligibleHouseholds: EligibleHouseholdsTable;
   changeLog: ChangeLogTable;
   checks: ChecksTable;
   duplicateFlags: DuplicateFlagsTable;

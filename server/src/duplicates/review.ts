@@ -111,7 +111,7 @@ export function resolveFlag(
 
     await closeMerged(trx, caller, flag, plan);
     await flagDuplicates(trx, schemeId, loaded, changed, now);
-    await saveHouseholds(trx, scheme, loaded, changed);
+    await saveHouseholds(trx, scheme, loaded, changed, now);
     await logChanges(
       trx,
       caller,

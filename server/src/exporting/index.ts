@@ -1,1 +1,2 @@
 export { exportPeriod } from './export-period';
+export * from './report-workbook';

@@ -1,7 +1,10 @@
 export * from './change-log';
 export * from './checks';
 export * from './in-period';
+export * from './late-changes';
 export * from './load';
 export * from './match-keys';
 export * from './receipts';
 export * from './save';
+export { finishRecounts } from './tallies';
+export * from './tally-sums';

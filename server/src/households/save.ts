@@ -5,6 +5,7 @@ import { CHILD_TABLES, childRowsOf } from './children';
 import { recordDepartures } from './departures';
 import { withBorrowers } from './lent-places';
 import { saveMatchKeys } from './match-keys';
+import { saveTallies } from './tallies';
 
 /** Writes what differs between `stored` and `next`, and marks `next` for phones to pull. */
 export async function saveHouseholds(
@@ -12,6 +13,7 @@ export async function saveHouseholds(
   scheme: SchemesTable,
   stored: readonly Household[],
   next: readonly Household[],
+  now = Date.now(),
 ): Promise<void> {
   const { id: schemeId, sequence } = scheme;
   const { loaded, changed } = await withBorrowers(trx, schemeId, { loaded: stored, changed: next });
@@ -59,6 +61,7 @@ export async function saveHouseholds(
   }
   await recordDepartures(trx, scheme, loaded, changed);
   await saveMatchKeys(trx, schemeId, loaded, changed);
+  await saveTallies(trx, schemeId, { loaded, changed }, now);
 }
 
 export function logChanges(

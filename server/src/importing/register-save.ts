@@ -73,7 +73,7 @@ async function saveBatch(trx: Database, scheme: SchemesTable, batch: Household[]
     householdNumber: permanentNumber(first + index),
     temporaryNumber: temporaryNumber(IMPORT_DEVICE, first + index),
   }));
-  await saveHouseholds(trx, scheme, [], numbered);
+  await saveHouseholds(trx, scheme, [], numbered, now);
   return fresh.length;
 }
 

@@ -38,7 +38,7 @@ export function changeHousehold(
       trx,
     );
     const { household, changes } = valueOrThrow(outcome);
-    await saveHouseholds(trx, scheme, loaded, [household]);
+    await saveHouseholds(trx, scheme, loaded, [household], now);
     await logChanges(trx, caller, changes, now);
   });
 }

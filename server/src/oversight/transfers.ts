@@ -69,7 +69,7 @@ export function transferPeople(
     const { households, changes } = valueOrThrow(
       transferMembers(from, to, movers, transfer, context),
     );
-    await saveHouseholds(trx, scheme, loaded, households);
+    await saveHouseholds(trx, scheme, loaded, households, now);
     await logChanges(trx, caller, changes, now);
     for (const { memberId, newId } of movers) await copyPhoto(trx, schemeId, memberId, newId);
     return to;

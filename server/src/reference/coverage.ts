@@ -1,5 +1,5 @@
-import type { KeptCover, Period } from '@cbhi/domain';
-import type { Database, SchemesTable } from '../db';
+import { toInstant, type KeptCover, type Period } from '@cbhi/domain';
+import { insertRows, type Database, type SchemesTable } from '../db';
 
 export function membershipsIn(trx: Database, { schemeId, id }: Period) {
   return trx.selectFrom('memberships').where('schemeId', '=', schemeId).where('periodId', '=', id);
@@ -40,13 +40,26 @@ async function moveKeptCover(trx: Database, before: Period, period: Period): Pro
   return householdIds;
 }
 
+/** Who is core depends on the first day of cover, so the report's tallies may no longer hold. */
+async function askForRecounts(trx: Database, schemeId: string, now: number): Promise<void> {
+  const kebeles = await trx
+    .selectFrom('kebeles')
+    .select(['schemeId', 'id as kebeleId'])
+    .where('schemeId', '=', schemeId)
+    .execute();
+  const recounts = kebeles.map((kebele) => ({ ...kebele, changedAt: toInstant(now) }));
+  await insertRows(trx, 'recounts', recounts, { skipExisting: true });
+}
+
 /** Everyone in a period has its coverage, and phones learn of the change by their next pull. */
 export async function moveCoverage(
   trx: Database,
   scheme: SchemesTable,
   before: Period,
   period: Period,
+  now: number,
 ): Promise<void> {
+  await askForRecounts(trx, scheme.id, now);
   await trx
     .updateTable('memberships')
     .set({ coverageStart: period.coverageStart, coverageEnd: period.coverageEnd })

@@ -98,7 +98,7 @@ export function savePeriod(
     const moved =
       before &&
       (before.coverageStart !== period.coverageStart || before.coverageEnd !== period.coverageEnd);
-    if (moved) await moveCoverage(trx, scheme, before, period);
+    if (moved) await moveCoverage(trx, scheme, before, period, now);
     return period;
   });
 }

@@ -10,6 +10,7 @@ import { photoRoutes } from './photos';
 import { kebeleRoutes } from './kebeles';
 import { officerRoutes } from './officers';
 import { periodRoutes } from './periods';
+import { reportRoutes } from './reports';
 import { statusRoutes } from './status';
 import { syncRoutes } from './sync';
 import type { Feature } from '../http/feature';
@@ -31,6 +32,7 @@ export const FEATURES: readonly Feature[] = [
   photoRoutes,
   duplicateRoutes,
   oversightRoutes,
+  reportRoutes,
   checkRoutes,
   cashRoutes,
 ];

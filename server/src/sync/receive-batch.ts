@@ -100,8 +100,8 @@ export function receiveBatch(
       ...household,
       householdNumber: issued.get(household.id) ?? household.householdNumber,
     }));
-    await saveHouseholds(trx, scheme, loaded, numbered);
-    await context.handovers.save(trx);
+    await saveHouseholds(trx, scheme, loaded, numbered, now);
+    await context.handovers.save(trx, now);
     await context.store.save(trx);
 
     return batch.map(({ id, sentId }, index) =>

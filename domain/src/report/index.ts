@@ -1,0 +1,4 @@
+export * from './figures';
+export * from './months';
+export * from './sheet';
+export * from './tally';

@@ -1,0 +1,2 @@
+export { saveEligible } from './eligible';
+export * from './report';
