@@ -13,7 +13,7 @@ export async function saveHouseholds(
   scheme: SchemesTable,
   stored: readonly Household[],
   next: readonly Household[],
-  now = Date.now(),
+  now: number,
 ): Promise<void> {
   const { id: schemeId, sequence } = scheme;
   const { loaded, changed } = await withBorrowers(trx, schemeId, { loaded: stored, changed: next });
