@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   FIGURES,
   NO_PERIOD_ID,
@@ -13,6 +13,8 @@ import { noteChangedDays } from './late-changes';
 import type { Rewrite } from './lent-places';
 import { HOUSEHOLD_COLUMNS, withChildren } from './load';
 
+/** Long enough for the syncs that waited for one kebele's recount to finish before the next. */
+const SYNC_GAP_MS = 50;
 const KEY = ['schemeId', 'periodId', 'kebeleId', 'officerId', 'day'] as const;
 const ADD_TO_STORED = Object.fromEntries(
   FIGURES.map((name) => [
@@ -112,6 +114,6 @@ export async function finishRecounts(db: Database, schemeId: string): Promise<vo
     .execute();
   for (const { kebeleId } of due) {
     await inScheme(db, schemeId, (trx) => recountKebele(trx, schemeId, kebeleId));
-    await nextTurn();
+    await sleep(SYNC_GAP_MS);
   }
 }
