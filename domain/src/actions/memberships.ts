@@ -1,4 +1,4 @@
-import { activeMembers, currentRecordOf, isActive } from '../household/members';
+import { activeMembers, isClosed } from '../household/members';
 import { liveMembership } from '../household/membership';
 import type {
   Household,
@@ -6,7 +6,6 @@ import type {
   Member,
   Membership,
   MembershipKind,
-  Place,
 } from '../household/model';
 import { needsPlace } from '../household/places';
 import { isCore } from '../household/premium';
@@ -17,8 +16,9 @@ import type { Action } from '../wire/items';
 import { tidyText, unlogged } from './changes';
 import type { ActionContext } from './context';
 import { addPayment } from './payments';
+import { placesOfSale, type PricedPeople } from './sale-places';
 
-type Sale = Action<'enroll'>['payload']['membership'];
+type Sale = Action<'enroll'>['payload']['membership'] & PricedPeople;
 type Listing = Pick<Membership, 'type' | 'indigentRef' | 'indigentNote'>;
 
 /** A household that was split from another goes on from that one's membership. */
@@ -50,27 +50,6 @@ export function readListing(typed: Pick<Sale, keyof Listing>): Outcome<Listing> 
   return problem ? refuse(problem) : accept(listing);
 }
 
-/**
- * Another phone may have added or removed someone since this one priced the family. The places come
- * out as they would have if this sale had arrived first.
- */
-function placesOfSale(
-  household: Household,
-  sale: Sale,
-  period: Period,
-  context: ActionContext,
-): Place[] {
-  const soldFor = sale.soldForIds?.map((id) => currentRecordOf(household, id)?.id);
-  return household.members.flatMap((member): Place[] => {
-    if (!needsPlace(member, period)) return [];
-    const { id: memberId, relationship, removedOn } = member;
-    const sold = soldFor ? soldFor.includes(memberId) : isActive(member);
-    if (isActive(member))
-      return [{ memberId, relationship, ...(!sold && { joinedAt: context.at }) }];
-    return sold && removedOn ? [{ memberId, relationship, leftOn: removedOn }] : [];
-  });
-}
-
 export function addMembership(
   household: Household,
   sale: Sale,
@@ -79,9 +58,13 @@ export function addMembership(
   const { period } = context;
   if (!period) return refuse('not_found');
   if (liveMembership(household, period.id)) return refuse('already_enrolled');
-  const problem = rosterProblem(activeMembers(household));
+  const places = placesOfSale(household, sale, period, context);
+  // Another phone may have closed the household since this one took its cash.
+  const closedSince = isClosed(household) && places.length > 0;
+  const problem = !closedSince && rosterProblem(activeMembers(household));
   if (problem) return refuse(problem);
-  if (peopleToPrice(household, period).length === 0) return refuse('already_enrolled');
+  if (!closedSince && peopleToPrice(household, period).length === 0)
+    return refuse('already_enrolled');
   const listing = readListing(sale);
   if (!listing.ok) return listing;
   if (sale.type === 'indigent' && sale.payment) return refuse('indigent_pays_nothing');
@@ -99,7 +82,7 @@ export function addMembership(
     coverageStart: period.coverageStart,
     coverageEnd: period.coverageEnd,
     ...terms.value,
-    places: placesOfSale(household, sale, period, context),
+    places,
     enrolledBy: context.userId,
     enrolledAt: context.at,
     late: context.late ?? false,

@@ -6,7 +6,7 @@ import {
   isActive,
   replaceById,
 } from '../household/members';
-import type { Change, Household, KeptCover, Member, Membership } from '../household/model';
+import type { Change, Household, Member, Membership } from '../household/model';
 import { isLaterDependent, placeOf, withJoiner } from '../household/places';
 import { LIMITS } from '../limits';
 import { accept, refuse, type Outcome } from '../problems';
@@ -16,6 +16,7 @@ import type { ActionContext } from './context';
 import { appointHead } from './heads';
 import { takeOff } from './members';
 import { planMerge, type MergeChoices, type MergePlan, type MergeSide } from './merge-plan';
+import { withNoDayLost } from './merged-cover';
 import { poolMemberships, withKeptIds } from './pool-memberships';
 import type { HouseholdsUpdate } from './transfer';
 
@@ -32,22 +33,6 @@ function withPhoneOf(household: Household, keepId: string, { phone }: Member): H
     ...household,
     members: replaceById(household.members, { ...kept, phone: kept.phone ?? phone }),
   };
-}
-
-/** Whatever the money no longer reaches after a merge, its people keep as cover of their own. */
-function withNoDayLost(after: Household, before: readonly Household[]): Household {
-  return before
-    .flatMap((household) =>
-      activeMembers(household).map((member): [string, KeptCover[]] => [
-        member.id,
-        coverSpansOf(household, member),
-      ]),
-    )
-    .reduce(
-      (household, [id, spans]) =>
-        withCoverKept(household, (currentRecordOf(household, id) as Member).id, spans),
-      after,
-    );
 }
 
 function joinHouseholds(

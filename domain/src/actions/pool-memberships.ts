@@ -20,11 +20,18 @@ function asSpare(membership: Membership): Membership {
   return { ...membership, cancelReason: MERGED_REASON, places: [], payments: [], refunds: [] };
 }
 
-/** The spare's money goes to the survivor, and its other people follow as later dependents. */
-function absorb(survivor: Membership, spare: Membership): Membership {
+/**
+ * The spare's money goes to the survivor, and its other people follow as later dependents. Those of
+ * another family are outside the core family that the survivor's premium is for.
+ */
+function absorb(survivor: Membership, spare: Membership, sameFamily: boolean): Membership {
   const newcomers = spare.places
     .filter(({ memberId }) => !placeOf(survivor, memberId))
-    .map((place): Place => ({ ...place, joinedAt: place.joinedAt ?? spare.enrolledAt }));
+    .map((place): Place => ({
+      ...place,
+      relationship: sameFamily ? place.relationship : 'other',
+      joinedAt: place.joinedAt ?? spare.enrolledAt,
+    }));
   return {
     ...survivor,
     places: [...survivor.places, ...newcomers],
@@ -60,13 +67,14 @@ export function poolMemberships(
       memberships = [...memberships, lapses ? asSpare(other) : other];
       continue;
     }
+    // Under `core_family`, another family's membership is priced around the wrong head.
     const prevails =
-      (sameFamily || other.type === own.type) &&
+      (sameFamily || (other.type === own.type && own.extraRule === 'headcount')) &&
       allocate(dropped, original).soldPaidFor &&
       !allocate(kept, own).soldPaidFor;
     memberships = prevails
-      ? [...replaceById(memberships, asSpare(own)), absorb(other, own)]
-      : [...replaceById(memberships, absorb(own, other)), asSpare(other)];
+      ? [...replaceById(memberships, asSpare(own)), absorb(other, own, sameFamily)]
+      : [...replaceById(memberships, absorb(own, other, sameFamily)), asSpare(other)];
   }
   return withOneFirst(memberships);
 }

@@ -1,3 +1,4 @@
+import { withoutCoverFrom } from '../household/kept-cover';
 import { findById, replaceById } from '../household/members';
 import { isLive } from '../household/membership';
 import type { Change, Household, HouseholdUpdate, MembershipType } from '../household/model';
@@ -20,11 +21,9 @@ export function cancelMembership(
   if (!before) return refuse('not_found');
   if (!isLive(before)) return refuse('already_decided');
   const after = { ...before, cancelReason: reason.trim(), noRefund };
+  const cancelled = { ...household, memberships: replaceById(household.memberships, after) };
   return accept({
-    household: touch(
-      { ...household, memberships: replaceById(household.memberships, after) },
-      context.at,
-    ),
+    household: touch(withoutCoverFrom(cancelled, after), context.at),
     changes: changesBetween('membership', before, after, ['cancelReason', 'noRefund']),
   });
 }

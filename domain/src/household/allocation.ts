@@ -1,7 +1,9 @@
+import { shiftDate } from '../values/dates';
 import { sumOf, type Santim } from '../values/money';
+import { findById } from './members';
 import { isLive, nextMembership, validPayments, type Family } from './membership';
 import type { Membership } from './model';
-import { isLaterDependent, occupantsOf, type Occupant } from './places';
+import { asOf, isLaterDependent, occupantsOf, placeOf, type Occupant } from './places';
 import { extraChargeOf, priceOf, type Price } from './premium';
 
 export interface Share {
@@ -30,9 +32,17 @@ function paidForOnNext(family: Family, membership: Membership, later: Occupant[]
   const next = later.length > 0 && nextMembership(family, membership);
   if (!next) return [];
   const { shares } = allocate(family, next);
+  // Leaving during the next year must not bring back the charge for this one.
+  const sharesWhileThere = (id: string): Share[] => {
+    const leftOn = placeOf(next, id)?.leftOn;
+    if (!leftOn) return shares;
+    const then = asOf(family, shiftDate(leftOn, -1, 'day'));
+    const nextThen = findById(then.memberships, next.id);
+    return nextThen ? allocate(then, nextThen).shares : [];
+  };
   return later
     .map(({ id }) => id)
-    .filter((id) => shares.some(({ memberId, paidFor }) => memberId === id && paidFor));
+    .filter((id) => sharesWhileThere(id).some((one) => one.memberId === id && one.paidFor));
 }
 
 /**

@@ -1,6 +1,8 @@
-import { startOfAddisDay, toInstant, DAY_MS, type IsoDate } from '../values/dates';
+import { startOfAddisDay, toInstant, DAY_MS, type Instant, type IsoDate } from '../values/dates';
 import type { Santim } from '../values/money';
 import { allocate } from './allocation';
+import { coverOf } from './cover';
+import { replaceById } from './members';
 import { isRunning, type Family } from './membership';
 import type { Member, Membership } from './model';
 import { withJoiner } from './places';
@@ -13,14 +15,17 @@ export interface Charge {
   due: Santim;
 }
 
+/** Behind anyone who has joined on that day already. */
+function endOf(day: IsoDate): Instant {
+  return toInstant(startOfAddisDay(day) + DAY_MS - 1);
+}
+
 /** The running memberships on which this person would cost extra if they joined on that day. */
 export function chargesForNewMember(
   family: Family,
   person: Omit<PricedPerson, 'id'>,
   day: IsoDate,
 ): Charge[] {
-  // At the day's end, and so behind anyone who has joined already.
-  const at = toInstant(startOfAddisDay(day) + DAY_MS - 1);
   const member: Member = {
     ...person,
     id: 'newcomer',
@@ -33,11 +38,27 @@ export function chargesForNewMember(
     mergedInto: null,
     keptCover: [],
   };
-  const joined = withJoiner({ ...family, members: [...family.members, member] }, member, at);
+  const joined = withJoiner(
+    { ...family, members: [...family.members, member] },
+    member,
+    endOf(day),
+  );
   return joined.memberships.flatMap((grown, index) => {
     if (!isRunning(grown, day)) return [];
     const share = allocate(joined, grown).shares.find(({ memberId }) => memberId === member.id);
     const membership = family.memberships[index] as Membership;
     return share?.charge ? { membership, amount: share.charge, due: share.due } : [];
+  });
+}
+
+/** Whose cover would stop if this member took their place back: a stand-in's, or an underpaid family's. */
+export function uncoveredByReturn(family: Family, former: Member, day: IsoDate): Member[] {
+  const member = { ...former, removedReason: null, removedOn: null };
+  const members = replaceById(family.members, member);
+  const before = coverOf(family, day);
+  const after = coverOf(withJoiner({ ...family, members }, member, endOf(day)), day);
+  return family.members.filter(({ id }) => {
+    const [was, is] = [before.get(id)?.state, after.get(id)?.state];
+    return was !== 'uncovered' && is !== 'covered' && is !== was;
   });
 }

@@ -1,6 +1,7 @@
 import { shiftDate, type IsoDate } from '../values/dates';
 import { sumOf, type Santim } from '../values/money';
 import { allocate, type Allocation } from './allocation';
+import { keptCoverOf } from './kept-cover';
 import { isActive } from './members';
 import { isLive, isRunning, type Family } from './membership';
 import type { KeptCover, Member, Membership } from './model';
@@ -75,7 +76,7 @@ function coverOfMember(family: Family, member: Member, running: Allocated[], day
       shares.some((share) => share.memberId === member.id && share.paidFor),
     )
     .map(([membership]) => spanOf(membership))
-    .concat(member.keptCover.filter(({ until }) => day <= until))
+    .concat(keptCoverOf(family, member).filter(({ until }) => day <= until))
     .sort((a, b) => (a.from < b.from ? -1 : 1));
   if (!first) return whyUncovered(family, member, running, day);
   const until = others.reduce(

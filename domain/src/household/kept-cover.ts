@@ -1,9 +1,9 @@
-import { addisDayOf, shiftDate, type IsoDate } from '../values/dates';
+import { addisDayOf, shiftDate, type Instant, type IsoDate } from '../values/dates';
 import { allocate } from './allocation';
-import { findById, replaceById } from './members';
-import type { Family } from './membership';
+import { findById, isActive, replaceById } from './members';
+import { isLive, MERGED_REASON, type Family } from './membership';
 import type { KeptCover, Member, Membership } from './model';
-import { asOf, mapPlaces } from './places';
+import { asOf, mapPlaces, withJoiner } from './places';
 
 export function isPaidFor(family: Family, membershipId: string, memberId: string): boolean {
   const membership = findById(family.memberships, membershipId);
@@ -34,12 +34,34 @@ function paidSpanOf(
   return from && from <= until ? { membershipId, from, until } : undefined;
 }
 
+/** Kept days that come from one of the family's own memberships count only while that one is paid for. */
+export function keptCoverOf(family: Family, member: Member): KeptCover[] {
+  return member.keptCover.filter(({ membershipId }) => {
+    const source = findById(family.memberships, membershipId);
+    return !source || source.cancelReason === MERGED_REASON || allocate(family, source).soldPaidFor;
+  });
+}
+
+/** Kept days end with the membership that they came from, or that a merge gave their money to. */
+export function withoutCoverFrom<T extends Family>(family: T, cancelled: Membership): T {
+  const ended = family.memberships.filter(
+    ({ id, periodId, cancelReason, type }) =>
+      id === cancelled.id ||
+      (periodId === cancelled.periodId && cancelReason === MERGED_REASON && type === 'paying'),
+  );
+  const members = family.members.map((member) => ({
+    ...member,
+    keptCover: member.keptCover.filter(({ membershipId }) => !findById(ended, membershipId)),
+  }));
+  return { ...family, members };
+}
+
 /** Every stretch of cover that a member has had or is to have. */
 export function coverSpansOf(family: Family, member: Member): KeptCover[] {
   const paid = family.memberships.flatMap(
     (membership) => paidSpanOf(family, membership, member.id) ?? [],
   );
-  return [...paid, ...member.keptCover];
+  return [...paid, ...keptCoverOf(family, member)];
 }
 
 /** When this cover began for the person: on its first day, or later if they were paid for later. */
@@ -92,22 +114,41 @@ export interface LentPlace {
   membershipId: string;
   /** Undefined once it is cancelled or no longer paid for. */
   span: KeptCover | undefined;
+  cancelled: boolean;
 }
 
 export function lentPlacesOf(family: Family): LentPlace[] {
   return family.memberships.flatMap((membership) =>
     membership.places.flatMap(({ memberId, keptFor, leftOn }) =>
       keptFor && !leftOn
-        ? { keptFor, membershipId: membership.id, span: paidSpanOf(family, membership, memberId) }
+        ? {
+            keptFor,
+            membershipId: membership.id,
+            span: paidSpanOf(family, membership, memberId),
+            cancelled: !isLive(membership),
+          }
         : [],
     ),
   );
 }
 
-/** The member, with the cover that this place gives now. The same object if that has not changed. */
-export function withLentPlace(member: Member, { membershipId, span }: LentPlace): Member {
+/**
+ * The member's household, with the cover that this place gives now, or the same object if nothing
+ * changes. A cancelled place is gone for good, so they then join the household's own memberships.
+ */
+export function withLentPlace<T extends Family>(
+  family: T,
+  member: Member,
+  { membershipId, span, cancelled }: LentPlace,
+  at: Instant,
+): T {
   const known = member.keptCover.find((one) => one.membershipId === membershipId);
-  if (known?.from === span?.from && known?.until === span?.until) return member;
   const others = member.keptCover.filter((one) => one !== known);
-  return { ...member, keptCover: span ? [...others, span] : others };
+  const updated = { ...member, keptCover: span ? [...others, span] : others };
+  const covered = { ...family, members: replaceById(family.members, updated) };
+  const placed = cancelled && isActive(member) ? withJoiner(covered, updated, at) : covered;
+  const placesIn = ({ memberships }: Family): number =>
+    memberships.flatMap(({ places }) => places).length;
+  const sameDays = known?.from === span?.from && known?.until === span?.until;
+  return sameDays && placesIn(placed) === placesIn(family) ? family : placed;
 }

@@ -37,7 +37,7 @@ export function occupantsOf(family: Family, membership: Membership): Occupant[] 
 
 /** Someone who brought cover that lasts as long as this membership would be charged twice on it. */
 export function needsPlace(member: Member, { coverageEnd }: { coverageEnd: IsoDate }): boolean {
-  return !member.keptCover.some(({ until }) => until >= coverageEnd);
+  return !member.keptCover.some(({ from, until }) => from <= coverageEnd && coverageEnd <= until);
 }
 
 export function placeOf(membership: Membership, memberId: string): Place | undefined {

@@ -71,6 +71,19 @@ const membershipTerms = {
   payment: z.object({ id: idSchema, ...cash }).nullish(),
 };
 
+/** The members as the phone had them, which decided who is core. */
+const pricedAs = z
+  .array(
+    z.object({
+      id: idSchema,
+      relationship: memberDetails.relationship,
+      dateOfBirth: memberDetails.dateOfBirth,
+      disabled: z.boolean(),
+    }),
+  )
+  .max(LIMITS.householdMembers, 'household_too_large')
+  .optional();
+
 type Edits<Fields extends Record<string, z.ZodType>> = {
   [Field in keyof Fields]: z.ZodOptional<
     z.ZodObject<{ from: z.ZodOptional<z.ZodUnknown>; to: Fields[Field] }>
@@ -122,7 +135,7 @@ export const ITEM_TYPES = [
       .max(LIMITS.householdMembers, 'household_too_large'),
     membership: z.object({ id: idSchema, ...membershipTerms }),
   }),
-  itemOf('renew', 'memberships', 'insert', { householdId: idSchema, ...membershipTerms }),
+  itemOf('renew', 'memberships', 'insert', { householdId: idSchema, ...membershipTerms, pricedAs }),
   itemOf('pay', 'payments', 'insert', {
     membershipId: idSchema /** The later dependent whom it is taken for. */,
     memberId: idSchema.nullish(),

@@ -1,4 +1,4 @@
-import type { Household } from '@cbhi/domain';
+import { activeMembers, type Household } from '@cbhi/domain';
 import type { Device } from '../device';
 import { capture, type CaptureOptions } from './capture';
 import { wireMembership, type MembershipInput } from './inputs';
@@ -10,6 +10,14 @@ export function renewMembership(
 ): Promise<Household> {
   return capture(device, householdId, options, (context) => {
     const period = context.period();
+    const people = activeMembers(context.household()).map(
+      ({ id, relationship, dateOfBirth, disabled }) => ({
+        id,
+        relationship,
+        dateOfBirth,
+        disabled,
+      }),
+    );
     return {
       kind: 'renew',
       // Later payments in the queue name this membership, so a correction keeps its id.
@@ -18,6 +26,7 @@ export function renewMembership(
       payload: {
         householdId: context.household().id,
         ...wireMembership(membership, period, context),
+        pricedAs: period.extraRule === 'core_family' ? people : undefined,
       },
     };
   });

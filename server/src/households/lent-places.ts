@@ -1,11 +1,4 @@
-import {
-  HouseholdSet,
-  lentPlacesOf,
-  replaceById,
-  touch,
-  withLentPlace,
-  type Household,
-} from '@cbhi/domain';
+import { HouseholdSet, lentPlacesOf, touch, withLentPlace, type Household } from '@cbhi/domain';
 import type { Database } from '../db';
 import { loadOwners } from './load';
 
@@ -23,7 +16,9 @@ export async function withBorrowers(
   schemeId: string,
   { loaded, changed }: Rewrite,
 ): Promise<Rewrite> {
-  const lent = changed.flatMap(lentPlacesOf);
+  const lent = changed.flatMap((lender) =>
+    lentPlacesOf(lender).map((place) => ({ ...place, at: lender.updatedAt })),
+  );
   if (lent.length === 0) return { loaded, changed };
   const borrowers = await loadOwners(
     trx,
@@ -34,13 +29,9 @@ export async function withBorrowers(
   const updated = new Map(changed.map((household) => [household.id, household]));
   for (const place of lent) {
     const found = households.currentRecordOf(place.keptFor);
-    const member = found && withLentPlace(found.member, place);
-    if (!found || !member || member === found.member) continue;
-    const { household } = found;
-    const next = touch(
-      { ...household, members: replaceById(household.members, member) },
-      household.updatedAt,
-    );
+    const household = found && withLentPlace(found.household, found.member, place, place.at);
+    if (!household || household === found.household) continue;
+    const next = touch(household, household.updatedAt);
     households.put(next);
     updated.set(next.id, next);
   }
