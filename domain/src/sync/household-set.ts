@@ -7,6 +7,7 @@ import { accept, refuse, type Outcome } from '../problems';
 import type { HouseholdAction } from '../wire/items';
 import { admit, admitOnHousehold, type AdmissionInput } from './admission';
 import { withoutFields } from './edits';
+import { isLifeEvent, remainderOf } from './life-events';
 import { receiptAddedBy, receiptUseProblem, type ReceiptUse } from './receipts';
 
 /**
@@ -72,7 +73,7 @@ export class HouseholdSet {
     };
   }
 
-  /** Accepts the action whole, or changes nothing. An edit leaves its `overruledFields` as they are. */
+  /** Accepts the action whole, or changes nothing. It leaves its `overruledFields` as they are. */
   submit(
     action: HouseholdAction,
     input: AdmissionInput,
@@ -89,7 +90,9 @@ export class HouseholdSet {
       return refuse('temporary_number_taken');
     }
     const { action: followed, household } = this.followPerson(action, named);
-    const { action: applied, overruled } = withoutFields(followed, household, overruledFields);
+    const undone = household && isLifeEvent(followed) && overruledFields.length > 0;
+    const remaining = undone ? remainderOf(followed, household) : followed;
+    const { action: applied, overruled } = withoutFields(remaining, household, overruledFields);
     // No rule sees an overruled value, but the log keeps it, and PostgreSQL cannot store a NUL.
     if (overruled.some((change) => textProblem(change.oldValue, Infinity)))
       return refuse('text_invalid');

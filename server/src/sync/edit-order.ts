@@ -1,4 +1,4 @@
-import { isEdit, type EditAction, type HouseholdAction } from '@cbhi/domain';
+import { isEdit, isLifeEvent, type Household, type HouseholdAction } from '@cbhi/domain';
 import type { Database, FieldEditsTable } from '../db';
 
 /** An accepted edit's place among the other edits of the same record. */
@@ -9,8 +9,22 @@ export interface EditPlace {
   overruledFields: string[];
 }
 
-function fieldsOf(action: EditAction): string[] {
-  return Object.keys(action.payload.changes);
+/** The fields of one record that an item sets. */
+export interface Edited {
+  recordId: string;
+  fields: string[];
+}
+
+/** A change of head counts as an edit of the household, and a removal or its undoing as one of the member. */
+export function editedBy(
+  action: HouseholdAction,
+  household: Household | undefined,
+): Edited | undefined {
+  const { recordId } = action;
+  if (isEdit(action)) return { recordId, fields: Object.keys(action.payload.changes) };
+  if (action.kind === 'changeHead')
+    return household && { recordId: household.id, fields: ['head'] };
+  return isLifeEvent(action) ? { recordId, fields: ['removedReason'] } : undefined;
 }
 
 /**
@@ -30,29 +44,37 @@ export class EditOrder {
     schemeId: string,
     actions: readonly HouseholdAction[],
   ): Promise<EditOrder> {
-    const recordIds = actions.filter(isEdit).map((action) => action.recordId);
-    const query = db
+    const recordIds = actions.flatMap((one) =>
+      isEdit(one) || isLifeEvent(one) ? one.recordId : [],
+    );
+    if (recordIds.length === 0) return new EditOrder(schemeId, new Map());
+    const owners = await db
+      .selectFrom('members')
+      .select('householdId')
+      .where('schemeId', '=', schemeId)
+      .where('id', 'in', recordIds)
+      .execute();
+    const rows = await db
       .selectFrom('fieldEdits')
       .selectAll()
       .where('schemeId', '=', schemeId)
-      .where('recordId', 'in', recordIds);
-    const rows = recordIds.length === 0 ? [] : await query.execute();
+      .where('recordId', 'in', [...recordIds, ...owners.map((row) => row.householdId)])
+      .execute();
     const orders = rows.map((row) => [`${row.recordId} ${row.field}`, row.editOrder] as const);
     return new EditOrder(schemeId, new Map(orders));
   }
 
   /** The order for an edit that is accepted for the first time. */
-  next(action: EditAction, now: number): number {
-    return Math.max(now, ...fieldsOf(action).map((field) => this.orderOf(action, field) + 1));
+  next({ recordId, fields }: Edited, now: number): number {
+    return Math.max(now, ...fields.map((field) => this.orderOf(recordId, field) + 1));
   }
 
-  fieldsEditedAfter(action: EditAction, order: number): string[] {
-    return fieldsOf(action).filter((field) => this.orderOf(action, field) > order);
+  fieldsEditedAfter({ recordId, fields }: Edited, order: number): string[] {
+    return fields.filter((field) => this.orderOf(recordId, field) > order);
   }
 
-  record(action: EditAction, { order, overruledFields }: EditPlace): void {
-    const { recordId } = action;
-    for (const field of fieldsOf(action).filter((one) => !overruledFields.includes(one))) {
+  record({ recordId, fields }: Edited, { order, overruledFields }: EditPlace): void {
+    for (const field of fields.filter((one) => !overruledFields.includes(one))) {
       const key = `${recordId} ${field}`;
       this.orders.set(key, order);
       this.changed.set(key, { schemeId: this.schemeId, recordId, field, editOrder: order });
@@ -72,7 +94,7 @@ export class EditOrder {
       .execute();
   }
 
-  private orderOf({ recordId }: EditAction, field: string): number {
+  private orderOf(recordId: string, field: string): number {
     return this.orders.get(`${recordId} ${field}`) ?? 0;
   }
 }

@@ -6,7 +6,6 @@ import {
   trueArrival,
   type Action,
   type AdmissionInput,
-  type EditAction,
   type HouseholdAction,
   type HouseholdSet,
   type HouseholdUpdate,
@@ -17,7 +16,7 @@ import type { NewHandovers } from '../cash';
 import type { Acknowledgement, Acknowledgements } from './acknowledgements';
 import { isOutdatedCopy, isSameItem } from './copies';
 import { firstArrivalOf, itemsReplacedBy, originalOf } from './corrections';
-import type { EditOrder, EditPlace } from './edit-order';
+import { editedBy, type Edited, type EditOrder, type EditPlace } from './edit-order';
 import type { Incoming } from './incoming';
 import type { Arrival, ItemStore } from './item-store';
 
@@ -49,7 +48,8 @@ export interface AcceptedItem {
 export type Verdict = AcceptedItem | 'stored' | 'changed';
 
 function placeOfEdit(
-  action: EditAction,
+  action: HouseholdAction,
+  edited: Edited,
   ack: Acknowledgement | null,
   approvedBy: AdmissionInput['approvedBy'],
   { editOrder, householdSet, now }: BatchContext,
@@ -59,9 +59,9 @@ function placeOfEdit(
   const wasHeld = approvedBy === 'supervisor' || action.payload.timeUncertain;
   const lost =
     ack?.edit?.overruledFields ??
-    (wasHeld && household ? fieldsChangedSinceSeen(action, household) : []);
-  const order = ack ? (ack.edit?.order ?? ack.arrivedAt) : editOrder.next(action, now);
-  const overruledFields = [...new Set([...lost, ...editOrder.fieldsEditedAfter(action, order)])];
+    (wasHeld && household && isEdit(action) ? fieldsChangedSinceSeen(action, household) : []);
+  const order = ack ? (ack.edit?.order ?? ack.arrivedAt) : editOrder.next(edited, now);
+  const overruledFields = [...new Set([...lost, ...editOrder.fieldsEditedAfter(edited, order)])];
   return { order, overruledFields };
 }
 
@@ -97,7 +97,8 @@ function judgeAction(incoming: Incoming, action: HouseholdAction, context: Batch
   const capturedAt = Date.parse(action.payload.capturedAt);
   const arrivedAt = ack?.arrivedAt ?? trueArrival(arrival.arrivedAt, capturedAt, context.now);
   const replaced = itemsReplacedBy(incoming, store);
-  const edit = isEdit(action) ? placeOfEdit(action, ack, approvedBy, context) : undefined;
+  const edited = editedBy(action, context.householdSet.ownerOf(action.recordId));
+  const edit = edited && placeOfEdit(action, edited, ack, approvedBy, context);
 
   const decide = (): Outcome<HouseholdUpdate> => {
     if (!replaced) return refuse('already_decided');
@@ -115,7 +116,7 @@ function judgeAction(incoming: Incoming, action: HouseholdAction, context: Batch
     return 'stored';
   }
   store.accept({ ...arrival, arrivedAt, decidedBy });
-  if (edit && isEdit(action)) context.editOrder.record(action, edit);
+  if (edited && edit) context.editOrder.record(edited, edit);
   const formerNumber = ack?.issuedNumber;
   return { incoming, action, update: outcome.value, arrivedAt, edit, formerNumber };
 }
