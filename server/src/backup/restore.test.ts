@@ -16,6 +16,7 @@ import {
 } from '../testing';
 import { scratchFolder } from '../testing/folders';
 import { deactivateUser, findUser, resetPassword, verifyPassword } from '../users';
+import { findClinic } from '../users/clinic-keys';
 import { backUp, restoreBackup } from '.';
 
 const onPostgres = Boolean(process.env.DATABASE_URL);
@@ -92,6 +93,20 @@ describe.skipIf(onPostgres)('on SQLite', () => {
       expect(await run('restore', backupFile)).toEqual(says(0, /carried over/));
       await using(databaseFile, expectAccessEnded);
     }
+  });
+
+  test("a clinic's key that was revoked after the backup stays revoked", async () => {
+    const { folder, databaseFile, run } = await installation();
+    const [tuesday, keys] = [join(folder, 'tuesday'), []];
+    for (const name of ['Revoked', 'Kept'])
+      keys.push((await run('keys', 'add', name, '--woreda', 'K1')).output.split('\n')[0]);
+    await using(databaseFile, (db) => backUp(db, tuesday));
+    await run('keys', 'revoke', 'Revoked');
+    expect(await run('restore', tuesday)).toEqual(says(0, /carried over/));
+    const clinics = await using(databaseFile, (db) =>
+      Promise.all(keys.map((key) => findClinic(db, key))),
+    );
+    expect(clinics.map(Boolean)).toEqual([false, true]);
   });
 
   test('a replaced database that is older than the backup brings no access back', async () => {

@@ -1,5 +1,6 @@
 import {
   addisDay,
+  asOf,
   coveredSince,
   coverOf,
   HouseholdSet,
@@ -51,12 +52,15 @@ async function peopleOn(
   );
   return household.members.flatMap((member) => {
     const now = elsewhere.currentRecordOf(member.id);
-    const record = now && goneSince.includes(member) ? now : { household, member };
+    // Someone who has come back since is listed once, by their new record.
+    const isAway = now && goneSince.includes(member) && now.household.id !== household.id;
+    const record = isAway ? now : { household, member };
+    const then = day < today ? asOf(record.household, day) : record.household;
     const cover = coverOf(record.household, day, today).get(record.member.id) as Cover;
     if (cover.state === 'uncovered') return cover.reason === 'left' ? [] : { member, cover };
     return {
       member,
-      cover: { ...cover, from: coveredSince(record.household, record.member, cover) },
+      cover: { ...cover, from: coveredSince(then, record.member, cover) },
     };
   });
 }

@@ -95,6 +95,10 @@ test('cover starts on the day that it was paid for, and a reply says why someone
   expect(resources('Patient')).toMatchObject([
     { id: ids[0], name: [{ given: ['አልማዝ'] }], birthDate: '1970-01-01' },
   ]);
+  const beforeDeath = await ask(`Coverage?identifier=${number}&date=${days[1]}`);
+  expect(beforeDeath.resources('Coverage').map(({ period }) => period.start)).toEqual(
+    ids.map(() => days[1]),
+  );
   const unpaid = await ask(`Coverage?identifier=${number}&date=${days[0]}`);
   expect(unpaid.resources('OperationOutcome')[0].issue[0].diagnostics).toMatch(/not fully paid/);
 });
