@@ -9,6 +9,7 @@ import {
   type Outcome,
 } from '@cbhi/domain';
 import { inScheme, type Database } from '../db';
+import { flagDuplicates } from '../duplicates/flagging';
 import { loadOwners, logChanges, saveHouseholds } from '../households';
 import type { Caller } from '../users';
 
@@ -32,12 +33,11 @@ export function changeHousehold(
 ): Promise<void> {
   return inScheme(db, caller.schemeId, async (trx, scheme) => {
     const loaded = await loadOwners(trx, caller.schemeId, [recordId]);
-    const outcome = await change(
-      requireOwner(loaded, recordId),
-      contextAt(caller.userId, now),
-      trx,
-    );
+    const before = requireOwner(loaded, recordId);
+    const outcome = await change(before, contextAt(caller.userId, now), trx);
     const { household, changes } = valueOrThrow(outcome);
+    if (household.kebeleId !== before.kebeleId)
+      await flagDuplicates(trx, caller.schemeId, loaded, [household], now);
     await saveHouseholds(trx, scheme, loaded, [household], now);
     await logChanges(trx, caller, changes, now);
   });

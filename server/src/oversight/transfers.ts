@@ -11,6 +11,7 @@ import {
   type Transfer,
 } from '@cbhi/domain';
 import { inScheme, takeSerials, type Database } from '../db';
+import { flagDuplicates } from '../duplicates/flagging';
 import { loadOwners, logChanges, saveHouseholds } from '../households';
 import type { Caller } from '../users';
 import { requireOwner } from './changes';
@@ -69,6 +70,7 @@ export function transferPeople(
     const { households, changes } = valueOrThrow(
       transferMembers(from, to, movers, transfer, context),
     );
+    await flagDuplicates(trx, schemeId, loaded, households, now);
     await saveHouseholds(trx, scheme, loaded, households, now);
     await logChanges(trx, caller, changes, now);
     for (const { memberId, newId } of movers) await copyPhoto(trx, schemeId, memberId, newId);

@@ -188,3 +188,35 @@ test('a cancellation owes everything back, unless it is made with no refund', as
     });
   }
 });
+
+const OTHER_HEAD = ['Mulu Girma Haile', 'F', '1950-01-01', 'head'];
+
+test('someone who joins a paid household is covered there once their old membership is cancelled', async () => {
+  const [from, to] = [await enroll(), await enroll({ people: [OTHER_HEAD] })];
+  await post(`/households/${from.id}/transfer`, {
+    toHouseholdId: to.id,
+    members: [{ memberId: from.members[2].id, relationship: 'other' }],
+  });
+  await post(`/memberships/${from.memberships[0].id}/cancel`, { reason: 'Left the scheme' });
+  expect(await coveredIn(to.householdNumber)).toEqual(['Mulu', 'Dawit']);
+});
+
+test.each(['move', 'transfer'])(
+  'a %s that brings a person beside their other record is flagged',
+  async (way) => {
+    const flags = async () =>
+      (await server.call('GET', '/duplicate-flags', { token: supervisor })).body.flags;
+    const [here, there] = server.kebeleIds;
+    const family = await enroll();
+    await post(`/households/${family.id}/move`, { kebeleId: there });
+    const other = await enroll({ people: [OTHER_HEAD, FAMILY[3]] });
+    await post(`/households/${family.id}/transfer`, {
+      members: [{ memberId: family.members[2].id, relationship: 'head' }],
+    });
+    expect(await flags()).toEqual([]);
+    const members = [{ memberId: family.members[3].id, relationship: 'other' }];
+    const body = way === 'move' ? { kebeleId: here } : { toHouseholdId: other.id, members };
+    await post(`/households/${family.id}/${way}`, body);
+    expect(await flags()).toHaveLength(1);
+  },
+);
