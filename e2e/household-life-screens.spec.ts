@@ -5,7 +5,7 @@ import { LOOKS, Tour } from './support/tour';
 
 test.describe.configure({ timeout: 240_000 });
 
-/** Paid for a couple under the core-family rule, with two unpaid extra people and one who died. */
+/** Paid for a couple under the core-family rule, with two unpaid extra people, and a third who died. */
 async function seedFamily(server, { due, enrolled, village }) {
   const bands = [{ name: village, premiumPerHousehold: '1710', premiumPerExtraMember: '300' }];
   const tariff = { extraRule: 'core_family', registrationFee: '40', bands };
@@ -17,7 +17,7 @@ async function seedFamily(server, { due, enrolled, village }) {
     head: { fullName: due[0] },
     dependents: [
       { fullName: enrolled[0], relationship: 'spouse', dateOfBirth: '1985-01-01' },
-      { fullName: due[1] },
+      { fullName: due[1], relationship: 'other' },
     ],
   });
   const joiner = { householdId: id, sex: 'F', dateOfBirth: '1955-01-01', relationship: 'parent' };
@@ -48,6 +48,7 @@ for (const { language, palette } of LOOKS) {
     await tour.back();
     await button(page, t('restoreMember.named', { name: names.due[1] })).click();
     await expect(page.getByText(t('restoreMember.hint'))).toBeVisible();
+    await expect(page.getByText(t('restoreMember.uncovers'))).toBeVisible();
     await tour.see('life-bring-back');
     await tour.back();
     await tour.press('changeHead.title');

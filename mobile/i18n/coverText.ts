@@ -44,7 +44,10 @@ export function coverText(
   return { label: t(reason === 'cancelled' ? 'cover.cancelled' : 'cover.none'), tone };
 }
 
-/** By member id. Where work that the server has not accepted would have covered someone, it says so. */
+/**
+ * By member id. Where work that the server has not accepted would have covered someone or changed
+ * what they owe, it says so, and names no amount that may have been taken already.
+ */
 export function personCovers(
   household: PhoneHousehold,
   today: IsoDate,
@@ -55,8 +58,11 @@ export function personCovers(
   return new Map(
     household.members.map(({ id }): [string, PersonCover] => {
       const cover = counted.get(id) ?? { state: 'uncovered', reason: 'not_enrolled' };
+      const wish = hoped.get(id);
       const setback =
-        cover.state === 'uncovered' && hoped.get(id)?.state !== 'uncovered' && household.setback;
+        cover.state === 'uncovered' &&
+        (wish?.state !== 'uncovered' || wish.due !== cover.due) &&
+        household.setback;
       if (!setback) return [id, { cover, ...coverText(cover, wording) }];
       const label = wording.t('cover.because', { reason: wording.t(`setback.${setback.state}`) });
       return [id, { cover: { state: 'uncovered', reason: 'not_enrolled' }, label, tone: 'danger' }];

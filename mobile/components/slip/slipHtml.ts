@@ -1,10 +1,10 @@
 import {
   accountOf,
   activeMembers,
+  findById,
   isRunning,
   membershipHistory,
   validPayments,
-  type Household,
   type IsoDate,
   type Membership,
 } from '@cbhi/domain';
@@ -12,7 +12,7 @@ import { element, printedPage, table } from '@/components/print/html';
 import { householdCoverText, personCovers } from '@/i18n/coverText';
 import type { Wording } from '@/i18n/format';
 import { priceRows } from '@/i18n/priceText';
-import type { PhoneHousehold } from '@/services/database/householdView';
+import { countedOf, type PhoneHousehold } from '@/services/database/householdView';
 
 interface SlipContext extends Wording {
   language: string;
@@ -26,25 +26,31 @@ td{border-top:1px solid;padding:1.5mm 2mm 1.5mm 0;vertical-align:top}`;
 
 /** The slip leaves out the membership type, so that it marks no family as indigent. */
 function membershipRows(
-  household: Household,
+  household: PhoneHousehold,
   membership: Membership,
   context: SlipContext,
 ): string[][] {
   const { t, format } = context;
-  const { price, outstanding } = accountOf(household, membership);
+  const { price, outstanding, refunded } = accountOf(household, membership);
   const rows = priceRows(price, membership, household.members, context);
   const coverage = {
     from: format.date(membership.coverageStart),
     to: format.date(membership.coverageEnd),
   };
+  // A sale that the server has not accepted gives no dates of cover, though its cash was taken.
+  const setback = !findById(countedOf(household).memberships, membership.id) && household.setback;
+  const dates = setback
+    ? t('cover.because', { reason: t(`setback.${setback.state}`) })
+    : t('membership.dateRange', coverage);
   return [
-    [t('membership.coverage'), t('membership.dateRange', coverage)],
+    [t('membership.coverage'), dates],
     ...(rows.length > 1 ? rows.map(({ label, value }) => [label, value]) : []),
     [t('membership.premiumDue'), format.money(price.total)],
     ...validPayments(membership).flatMap(({ amount, receiptNumber }) => [
       [t('membership.received'), format.money(amount)],
       [t('membership.receipt'), receiptNumber],
     ]),
+    ...(refunded > 0 ? [[t('actionKind.refund'), format.money(refunded)]] : []),
     ...(outstanding > 0 ? [[t('membership.outstanding'), format.money(outstanding)]] : []),
   ];
 }

@@ -7,14 +7,17 @@ import {
   isLive,
   nameOpening,
   owingUntil,
+  peopleToPrice,
   receiptKey,
   referenceKey,
   searchLinesOf,
   type Household,
   type IsoDate,
+  type Period,
   type Person,
 } from '@cbhi/domain';
 import { IN_LIST, putRows, type Sql } from './connection';
+import { readDeviceState } from './deviceState';
 
 const INDEX_TABLES = ['listings', 'lookups'];
 
@@ -92,11 +95,25 @@ export async function unindexHouseholds(sql: Sql, ids: string[]): Promise<void> 
     await sql.run(`DELETE FROM ${table} WHERE householdId ${IN_LIST}`, list);
 }
 
+/** The periods that need no sale: it has a membership, or all its people brought that year's cover along. */
+function settledPeriodIds(household: Household, periods: Period[]): string[] {
+  const brought = periods.filter((period) => peopleToPrice(household, period).length === 0);
+  return [
+    ...household.memberships.filter(isLive).map(({ periodId }) => periodId),
+    ...brought.map(({ id }) => id),
+  ];
+}
+
 export async function indexHouseholds(
   sql: Sql,
   households: Household[],
   userId: string,
 ): Promise<void> {
+  // Few households have kept cover, and a capture should not wait for a read that it does not need.
+  const keepsCover = households.some(({ members }) =>
+    members.some((one) => one.keptCover.length > 0),
+  );
+  const periods = keepsCover ? (await readDeviceState(sql)).periods : [];
   await putRows(
     sql,
     'listings',
@@ -119,10 +136,7 @@ export async function indexHouseholds(
       headOf(household)?.fullName ?? '',
       household.village,
       searchLinesOf(household),
-      household.memberships
-        .filter(isLive)
-        .map((membership) => membership.periodId)
-        .join(' '),
+      settledPeriodIds(household, periods).join(' '),
       peopleOf(household),
       Number(household.members.some(isActive)),
       owingUntil(household),

@@ -1,4 +1,4 @@
-import { isClosed, type Member } from '@cbhi/domain';
+import { isClosed, uncoveredByReturn, type Member } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormPage } from '@/components/household/FormPage';
@@ -7,6 +7,7 @@ import { RelationshipChips } from '@/components/household/RelationshipChips';
 import { Card, ListRow, Notice } from '@/components/ui';
 import { useSubmit } from '@/hooks/household/useSubmit';
 import { useAgeText } from '@/hooks/useAgeText';
+import { useWorkspace } from '@/hooks/useDevice';
 import { useProblemText } from '@/hooks/useProblemText';
 import { restoreMember } from '@/services/capture/restoreMember';
 import type { Subject } from '@/services/queries/subject';
@@ -15,7 +16,9 @@ function ReturnForm({ household, corrected, member }: Subject & { member: Member
   const { t } = useTranslation();
   const ageText = useAgeText();
   const problemText = useProblemText();
+  const { today } = useWorkspace();
   const reopens = isClosed(household);
+  const uncovered = uncoveredByReturn(household, member, today);
   // Someone else is head now, so a former head's relationship must be asked.
   const [relationship, setRelationship] = useState(
     member.relationship === 'head' ? undefined : (member.relationship as Member['relationship']),
@@ -40,6 +43,13 @@ function ReturnForm({ household, corrected, member }: Subject & { member: Member
     >
       <ListRow card icon="arrow-undo-outline" title={member.fullName} subtitle={ageText(member)} />
       <Notice tone="info" title={t(reopens ? 'restoreMember.reopens' : 'restoreMember.hint')} />
+      {uncovered.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t('restoreMember.uncovers')}
+          message={uncovered.map(({ fullName }) => fullName).join('\n')}
+        />
+      )}
       {!reopens && (
         <Card>
           <RelationshipChips
