@@ -33,14 +33,14 @@ test("an officer's week: receipts, a refund and a hand-over offline, then the of
 }) => {
   test.slow();
   const head = (fullName: string) => ({ head: { fullName } });
+  const due = { lastYear: true, amount: '0.00' };
+  const first = await seedHousehold(server, { ...due, ...head('Lemlem Haile') });
+  const second = await seedHousehold(server, { ...due, ...head('Tolosa Gemechu') });
   const overpaid = await seedHousehold(server, {
     ...head('Girma Tadesse'),
     receiptNumber: '004100',
     amount: '300.00',
   });
-  const due = { lastYear: true, amount: '0.00' };
-  const first = await seedHousehold(server, { ...due, ...head('Lemlem Haile') });
-  const second = await seedHousehold(server, { ...due, ...head('Tolosa Gemechu') });
   await signIn(page);
   await goOffline(page);
 

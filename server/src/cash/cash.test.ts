@@ -97,7 +97,12 @@ describe('work that is not accepted', () => {
     expect(await inHand()).toBe('260.00');
   });
 
-  test('tells its sender nothing of the household that it names', async () => {
+  test('names its household only to an officer of that kebele', async () => {
+    await send(payment('R-1', '5'));
+    expect((await entries()).map((entry) => entry.householdNumber)).toEqual([
+      'H-000001',
+      'H-000001',
+    ]);
     await pushAs(server, 'officer2', payment('R-9', '5'));
     const { body } = await get('/cash/entries', 'officer2');
     expect(body.entries).toHaveLength(1);

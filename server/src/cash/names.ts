@@ -36,6 +36,46 @@ export async function householdNames(
   });
 }
 
+/** The household or membership that an officer's item names. */
+export interface Target {
+  officerId: string;
+  recordId: string;
+}
+
+/** An item can name any record, so only households in kebeles that its officer has worked in are looked up. */
+export async function targetNames(
+  db: Database,
+  schemeId: string,
+  targets: readonly Target[],
+): Promise<(target: Target) => Names> {
+  if (targets.length === 0) return () => ({});
+  const recordIds = targets.map(({ recordId }) => recordId);
+  const memberships = await db
+    .selectFrom('memberships')
+    .select(['id', 'householdId'])
+    .where('schemeId', '=', schemeId)
+    .where('id', 'in', recordIds)
+    .execute();
+  const ownerIds = new Map(memberships.map(({ id, householdId }) => [id, householdId]));
+  const allowed = await db
+    .selectFrom('households')
+    .innerJoin('assignments', (join) =>
+      join
+        .onRef('assignments.schemeId', '=', 'households.schemeId')
+        .onRef('assignments.kebeleId', '=', 'households.kebeleId'),
+    )
+    .select(['households.id as householdId', 'userId'])
+    .where('households.schemeId', '=', schemeId)
+    .where('households.id', 'in', [...recordIds, ...ownerIds.values()])
+    .execute();
+  const allowedKeys = new Set(allowed.map(({ userId, householdId }) => userId + householdId));
+  const namesOf = await householdNames(db, schemeId, allowed);
+  return ({ officerId, recordId }) => {
+    const householdId = ownerIds.get(recordId) ?? recordId;
+    return allowedKeys.has(officerId + householdId) ? namesOf({ householdId }) : {};
+  };
+}
+
 export async function userNames(
   db: Database,
   userIds: readonly string[],

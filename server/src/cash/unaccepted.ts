@@ -1,7 +1,8 @@
-import { cashEntryOf, oneEntryEach, type CashState } from '@cbhi/domain';
+import { cashEntryOf, idSchema, oneEntryEach, type CashState } from '@cbhi/domain';
 import { sql } from 'kysely';
 import type { Database, SyncItemsTable } from '../db';
 import type { OfficerEntry } from './accepted';
+import { targetNames, type Target } from './names';
 
 // Spelt as in the index `sync_items_kept`. Of accepted items, only a discard keeps its body.
 const KEPT = sql<boolean>`body is not null and state <> 'corrected'`;
@@ -41,10 +42,12 @@ async function loadAcceptedKeys(
   return keys;
 }
 
-/**
- * The cash on work that is waiting, held, refused, rejected or discarded. No household is looked up
- * for it, since an item may name one that its sender has no right to see.
- */
+function recordNamedBy(item: unknown): string | undefined {
+  const { householdId, membershipId } = Object(Object(item).payload);
+  return idSchema.safeParse(householdId ?? membershipId).data;
+}
+
+/** The cash on work that is waiting, held, refused, rejected or discarded. */
 export async function loadUnacceptedCash(
   db: Database,
   schemeId: string,
@@ -60,6 +63,7 @@ export async function loadUnacceptedCash(
   rows.sort((a, b) => a.receivedAt.localeCompare(b.receivedAt) || a.position - b.position);
 
   const byOfficer = new Map<string, OfficerEntry[]>();
+  const targets = new Map<OfficerEntry, Target>();
   for (const row of rows) {
     // A second correction of work that has been put right already brings no new money.
     if (row.state === 'refused' && row.error === 'already_decided') continue;
@@ -67,10 +71,19 @@ export async function loadUnacceptedCash(
     const entry = cashEntryOf(item, cashStateOf(row), Date.parse(row.receivedAt));
     if (!entry) continue;
     if (!byOfficer.has(row.userId)) byOfficer.set(row.userId, []);
-    byOfficer.get(row.userId)?.push({ ...entry, officerId: row.userId });
+    const own = { ...entry, officerId: row.userId };
+    byOfficer.get(row.userId)?.push(own);
+    const recordId = recordNamedBy(item);
+    if (recordId) targets.set(own, { officerId: row.userId, recordId });
   }
   const entries = [...byOfficer.values()].flatMap(oneEntryEach);
   if (entries.length === 0) return [];
   const accepted = await loadAcceptedKeys(db, schemeId, entries);
-  return entries.filter(({ officerId, id }) => !accepted.has(officerId + id));
+  const namesOf = await targetNames(db, schemeId, [...targets.values()]);
+  return entries
+    .filter(({ officerId, id }) => !accepted.has(officerId + id))
+    .map((entry) => {
+      const target = targets.get(entry);
+      return { ...entry, ...(target && namesOf(target)) };
+    });
 }
