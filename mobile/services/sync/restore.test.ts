@@ -225,3 +225,17 @@ test("after a restore, a closed account's phone tells what had become of its hel
     { householdNumber: 'H-000001' },
   ]);
 });
+
+test('an older copy put in place of the database gets its lost family back, and repeats no number', async () => {
+  const { server, phone } = await startField();
+  const putBack = await takeSnapshot(server, { sameEpoch: true });
+  await enroll(phone);
+  await phone.sync();
+  await putBack();
+  await enroll(phone);
+  expect(await phone.sync()).toMatchObject({ problem: 'unauthorized' });
+  await phone.signIn(await server.session('officer'));
+  await phone.sync();
+  const numbers = (await find(await startPhone(server))).map((one) => one.householdNumber);
+  expect(numbers.sort()).toEqual(['H-000001', expect.stringMatching(/^H-[1-9]/)]);
+});

@@ -10,22 +10,21 @@ interface Position {
   digest: string;
 }
 
-/** `epoch.sequence.digest`. Any other cursor starts over. */
-function readCursor(cursor: string, epoch: string): Position | undefined {
-  const [, ofEpoch, sequence, digest = ''] = /^(.+)\.(\d{1,10})\.([\w-]+)$/.exec(cursor) ?? [];
-  return ofEpoch === epoch ? { sequence: Number(sequence), digest } : undefined;
+/** `sequence.digest`. Any other cursor starts over. */
+export function readCashCursor(cursor: string): Position | undefined {
+  const [, sequence, digest] = /^(\d{1,10})\.([\w-]+)$/.exec(cursor) ?? [];
+  return digest === undefined ? undefined : { sequence: Number(sequence), digest };
 }
 
 /** What has changed in a user's book since the cursor, or nothing when the cursor is current. */
 export function readCashPage(
   db: Database,
   { schemeId, userId }: { schemeId: string; userId: string },
-  epoch: string,
   cursor: string,
   receiptsPerPage: number,
 ): Promise<CashPage | undefined> {
   return readSnapshot(db, async (trx) => {
-    const known = readCursor(cursor, epoch);
+    const known = readCashCursor(cursor);
     const { sequence: latest } = await trx
       .selectFrom('schemes')
       .select('sequence')
@@ -51,7 +50,7 @@ export function readCashPage(
     const digest = createHash('sha256').update(JSON.stringify(unaccepted)).digest('base64url');
     const shortDigest = digest.slice(0, 11);
     return {
-      cursor: [epoch, until, shortDigest].join('.'),
+      cursor: [until, shortDigest].join('.'),
       fromStart: !known || undefined,
       more: until < latest || undefined,
       accepted: accepted.length > 0 ? accepted : undefined,

@@ -7,6 +7,7 @@ import {
   UNNAMED_FORMAT,
 } from '@cbhi/domain';
 import * as z from 'zod';
+import { isOlderCopy, leaveEpoch } from '../backup';
 import { readInstallation } from '../db';
 import type { Feature } from '../http/feature';
 import {
@@ -31,6 +32,10 @@ const headers = z.looseObject({
     .catch('0'),
 });
 
+const OLDER_COPY =
+  'This database is an older copy: a phone has seen later work. It is now treated as restored. ' +
+  'Repeat every deactivation, password reset and decision made since the copy.';
+
 export const syncRoutes: Feature = (app, { db, now, clock }) => {
   app.post(
     '/sync',
@@ -46,8 +51,13 @@ export const syncRoutes: Feature = (app, { db, now, clock }) => {
     async ({ caller, body, headers, clockDoubted, log }) => {
       const appVersion = headers[APP_VERSION_HEADER] ?? null;
       const format = Number(headers[SYNC_FORMAT_HEADER] ?? UNNAMED_FORMAT);
-      const { epoch } = await readInstallation(db);
+      const installation = await readInstallation(db);
+      const { epoch, secret } = installation;
       const status = { epoch, format: SYNC_FORMAT, clockDoubted: clockDoubted || undefined };
+      if (await isOlderCopy(db, installation, caller.schemeId, body.cashCursor)) {
+        log.warn(OLDER_COPY);
+        return { ...status, epoch: await leaveEpoch(db, epoch, now()), results: [] };
+      }
       // After a restore, the phone's older items must go in before its newer ones.
       if (body.epoch !== undefined && body.epoch !== epoch) return { ...status, results: [] };
       if (!clockDoubted) await recordSync(db, caller, { appVersion, format }, now());
@@ -63,7 +73,13 @@ export const syncRoutes: Feature = (app, { db, now, clock }) => {
       const results = isRelease1 ? resultsForRelease1(received, clockDoubted) : received;
       if (caller.deactivated) return { ...status, results, deactivated: true };
 
-      const download = { request: body, format, epoch, now: clockDoubted ? undefined : now() };
+      const download = {
+        request: body,
+        format,
+        epoch,
+        secret,
+        now: clockDoubted ? undefined : now(),
+      };
       return { ...status, results, ...(await readDownloads(db, caller, download)) };
     },
   );

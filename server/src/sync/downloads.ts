@@ -13,6 +13,7 @@ import { readFirstPages } from '../households/pages';
 import { recordDelivery } from '../reference';
 import type { Caller } from '../users';
 import { loadReference } from '../users/load-reference';
+import { signCashCursor, verifyCashCursor, type CursorKey } from './cash-cursor';
 import { withoutNewTerms, withUpdateNotice } from './release-1';
 
 // Results must not wait behind a long download on a weak link.
@@ -21,11 +22,10 @@ const RECEIPTS_PER_PAGE = { besideOtherWork: 250, alone: 2000 };
 // The officer may be enrolling under the old terms while the reply is still on its way.
 const REPLY_TRANSIT_MS = LONGEST_CALL_MS;
 
-export interface Download {
+export interface Download extends CursorKey {
   request: SyncRequest;
   /** The sync format that the phone reads. */
   format: number;
-  epoch: string;
   /** Undefined while the server doubts its clock. */
   now: number | undefined;
 }
@@ -64,6 +64,19 @@ async function deliverReference(
   return asksForPagesInVain ? withUpdateNotice(sent) : sent;
 }
 
+async function deliverCash(
+  db: Database,
+  caller: Caller,
+  download: Download,
+): Promise<SyncReply['cash']> {
+  const { items, cursors, cashCursor } = download.request;
+  if (cashCursor === undefined) return undefined;
+  const size = RECEIPTS_PER_PAGE[items.length > 0 || cursors ? 'besideOtherWork' : 'alone'];
+  const since = verifyCashCursor(download, caller.schemeId, cashCursor);
+  const page = await readCashPage(db, caller, since, size);
+  return page && { ...page, cursor: signCashCursor(download, caller.schemeId, page.cursor) };
+}
+
 /** The part of a sync's reply that follows the results: only what this phone is sure to read right. */
 export async function readDownloads(
   db: Database,
@@ -73,12 +86,10 @@ export async function readDownloads(
   const { format, epoch } = download;
   if (format !== SYNC_FORMAT && format !== UNNAMED_FORMAT) return {};
   const { schemeId, kebeleIds, revision } = caller;
-  const { items, cursors, cashCursor } = download.request;
+  const { items, cursors } = download.request;
   const reference = await deliverReference(db, caller, download);
   if (format !== SYNC_FORMAT) return { revision, reference };
-  const size = RECEIPTS_PER_PAGE[items.length > 0 || cursors ? 'besideOtherWork' : 'alone'];
-  const cash =
-    cashCursor === undefined ? undefined : await readCashPage(db, caller, epoch, cashCursor, size);
+  const cash = await deliverCash(db, caller, download);
   if (!cursors) return { revision, reference, cash };
   const scope = { schemeId, epoch, sent: membersSentIn(items) };
   const pages = await readSnapshot(db, (trx) =>

@@ -1,3 +1,4 @@
+export { verifyCashCursor } from './cash-cursor';
 export { sentAs } from './copies';
 export * from './downloads';
 export { readIncoming } from './incoming';

@@ -40,8 +40,14 @@ const TABLES: Record<keyof Tables, true> = {
   lastSyncs: true,
 };
 
-/** Backs up either kind of database in memory. Returns what restores it, under a new epoch. */
-export async function takeSnapshot({ db, clock }: TestServer): Promise<() => Promise<void>> {
+/**
+ * Backs up either kind of database in memory. Returns what restores it: under a new epoch, or with
+ * `sameEpoch` as a copied file would.
+ */
+export async function takeSnapshot(
+  { db, clock }: TestServer,
+  { sameEpoch = false } = {},
+): Promise<() => Promise<void>> {
   const tables = Object.keys(TABLES) as (keyof Tables)[];
   const copies = await Promise.all(
     tables.map(async (table) => ({
@@ -53,6 +59,6 @@ export async function takeSnapshot({ db, clock }: TestServer): Promise<() => Pro
     inTransaction(db, async (trx) => {
       for (const table of [...tables].reverse()) await trx.deleteFrom(table).execute();
       for (const { table, rows } of copies) await insertRows(trx, table, rows);
-      await beginEpoch(trx, clock.serverNow());
+      if (!sameEpoch) await beginEpoch(trx, clock.serverNow());
     });
 }
