@@ -16,6 +16,7 @@ export const CHECK_KINDS = [
   'over_refund',
   'discarded_cash',
   'discarded_accepted',
+  'item_changed',
 ] as const;
 export type CheckKind = (typeof CHECK_KINDS)[number];
 

@@ -12,7 +12,7 @@ import { judge, type AcceptedItem, type BatchContext } from './judge';
 import { loadHouseholdSet } from './load-household-set';
 import { issueNumbers } from './numbers';
 import { releaseWaitingPhotos } from './photos';
-import { recordLateDiscards, recordWork } from './record-work';
+import { recordChangedItems, recordLateDiscards, recordWork } from './record-work';
 
 export interface Sender {
   schemeId: string;
@@ -86,12 +86,14 @@ export function receiveBatch(
     if (!acceptedBy) context.store.leaveToPhone();
     const verdicts = batch.map((incoming) => judge(incoming, context));
     const accepted = verdicts.filter((verdict) => typeof verdict === 'object');
+    const changed = batch.filter((_, index) => verdicts[index] === 'changed');
     const updates = accepted.map((item) => item.update);
     const latest = [...new Map(updates.map(({ household }) => [household.id, household])).values()];
 
     await flagDuplicates(trx, schemeId, loaded, latest, now);
     await recordWork(trx, sender, loaded, accepted, context);
     await recordLateDiscards(trx, sender, readable, context);
+    await recordChangedItems(trx, sender, changed, now);
     await context.editOrder.save(trx);
     await releaseWaitingPhotos(trx, sender, accepted, context.store);
     // Late, because every scheme waits for the lock on the number counter.

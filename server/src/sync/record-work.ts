@@ -1,5 +1,6 @@
 import {
   captureTime,
+  cashEntryOf,
   checksOfWork,
   contextAt,
   heldWorkChange,
@@ -14,6 +15,7 @@ import {
 } from '@cbhi/domain';
 import type { Database } from '../db';
 import { loadChanges, logChanges, storeChecks } from '../households';
+import type { Incoming } from './incoming';
 import type { ItemOwner } from './item-store';
 import type { AcceptedItem, BatchContext } from './judge';
 
@@ -94,4 +96,25 @@ export async function recordLateDiscards(
       },
     ]);
   }
+}
+
+/**
+ * Items that failed with `item_changed` are not stored, since their ids belong to other work. The
+ * sender may hold their cash all the same, so the supervisor is told of it.
+ */
+export function recordChangedItems(
+  trx: Database,
+  { schemeId, userId }: ItemOwner,
+  changed: readonly Incoming[],
+  now: number,
+): Promise<void> {
+  const checks = changed.flatMap(({ id, item, body }): Check[] => {
+    const cash = body === null ? null : cashEntryOf(item, 'refused', now);
+    if (!cash) return [];
+    const { headName: person, amount, reference } = cash;
+    const key = [userId, id, cash.id, amount, reference].join(' ');
+    const facts = { person, amount, reference };
+    return [{ kind: 'item_changed', key, at: toInstant(now), userId, householdIds: [], facts }];
+  });
+  return storeChecks(trx, schemeId, checks);
 }

@@ -50,6 +50,14 @@ describe('an id that was used before', () => {
     expect(await send(...others, ...firsts)).toEqual([...changed, ...outcomes]);
     expect((await household()).memberships[0].premiumPaid).toBe('500.00');
   });
+
+  test('with other cash shows that cash to the supervisor, once', async () => {
+    const other = { ...enrollment(server, { receiptNumber: 'R-7' }), id: enrolled.id };
+    expect(await send(other, other, enrolled)).toEqual(['item_changed', 'item_changed', 'synced']);
+    await send(other);
+    const { body } = await supervise(server, 'GET', '/checks?kind=item_changed');
+    expect(body.checks).toMatchObject([{ amount: '250.00', reference: 'R-7' }]);
+  });
 });
 
 describe('after a restore', () => {
