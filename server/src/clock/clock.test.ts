@@ -2,8 +2,10 @@ import { DAY_MS, HOUR_MS, PHONE_TIME_HEADER, toInstant } from '@cbhi/domain';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { buildApp } from '../app';
 import { call, startTestServer, TEST_PASSWORD } from '../testing';
+import { startOffice } from '../testing/command-line';
 import { enrollment } from '../testing/items';
 import { admitGuess } from '../users/guesses';
+import { saveReachedAt } from '.';
 
 const YEARS_2 = 730 * DAY_MS;
 const ERRORS = [
@@ -127,6 +129,21 @@ test('records from a wrong clock give way to two phones', async () => {
   expect(await woreda.health()).toBe('ok');
   await woreda.restart(0, 0);
   expect(await woreda.health()).toBe('ok');
+});
+
+test('records from a wrong clock give way to "cbhi confirm-clock", with no restart', async () => {
+  const { server, cbhi } = await startOffice();
+  const health = async () => (await call(`${server.url}/health`, 'GET')).status;
+  await saveReachedAt(server.db, server.clock.now() + YEARS_2);
+  expect(await health()).toBe(503);
+  const now = vi.spyOn(Date, 'now').mockReturnValue(server.clock.now());
+  const confirmed = await cbhi('confirm-clock');
+  now.mockRestore();
+  expect(confirmed).toMatchObject({
+    code: 0,
+    out: expect.stringContaining(toInstant(server.clock.now())),
+  });
+  expect(await health()).toBe(200);
 });
 
 describe('a clock that ran 2 years ahead', () => {
