@@ -11,7 +11,7 @@ import { recordNoAnswer, recordResults } from '../database/queue';
 import { releaseFormerKebeles } from './formerKebeles';
 import type { Link } from './link';
 import type { Batch } from './outbox';
-import { outdatedSideIn, referenceIn } from './replyState';
+import { outdatedSideIn, referenceIn, resultsIn } from './replyState';
 import { startEpoch } from './startEpoch';
 import { storeCash } from './storeCash';
 import { openPage, storePages, type Page } from './storePages';
@@ -44,10 +44,10 @@ function requestFor(batch: Batch, state: DeviceState): SyncRequest {
 async function takeResults(
   sql: Sql,
   { entries }: Batch,
-  { results }: SyncReply,
+  reply: SyncReply,
   state: DeviceState,
 ): Promise<number> {
-  const byId = new Map(results.map((result) => [result.id, result]));
+  const byId = new Map(resultsIn(reply).map((result) => [result.id, result]));
   const answered = entries.flatMap(({ id }) => byId.get(id) ?? []);
   const unanswered = entries.filter(({ id }) => !byId.has(id));
   await recordResults(sql, answered, state.retentionClock);

@@ -1,4 +1,4 @@
-import { SYNC_FORMAT, UNNAMED_FORMAT, type SyncReply } from '@cbhi/domain';
+import { SYNC_FORMAT, UNNAMED_FORMAT, type ItemResult, type SyncReply } from '@cbhi/domain';
 import type { DeviceState } from '../database/deviceState';
 
 export function outdatedSideIn({
@@ -7,6 +7,14 @@ export function outdatedSideIn({
 }: SyncReply): DeviceState['outdated'] {
   if (format < SYNC_FORMAT) return 'server';
   return format > SYNC_FORMAT || unreadable ? 'app' : null;
+}
+
+/** A 1.0 server calls a hand-over or a refund `invalid_item`. It takes them once it is updated. */
+export function resultsIn(reply: SyncReply): ItemResult[] {
+  if (outdatedSideIn(reply) !== 'server') return reply.results;
+  return reply.results.map((one) =>
+    one.error === 'invalid_item' ? { ...one, error: 'unsupported' } : one,
+  );
 }
 
 export function referenceIn(reply: SyncReply, known: DeviceState): Partial<DeviceState> {

@@ -4,6 +4,7 @@ import { clientOf, enroll, find, startField, syncThrough, verdicts } from '@/tes
 import { version } from '../../package.json';
 import { createHttp } from '../api/http';
 import { createApiClient } from '../api/officer';
+import { handOver } from '../capture/handOver';
 import { withdrawItem } from '../capture/withdrawItem';
 import { updateDeviceState } from '../database/deviceState';
 import { readWorkspace } from '../queries/workspace';
@@ -17,11 +18,12 @@ function rewritten(server, rewrite) {
 }
 
 /** A server that takes nothing, and gives every item this error. */
-function answering(error) {
+function answering(error, more = {}) {
   return (real) => ({
     sync: async (token, request) => ({
       ...(await real.sync(token, { ...request, items: [] })),
       results: request.items.map(({ id }) => ({ id, state: 'failed', error })),
+      ...more,
     }),
   });
 }
@@ -95,6 +97,15 @@ test.each([
   const [entry] = await phone.queue();
   expect(entry).toMatchObject({ status, error });
   await expect(withdrawItem(phone, entry.id)).rejects.toThrow('already_decided');
+  await phone.sync();
+  expect(await verdicts(phone)).toEqual(['synced']);
+});
+
+test('a hand-over that a 1.0 server cannot read waits for its update', async () => {
+  const { phone } = await startField();
+  await handOver(phone, { amount: 5000, reference: 'S-1' });
+  await syncThrough(phone, answering('invalid_item', { format: undefined }));
+  expect(await phone.queue()).toMatchObject([{ status: 'deferred' }]);
   await phone.sync();
   expect(await verdicts(phone)).toEqual(['synced']);
 });
