@@ -18,6 +18,12 @@ test('cash counts whatever became of its work, unless it is voided, discarded or
   expect(sumCash(entries)).toEqual({ received: 500, refunded: 50, handedOver: 460, inHand: -10 });
 });
 
+test('a hand-over that the supervisor rejected leaves the cash with the officer', () => {
+  const inHand = (state) =>
+    sumCash([entry('receipt', 100), entry('handover', 100, { state })]).inHand;
+  expect(['pending', 'held', 'rejected'].map(inHand)).toEqual([0, 0, 100]);
+});
+
 test('the oldest cash is the first to leave', () => {
   const receipts = ['3', '1', '2'].map((at) => entry('receipt', 100, { at }));
   const after = (amount) => inHandSince([...receipts, entry('handover', amount, { at: '4' })]);

@@ -13,7 +13,9 @@ export interface CashTotals {
 const TOTAL_OF = { receipt: 'received', refund: 'refunded', handover: 'handedOver' } as const;
 
 /** Cash counts from the moment that it changes hands, whatever the server makes of the work. */
-export function countsAsCash({ state, method }: CashAmount): boolean {
+export function countsAsCash({ kind, state, method }: CashAmount): boolean {
+  // The one who rejects a hand-over is the one who would have received it.
+  if (kind === 'handover' && state === 'rejected') return false;
   return method !== 'bank' && state !== 'voided' && state !== 'discarded';
 }
 

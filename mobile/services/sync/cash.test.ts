@@ -12,7 +12,7 @@ import { recordPayment } from '../capture/recordPayment';
 import { recordRefund } from '../capture/recordRefund';
 import { withdrawItem } from '../capture/withdrawItem';
 import { readCashBook, readCashTotals, readHandoverSheet } from '../queries/cashBook';
-import { countDay, viewEntry } from '../queries/queue';
+import { countDay, countQueue, viewEntry } from '../queries/queue';
 
 const paying = (receiptNumber, amount = 25_000) => ({
   membership: payingInput({ receiptNumber, amount }),
@@ -183,6 +183,47 @@ test("a closed account's cash stays in its book once the supervisor accepts it",
   await office.decideHeldItem((await office.listHeldItems()).items[0], { action: 'accept' });
   await phone.sync();
   expect(await entriesOf(phone)).toMatchObject([{ state: 'recorded', amount: 25_000 }]);
+});
+
+test("a closed account's hand-over that is rejected is back in both books", async () => {
+  const field = await startField();
+  const { server, phone, supervisor } = field;
+  const office = await supervisor();
+  await enroll(phone, paying('R-1'));
+  await phone.sync();
+  await handOver(phone, { amount: 25_000, reference: 'S-1' });
+  await office.deactivateOfficer(server.userIds.officer);
+  await phone.sync();
+  const [item] = (await office.listHeldItems()).items;
+  await office.decideHeldItem(item, { action: 'reject', reason: 'It never came' });
+  await phone.sync();
+  expect([await inHand(phone), (await onServer(field)).inHand]).toEqual([25_000, 25_000]);
+  await syncThrough(phone, losingTheReply);
+  expect(await inHand(phone)).toBe(25_000);
+});
+
+test.each([
+  ['a restore', false],
+  ['a sign-out and a restore', true],
+])('refunds and hand-overs count as unsent work, and return once after %s', async (_, signsOut) => {
+  const field = await startField();
+  const { server, phone } = field;
+  const household = await enroll(phone, paying('R-1', 30_000));
+  await phone.sync();
+  const restore = await takeSnapshot(server);
+  await recordRefund(phone, { ...on(household), amount: 5000 });
+  await handOver(phone, { amount: 20_000, reference: 'S-1' });
+  expect(await countQueue(phone)).toMatchObject({ unsynced: 2 });
+  await phone.sync();
+  if (signsOut) await eraseWork(phone);
+
+  await restore();
+  await phone.signIn(await server.session('officer'));
+  await phone.sync();
+  const totals = { received: 30_000, refunded: 5000, handedOver: 20_000, inHand: 5000 };
+  expect(await readCashTotals(phone)).toEqual(totals);
+  expect(await onServer(field)).toMatchObject(totals);
+  expect(await countQueue(phone)).toMatchObject({ unsynced: 0 });
 });
 
 test('a sheet has what came since the last hand-over, and the book shows skipped receipts', async () => {

@@ -75,10 +75,18 @@ export const countHandover: Duty = async ({ random, server, mended }, api) => {
   return 'count hand-over';
 };
 
-function pocketOf({ officers, mended }: World, userId: string): number {
+async function pocketOf({ server, officers, mended }: World, userId: string): Promise<number> {
+  const rejected = await server.db
+    .selectFrom('syncItems')
+    .select('id')
+    .where('state', '=', 'rejected')
+    .execute();
   const plans = officers
     .filter(({ phone }) => phone.userId === userId)
-    .flatMap(({ deeds }) => [...deeds.values()].map(({ plan }) => plan));
+    .flatMap(({ deeds }) => [...deeds])
+    // The office never got a hand-over that it rejected.
+    .filter(([itemId, { plan }]) => !(plan.handedOver && rejected.some(({ id }) => id === itemId)))
+    .map(([, { plan }]) => plan);
   const real = (amount = 0): number => mended.get(amount) ?? amount;
   let pocket = 0;
   for (const { amount, atBank, refunded = 0, handedOver } of plans)
@@ -90,7 +98,7 @@ function pocketOf({ officers, mended }: World, userId: string): number {
 export async function* pocketsAgree(world: World): AsyncGenerator<string> {
   const listed = await world.supervisor.listOfficersCash();
   for (const { username, phone } of world.officers) {
-    const pocket = pocketOf(world, phone.userId);
+    const pocket = await pocketOf(world, phone.userId);
     const server = await world.supervisor.readCashBook(phone.userId, 10_000);
     const row = listed.find(({ officerId }) => officerId === phone.userId);
     if (server.inHand !== pocket || row?.inHand !== pocket)
