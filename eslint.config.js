@@ -81,6 +81,8 @@ const SERVER_LAYERS = [
   'auth',
   'fhir',
   'routes',
+  'app',
+  'settings',
   'cli',
 ];
 
@@ -95,6 +97,13 @@ function restrict(files, rules, ignores = []) {
     ['error', ...list],
   ]);
   return { files, ignores: [...TESTS, ...ignores], rules: Object.fromEntries(entries) };
+}
+
+/** A folder that is in no list could import anything, and be imported by anything. */
+function noOtherFolders(root, layers, others = []) {
+  const unlisted = ban('Program', 'Give this folder its place in the order in eslint.config.js.');
+  const known = [...layers, ...others].map((name) => `${root}/${name}/**`);
+  return restrict([`${root}/*/**/*.{ts,tsx}`], { syntax: [unlisted] }, known);
 }
 
 const imports = (...patterns) => [{ patterns: [NO_TEST_CODE, ...patterns] }];
@@ -190,4 +199,6 @@ export default defineConfig(
       imports: appImports(...notAbove(APP_LAYERS, layer), ...(ALSO_BANNED[layer] ?? [])),
     }),
   ),
+  noOtherFolders('server/src', SERVER_LAYERS),
+  noOtherFolders('mobile', APP_LAYERS, ['plugins']),
 );
