@@ -42,7 +42,7 @@ export function cashFormOf({ receiptNumber, amount, method }: CashInput): CashFo
   return { receiptNumber, amount: displayMoney(amount), method };
 }
 
-/** A correction starts from the cash that it held. */
+/** A correction starts from the cash on the item that it corrects. */
 export function startingCash(corrected: Action | undefined): CashForm {
   return corrected && cashOf(corrected) ? cashFormOf(cashInputOf(corrected)) : EMPTY_CASH;
 }

@@ -27,7 +27,7 @@ async function search(signal: AbortSignal): Promise<Position | NoPosition> {
       },
       ({ coords, timestamp }) => {
         // iOS begins with the last position it knew, which is the last household's.
-        // Android's stamp may be the satellites' time, and cannot be held against the phone's.
+        // Android's stamp may be the satellites' time, and cannot be compared with the phone's.
         if (Platform.OS !== 'ios' || timestamp >= started) onFix(coords);
       },
     );

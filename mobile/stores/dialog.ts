@@ -19,7 +19,7 @@ export interface Answer<Value extends string = string> {
   kind: 'main' | 'second' | 'danger';
 }
 
-type WaitingQuestion = Wording & { answers: Answer[]; settle: (value: string | null) => void };
+type WaitingQuestion = Wording & { answers: Answer[]; resolve: (value: string | null) => void };
 
 export const useQuestions = create<{ waiting: WaitingQuestion[] }>(() => ({ waiting: [] }));
 
@@ -35,8 +35,8 @@ export async function choose<Value extends string>(
     return null;
   }
   Keyboard.dismiss();
-  const chosen = await new Promise<string | null>((settle) =>
-    useQuestions.setState({ waiting: [...waiting, { ...question, settle }] }),
+  const chosen = await new Promise<string | null>((resolve) =>
+    useQuestions.setState({ waiting: [...waiting, { ...question, resolve }] }),
   );
   return chosen as Value | null;
 }
@@ -55,5 +55,5 @@ export function answerQuestion(question: WaitingQuestion, value: string | null):
   useQuestions.setState(({ waiting }) => ({
     waiting: waiting.filter((other) => other !== question),
   }));
-  question.settle(value);
+  question.resolve(value);
 }

@@ -25,7 +25,7 @@ function phoneLanguage(): Language {
 }
 
 let markLoaded: () => void;
-/** Settles once the stored settings are in place, or could not be read and the defaults stand. */
+/** Resolves once the stored settings are in place, or could not be read and the defaults stand. */
 export const settingsLoaded = new Promise<void>((resolve) => {
   markLoaded = resolve;
 });

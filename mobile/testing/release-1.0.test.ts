@@ -45,7 +45,7 @@ async function openPhone(url) {
 async function familyOn(server, number) {
   const { household } = await server.get(`/households/${number}`);
   const { members, memberships } = household;
-  const standing = memberships.find((one) => !one.cancelReason) ?? memberships[0];
+  const membership = memberships.find((one) => !one.cancelReason) ?? memberships[0];
   const payments = memberships.flatMap((one) => one.payments);
   const birr = (some) => pairs(some, 'receiptNumber', (one) => Number(one.amount));
   return {
@@ -60,8 +60,8 @@ async function familyOn(server, number) {
     photos: names(members.filter((one) => one.photoUri)),
     paid: birr(payments.filter((one) => !one.voidReason)),
     voided: birr(payments.filter((one) => one.voidReason)),
-    standing: `${standing.type} ${standing.status}`,
-    uncovered: names(members.filter((one) => standing.uncoveredMemberIds.includes(one.id))),
+    membership: `${membership.type} ${membership.status}`,
+    uncovered: names(members.filter((one) => membership.uncoveredMemberIds.includes(one.id))),
     outstanding: sum(memberships, 'outstanding'),
     owedBack: sum(memberships, 'owedBack'),
   };
@@ -147,7 +147,7 @@ test("1.0's held item can still be accepted", async () => {
   expect(await familyOn(server, 'H-000016')).toMatchObject({
     people: ['Henok Fikre Zeleke'],
     paid: { 'R-1012': 250 },
-    standing: 'paying active',
+    membership: 'paying active',
   });
 });
 

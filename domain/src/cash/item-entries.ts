@@ -78,8 +78,8 @@ export function discardedCashOf(
 }
 
 /**
- * One entry for each sum of money, among items that are not accepted, given oldest first. Work that
- * stands outweighs a discard, and a discard that says where the cash went outweighs one that does not.
+ * One entry for each sum of money, among items that are not accepted, given oldest first. An item that
+ * is not discarded wins over a discard, and a discard that says where the cash went over one that does not.
  */
 export function oneEntryEach<Entry extends CashEntry>(entries: readonly Entry[]): Entry[] {
   const weightOf = ({ state, fate }: CashEntry): number =>

@@ -28,7 +28,7 @@ export function overRefunded(family: Family, membership: Membership): Santim {
   return Math.max(0, sumOf(refunds, ({ amount }) => amount) - Math.max(...owed));
 }
 
-/** For a refund that is being entered. One that has been paid out already is not held to it. */
+/** For a refund that is being entered. One that has been paid out already is not checked by it. */
 export function refundProblem(amount: Santim, owedBack: Santim): Problem | null {
   if (amount === 0) return 'amount_required';
   return amount > owedBack ? 'refund_too_large' : null;

@@ -26,7 +26,7 @@ export interface FieldChange {
   to: string;
 }
 
-export interface CheckFacts {
+export interface CheckDetails {
   person?: string;
   changes?: FieldChange[];
   daysAfterWindow?: number;
@@ -45,5 +45,5 @@ export interface Check {
   at: Instant;
   userId: string;
   householdIds: string[];
-  facts: CheckFacts;
+  facts: CheckDetails;
 }

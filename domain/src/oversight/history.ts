@@ -95,7 +95,7 @@ export function heldWorkChange(
   return { entity: 'household', entityId: householdId, field: HELD_WORK, ...values };
 }
 
-/** What a field held before any correction. */
+/** What a field said before any correction. */
 function firstValue({ log }: HistorySource, id: string, field: string, now: string): string {
   return log.find((one) => one.entityId === id && one.field === field)?.oldValue ?? now;
 }

@@ -40,7 +40,7 @@ test('a period closed early refuses only what was captured after the phone was t
   expect(judge({ periodVersions, deliveries: told('periods') })).toBe('window_closed');
 });
 
-test('a family pays the price that the phone held, but gets the latest coverage', () => {
+test('a family pays the price that the phone knew, but gets the latest coverage', () => {
   const coverageEnd = '2026-06-30';
   const periodVersions = [opened, { ...revised, premiumPerHousehold: 300_00, coverageEnd }];
   expect(judge({ periodVersions })).toMatchObject({

@@ -8,7 +8,7 @@ export function receiptKey(receiptNumber: string): string {
   return cardKey(asciiDigits(receiptNumber.replace(/\p{Cf}/gu, ''))) || referenceKey(receiptNumber);
 }
 
-/** For a number that is being typed. Work that is already queued is not held to it. */
+/** For a number that is being typed. Work that is already queued is not checked by it. */
 export function receiptNumberProblem(receiptNumber: string): Problem | null {
   return /\d/.test(asciiDigits(receiptNumber)) ? null : 'receipt_needs_digit';
 }

@@ -55,16 +55,16 @@ test('a table whose columns differ in length is refused', () => {
 
 test('members that the request sent are left out only if the server holds them just so', () => {
   const sentAs = fc.oneof(
-    fc.constant((held) => held),
-    fc.constant((held) => held.slice(1)),
-    fc.constant((held) => [...held].reverse()),
-    members.map((other) => (held) => held.map((member) => ({ ...other, id: member.id }))),
+    fc.constant((stored) => stored),
+    fc.constant((stored) => stored.slice(1)),
+    fc.constant((stored) => [...stored].reverse()),
+    members.map((other) => (stored) => stored.map((member) => ({ ...other, id: member.id }))),
   );
   fc.assert(
     fc.property(fc.array(fc.tuple(households, sentAs), { maxLength: 5 }), (pairs) => {
-      const held = pairs.map(([household]) => household);
+      const stored = pairs.map(([household]) => household);
       const sent = new Map(pairs.map(([{ id, members }, as]) => [id, as(members)]));
-      expect(unpackHouseholds(packHouseholds(held, sent), sent)).toEqual(held);
+      expect(unpackHouseholds(packHouseholds(stored, sent), sent)).toEqual(stored);
     }),
     { seed: 1, numRuns: 100 },
   );

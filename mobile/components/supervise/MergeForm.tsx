@@ -79,7 +79,7 @@ export function MergeForm({ flag }: { flag: DuplicateFlag }): ReactElement {
                   label: kebeleName(record.kebeleId),
                 }))}
                 value={kebeleId}
-                onChange={merge.settleIn}
+                onChange={merge.setHomeId}
               />
             )}
             <MergeOutcome preview={preview} />

@@ -14,7 +14,7 @@ export interface Merge {
   kebeleId: string | undefined;
   keep(memberId: string): void;
   choose(choices: Pick<MergeDecision, 'joinHouseholds' | 'samePeople' | 'headId'>): void;
-  settleIn(kebeleId: string): void;
+  setHomeId(kebeleId: string): void;
 }
 
 /** The earlier record, unless the person would be left in the household that does not cover them. */
@@ -29,7 +29,7 @@ export function useMerge(flag: DuplicateFlag): Merge {
   const api = useSignedIn('supervisor');
   const [choices, setChoices] = useState<MergeDecision>({ keepMemberId: proposedRecord(flag).id });
   // A family that enrolls again in another kebele has usually moved there.
-  const [homeId, settleIn] = useState(flag.member.kebeleId);
+  const [homeId, setHomeId] = useState(flag.member.kebeleId);
   const preview = useQuery({
     queryKey: ['mergePreview', flag, choices],
     queryFn: () => api.previewMerge(flag.id, choices),
@@ -70,6 +70,6 @@ export function useMerge(flag: DuplicateFlag): Merge {
         headId: undefined,
         ...changed,
       }),
-    settleIn,
+    setHomeId,
   };
 }

@@ -72,6 +72,7 @@ const BEFORE_FIRST_SYNC: Omit<DeviceState, 'profile' | 'clock' | 'numbering'> = 
   batchSize: LIMITS.batchItems,
 };
 
+// The table `facts` has one row for each field of `DeviceState`.
 export async function readDeviceState(sql: Sql): Promise<DeviceState> {
   const rows = await sql.all<{ name: string; value: string }>('SELECT name, value FROM facts');
   const stored = rows.map(({ name, value }) => [name, JSON.parse(value)]);

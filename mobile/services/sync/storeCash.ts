@@ -5,8 +5,9 @@ import { updateDeviceState } from '../database/deviceState';
 import { archiveInKebeles, cashOn, NO_KEBELE, type QueueEntry } from '../database/queue';
 
 /**
- * Accepted cash leaves the queue's part of the book. A reply with no page, as to a closed account or an
- * outdated app, or with only the first of several, would otherwise make it vanish.
+ * The book on screen is the server's entries plus the queue's unaccepted ones. If the reply accepts a
+ * receipt but does not bring its entry, it would be in neither, so it is copied over here. That happens
+ * to a closed account, to an outdated app, and when the book comes in several pages.
  */
 async function keepAccepted(
   sql: Sql,

@@ -13,11 +13,11 @@ function repeats(values: string[]): string[] {
   return values.filter((value, index) => values.indexOf(value) !== index);
 }
 
-function* exactlyOnce(accepted: Tracked[], held: string[]): Generator<string> {
+function* exactlyOnce(accepted: Tracked[], onServer: string[]): Generator<string> {
   const confirmed = accepted.flatMap(({ facts }) => facts);
-  for (const fact of confirmed) if (!held.includes(fact)) yield `missing: ${fact}`;
-  for (const fact of held) if (!confirmed.includes(fact)) yield `unexplained: ${fact}`;
-  for (const fact of repeats(held)) yield `doubled: ${fact}`;
+  for (const fact of confirmed) if (!onServer.includes(fact)) yield `missing: ${fact}`;
+  for (const fact of onServer) if (!confirmed.includes(fact)) yield `unexplained: ${fact}`;
+  for (const fact of repeats(onServer)) yield `doubled: ${fact}`;
 }
 
 function* removalsHold(accepted: Tracked[], households: Household[]): Generator<string> {

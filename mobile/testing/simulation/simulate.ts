@@ -73,8 +73,8 @@ export async function simulate(scenario: Scenario): Promise<Report> {
   const report: Report = { actions: 0, faults: 0, events: world.events, violations: [] };
   try {
     await play(world, scenario, report);
-    for (const settle of [becomeQuiet, discardRefused]) {
-      await settle(world);
+    for (const windDown of [becomeQuiet, discardRefused]) {
+      await windDown(world);
       for await (const violation of violationsIn(world)) report.violations.push(violation);
       if (report.violations.length > 0) break;
     }

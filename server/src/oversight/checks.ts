@@ -1,6 +1,6 @@
 import {
   toInstant,
-  type CheckFacts,
+  type CheckDetails,
   type ChecksPage,
   type ChecksQuery,
   type ListedCheck,
@@ -53,7 +53,7 @@ async function describe(
       const { householdNumber = '', headName } = namesOf(one);
       return { id: one.householdId, number: householdNumber, headName };
     }),
-    ...(JSON.parse(row.facts) as CheckFacts),
+    ...(JSON.parse(row.facts) as CheckDetails),
     seen: row.seenAt === null ? undefined : { by: nameOf(row.seenBy ?? ''), at: row.seenAt },
   }));
 }

@@ -13,7 +13,7 @@ export async function loadDeliveries(db: Database, sessionId: string): Promise<D
 }
 
 /**
- * The first delivery of a revision stands. Read `revision` before the data that goes out, so that
+ * Only the first delivery of a revision is kept. Read `revision` before the data that goes out, so that
  * a phone is never taken to know more than it was sent.
  */
 export async function recordDelivery(

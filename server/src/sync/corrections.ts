@@ -9,8 +9,9 @@ function hasSameCaptureTime({ item }: Incoming, stored: StoredItem): boolean {
 }
 
 /**
- * The failed item that this one corrects, unless it claims a new capture time. An enrollment that was
- * refused for a mistyped receipt on the window's last day, and corrected a month later, is not late.
+ * The failed item that this one corrects, if both give the same capture time. The correction is then
+ * judged as if it had arrived with that item. Otherwise an enrollment that was refused for a mistyped
+ * receipt on the window's last day, and corrected a month later, would be held as late.
  */
 export function originalOf(incoming: Incoming, store: ItemStore): StoredItem | undefined {
   const original = store.get(linksOf(incoming).replaces);

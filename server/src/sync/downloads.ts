@@ -50,9 +50,10 @@ async function deliverReference(
   { request, format, now }: Download,
 ): Promise<SyncReply['reference']> {
   const isRelease1 = format === UNNAMED_FORMAT;
-  const asksForPagesInVain = isRelease1 && request.cursors !== undefined;
+  // 1.0 gets no pages. It gets the reference data each time instead, which carries the update notice.
+  const needsUpdateNotice = isRelease1 && request.cursors !== undefined;
   const isCurrent = (request.revision ?? caller.revision) === caller.revision;
-  if (isCurrent && !asksForPagesInVain) return undefined;
+  if (isCurrent && !needsUpdateNotice) return undefined;
 
   const whole = await loadReference(db, caller);
   const sent = isRelease1 ? withoutNewTerms(whole) : whole;
@@ -61,7 +62,7 @@ async function deliverReference(
     sent.periods.length === whole.periods.length ? ['periods', 'kebeles'] : ['kebeles'];
   if (now !== undefined && !isCurrent)
     await recordDelivery(db, caller.sessionId, subjects, caller.revision, now + REPLY_TRANSIT_MS);
-  return asksForPagesInVain ? withUpdateNotice(sent) : sent;
+  return needsUpdateNotice ? withUpdateNotice(sent) : sent;
 }
 
 async function deliverCash(

@@ -77,7 +77,10 @@ export class ItemStore {
     };
   }
 
-  /** The phone has come back, and it alone knows what became of these since the backup or the rejection. */
+  /**
+   * For items that a restore or a supervisor put back among the held ones. The officer may since have
+   * corrected them or given the cash back. Now that the phone is syncing, they wait for it to resend.
+   */
   leaveToPhone(): void {
     for (const { id, error } of this.items.values())
       if (error === 'held_restored' || error === 'held_reopened')

@@ -231,7 +231,7 @@ test('a reply that never arrived does not count as having told the phone', async
   expect((await sync(revision, [enrollment(server)])).body.results[0].state).toBe('synced');
 });
 
-test('an acknowledgement vouches only for the item that earned it', async () => {
+test('an acknowledgement is valid only for the item that earned it', async () => {
   const [{ ack }] = await push(server, token, [enrollment(server)]);
   expect(
     await errorsOf([{ ...enrollment(server, { kebeleId: server.kebeleIds[1] }), ack }]),

@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormerMembers } from '@/components/household/FormerMembers';
-import { HouseholdFacts } from '@/components/household/HouseholdFacts';
+import { HouseholdDetailsCard } from '@/components/household/HouseholdDetailsCard';
 import { HouseholdHero } from '@/components/household/HouseholdHero';
 import { NoHousehold } from '@/components/household/HouseholdLoader';
 import { MainActions, openPayment } from '@/components/household/MainActions';
@@ -57,7 +57,7 @@ export default function HouseholdScreen(): ReactElement {
         />
       )}
       <FormerMembers household={household} />
-      <HouseholdFacts household={household} />
+      <HouseholdDetailsCard household={household} />
     </Page>
   );
 }

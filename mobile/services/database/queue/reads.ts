@@ -85,7 +85,7 @@ export async function householdsInQueue(sql: Sql, householdIds: string[]): Promi
   return new Set(rows.map((row) => row.householdId));
 }
 
-/** Whether any item names this record. It reads every item, so it is for the odd case only. */
+/** Whether any item names this record. It reads every item, so it is too slow to call often. */
 export async function isNamedInQueue(sql: Sql, recordId: string): Promise<boolean> {
   return (await sql.all('SELECT 1 FROM queue WHERE instr(item, ?) LIMIT 1', recordId)).length > 0;
 }

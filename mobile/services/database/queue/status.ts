@@ -62,7 +62,7 @@ export function setbackOf(entry: {
   return MEANINGS[status].setback;
 }
 
-/** The server has certainly not applied it, and no supervisor is about to. */
+/** Whether the officer may delete or correct it: the server has not applied it, and no supervisor is about to. */
 export function isWithdrawable({ status, kind }: { status: QueueStatus; kind: string }): boolean {
   // Deleting an unsent discard would leave the server believing that the work is still wanted.
   if (status === 'unsent') return kind !== 'discard';

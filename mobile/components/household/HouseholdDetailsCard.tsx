@@ -6,7 +6,7 @@ import { Button, Card, Subheading, ValueRow } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { positionText } from '@/i18n/format';
 
-export function HouseholdFacts({ household }: { household: Household }): ReactElement {
+export function HouseholdDetailsCard({ household }: { household: Household }): ReactElement {
   const { t } = useTranslation();
   const { kebeles } = useWorkspace();
   const { id, householdNumber, temporaryNumber, lat, lng } = household;
