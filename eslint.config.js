@@ -69,6 +69,7 @@ const SERVER_LAYERS = [
   'users',
   'households',
   'duplicates',
+  'items',
   'cash',
   'sync',
   'oversight',

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { HOUR_MS, toInstant } from '@cbhi/domain';
 import { inTransaction, type Database } from '../db';
-import { reopenHeldItems } from '../sync';
+import { reopenHeldItems } from '../items';
 import type { Lineage } from './lineage';
 
 /** Well above what this many woredas issue in a year of ordinary work. */

@@ -16,7 +16,8 @@ import {
 } from '@cbhi/domain';
 import { inScheme, readSnapshot, type Database } from '../db';
 import { loadOwners, logChanges } from '../households';
-import { ItemStore, readIncoming, receiveBatch, sentAs, type StoredItem } from '../sync';
+import { ItemStore, type StoredItem } from '../items';
+import { readIncoming, receiveBatch, sentAs } from '../sync';
 import type { Caller } from '../users';
 import { loadUnaccepted } from './unaccepted';
 

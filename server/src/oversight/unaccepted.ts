@@ -16,7 +16,8 @@ import {
 } from '@cbhi/domain';
 import type { Database } from '../db';
 import { loadOwners } from '../households';
-import { selectUnaccepted, sentAs, type ItemSelection } from '../sync';
+import { selectUnaccepted, type ItemSelection } from '../items';
+import { sentAs } from '../sync';
 import { listUsers } from '../users';
 
 // Wide enough to show what a wrong clock said. At the ends of the calendar, such as 9999-12-31,

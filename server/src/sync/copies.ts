@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { SyncItem } from '@cbhi/domain';
 import type { Acknowledgements } from './acknowledgements';
 import { contentOf, type Incoming } from './incoming';
-import type { StoredItem } from './item-states';
+import type { StoredItem } from '../items';
 
 /** The stored item as it was sent. Accepted work is not kept, nor is an item that is too large. */
 export function sentAs(stored: StoredItem | undefined): SyncItem | undefined {

@@ -1,7 +1,6 @@
+import { canBecome, type ItemStore, type StoredItem } from '../items';
 import { sentAs } from './copies';
 import { linksOf, type Incoming } from './incoming';
-import { canBecome, type StoredItem } from './item-states';
-import type { ItemStore } from './item-store';
 
 function hasSameCaptureTime({ item }: Incoming, stored: StoredItem): boolean {
   const first: unknown = sentAs(stored)?.payload?.capturedAt;

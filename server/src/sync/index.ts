@@ -2,8 +2,6 @@ export { verifyCashCursor } from './cash-cursor';
 export { sentAs } from './copies';
 export * from './downloads';
 export { readIncoming } from './incoming';
-export type { ItemState, StoredItem } from './item-states';
-export { ItemStore, reopenHeldItems, selectUnaccepted, type ItemSelection } from './item-store';
 export * from './last-sync';
 export * from './receive-batch';
 export * from './receive-items';

@@ -18,7 +18,7 @@ import { isOutdatedCopy, isSameItem } from './copies';
 import { firstArrivalOf, itemsReplacedBy, originalOf } from './corrections';
 import { editedBy, type Edited, type EditOrder, type EditPlace } from './edit-order';
 import type { Incoming } from './incoming';
-import type { Arrival, ItemStore } from './item-store';
+import type { Arrival, ItemStore } from '../items';
 
 /** Everything that the items of one request are judged against. It is loaded before the first. */
 export interface BatchContext {

@@ -1,6 +1,6 @@
 import { MINUTE_MS, toInstant } from '@cbhi/domain';
 import type { Database } from '../db';
-import type { ItemOwner } from './item-store';
+import type { ItemOwner } from '../items';
 
 /** What a request's headers say about the app that sent it. */
 export interface AppVersion {

@@ -1,7 +1,7 @@
 import { knownPartOf, toInstant, type Action } from '@cbhi/domain';
 import type { Database } from '../db';
 import { sentAs } from './copies';
-import { selectUnaccepted, type ItemOwner, type ItemStore } from './item-store';
+import { selectUnaccepted, type ItemOwner, type ItemStore } from '../items';
 
 export interface Photo {
   memberId: string;

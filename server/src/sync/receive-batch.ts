@@ -7,7 +7,7 @@ import { loadAssignments, loadDeliveries, loadPeriodVersions, schemeKebeleIds } 
 import { Acknowledgements } from './acknowledgements';
 import { EditOrder } from './edit-order';
 import { linksOf, type Incoming } from './incoming';
-import { ItemStore } from './item-store';
+import { ItemStore } from '../items';
 import { judge, type AcceptedItem, type BatchContext } from './judge';
 import { loadHouseholdSet } from './load-household-set';
 import { issueNumbers } from './numbers';

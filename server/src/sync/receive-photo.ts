@@ -3,7 +3,7 @@ import { GRACE_MS, RefusedError } from '@cbhi/domain';
 import { inTransaction, readInstallation, type Database } from '../db';
 import { loadAssignments } from '../reference';
 import type { Caller } from '../users';
-import { lastAcceptedOn } from './item-store';
+import { lastAcceptedOn } from '../items';
 import { keepWithItem, storePhoto, type Photo } from './photos';
 import { sign, verify } from './signatures';
 

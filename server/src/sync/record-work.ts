@@ -16,7 +16,7 @@ import {
 import type { Database } from '../db';
 import { loadChanges, logChanges, storeChecks } from '../households';
 import type { Incoming } from './incoming';
-import type { ItemOwner } from './item-store';
+import type { ItemOwner } from '../items';
 import type { AcceptedItem, BatchContext } from './judge';
 
 function isIdentityEdit({ field, reason }: Change): boolean {

@@ -31,7 +31,7 @@ const BLANK = {
 
 /**
  * The stored items of one sender that a batch names. This file has every change of an item's state,
- * and all the SQL that writes `sync_items`. Changes stay in memory until `save`.
+ * and all the SQL of `sync_items`. Changes stay in memory until `save`.
  */
 export class ItemStore {
   private readonly changedIds = new Set<string>();
@@ -187,6 +187,20 @@ export function selectUnaccepted(
   if (only.state) query = query.where('state', '=', only.state);
   if (only.userId) query = query.where('userId', '=', only.userId);
   return (only.limit ? query.limit(only.limit).offset(only.offset ?? 0) : query).execute();
+}
+
+// Spelt as in the index `sync_items_kept`. Of accepted items, only a discard keeps its body.
+const KEPT = sql<boolean>`body is not null and state <> 'corrected'`;
+
+/** The items that are still stored whole, oldest first: unaccepted work, and discards. */
+export async function selectKept(
+  db: Database,
+  schemeId: string,
+  userId?: string,
+): Promise<StoredItem[]> {
+  const query = db.selectFrom('syncItems').selectAll().where('schemeId', '=', schemeId).where(KEPT);
+  const items = await (userId ? query.where('userId', '=', userId) : query).execute();
+  return items.sort((a, b) => a.receivedAt.localeCompare(b.receivedAt) || a.position - b.position);
 }
 
 /** When the sender's latest accepted work on any of these households arrived. */
