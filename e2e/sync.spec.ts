@@ -92,7 +92,8 @@ test('Find says that the list is incomplete until a broken first pull ends', asy
   await seedHousehold(server, { head: { fullName: 'Almaz Tesfaye' } });
   await page.route(`${server.url}/households?*`, (route) => route.abort());
   await page.route(`${server.url}/sync`, async (route) => {
-    const reply = await (await route.fetch()).json();
+    const headers = { ...route.request().headers(), accept: 'application/json' };
+    const reply = await (await route.fetch({ headers })).json();
     const pages = [{ ...reply.pages[0], cursor: '', more: true, remaining: 1 }];
     await route.fulfill({ json: { ...reply, pages } });
   });

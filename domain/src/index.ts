@@ -57,6 +57,7 @@ export * from './wire/api';
 export * from './wire/cash';
 export * from './wire/cash-supervision';
 export * from './wire/client';
+export * from './wire/compact-json';
 export * from './wire/fields';
 export * from './wire/flags';
 export * from './wire/held';

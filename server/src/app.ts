@@ -1,6 +1,7 @@
 import { LIMITS, MINUTE_MS } from '@cbhi/domain';
 import Fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { enforceAccess, identifyCallers, recordRoutes } from './http/access';
+import { speakCompactJson } from './http/compact-json';
 import type { Feature, Services } from './http/feature';
 import { FEATURES } from './routes';
 import { loggerOptions, logRequests, type LogStream } from './http/logging';
@@ -51,6 +52,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   recordRoutes(app);
   logRequests(app);
   shapeReplies(app, services);
+  speakCompactJson(app);
   await secureHeaders(app);
   await gzipBothWays(app);
   await describeRoutes(app);

@@ -1,10 +1,28 @@
 import type { Member } from '../household/model';
-import { readItem } from './read-item';
+import type { SyncItem } from './items';
 
 /** By household id. */
 export type SentMembers = ReadonlyMap<string, Member[]>;
 
 export const NONE_SENT: SentMembers = new Map();
+
+function asStored(member: SyncItem<'enroll'>['payload']['members'][number]): Member {
+  const { id, fullName, sex, dateOfBirth, dobEstimated, relationship, phone, disabled } = member;
+  return {
+    id,
+    fullName,
+    sex,
+    dateOfBirth,
+    dobEstimated: dobEstimated ?? false,
+    relationship,
+    phone: phone ?? null,
+    disabled: disabled ?? false,
+    removedReason: null,
+    removedOn: null,
+    mergedInto: null,
+    keptCover: [],
+  };
+}
 
 /**
  * The members of the households that a request enrolls, exactly as it spells them. Both ends know
@@ -14,19 +32,13 @@ export const NONE_SENT: SentMembers = new Map();
 export function membersSentIn(items: readonly unknown[]): SentMembers {
   const sent = new Map<string, Member[]>();
   for (const item of items) {
-    const action = readItem(item);
-    if (!action.ok || action.value.kind !== 'enroll') continue;
-    const members = action.value.payload.members.map((member) => ({
-      ...member,
-      dobEstimated: member.dobEstimated ?? false,
-      phone: member.phone ?? null,
-      disabled: member.disabled ?? false,
-      removedReason: null,
-      removedOn: null,
-      mergedInto: null,
-      keptCover: [],
-    }));
-    sent.set(action.value.recordId, members);
+    // Unchecked: a member that makes no sense differs from the stored one, which is then sent.
+    const { table, op, recordId, payload } = Object(item) as SyncItem<'enroll'>;
+    if (table === 'households' && op === 'insert' && Array.isArray(payload?.members))
+      sent.set(
+        recordId,
+        payload.members.map((member) => asStored(Object(member))),
+      );
   }
   return sent;
 }

@@ -1,6 +1,8 @@
 import {
   ApiError,
+  COMPACT_JSON_TYPE,
   errorReplySchema,
+  expandJson,
   isProblem,
   LONGEST_CALL_MS,
   MINUTE_MS,
@@ -52,6 +54,16 @@ function errorFrom({ status, data, headers }: AxiosResponse): ApiError {
   });
 }
 
+function readReply<Reply>(schema: ZodType<Reply>, { data, headers }: AxiosResponse): Reply {
+  const isCompact = String(headers['content-type']).startsWith(COMPACT_JSON_TYPE);
+  try {
+    return schema.parse(isCompact ? expandJson(data) : data);
+  } catch {
+    // A carrier's or captive portal's page comes with status 200 too.
+    throw new ApiError('bad_reply');
+  }
+}
+
 export interface HttpOptions {
   /** The phone's clock, which goes with every call so that the server can check its own. */
   phoneTime?: () => number;
@@ -76,15 +88,15 @@ export function createHttp(
     if (!address.ok) throw new ApiError(address.problem);
     const authorization = token ? { Authorization: `Bearer ${token}` } : {};
     const silence = watchForSilence(silenceMs);
-    let data: unknown;
+    let response: AxiosResponse;
     try {
-      ({ data } = await instance.request({
+      response = await instance.request({
         ...config,
         baseURL: address.value,
         headers: { ...headers, ...authorization, [PHONE_TIME_HEADER]: phoneTime?.() },
         signal: silence.signal,
         onDownloadProgress: silence.restart,
-      }));
+      });
     } catch (error) {
       if (!isAxiosError(error)) throw error;
       if (error.response && error.response.status >= 400) throw errorFrom(error.response);
@@ -95,9 +107,6 @@ export function createHttp(
     } finally {
       silence.stop();
     }
-    // A carrier's or captive portal's page comes with status 200 too.
-    const parsed = reply.safeParse(data);
-    if (!parsed.success) throw new ApiError('bad_reply');
-    return parsed.data;
+    return readReply(reply, response);
   };
 }

@@ -1,3 +1,4 @@
+import { ApiError, COMPACT_JSON_TYPE, compactJson } from '@cbhi/domain';
 import { createApiClient } from './officer';
 
 test('a phone hands a large batch over as text, the only body that Android keeps the gzip header on', async () => {
@@ -8,4 +9,17 @@ test('a phone hands a large batch over as text, the only body that Android keeps
     data: JSON.stringify(request),
     headers: { 'Content-Encoding': 'gzip' },
   });
+});
+
+test('a server that refuses compact JSON, as release 1.0 does, gets the same items plain', async () => {
+  const http = jest
+    .fn()
+    .mockRejectedValueOnce(new ApiError('invalid_request', { status: 415 }))
+    .mockResolvedValue({ results: [] });
+  const request = { items: ['a', 'b', 'c', 'd', 'e'].map((id) => ({ id })) };
+  expect(await createApiClient(http).sync('token', request)).toEqual({ results: [] });
+  expect(http.mock.calls.map(([, { headers, data }]) => [headers['Content-Type'], data])).toEqual([
+    [COMPACT_JSON_TYPE, JSON.stringify(compactJson(request))],
+    ['application/json', JSON.stringify(request)],
+  ]);
 });

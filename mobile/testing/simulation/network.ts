@@ -1,5 +1,5 @@
 import { gunzipSync } from 'node:zlib';
-import { SYNC_FORMAT, SYNC_FORMAT_HEADER } from '@cbhi/domain';
+import { COMPACT_JSON_TYPE, expandJson, SYNC_FORMAT, SYNC_FORMAT_HEADER } from '@cbhi/domain';
 import type { TestServer } from '@cbhi/server/testing';
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import { createHttp, type Http } from '../../services/api/http';
@@ -26,6 +26,12 @@ export const NETWORK_FAULTS = [
 ] as const;
 export type NetworkFault = (typeof NETWORK_FAULTS)[number];
 
+/** So that a fault can change it. */
+function plainJson(text: string, type: unknown): string {
+  const isCompact = String(type).startsWith(COMPACT_JSON_TYPE);
+  return isCompact ? JSON.stringify(expandJson(JSON.parse(text))) : text;
+}
+
 function rewrite(reply: Reply, changes: (body: { results?: unknown[] }) => object): Reply {
   const body = JSON.parse(reply.data);
   return { ...reply, data: JSON.stringify({ ...body, ...changes(body) }) };
@@ -35,11 +41,13 @@ function rewrite(reply: Reply, changes: (body: { results?: unknown[] }) => objec
 function withUnknownField(request: Request): Request {
   if (!request.url?.endsWith('/sync')) return request;
   const { data } = request;
-  const body = JSON.parse(typeof data === 'string' ? data : String(gunzipSync(data)));
+  const text = typeof data === 'string' ? data : String(gunzipSync(data));
+  const body = JSON.parse(plainJson(text, request.headers.getContentType()));
   const items = body.items.map((item: object, index: number) =>
     index % 2 === 0 ? { ...item, fromNewerApp: true } : item,
   );
   request.headers.delete('Content-Encoding');
+  request.headers.setContentType('application/json');
   return { ...request, data: JSON.stringify({ ...body, items }) };
 }
 
@@ -68,17 +76,18 @@ export class Network {
   }
 
   private async deliver({ method, url, params, headers, data }: Request): Promise<Reply> {
-    const { statusCode, body } = await this.server.app.inject({
+    const reply = await this.server.app.inject({
       method: method as 'get' | 'post' | 'put',
       url,
       query: params,
       headers: headers.toJSON(true) as Record<string, string>,
       payload: data instanceof ArrayBuffer ? Buffer.from(data) : data,
     });
+    const { statusCode, body } = reply;
     // The phone would take a bug in the server for a passing fault, and quietly try again.
     if (statusCode >= 500 && !body.includes('"server_clock"'))
       throw new Error(`The server failed at ${method} ${url}`);
-    return { status: statusCode, data: body };
+    return { status: statusCode, data: plainJson(body, reply.headers['content-type']) };
   }
 
   private async strike(fault: NetworkFault, request: Request): Promise<Reply> {

@@ -33,8 +33,7 @@ From an empty database:
 
 Exit codes: 0 done, 1 failed, 2 wrong usage.`;
 
-/** Returns the exit code. */
-export async function runCommand(args: string[], shell: Shell): Promise<number> {
+export function buildProgram(shell: Shell): Command {
   const program = new Command('cbhi')
     .description('Runs and looks after a CBHI Enrollment server.')
     .version(manifest.version)
@@ -53,9 +52,13 @@ export async function runCommand(args: string[], shell: Shell): Promise<number> 
   addReportCommand(program, shell);
   addKeyCommands(program, shell);
   addBackupCommands(program, shell);
+  return program;
+}
 
+/** Returns the exit code. */
+export async function runCommand(args: string[], shell: Shell): Promise<number> {
   try {
-    await program.parseAsync(args, { from: 'user' });
+    await buildProgram(shell).parseAsync(args, { from: 'user' });
     return EXIT.done;
   } catch (error) {
     if (error instanceof CommanderError) return error.exitCode === 0 ? EXIT.done : EXIT.misused;

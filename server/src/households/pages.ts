@@ -3,7 +3,9 @@ import type { Database } from '../db';
 import { loadDepartures } from './departures';
 import { HOUSEHOLD_COLUMNS, withChildren } from './load';
 
-export const PAGE_SIZE = 800;
+export const PAGE_SIZE = 1000;
+/** Enough to tell one epoch from another, since every sync carries its cursors. */
+const EPOCH_LETTERS = 8;
 
 export interface PageScope {
   schemeId: string;
@@ -14,7 +16,7 @@ export interface PageScope {
 /** `epoch.sequence`, and `.id` too when the page ends inside one commit. Any other starts over. */
 function readCursor(cursor: string, epoch: string): { sequence: number; id?: string } {
   const [, ofEpoch, sequence, id] = /^(.+?)\.(\d{1,10})(?:\.([\w-]+))?$/.exec(cursor) ?? [];
-  return ofEpoch === epoch && Number(sequence) < 2 ** 31
+  return ofEpoch === epoch.slice(0, EPOCH_LETTERS) && Number(sequence) < 2 ** 31
     ? { sequence: Number(sequence), id }
     : { sequence: 0 };
 }
@@ -63,7 +65,9 @@ export async function readPage(
     households: packHouseholds(await withChildren(db, schemeId, rows), sent),
     movedAwayIds:
       departures.length > 0 ? departures.map(({ householdId }) => householdId) : undefined,
-    cursor: [epoch, end.sequence, ...(more && end.id ? [end.id] : [])].join('.'),
+    cursor: [epoch.slice(0, EPOCH_LETTERS), end.sequence, ...(more && end.id ? [end.id] : [])].join(
+      '.',
+    ),
     more,
     remaining: total - rows.length,
   };
