@@ -46,6 +46,7 @@ test('unsent changes to a household reopen as typed, and only their corrections 
   await goOnline(page);
   await expect(shown(page, 'Everything is sent')).toBeVisible();
   expect(await changeRecords(server)).toEqual([
+    { field: 'joined', oldValue: null, newValue: 'child' },
     { field: 'phone', oldValue: null, newValue: '0711234567' },
   ]);
   expect(

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
   contextAt,
+  IMPORT_USER_ID,
   importedHousehold,
   permanentNumber,
   shiftDate,
@@ -15,8 +16,6 @@ import { flagDuplicates } from '../duplicates/flagging';
 import { saveHouseholds } from '../households';
 import type { PlannedHousehold } from './register-plan';
 
-/** The author of imported records, which no user entered. */
-export const IMPORT_USER_ID = '00000000-0000-0000-0000-000000000000';
 /** Phones' numbers start at 1. */
 const IMPORT_DEVICE = 0;
 

@@ -6,6 +6,7 @@ import { enrollment, itemNow, push } from '../testing/items';
 import { addUser, deactivateUser } from '../users';
 
 const NAME = 'Zewditu Kassahun';
+const HEAD = { fullName: NAME, sex: 'F', dateOfBirth: '1990-03-01', relationship: 'head' };
 const JPEG = Buffer.from([0xff, 0xd8, 0xff, 0xe0, 1, 2, 3]);
 const RECORD_TABLES = [
   'kebeles',
@@ -161,14 +162,14 @@ beforeAll(async () => {
   server = await startTestServer();
   officer = await server.token('officer');
   supervisor = await server.token('supervisor');
-  const first = enrollment(server, { fullName: NAME, receiptNumber: 'R-1' });
+  const first = enrollment(server, { head: HEAD, receiptNumber: 'R-1' });
   first.payload.membership.payment.method = 'bank';
-  const refused = enrollment(server, { fullName: NAME, receiptNumber: 'R-1' });
-  const held = enrollment(server, { fullName: NAME, capturedAt: 0 });
+  const refused = enrollment(server, { head: HEAD, receiptNumber: 'R-1' });
+  const held = enrollment(server, { head: HEAD, capturedAt: 0 });
   const handed = handover();
   const [{ householdNumber }] = await push(server, officer, [
     first,
-    enrollment(server, { fullName: NAME }),
+    enrollment(server, { head: HEAD }),
     refused,
     held,
     handed,
