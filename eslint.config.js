@@ -38,6 +38,11 @@ const QUEUE_SQL = ['Literal[value', 'TemplateElement[value.raw'].map((node) =>
   ban(`${node}=/(FROM|INTO|JOIN|UPDATE) queue/]`, "The queue's SQL belongs in database/queue/."),
 );
 
+const SYNC_ITEM_SQL = [
+  'Literal[value=/^syncItems/]',
+  'TemplateElement[value.raw=/sync_items/]',
+].map((selector) => ban(selector, "The sync items' SQL belongs in items/."));
+
 const onlyImports = (allowed, message) => ({ regex: `^(?!(${allowed})$)`, message });
 const folders = (names, message) => ({
   regex: `^(@/|(\\.\\./)+)(${names.join('|')})(/|$)`,
@@ -175,6 +180,7 @@ export default defineConfig(
     ),
   }),
   restrict(['server/**'], { imports: imports(NOT_THE_APP) }),
+  restrict(['server/src/**'], { syntax: SYNC_ITEM_SQL }, ['server/src/{db,items}/**']),
   SERVER_LAYERS.map((layer) =>
     restrict([`server/src/${layer}/**`], {
       imports: imports(NOT_THE_APP, ...notAbove(SERVER_LAYERS, layer)),

@@ -1,11 +1,9 @@
 import { cashEntryOf, idSchema, oneEntryEach, type CashState } from '@cbhi/domain';
 import { sql } from 'kysely';
-import type { Database, SyncItemsTable } from '../db';
+import type { Database } from '../db';
+import { selectKept, type StoredItem } from '../items';
 import type { OfficerEntry } from './accepted';
 import { targetNames, type Target } from './names';
-
-// Spelt as in the index `sync_items_kept`. Of accepted items, only a discard keeps its body.
-const KEPT = sql<boolean>`body is not null and state <> 'corrected'`;
 
 const MONEY_TABLES = ['payments', 'refunds', 'handovers'] as const;
 const OFFICER_COLUMNS = {
@@ -17,7 +15,7 @@ const OFFICER_COLUMNS = {
 // No rule has seen such work. Other waiting work was refused, though for a reason that can pass.
 const UNJUDGED = new Set<string | null>(['blocked', 'unsupported', 'server_clock']);
 
-function cashStateOf({ state, error }: Pick<SyncItemsTable, 'state' | 'error'>): CashState {
+function cashStateOf({ state, error }: StoredItem): CashState {
   if (state === 'waiting') return UNJUDGED.has(error) ? 'pending' : 'refused';
   return state === 'accepted' || state === 'corrected' ? 'discarded' : state;
 }
@@ -53,14 +51,7 @@ export async function loadUnacceptedCash(
   schemeId: string,
   userId?: string,
 ): Promise<OfficerEntry[]> {
-  let query = db
-    .selectFrom('syncItems')
-    .select(['id', 'userId', 'state', 'error', 'body', 'receivedAt', 'position'])
-    .where('schemeId', '=', schemeId)
-    .where(KEPT);
-  if (userId) query = query.where('userId', '=', userId);
-  const rows = await query.execute();
-  rows.sort((a, b) => a.receivedAt.localeCompare(b.receivedAt) || a.position - b.position);
+  const rows = await selectKept(db, schemeId, userId);
 
   const byOfficer = new Map<string, OfficerEntry[]>();
   const targets = new Map<OfficerEntry, Target>();
