@@ -1,17 +1,15 @@
-import { cashOf, type CashFate } from '@cbhi/domain';
+import { cashOf } from '@cbhi/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layout';
 import { Button, Notice, Text } from '@/components/ui';
-import { confirm } from '@/stores/dialog';
 import { toast } from '@/stores/toast';
-import { useCashFate } from '@/hooks/cash/useCashFate';
+import { useWithdraw } from '@/hooks/cash/useWithdraw';
 import { useSave } from '@/hooks/useDevice';
 import { useFormat } from '@/hooks/useFormat';
 import { useProblemText } from '@/hooks/useProblemText';
 import { recordPayment, type PaymentInput } from '@/services/capture/recordPayment';
-import { withdrawItem } from '@/services/capture/withdrawItem';
 import type { EntryView } from '@/services/queries/queue';
 import { requestSync, useSync } from '@/stores/sync';
 import { correctionRoute } from './correctionRoute';
@@ -27,8 +25,7 @@ export function EntryActions({ view }: { view: EntryView }): ReactElement {
   const move = useSave((device, payment: PaymentInput) =>
     recordPayment(device, payment, { corrects: entry.id }),
   );
-  const withdraw = useSave((device, fate?: CashFate) => withdrawItem(device, entry.id, fate));
-  const askFate = useCashFate();
+  const { withdraw, busy } = useWithdraw();
   const receipt = cashOf(action)?.receiptNumber;
   const failed = entry.state === 'failed';
   const removal = failed ? 'discard' : 'delete';
@@ -48,21 +45,12 @@ export function EntryActions({ view }: { view: EntryView }): ReactElement {
     const record = [entry.headName, t(`actionKind.${entry.kind}`), receipt].filter(Boolean);
     const warnings = [t('syncItem.withdrawHelp', { record: record.join(' · ') })];
     if (entry.kind === 'enroll') warnings.push(t('syncItem.withdrawLater'));
-    const fate = cash && (await askFate(cash.kind, cash.amount, warnings));
-    const agreed = cash
-      ? fate !== null
-      : await confirm({
-          danger: true,
-          title: t(`syncItem.${removal}Title`),
-          message: warnings.join('\n\n'),
-          confirmLabel: t(`syncItem.${removal}`),
-        });
-    if (!agreed) return;
-    const done =
-      cash && fate === 'other_record'
-        ? t('cash.recordItNow', { amount: format.money(cash.amount) })
-        : t('common.done');
-    await finish(withdraw.mutateAsync(fate ?? undefined), done);
+    const question = {
+      title: t(`syncItem.${removal}Title`),
+      confirmLabel: t(`syncItem.${removal}`),
+    };
+    if (await withdraw(entry.id, { ...question, warnings, done: t('common.done') }))
+      router.dismissTo('/sync');
   }
 
   return (
@@ -122,7 +110,7 @@ export function EntryActions({ view }: { view: EntryView }): ReactElement {
           kind="danger"
           icon="trash-outline"
           label={t(`syncItem.${removal}`)}
-          busy={withdraw.isPending}
+          busy={busy}
           onPress={() => void askToWithdraw()}
         />
       )}
