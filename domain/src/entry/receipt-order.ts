@@ -1,3 +1,4 @@
+import { remember } from '../names/remember';
 import { asciiDigits } from '../values/digits';
 import { receiptKey } from '../values/receipt-number';
 
@@ -14,17 +15,15 @@ const MOST_DIGITS = 15;
 /** The longest number counts, so that 004101/19 is receipt 4101 of the year 19. */
 function serialOf(receiptNumber: string): Serial | null {
   const text = asciiDigits(receiptNumber).trim();
-  const [longest] = [...text.matchAll(/\d+/g)].reverse().sort((a, b) => b[0].length - a[0].length);
-  if (!longest || longest[0].length > MOST_DIGITS) return null;
-  const [digits] = longest;
-  return {
-    before: text.slice(0, longest.index),
-    digits,
-    after: text.slice(longest.index + digits.length),
-  };
+  const digits = text.match(/\d+/g)?.reduce((a, b) => (b.length >= a.length ? b : a));
+  if (!digits || digits.length > MOST_DIGITS) return null;
+  const start = text.lastIndexOf(digits);
+  return { before: text.slice(0, start), digits, after: text.slice(start + digits.length) };
 }
 
-const bookOf = ({ before, after }: Serial): string => receiptKey(`${before}0${after}`);
+// A woreda's year has ten thousand receipts, written in a few ways.
+const readPattern = remember((pattern) => ({ book: receiptKey(pattern) }));
+const bookOf = ({ before, after }: Serial): string => readPattern(`${before}0${after}`).book;
 
 function numbered({ before, digits, after }: Serial, later: number): string {
   return before + String(Number(digits) + later).padStart(digits.length, '0') + after;
@@ -71,13 +70,13 @@ export interface ReceiptGap {
 const LONGEST_GAP = 50;
 
 export function receiptGaps(written: readonly string[]): ReceiptGap[] {
-  const books = new Map<string, (Serial & { receipt: string; number: number })[]>();
+  const books = new Map<string, { serial: Serial; receipt: string; number: number }[]>();
   for (const receipt of written) {
     const serial = serialOf(receipt);
     if (!serial) continue;
     const book = bookOf(serial);
     if (!books.has(book)) books.set(book, []);
-    books.get(book)?.push({ ...serial, receipt, number: Number(serial.digits) });
+    books.get(book)?.push({ serial, receipt, number: Number(serial.digits) });
   }
   return [...books.values()].flatMap((book) =>
     book
@@ -86,7 +85,7 @@ export function receiptGaps(written: readonly string[]): ReceiptGap[] {
         const earlier = book[index - 1];
         const missing = earlier ? later.number - earlier.number - 1 : 0;
         if (!earlier || missing < 1 || missing > LONGEST_GAP) return [];
-        const [first, last] = [numbered(earlier, 1), numbered(earlier, missing)];
+        const [first, last] = [numbered(earlier.serial, 1), numbered(earlier.serial, missing)];
         return { first, last, before: later.receipt };
       }),
   );
