@@ -10,7 +10,9 @@ import {
   type ReportTargets,
 } from '@cbhi/domain';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card, Divider, Subheading, Text, ValueRow } from '@/components/ui';
+import { space } from '@/constants/theme';
 import { useWording } from '@/hooks/useWording';
 import { shareText } from '@/i18n/reportText';
 
@@ -28,6 +30,14 @@ interface SectionProps {
   children: ReactNode;
 }
 
+function Hint({ text }: { text: string }): ReactElement {
+  return (
+    <Text variant="small" color="muted" style={styles.hint}>
+      {text}
+    </Text>
+  );
+}
+
 function Section({ title, total, hint, children }: SectionProps): ReactElement {
   return (
     <Card tight testID="figures">
@@ -35,11 +45,7 @@ function Section({ title, total, hint, children }: SectionProps): ReactElement {
         title={title}
         trailing={total !== undefined && <Text variant="heading">{total}</Text>}
       />
-      {!!hint && (
-        <Text variant="small" color="muted">
-          {hint}
-        </Text>
-      )}
+      {!!hint && <Hint text={hint} />}
       {children}
     </Card>
   );
@@ -102,6 +108,7 @@ export function FigureCards({ report, figures, wholePeriod }: FigureCardsProps):
         {amountsIfAny('bank', 'voided')}
         {amounts('refunded')}
         <Divider />
+        <Hint text={t('report.kept')} />
         {amounts('contributions', 'extraCharges')}
         {amountsIfAny('fees')}
         <Divider />
@@ -115,3 +122,5 @@ export function FigureCards({ report, figures, wholePeriod }: FigureCardsProps):
     </>
   );
 }
+
+const styles = StyleSheet.create({ hint: { marginTop: space.xs } });
