@@ -1,6 +1,13 @@
 import { currentRecordOf, findById, isActive, isClosed, replaceById } from '../household/members';
-import type { Household, HouseholdUpdate, Member, MemberDetails } from '../household/model';
-import { withCorrection, withJoiner, withLeaver } from '../household/places';
+import {
+  REMOVAL_REASONS,
+  type Household,
+  type HouseholdUpdate,
+  type Member,
+  type MemberDetails,
+  type RemovalReason,
+} from '../household/model';
+import { mapPlaces, withCorrection, withJoiner, withLeaver } from '../household/places';
 import { birthProblem, memberProblems, rosterProblem } from '../household/validation';
 import { LIMITS } from '../limits';
 import { tidyName } from '../names';
@@ -147,6 +154,31 @@ export function takeOff(
     : headed;
 }
 
+/**
+ * Another phone got there first. Whichever syncs first, the reason that comes earlier in
+ * `REMOVAL_REASONS` stands: a death outweighs a move, and either shows that the person was real.
+ */
+function removeAgain(
+  household: Household,
+  before: Member,
+  reason: RemovalReason,
+  day: IsoDate,
+): HouseholdUpdate {
+  const outweighs =
+    REMOVAL_REASONS.indexOf(reason) < REMOVAL_REASONS.indexOf(before.removedReason ?? reason);
+  if (!outweighs || before.mergedInto) return { household, changes: [] };
+  const after = { ...before, removedReason: reason, removedOn: day };
+  const redated = mapPlaces(household, (place) =>
+    place.memberId === before.id && place.leftOn === before.removedOn
+      ? { ...place, leftOn: day }
+      : place,
+  );
+  return {
+    household: { ...redated, members: replaceById(household.members, after) },
+    changes: changesBetween('member', before, after, ['removedReason']),
+  };
+}
+
 export function removeMember(
   household: Household,
   { recordId, payload }: Action<'removeMember'>,
@@ -158,8 +190,7 @@ export function removeMember(
       ? findById(household.members, recordId)
       : currentRecordOf(household, recordId);
   if (!member) return refuse('not_found');
-  // Another phone got there first, and the officer's aim is met.
-  if (!isActive(member)) return accept({ household, changes: [] });
+  if (!isActive(member)) return accept(removeAgain(household, member, payload.reason, context.day));
   return takeOff(
     household,
     member,
@@ -177,7 +208,9 @@ export function restoreMember(
 ): Outcome<HouseholdUpdate> {
   const before = currentRecordOf(household, recordId);
   if (!before) return refuse('not_found');
-  if (isActive(before)) return accept({ household, changes: [] });
+  // Undoing a move must not undo a death that another phone has recorded since.
+  const diedSince = before.removedReason === 'died' && (payload.undoes ?? 'died') !== 'died';
+  if (isActive(before) || diedSince) return accept({ household, changes: [] });
   if (before.mergedInto) return refuse('member_elsewhere');
   const wanted = payload.relationship ?? before.relationship;
   const relationship = isClosed(household) ? 'head' : wanted === 'head' ? 'other' : wanted;

@@ -141,6 +141,34 @@ describe('at 250 for five people and 50 for each more', () => {
     expect(life.figures().outstanding).toBe(50);
   });
 
+  test('two phones that remove one person for different reasons settle alike in either order', () => {
+    for (const reasons of [
+      ['died', 'entered_in_error'],
+      ['entered_in_error', 'died'],
+    ]) {
+      const life = paidSix().remove('f', reasons[0]).remove('f', reasons[1]);
+      expect([life.household.members[5].removedReason, life.figures().owedBack]).toEqual([
+        'died',
+        0,
+      ]);
+    }
+  });
+
+  test("undoing a move never undoes another phone's record of a death", () => {
+    const moved = () => paidFive().remove('b', 'moved');
+    const undo = (life) => life.act('restoreMember', 'b', { undoes: 'moved' });
+    for (const life of [undo(moved()).remove('b'), undo(moved().remove('b'))]) {
+      expect(life.household.members[0].removedReason).toBe('died');
+    }
+  });
+
+  test('a membership that was never paid for is not said to have given cover', () => {
+    expect(new FamilyLife(FIVE, 100).wait(400).cover('head')).toEqual({
+      state: 'uncovered',
+      reason: 'expired',
+    });
+  });
+
   test('a head who returns after a successor was named does not make two heads', () => {
     const life = paidFive().remove('head', 'moved', 'b').act('restoreMember', 'head', {});
     expect(life.household.members.filter((one) => one.relationship === 'head')).toMatchObject([

@@ -2,6 +2,7 @@ import { shiftDate, type IsoDate } from '../values/dates';
 import { sumOf, type Santim } from '../values/money';
 import { allocate, type Allocation } from './allocation';
 import { keptCoverOf } from './kept-cover';
+import { isPaidFor } from './kept-cover';
 import { isActive } from './members';
 import { isLive, isRunning, type Family } from './membership';
 import type { KeptCover, Member, Membership } from './model';
@@ -62,11 +63,15 @@ function whyUncovered(
   const own = family.memberships.filter((one) => placeOf(one, member.id));
   const cancelled = own.find((one) => !isLive(one) && day <= one.coverageEnd);
   if (cancelled) return { state, reason: 'cancelled', membershipId: cancelled.id };
-  const [last] = [...own.filter(isLive).map(spanOf), ...member.keptCover]
+  const ended = own.filter((one) => isLive(one) && one.coverageEnd < day);
+  const paid = ended.filter(({ id }) => isPaidFor(family, id, member.id));
+  const [last] = [...paid.map(spanOf), ...member.keptCover]
     .filter(({ until }) => until < day)
     .sort((a, b) => (a.until < b.until ? 1 : -1));
-  if (!last) return { state, reason: 'not_enrolled' };
-  return { state, reason: 'expired', membershipId: last.membershipId, endedOn: last.until };
+  if (last)
+    return { state, reason: 'expired', membershipId: last.membershipId, endedOn: last.until };
+  // A membership that was never paid for gave no cover that could end.
+  return { state, reason: ended.length > 0 ? 'expired' : 'not_enrolled' };
 }
 
 function coverOfMember(family: Family, member: Member, running: Allocated[], day: IsoDate): Cover {

@@ -153,7 +153,11 @@ export const ITEM_TYPES = [
     newHeadId: idSchema.nullish(),
     relationships,
   }),
-  itemOf('restoreMember', 'removals', 'delete', { relationship: z.enum(RELATIONSHIPS).optional() }),
+  itemOf('restoreMember', 'removals', 'delete', {
+    relationship: z.enum(RELATIONSHIPS).optional(),
+    /** The reason of the removal that the officer saw. */
+    undoes: z.enum(REMOVAL_REASONS).nullish(),
+  }),
   itemOf('changeHead', 'heads', 'update', { relationships }),
   itemOf('updateHousehold', 'households', 'update', { changes: editsOf(householdDetails) }),
   itemOf('handover', 'handovers', 'insert', { amount: moneySchema, reference: textSchema }),

@@ -1,4 +1,4 @@
-import type { Household, Relationship } from '@cbhi/domain';
+import { findById, type Household, type Relationship } from '@cbhi/domain';
 import type { Device } from '../device';
 import { capture, type CaptureOptions } from './capture';
 
@@ -13,9 +13,12 @@ export function restoreMember(
   { householdId, memberId, relationship }: Return,
   options: CaptureOptions = {},
 ): Promise<Household> {
-  return capture(device, householdId, options, () => ({
+  return capture(device, householdId, options, (context) => ({
     kind: 'restoreMember',
     recordId: memberId,
-    payload: { relationship },
+    payload: {
+      relationship,
+      undoes: findById(context.household().members, memberId)?.removedReason,
+    },
   }));
 }
