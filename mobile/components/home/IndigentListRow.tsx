@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IndigentListSheet, useWaitingText } from '@/components/membership/IndigentListSheet';
+import { IndigentListSheet } from '@/components/membership/IndigentListSheet';
 import { ListRow } from '@/components/ui';
+import { useWaitingText } from '@/hooks/membership/useWaitingText';
 import { useDeviceQuery, useKebele, useWorkspace } from '@/hooks/useDevice';
 import { readIndigentList } from '@/services/queries/indigentList';
 

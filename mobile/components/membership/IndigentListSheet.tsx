@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layout';
 import { Button, ListRow, Sheet, StatusChip, Text, TextField } from '@/components/ui';
+import { useWaitingText } from '@/hooks/membership/useWaitingText';
 import { orderFamilies, searchFamilies, type ListedFamily } from '@/services/queries/indigentList';
 
 const ROWS_AT_A_TIME = 20;
@@ -13,13 +14,6 @@ interface IndigentListSheetProps {
   /** Without it, the list is only to read. */
   onPick?: (family: ListedFamily) => void;
   onClose: () => void;
-}
-
-export function useWaitingText(families: ListedFamily[]): string {
-  const { t } = useTranslation();
-  if (families.length === 0) return t('indigentList.empty');
-  const n = families.filter((family) => !family.enrolled).length;
-  return t('indigentList.waiting', { n, all: families.length });
 }
 
 export function IndigentListSheet({
