@@ -1,6 +1,12 @@
 import { currentRecordOf, findById, replaceById } from '../household/members';
 import { liveMembership, MERGED_REASON } from '../household/membership';
-import type { Household, HouseholdUpdate, Payment, PaymentMethod } from '../household/model';
+import type {
+  Household,
+  HouseholdUpdate,
+  Membership,
+  Payment,
+  PaymentMethod,
+} from '../household/model';
 import { receiptProblem } from '../household/validation';
 import { LIMITS } from '../limits';
 import { accept, refuse, type Outcome } from '../problems';
@@ -14,6 +20,26 @@ export interface Cash {
   receiptNumber?: string | null;
   amount: Santim;
   method?: PaymentMethod;
+}
+
+export function findValidPayment(
+  household: Household,
+  paymentId: string,
+): Outcome<{ membership: Membership; payment: Payment }> {
+  const membership = household.memberships.find((one) => findById(one.payments, paymentId));
+  const payment = membership && findById(membership.payments, paymentId);
+  if (!membership || !payment) return refuse('not_found');
+  return payment.voidReason === null ? accept({ membership, payment }) : refuse('already_decided');
+}
+
+/** The household with one of this membership's payments replaced. */
+export function withPayment(
+  household: Household,
+  membership: Membership,
+  payment: Payment,
+): Household {
+  const changed = { ...membership, payments: replaceById(membership.payments, payment) };
+  return { ...household, memberships: replaceById(household.memberships, changed) };
 }
 
 export function addPayment(

@@ -8,6 +8,7 @@ import { touch } from './apply';
 import { changesBetween } from './changes';
 import type { ActionContext } from './context';
 import { readListing } from './memberships';
+import { findValidPayment, withPayment } from './payments';
 
 /** Its payments stay on record, and are owed back unless `noRefund` says otherwise. */
 export function cancelMembership(
@@ -35,17 +36,12 @@ export function voidPayment(
   reason: string,
   context: ActionContext,
 ): Outcome<HouseholdUpdate> {
-  const membership = household.memberships.find((one) => findById(one.payments, paymentId));
-  const before = membership && findById(membership.payments, paymentId);
-  if (!membership || !before) return refuse('not_found');
-  if (before.voidReason !== null) return refuse('already_decided');
+  const found = findValidPayment(household, paymentId);
+  if (!found.ok) return found;
+  const before = found.value.payment;
   const after = { ...before, voidReason: reason.trim() };
-  const voided = { ...membership, payments: replaceById(membership.payments, after) };
   return accept({
-    household: touch(
-      { ...household, memberships: replaceById(household.memberships, voided) },
-      context.at,
-    ),
+    household: touch(withPayment(household, found.value.membership, after), context.at),
     changes: changesBetween('payment', before, after, ['voidReason']),
   });
 }

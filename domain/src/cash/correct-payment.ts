@@ -1,7 +1,7 @@
 import { touch } from '../actions/apply';
 import { changesBetween, tidyText } from '../actions/changes';
 import type { ActionContext } from '../actions/context';
-import { findById, replaceById } from '../household/members';
+import { findValidPayment, withPayment } from '../actions/payments';
 import type { Household, HouseholdUpdate, Payment } from '../household/model';
 import { textProblem } from '../household/validation';
 import { accept, fieldProblems, firstProblem, refuse } from '../problems';
@@ -38,10 +38,9 @@ export function correctPayment(
   receipts: readonly ReceiptUse[],
   context: ActionContext,
 ): Outcome<HouseholdUpdate> {
-  const membership = household.memberships.find((one) => findById(one.payments, paymentId));
-  const before = membership && findById(membership.payments, paymentId);
-  if (!membership || !before) return refuse('not_found');
-  if (before.voidReason !== null) return refuse('already_decided');
+  const found = findValidPayment(household, paymentId);
+  if (!found.ok) return found;
+  const { membership, payment: before } = found.value;
   const after: Payment = {
     ...before,
     amount: correction.amount ?? before.amount,
@@ -58,10 +57,8 @@ export function correctPayment(
   const written = (payment: Payment) => ({ ...payment, amount: formatMoney(payment.amount) });
   const fields = ['amount', 'receiptNumber'] as const;
   const changes = changesBetween('payment', written(before), written(after), fields);
-  const corrected = { ...membership, payments: replaceById(membership.payments, after) };
-  const memberships = replaceById(household.memberships, corrected);
   return accept({
-    household: touch({ ...household, memberships }, context.at),
+    household: touch(withPayment(household, membership, after), context.at),
     changes: changes.map((change) => ({ ...change, reason: correction.reason.trim() })),
   });
 }
