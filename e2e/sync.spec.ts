@@ -155,8 +155,8 @@ test('the eighth day offline asks for a sign-in and erases nothing', async ({ pa
 });
 
 test('the cash in hand adds up offline, and is the same once synced', async ({ page, server }) => {
-  await seedHousehold(server, { head: { fullName: 'ፀሐይ ገብረማርያም' }, amount: '100.00' });
   const { id } = await seedHousehold(server, { lastYear: true });
+  await seedHousehold(server, { head: { fullName: 'ፀሐይ ገብረማርያም' }, amount: '100.00' });
   await signIn(page);
   await goOffline(page);
   await renewWithCash(page, id, 'R-0001');
