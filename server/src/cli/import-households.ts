@@ -77,10 +77,11 @@ async function save(
   { toAdd }: RegisterPlan,
   { coveredUntil }: Options,
 ): Promise<number> {
-  let added = 0;
+  let [added, reported] = [0, 0];
   for await (const { households, done } of saveRegister(db, schemeId, toAdd, coveredUntil)) {
     added += households;
-    if (done % PROGRESS_EVERY === 0 || done === toAdd.length) {
+    if (done >= reported + PROGRESS_EVERY || done === toAdd.length) {
+      reported = done;
       shell.stderr.write(`Saved ${done} of ${toAdd.length} households\n`);
     }
   }

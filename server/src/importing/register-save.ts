@@ -11,18 +11,25 @@ import {
   type Household,
   type IsoDate,
 } from '@cbhi/domain';
-import { chunksOf, inScheme, takeSerials, type Database, type SchemesTable } from '../db';
+import { inScheme, takeSerials, type Database, type SchemesTable } from '../db';
 import { flagDuplicates } from '../duplicates/flagging';
 import { saveHouseholds } from '../households';
+import { arePhonesSyncing } from '../sync';
 import type { PlannedHousehold } from './register-plan';
 
 /** Phones' numbers start at 1. */
 const IMPORT_DEVICE = 0;
 
-/** A phone's sync waits for one batch at most, and each commit rewrites much of every index. */
-const BATCH_SIZE = 500;
+/**
+ * A batch holds the lock that every sync needs. Alone, large ones are quickest, as each commit rewrites
+ * much of every index. Beside phones they are small, and the lock is free most of the time.
+ */
+const PACES = {
+  alone: { households: 500, restPerLockedMs: 0 },
+  besidePhones: { households: 10, restPerLockedMs: 3 },
+};
 /** A server that is waiting for SQLite's write lock tries again about this often. */
-const PAUSE_MS = 25;
+const LEAST_REST_MS = 25;
 
 export interface SavedBatch {
   households: number;
@@ -37,7 +44,7 @@ function build(
 ): Household {
   const { id, newId, kebele, village, listed } = planned;
   const { cardNumber, type, people } = listed;
-  const members = people.map((person) => ({ ...person, id: newId() }));
+  const members = people.map((person) => ({ id: newId(), ...person }));
   const membership = type
     ? { type, coveredUntil, coveredIds: members.map((member) => member.id) }
     : // The file does not say when it lapsed, only that it was before that year.
@@ -86,13 +93,18 @@ export async function* saveRegister(
   const context = contextAt(IMPORT_USER_ID, Date.now());
   // Duplicates are looked for kebele by kebele, so a batch within one kebele reads the least.
   const byKebele = [...planned].sort((a, b) => a.kebele.code.localeCompare(b.kebele.code, 'en'));
-  let done = 0;
-  for (const chunk of chunksOf(byKebele, BATCH_SIZE)) {
-    const pause = sleep(PAUSE_MS);
-    const batch = chunk.map((household) => build(household, coveredUntil, context));
-    await pause;
+  let restMs = 0;
+  for (let done = 0; done < byKebele.length;) {
+    const rest = sleep(Math.max(restMs, LEAST_REST_MS));
+    const pace = PACES[(await arePhonesSyncing(db, Date.now())) ? 'besidePhones' : 'alone'];
+    const batch = byKebele
+      .slice(done, done + pace.households)
+      .map((household) => build(household, coveredUntil, context));
+    await rest;
+    const lockedAt = performance.now();
     const households = await inScheme(db, schemeId, (trx, scheme) => saveBatch(trx, scheme, batch));
-    done += chunk.length;
+    restMs = (performance.now() - lockedAt) * pace.restPerLockedMs;
+    done += batch.length;
     yield { households, done };
   }
 }
