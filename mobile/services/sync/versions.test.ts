@@ -13,8 +13,9 @@ import { readWorkspace } from '../queries/workspace';
 function rewritten(server, rewrite) {
   const http = createHttp(server.url, async () => true);
   const transformResponse = (text) => rewrite(JSON.parse(text));
+  const plain = (request) => ({ ...request, headers: { ...request.headers, Accept: '*/*' } });
   return () =>
-    createApiClient((schema, request) => http(schema, { ...request, transformResponse }));
+    createApiClient((schema, request) => http(schema, { ...plain(request), transformResponse }));
 }
 
 /** A server that takes nothing, and gives every item this error. */

@@ -41,6 +41,8 @@ export const syncRoutes: Feature = (app, { db, now, clock }) => {
     '/sync',
     {
       config: { access: 'sync' },
+      // No browser can open this reply as a page, and an idle sync is to stay under 1 KB.
+      helmet: { contentSecurityPolicy: false },
       schema: {
         summary: "Send a batch of an officer's actions, and learn what has changed",
         headers,

@@ -9,7 +9,7 @@ import {
 } from '@cbhi/domain';
 import { readCashPage } from '../cash';
 import { readSnapshot, type Database } from '../db';
-import { readFirstPages } from '../households/pages';
+import { PAGE_SIZE, readFirstPages } from '../households/pages';
 import { recordDelivery } from '../reference';
 import type { Caller } from '../users';
 import { loadReference } from '../users/load-reference';
@@ -17,7 +17,7 @@ import { signCashCursor, verifyCashCursor, type CursorKey } from './cash-cursor'
 import { withoutNewTerms, withUpdateNotice } from './release-1';
 
 // Results must not wait behind a long download on a weak link.
-const FIRST_PAGES_SIZE = 400;
+const HOUSEHOLDS_BESIDE_RESULTS = 400;
 const RECEIPTS_PER_PAGE = { besideOtherWork: 250, alone: 2000 };
 // The officer may be enrolling under the old terms while the reply is still on its way.
 const REPLY_TRANSIT_MS = LONGEST_CALL_MS;
@@ -94,7 +94,13 @@ export async function readDownloads(
   if (!cursors) return { revision, reference, cash };
   const scope = { schemeId, epoch, sent: membersSentIn(items) };
   const pages = await readSnapshot(db, (trx) =>
-    readFirstPages(trx, scope, kebeleIds, cursors, FIRST_PAGES_SIZE),
+    readFirstPages(
+      trx,
+      scope,
+      kebeleIds,
+      cursors,
+      items.length > 0 ? HOUSEHOLDS_BESIDE_RESULTS : PAGE_SIZE,
+    ),
   );
   return { revision, reference, pages, cash };
 }
