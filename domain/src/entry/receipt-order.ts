@@ -1,4 +1,4 @@
-import { remember } from '../names/remember';
+import { remember } from '../values/remember';
 import { asciiDigits } from '../values/digits';
 import { receiptKey } from '../values/receipt-number';
 

@@ -1,4 +1,4 @@
-import { remember } from './remember';
+import { remember } from '../values/remember';
 import { wordsOf } from './typed';
 import { readWord } from './word';
 

@@ -1,5 +1,5 @@
 import { readingsOf } from './readings';
-import { remember } from './remember';
+import { remember } from '../values/remember';
 import { isGeez, romanize, SOFT_K } from './romanize';
 import { foldCase, wordsOf } from './typed';
 

@@ -4,7 +4,7 @@ import { differInLastVowel, nearlyCovers, readWord, wordCost, type Word } from '
 
 export interface Name {
   words: Word[];
-  letterCount: number;
+  withoutSpaces: string;
   /** The first word's, kept here for dismissing most pairs at once. */
   opening: number;
 }
@@ -18,17 +18,13 @@ const SCORE_PER_COST = 0.02;
 
 export function readName(fullName: string): Name {
   const words = wordsOf(fullName).map(readWord);
-  const letterCount = words.reduce((count, word) => count + word.typed.length, 0);
-  return { words, letterCount, opening: words[0]?.opening ?? 0 };
+  const withoutSpaces = words.reduce((letters, word) => letters + word.typed, '');
+  return { words, withoutSpaces, opening: words[0]?.opening ?? 0 };
 }
 
 /** Bits for the sounds that a name may start with. Names that share none are never alike. */
 export function nameOpening(fullName: string): number {
   return readWord(wordsOf(fullName)[0] ?? '').opening;
-}
-
-function withoutSpaces({ words }: Name): string {
-  return words.map((word) => word.typed).join('');
 }
 
 /** The cost of reading two words as one compound name (Gebre Mariam, Gebremariam). */
@@ -75,7 +71,7 @@ function areSiblings([ownA, ...restA]: Word[], [ownB, ...restB]: Word[]): boolea
 
 export function compareNames(a: Name, b: Name): number {
   if ((a.opening & b.opening) === 0) return 0;
-  if (a.letterCount === b.letterCount && withoutSpaces(a) === withoutSpaces(b)) return 1;
+  if (a.withoutSpaces === b.withoutSpaces) return 1;
   const cost = remainingCost(a.words, b.words, 0, 0, 0);
   if (cost > MAX_NAME_COST || areSiblings(a.words, b.words)) return 0;
   return Math.round((BEST_INEXACT_SCORE - cost * SCORE_PER_COST) * 100) / 100;

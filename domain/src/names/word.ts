@@ -1,5 +1,5 @@
 import { readingsOf, type Reading } from './readings';
-import { remember } from './remember';
+import { remember } from '../values/remember';
 import { FAINT_VOWEL, isGeez } from './romanize';
 import { isOneSlipApart } from './slip';
 import {
@@ -122,14 +122,9 @@ function shortenedCost(short: Word, whole: Word): number {
   return best;
 }
 
-/** 0 for the same sound, a few points for another spelling, `UNRELATED` for another name. */
-export function wordCost(a: Word, b: Word): number {
-  if (a.sound === b.sound) return 0;
-  const mayAgree =
-    (a.opening & b.opening) !== 0 &&
-    nearlyCovers(a.consonants, b.sureConsonants) &&
-    nearlyCovers(b.consonants, a.sureConsonants);
-  if (!mayAgree) return UNRELATED;
+// A kebele has few different names, so the same pairs come up again and again.
+const costOfPair = remember((pair): number => {
+  const [a, b] = pair.split(' ').map(readWord) as [Word, Word];
   const isSlip =
     Math.max(a.typed.length, b.typed.length) >= MIN_SLIP_LETTERS &&
     isOneSlipApart(a.typed, b.typed);
@@ -139,6 +134,16 @@ export function wordCost(a: Word, b: Word): number {
     shortenedCost(b, a),
     isSlip ? SLIP_COST : UNRELATED,
   );
+});
+
+/** 0 for the same sound, a few points for another spelling, `UNRELATED` for another name. */
+export function wordCost(a: Word, b: Word): number {
+  if (a.sound === b.sound) return 0;
+  const mayAgree =
+    (a.opening & b.opening) !== 0 &&
+    nearlyCovers(a.consonants, b.sureConsonants) &&
+    nearlyCovers(b.consonants, a.sureConsonants);
+  return mayAgree ? costOfPair(`${a.typed} ${b.typed}`) : UNRELATED;
 }
 
 /** Whether two words differ only in their last vowel, as Abebe and Abeba or Haile and Hailu do. */

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
+import { remember } from './remember';
 
 dayjs.extend(utc);
 
@@ -38,8 +39,19 @@ export function startOfAddisDay(day: IsoDate): number {
   return Date.parse(day) - ADDIS_OFFSET_MS;
 }
 
-export function shiftDate(day: IsoDate, amount: number, unit: 'day' | 'month' | 'year'): IsoDate {
-  return dayjs.utc(day).add(amount, unit).format(ISO_DATE);
+type DateUnit = 'day' | 'month' | 'year';
+
+// The rules shift the same few days for every member of every household.
+const shifted = remember((question): IsoDate => {
+  const [day, amount, unit] = question.split(' ');
+  return dayjs
+    .utc(day)
+    .add(Number(amount), unit as DateUnit)
+    .format(ISO_DATE);
+});
+
+export function shiftDate(day: IsoDate, amount: number, unit: DateUnit): IsoDate {
+  return shifted(`${day} ${amount} ${unit}`);
 }
 
 export function ageInMonths(dateOfBirth: IsoDate, today: IsoDate): number {

@@ -161,9 +161,9 @@ export function packHouseholds(
         places: packPlaces(one.places, household.members),
       }));
       return {
+        membersAsSent,
         ...household,
         memberships,
-        membersAsSent,
         members: membersAsSent ? [] : household.members,
       };
     }),

@@ -65,5 +65,5 @@ export function readItem(item: unknown): Outcome<Action> {
   if (!type || hasUnknownPart(type.wire, item)) return refuse('unsupported');
   const parsed = type.wire.safeParse(item);
   if (!parsed.success) return refuse(problemOf(parsed.error.issues, 'invalid_item'));
-  return accept({ ...parsed.data, kind: type.kind } as Action);
+  return accept({ kind: type.kind, ...parsed.data } as Action);
 }

@@ -79,7 +79,7 @@ export async function loadOtherAmounts(
 
   const amounts: OfficerAmount[] = await loadUnacceptedCash(db, schemeId, userId);
   for (const row of await refunds.execute())
-    amounts.push({ ...row, kind: 'refund', state: 'recorded' });
+    amounts.push({ kind: 'refund', state: 'recorded', ...row });
   for (const { officerId, at, amount, counted } of await handovers.execute()) {
     const state = counted === null ? 'recorded' : 'confirmed';
     amounts.push({ officerId, kind: 'handover', state, at, amount: counted ?? amount });

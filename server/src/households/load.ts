@@ -34,7 +34,7 @@ export async function withChildren(
   const households = new Map(
     rows.map((row): [string, Household] => [
       row.id,
-      { ...row, formerKebeles: JSON.parse(row.formerKebeles), members: [], memberships: [] },
+      { members: [], memberships: [], ...row, formerKebeles: JSON.parse(row.formerKebeles) },
     ]),
   );
   const ids = [...households.keys()];
@@ -72,13 +72,13 @@ export async function withChildren(
   for (const { schemeId: _schemeId, householdId, position, ...row } of membershipRows) {
     const household = households.get(householdId) as Household;
     const membership = {
+      payments: [],
+      refunds: [],
       ...row,
       places: unpackPlaces(JSON.parse(row.places), household.members),
       imported: row.imported === 1,
       noRefund: row.noRefund === 1,
       late: row.late === 1,
-      payments: [],
-      refunds: [],
     };
     memberships.set(row.id, membership);
     household.memberships[position] = membership;

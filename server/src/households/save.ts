@@ -19,10 +19,10 @@ export async function saveHouseholds(
   const { loaded, changed } = await withBorrowers(trx, schemeId, { loaded: stored, changed: next });
   const storedIds = new Set(loaded.map((household) => household.id));
   const rows = changed.map(({ members: _members, memberships: _memberships, ...row }) => ({
-    ...row,
-    formerKebeles: JSON.stringify(row.formerKebeles),
     schemeId,
     sequence,
+    ...row,
+    formerKebeles: JSON.stringify(row.formerKebeles),
   }));
   await insertRows(
     trx,
@@ -56,7 +56,7 @@ export async function saveHouseholds(
     }
     // A cash book is sent to its phone by these sequences, since it spans kebeles.
     const isMoney = table === 'payments' || table === 'refunds';
-    const written = isMoney ? differing.map((row) => ({ ...row, sequence })) : differing;
+    const written = isMoney ? differing.map((row) => ({ sequence, ...row })) : differing;
     await insertRows(trx, table, written as Tables[typeof table][]);
   }
   await recordDepartures(trx, scheme, loaded, changed);

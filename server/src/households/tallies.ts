@@ -52,7 +52,7 @@ async function addSheet(
   await insertRows(
     trx,
     'tallies',
-    tallies.map((tally) => ({ ...tally, schemeId })),
+    tallies.map((tally) => ({ schemeId, ...tally })),
     { onConflict: (conflict) => conflict.columns(KEY).doUpdateSet(ADD_TO_STORED) },
   );
   const days = tallies.flatMap(({ periodId, day }) => (periodId === NO_PERIOD_ID ? [] : day));
