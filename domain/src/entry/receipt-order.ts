@@ -1,6 +1,6 @@
-import { remember } from '../values/remember';
 import { asciiDigits } from '../values/digits';
 import { receiptKey } from '../values/receipt-number';
+import { remember } from '../values/remember';
 
 /** A receipt number as the part that counts up through a book, and the text around it. */
 interface Serial {

@@ -10,11 +10,10 @@ export interface WrittenReceipt {
   receivedAt: Instant;
 }
 
-function keysIn({ first, last }: ReceiptGap): string[] {
-  const keys = [receiptKey(first)];
-  for (let receipt = first; receipt !== last; keys.push(receiptKey(receipt)))
-    receipt = nextReceipt(receipt) ?? last;
-  return keys;
+function isUnused({ first, last }: ReceiptGap, used: ReadonlySet<string>): boolean {
+  for (let receipt = first; !used.has(receiptKey(receipt)); receipt = nextReceipt(receipt) ?? last)
+    if (receipt === last) return true;
+  return false;
 }
 
 /** Numbers that an officer skipped. Where a colleague wrote any of them, they are the colleague's book. */
@@ -27,7 +26,7 @@ export function checksOfReceipts(written: readonly WrittenReceipt[]): Check[] {
   }
   return [...byOfficer].flatMap(([userId, times]) =>
     receiptGaps([...times.keys()])
-      .filter((gap) => !keysIn(gap).some((key) => used.has(key)))
+      .filter((gap) => isUnused(gap, used))
       .map(({ first, last, before }): Check => {
         const reference = first === last ? first : `${first} – ${last}`;
         const at = times.get(before) as Instant;

@@ -1,3 +1,4 @@
+const PLAIN_ASCII = /^[ -~]*$/;
 const DECIMAL_DIGIT = /\p{Nd}/u;
 const GEEZ_ONE = 0x1369;
 const GEEZ_HUNDRED = '፻';
@@ -32,5 +33,7 @@ function geezValue(numeral: string): string {
 
 /** Writes the digits of any script, and Ge'ez numerals, as 0 to 9. All else stays as it is. */
 export function asciiDigits(text: string): string {
+  // Nearly every text is, and the search for other digits is slow.
+  if (PLAIN_ASCII.test(text)) return text;
   return text.replace(/(?![0-9])\p{Nd}/gu, decimalValue).replace(/[፩-፼]+/g, geezValue);
 }
