@@ -20,7 +20,7 @@ export const UNCOVERED_REASONS = [
 ] as const;
 export type UncoveredReason = (typeof UNCOVERED_REASONS)[number];
 
-export interface Covered extends KeptCover {
+export interface Covered extends Omit<KeptCover, 'extra'> {
   /** `upcoming` is paid for, but has not begun. `until` runs on through any renewal that follows without a gap. */
   state: 'covered' | 'upcoming';
 }
@@ -88,7 +88,8 @@ function coverOfMember(family: Family, member: Member, running: Allocated[], day
     (end, next) => (next.until > end && next.from <= shiftDate(end, 1, 'day') ? next.until : end),
     first.until,
   );
-  return { ...first, until, state: first.from <= day ? 'covered' : 'upcoming' };
+  const { membershipId, from } = first;
+  return { membershipId, from, until, state: from <= day ? 'covered' : 'upcoming' };
 }
 
 function allocateRunning(family: Family, day: IsoDate): Allocated[] {

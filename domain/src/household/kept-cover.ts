@@ -4,6 +4,7 @@ import { findById, isActive, replaceById } from './members';
 import { isLive, MERGED_REASON, type Family } from './membership';
 import type { KeptCover, Member, Membership } from './model';
 import { asOf, mapPlaces, withJoiner } from './places';
+import { extraIdsOf } from './premium';
 
 export function isPaidFor(family: Family, membershipId: string, memberId: string): boolean {
   const membership = findById(family.memberships, membershipId);
@@ -31,7 +32,9 @@ function paidSpanOf(
   const from = [coverageStart, ...eventDays.filter((day) => day > coverageStart).sort()].find(
     (day) => isPaidFor(asOf(family, day), membershipId, memberId),
   );
-  return from && from <= until ? { membershipId, from, until } : undefined;
+  if (!from || from > until) return undefined;
+  const extra = extraIdsOf(allocate(family, membership).price).includes(memberId);
+  return { membershipId, from, until, ...(extra && { extra }) };
 }
 
 /** Kept days that come from one of the family's own memberships count only while that one is paid for. */

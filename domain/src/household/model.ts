@@ -35,6 +35,8 @@ export interface KeptCover {
   membershipId: string;
   from: IsoDate;
   until: IsoDate;
+  /** They were an extra person on that membership, and reports go on counting them so. */
+  extra?: true;
 }
 
 export interface Member extends MemberDetails {

@@ -56,6 +56,11 @@ export function priceOf(tariff: Tariff, people: readonly PricedPerson[]): Price 
   return { lines, total: sumOf(lines, (line) => line.amount) };
 }
 
+/** Extra is whoever the tariff charges for, or would if the household paid. */
+export function extraIdsOf({ lines }: Price): string[] {
+  return lines.flatMap((line) => (line.kind === 'extra' ? line.memberIds : []));
+}
+
 /** What this person adds to the price. */
 export function extraChargeOf({ lines }: Price, memberId: string): Santim {
   const line = lines.find(({ kind, memberIds }) => kind === 'extra' && memberIds[0] === memberId);

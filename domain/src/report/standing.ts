@@ -5,28 +5,16 @@ import { findById, replaceById } from '../household/members';
 import { isLive, type Family } from '../household/membership';
 import type { Member, Membership, Payment } from '../household/model';
 import { occupantsOf } from '../household/places';
-import { priceOf, type PricedPerson, type PriceLine, type Tariff } from '../household/premium';
+import { extraIdsOf, priceOf, type PriceLine } from '../household/premium';
 import { sumOf, type Santim } from '../values/money';
 import type { Figure, Figures } from './figures';
 
 /** Figures, and the officer for whom they count. */
 export type Credit = [officerId: string, figures: Partial<Figures>];
 
-/** Extra is whoever the tariff charges for, or would if the household paid. */
-function extraIdsOf(tariff: Tariff, people: readonly PricedPerson[]): string[] {
-  return priceOf(tariff, people).lines.flatMap((line) =>
-    line.kind === 'extra' ? line.memberIds : [],
-  );
-}
-
-function figureOf({ id, sex }: Member, extraIds: string[]): Figure {
-  if (extraIds.includes(id)) return sex === 'M' ? 'extraMale' : 'extraFemale';
+export function personFigure({ sex }: Member, extra: boolean): Figure {
+  if (extra) return sex === 'M' ? 'extraMale' : 'extraFemale';
   return sex === 'M' ? 'coreMale' : 'coreFemale';
-}
-
-/** One person, who is covered by a membership on which they have no place. */
-export function keptCoverFigure(tariff: Tariff, member: Member): Partial<Figures> {
-  return { [figureOf(member, extraIdsOf(tariff, [member]))]: 1 };
 }
 
 /** A record that was merged or moved is counted where its person is now. */
@@ -102,8 +90,8 @@ export function standingOf(family: Family, membership: Membership): Standing {
     figures.soldIndigent = Number(type === 'indigent');
     figures.late = Number(late);
     const present = occupantsOf(family, membership).filter(({ place }) => !place.leftOn);
-    const extraIds = extraIdsOf(membership, present);
-    for (const name of covered.map((member) => figureOf(member, extraIds)))
+    const extraIds = extraIdsOf(priceOf(membership, present));
+    for (const name of covered.map((member) => personFigure(member, extraIds.includes(member.id))))
       figures[name] = (figures[name] ?? 0) + 1;
   }
   return { coveredIds: covered.map(({ id }) => id), credit: [enrolledBy, figures] };

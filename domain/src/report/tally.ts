@@ -3,20 +3,22 @@ import { isActive } from '../household/members';
 import type { Family } from '../household/membership';
 import type { Household, Member, Membership } from '../household/model';
 import { asOf, isLaterDependent } from '../household/places';
-import type { Tariff } from '../household/premium';
 import { addisDayOf, shiftDate, type IsoDate } from '../values/dates';
 import type { TallySheet } from './sheet';
-import { keptCoverFigure, paymentFigures, standingOf, type Credit } from './standing';
+import { paymentFigures, personFigure, standingOf, type Credit } from './standing';
 
 /** A membership, perhaps another household's, from which a person has kept cover. */
-export type CoverSource = Tariff &
-  Pick<Membership, 'id' | 'periodId' | 'enrolledBy' | 'enrolledAt' | 'coverageEnd'>;
+export type CoverSource = Pick<
+  Membership,
+  'id' | 'periodId' | 'enrolledBy' | 'enrolledAt' | 'coverageStart' | 'coverageEnd'
+>;
 
 type Sources = ReadonlyMap<string, CoverSource>;
 
 interface Keeper {
   member: Member;
   source: CoverSource;
+  extra: boolean;
   since: IsoDate;
   /** Their first day without it, if that comes before the membership's own end. */
   endedOn: IsoDate | undefined;
@@ -29,7 +31,7 @@ export function lastYearsEnds(coverageStart: IsoDate): [IsoDate, IsoDate] {
 
 function keepersOf({ members }: Family, sources: Sources): Keeper[] {
   return members.flatMap((member) =>
-    member.keptCover.flatMap(({ membershipId, from, until }): Keeper | [] => {
+    member.keptCover.flatMap(({ membershipId, from, until, extra = false }): Keeper | [] => {
       const source = sources.get(membershipId);
       if (!source || member.mergedInto || member.removedReason === 'entered_in_error') return [];
       // Cover that was paid for ahead counts from its sale, as it did before the person moved.
@@ -37,7 +39,7 @@ function keepersOf({ members }: Family, sources: Sources): Keeper[] {
       const removedOn = isActive(member) ? undefined : (member.removedOn ?? since);
       const lapsedOn = until < source.coverageEnd ? shiftDate(until, 1, 'day') : undefined;
       const endedOn = removedOn && removedOn <= until ? removedOn : lapsedOn;
-      return { member, source, since, endedOn };
+      return { member, source, extra, since, endedOn };
     }),
   );
 }
@@ -74,10 +76,10 @@ function creditsOn(family: Family, periodId: string, keepers: Keeper[], day: Iso
     .map((membership) => standingOf(family, membership));
   const counted = new Set(standings.flatMap(({ coveredIds }) => coveredIds));
   const credits = standings.map(({ credit }) => credit);
-  for (const { member, source, since, endedOn } of keepers) {
+  for (const { member, source, extra, since, endedOn } of keepers) {
     if (counted.has(member.id) || day < since || (endedOn && endedOn <= day)) continue;
     counted.add(member.id);
-    credits.push([source.enrolledBy, keptCoverFigure(source, member)]);
+    credits.push([source.enrolledBy, { [personFigure(member, extra)]: 1 }]);
   }
   return credits;
 }

@@ -64,7 +64,14 @@ const tables = {
     removedOn: optionalText,
     mergedInto: optionalText,
     keptCover: z.array(
-      z.array(z.object({ membershipId: z.string(), from: z.string(), until: z.string() })),
+      z.array(
+        z.object({
+          membershipId: z.string(),
+          from: z.string(),
+          until: z.string(),
+          extra: z.literal(true).optional(),
+        }),
+      ),
     ),
   }),
   memberships: tableOf({
