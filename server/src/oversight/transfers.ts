@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   contextAt,
   createHousehold,
@@ -10,7 +9,7 @@ import {
   type Household,
   type Transfer,
 } from '@cbhi/domain';
-import { inScheme, takeSerials, type Database } from '../db';
+import { inScheme, repeatableIds, takeSerials, type Database } from '../db';
 import { flagDuplicates } from '../duplicates/flagging';
 import { loadOwners, logChanges, saveHouseholds } from '../households';
 import type { Caller } from '../users';
@@ -19,6 +18,7 @@ import { requireOwner } from './changes';
 async function splitOff(
   trx: Database,
   caller: Caller,
+  id: string,
   from: Household,
   transfer: Transfer,
   context: ActionContext,
@@ -27,7 +27,7 @@ async function splitOff(
   if (!caller.kebeleIds.includes(kebeleId)) throw new RefusedError('not_found');
   const number = permanentNumber(await takeSerials(trx, 'household', 1, Date.parse(context.at)));
   // It never had a temporary number, so its permanent one stands for both.
-  const input = { id: randomUUID(), kebeleId, village, temporaryNumber: number, members: [] };
+  const input = { id, kebeleId, village, temporaryNumber: number, members: [] };
   return { ...valueOrThrow(createHousehold(input, context)), splitFrom: from.id };
 }
 
@@ -63,10 +63,18 @@ export function transferPeople(
   return inScheme(db, schemeId, async (trx, scheme) => {
     const loaded = await loadOwners(trx, schemeId, [fromId, transfer.toHouseholdId ?? fromId]);
     const from = requireOwner(loaded, fromId);
+    // Repeated after a restore, it must make the same records, since phones resend work that names
+    // them. A member's record leaves its household only once, so no id comes twice.
+    const idOf = await repeatableIds(trx);
+    const head = transfer.members.find(({ relationship }) => relationship === 'head');
+    const splitId = idOf('split household', schemeId, head?.memberId ?? from.id);
     const to = transfer.toHouseholdId
       ? requireOwner(loaded, transfer.toHouseholdId)
-      : await splitOff(trx, caller, from, transfer, context);
-    const movers = transfer.members.map((mover) => ({ ...mover, newId: randomUUID() }));
+      : await splitOff(trx, caller, splitId, from, transfer, context);
+    const movers = transfer.members.map((mover) => ({
+      ...mover,
+      newId: idOf('moved member', schemeId, mover.memberId),
+    }));
     const { households, changes } = valueOrThrow(
       transferMembers(from, to, movers, transfer, context),
     );
