@@ -54,7 +54,8 @@ export async function loadUnacceptedCash(
   const rows = await selectKept(db, schemeId, userId);
 
   const byOfficer = new Map<string, OfficerEntry[]>();
-  const targets = new Map<OfficerEntry, Target>();
+  // By the cash's id, since a discard names no household and the item that it gives up does.
+  const targets = new Map<string, Target>();
   for (const row of rows) {
     // A second correction of work that has been put right already brings no new money.
     if (row.state === 'refused' && row.error === 'already_decided') continue;
@@ -62,10 +63,9 @@ export async function loadUnacceptedCash(
     const entry = cashEntryOf(item, cashStateOf(row), Date.parse(row.receivedAt));
     if (!entry) continue;
     if (!byOfficer.has(row.userId)) byOfficer.set(row.userId, []);
-    const own = { ...entry, officerId: row.userId };
-    byOfficer.get(row.userId)?.push(own);
+    byOfficer.get(row.userId)?.push({ ...entry, officerId: row.userId });
     const recordId = recordNamedBy(item);
-    if (recordId) targets.set(own, { officerId: row.userId, recordId });
+    if (recordId) targets.set(row.userId + entry.id, { officerId: row.userId, recordId });
   }
   const entries = [...byOfficer.values()].flatMap(oneEntryEach);
   if (entries.length === 0) return [];
@@ -74,7 +74,7 @@ export async function loadUnacceptedCash(
   return entries
     .filter(({ officerId, id }) => !accepted.has(officerId + id))
     .map((entry) => {
-      const target = targets.get(entry);
+      const target = targets.get(entry.officerId + entry.id);
       return { ...entry, ...(target && namesOf(target)) };
     });
 }

@@ -147,7 +147,8 @@ async function findReceiptGaps(
 function checkOfDiscard(entry: CashEntry & { officerId: string }): Check {
   const { id, at, officerId: userId, headName: person, amount, reference, fate } = entry;
   const facts = { person, amount, reference, fate };
-  return { kind: 'discarded_cash', key: `${userId} ${id}`, at, userId, householdIds: [], facts };
+  const householdIds = entry.householdId ? [entry.householdId] : [];
+  return { kind: 'discarded_cash', key: `${userId} ${id}`, at, userId, householdIds, facts };
 }
 
 /**
