@@ -2,6 +2,7 @@ import { dirname } from 'node:path';
 import { Readable } from 'node:stream';
 import { onTestFinished } from 'vitest';
 import { runCommand } from '../cli/program';
+import type { DatabaseTarget } from '../db';
 import { startTestServer, type TestServer, type TestServerOptions } from '.';
 import { scratchFolder } from './folders';
 
@@ -24,18 +25,21 @@ export function commandLine(env: NodeJS.ProcessEnv): CommandLine {
   };
 }
 
+export function commandLineIn(folder: string, target: DatabaseTarget): CommandLine {
+  return commandLine({
+    ...('url' in target ? { DATABASE_URL: target.url } : { CBHI_DATA_DIR: dirname(target.file) }),
+    NODE_ENV: 'test',
+    npm_lifecycle_event: 'cbhi',
+    INIT_CWD: folder,
+  });
+}
+
 /** A running server, and `cbhi` on its database, typed in a folder of its own. */
 export async function startOffice(
   options?: TestServerOptions,
 ): Promise<{ server: TestServer; folder: string; cbhi: CommandLine }> {
   const server = await startTestServer(options);
   onTestFinished(() => server.close());
-  const { target } = server;
   const folder = scratchFolder();
-  const cbhi = commandLine({
-    ...('url' in target ? { DATABASE_URL: target.url } : { CBHI_DATA_DIR: dirname(target.file) }),
-    npm_lifecycle_event: 'cbhi',
-    INIT_CWD: folder,
-  });
-  return { server, folder, cbhi };
+  return { server, folder, cbhi: commandLineIn(folder, server.target) };
 }

@@ -1,6 +1,6 @@
 import { beginEpoch } from '../backup';
 import { inTransaction, insertRows, type Tables } from '../db';
-import type { TestServer } from '.';
+import type { RunningServer } from '.';
 
 /** Parents before their children. A record, so that a new table cannot be forgotten. */
 const TABLES: Record<keyof Tables, true> = {
@@ -45,7 +45,7 @@ const TABLES: Record<keyof Tables, true> = {
  * `sameEpoch` as a copied file would.
  */
 export async function takeSnapshot(
-  { db, clock }: TestServer,
+  { db, clock }: RunningServer,
   { sameEpoch = false } = {},
 ): Promise<() => Promise<void>> {
   const tables = Object.keys(TABLES) as (keyof Tables)[];
