@@ -48,14 +48,12 @@ async function loadPaymentChanges(
   return changes;
 }
 
-export async function loadReceipts(
+async function loadReceipts(
   db: Database,
   { schemeId, userId, changed, newest }: Selection,
-  only: { method?: 'bank' } = {},
 ): Promise<OfficerEntry[]> {
   let query = db.selectFrom('payments').selectAll().where('schemeId', '=', schemeId);
   if (userId) query = query.where('receivedBy', '=', userId);
-  if (only.method) query = query.where('method', '=', only.method);
   if (changed) query = query.where('sequence', '>', changed[0]).where('sequence', '<=', changed[1]);
   if (newest) query = query.orderBy('receivedAt', 'desc').orderBy('id', 'desc').limit(newest);
   const rows = await query.execute();

@@ -1,6 +1,6 @@
+export type { OfficerEntry } from './accepted';
 export * from './book';
 export * from './handovers';
-export * from './lists';
 export { householdNames } from './names';
 export * from './pages';
 export * from './totals';
