@@ -5,6 +5,10 @@ function project(platform) {
     rootDir: __dirname,
     // Tests in plain .ts files need no React Native, and run under Vitest.
     testMatch: ['<rootDir>/**/*.test.tsx'],
+    // qr ships only as an ES module.
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((one) =>
+      one.replace('(?!(', '(?!(qr/|'),
+    ),
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       '^@/(.*)$': '<rootDir>/$1',
