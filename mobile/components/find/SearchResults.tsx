@@ -10,6 +10,7 @@ import { space } from '@/constants/theme';
 import type { HouseholdSearch } from '@/hooks/household/useHouseholdSearch';
 import type { WorkLists } from '@/hooks/household/useWorkLists';
 import { useWorkspace } from '@/hooks/useDevice';
+import { WhileOnTop } from '@/platform/WhileOnTop';
 import { requestSync, useSync } from '@/stores/sync';
 import { HouseholdRow } from './HouseholdRow';
 import { VillagePicker } from './VillagePicker';
@@ -82,34 +83,38 @@ export function SearchResults({
   if (error) return <ErrorState error={error} onRetry={retry} />;
   if (!found) return <LoadingState />;
   return (
-    <FlashList
-      ref={list}
-      data={found.households}
-      renderItem={({ item }) => <HouseholdRow household={item} matched={found.matched[item.id]} />}
-      drawDistance={60}
-      maintainVisibleContentPosition={FROM_THE_TOP}
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      onScroll={({ nativeEvent }) => {
-        scrolled.current = nativeEvent.contentOffset.y > 0;
-      }}
-      onEndReached={loadMore}
-      onEndReachedThreshold={0.5}
-      ListHeaderComponent={
-        <Column style={styles.header}>
-          {incomplete && <IncompleteNotice />}
-          <Row style={styles.summary}>
-            <VillagePicker work={work} />
-            {found.total > 0 && (
-              <Text variant="small" color="muted" aria-live="polite">
-                {t('find.count', { n: found.total })}
-              </Text>
-            )}
-          </Row>
-        </Column>
-      }
-      ListEmptyComponent={<NothingFound typed={found.typed} work={work} />}
-    />
+    <WhileOnTop>
+      <FlashList
+        ref={list}
+        data={found.households}
+        renderItem={({ item }) => (
+          <HouseholdRow household={item} matched={found.matched[item.id]} />
+        )}
+        drawDistance={60}
+        maintainVisibleContentPosition={FROM_THE_TOP}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        onScroll={({ nativeEvent }) => {
+          scrolled.current = nativeEvent.contentOffset.y > 0;
+        }}
+        onEndReached={loadMore}
+        onEndReachedThreshold={0.5}
+        ListHeaderComponent={
+          <Column style={styles.header}>
+            {incomplete && <IncompleteNotice />}
+            <Row style={styles.summary}>
+              <VillagePicker work={work} />
+              {found.total > 0 && (
+                <Text variant="small" color="muted" aria-live="polite">
+                  {t('find.count', { n: found.total })}
+                </Text>
+              )}
+            </Row>
+          </Column>
+        }
+        ListEmptyComponent={<NothingFound typed={found.typed} work={work} />}
+      />
+    </WhileOnTop>
   );
 }
 

@@ -1,7 +1,10 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
+import { WhileOnTop } from '@/platform/WhileOnTop';
+
+const DRAW_DISTANCE = 250;
 
 function Gap(): ReactElement {
   return <View style={styles.gap} />;
@@ -9,16 +12,22 @@ function Gap(): ReactElement {
 
 /** A list of cards under a header that scrolls with it, for a Page with `scroll={false}`. */
 export function PageList<Item>(props: FlashListProps<Item>): ReactElement {
+  // The rows in sight are shown first, and those beyond the edge follow.
+  const drawDistance = useDeferredValue(props.data?.length ? DRAW_DISTANCE : 0, 0);
   return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
-      // New rows arrive at the top, where they must be seen and not scrolled past.
-      maintainVisibleContentPosition={{ disabled: true }}
-      ItemSeparatorComponent={Gap}
-      ListHeaderComponentStyle={styles.header}
-      contentContainerStyle={styles.content}
-      {...props}
-    />
+    <WhileOnTop>
+      {' '}
+      <FlashList
+        drawDistance={drawDistance}
+        keyboardShouldPersistTaps="handled"
+        // New rows arrive at the top, where they must be seen and not scrolled past.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ItemSeparatorComponent={Gap}
+        ListHeaderComponentStyle={styles.header}
+        contentContainerStyle={styles.content}
+        {...props}
+      />
+    </WhileOnTop>
   );
 }
 
