@@ -1,5 +1,5 @@
-import { cashOf, countNames, type KnownName, type Sex } from '@cbhi/domain';
-import { actionOf, readLatest } from '../database/queue';
+import { countNames, type KnownName, type Sex, type SyncItem } from '@cbhi/domain';
+import { cashOn, readLastEnrollment, readLatest } from '../database/queue';
 import type { Device } from '../device';
 
 // Two receipt books' worth of work, so that an officer can go back to an unfinished one.
@@ -22,13 +22,11 @@ export async function readKnownNames(device: Device, kebeleId: string): Promise<
 /** The receipts that this officer has saved lately, the latest first. A refused one was written too. */
 export async function listRecentReceipts(device: Device): Promise<string[]> {
   const entries = await device.db.read((sql) => readLatest(sql, RECENT_ENTRIES));
-  return entries.flatMap((entry) => cashOf(actionOf(entry))?.receiptNumber ?? []);
+  return entries.map(cashOn).flatMap((cash) => (cash?.kind === 'receipt' && cash.reference) || []);
 }
 
 /** The village of the last household that this officer enrolled in the kebele. */
 export async function readLastVillage(device: Device, kebeleId: string): Promise<string> {
-  const entries = await device.db.read((sql) => readLatest(sql, RECENT_ENTRIES));
-  const last = entries.find((entry) => entry.kind === 'enroll' && entry.kebeleId === kebeleId);
-  const action = last && actionOf(last);
-  return action?.kind === 'enroll' ? action.payload.village.trim() : '';
+  const last = await device.db.read((sql) => readLastEnrollment(sql, kebeleId));
+  return last ? (last.item as SyncItem<'enroll'>).payload.village.trim() : '';
 }

@@ -117,7 +117,7 @@ export async function listVillages(device: Device, kebeleId: string): Promise<st
        ORDER BY village IS (SELECT village FROM listings WHERE householdId = ?) DESC,
          count(*) DESC, village`,
       kebeleId,
-      (await readLastEnrollment(sql))?.householdId ?? null,
+      (await readLastEnrollment(sql, kebeleId))?.householdId ?? null,
     ),
   );
   return rows.map((row) => row.village);

@@ -55,8 +55,12 @@ export async function readLatest(sql: Sql, limit: number): Promise<QueueEntry[]>
   return (await select(sql, "kind <> 'discard' ORDER BY position DESC LIMIT ?", limit)).reverse();
 }
 
-export async function readLastEnrollment(sql: Sql): Promise<QueueEntry | undefined> {
-  return (await select(sql, "kind = 'enroll' ORDER BY position DESC LIMIT 1"))[0];
+export async function readLastEnrollment(
+  sql: Sql,
+  kebeleId: string,
+): Promise<QueueEntry | undefined> {
+  const clauses = "kind = 'enroll' AND kebeleId = ? ORDER BY position DESC LIMIT 1";
+  return (await select(sql, clauses, kebeleId))[0];
 }
 
 /** Enough to count and to tell whose work is waiting, without reading the items. */
