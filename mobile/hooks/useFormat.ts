@@ -1,8 +1,6 @@
-import { useTranslation } from 'react-i18next';
-import { createFormat, type Format } from '@/i18n/format';
-import { useCalendar } from '@/stores/settings';
+import type { Format } from '@/i18n/format';
+import { useWording } from './useWording';
 
 export function useFormat(): Format {
-  const { t } = useTranslation();
-  return createFormat(t, useCalendar());
+  return useWording().format;
 }

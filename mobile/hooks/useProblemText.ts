@@ -1,6 +1,6 @@
 import { ApiError, isProblem, RefusedError } from '@cbhi/domain';
-import { useTranslation } from 'react-i18next';
 import { phoneFaultOf } from '@/platform/storageErrors';
+import { useWording } from './useWording';
 
 function codeOf(cause: string | Error): string {
   if (typeof cause === 'string') return cause;
@@ -11,7 +11,7 @@ function codeOf(cause: string | Error): string {
 
 /** Words a problem code or a thrown error for the officer. Nothing gives undefined, as fields expect. */
 export function useProblemText(): (cause: string | Error | null | undefined) => string | undefined {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (cause) => {
     if (!cause) return undefined;
     const code = codeOf(cause);

@@ -22,7 +22,12 @@ export interface Wording {
 }
 
 export function createFormat(t: TFunction, usualCalendar: Calendar): Format {
-  function date(iso: string, calendar = usualCalendar): string {
+  // Most rows of Find show the same few days, and are redrawn at every keystroke.
+  const written: Record<string, string> = {};
+  const date: Format['date'] = (iso, calendar = usualCalendar) =>
+    (written[calendar + iso] ??= write(iso, calendar));
+
+  function write(iso: string, calendar: Calendar): string {
     const { year, month, day } = toCalendar(iso, calendar);
     return t(`date.written.${calendar}`, {
       day,

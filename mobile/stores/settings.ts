@@ -58,6 +58,10 @@ export function adoptProfileLanguage(language: Language): void {
   useSettings.setState({ language: language === 'en' ? phoneLanguage() : language });
 }
 
+export function calendarOf({ calendar, language }: Settings): Calendar {
+  return calendar ?? defaultCalendar(language);
+}
+
 export function useCalendar(): Calendar {
-  return useSettings((settings) => settings.calendar ?? defaultCalendar(settings.language));
+  return useSettings(calendarOf);
 }

@@ -1,7 +1,6 @@
 import { headOf, type Member } from '@cbhi/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { CoverChip, SetbackChip } from '@/components/household/StateChips';
 import { Row } from '@/components/layout';
@@ -9,6 +8,7 @@ import { Text, Touchable } from '@/components/ui';
 import { radius, space } from '@/constants/theme';
 import { useHouseholdCover } from '@/hooks/household/useHouseholdCover';
 import { createStyles } from '@/hooks/useTheme';
+import { useWording } from '@/hooks/useWording';
 import type { PhoneHousehold } from '@/services/database/householdView';
 
 interface HouseholdRowProps {
@@ -19,7 +19,7 @@ interface HouseholdRowProps {
 
 /** Redrawn at every keystroke, so it holds as few views as it can. */
 export function HouseholdRow({ household, matched = [] }: HouseholdRowProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const members = matched.map((one) => `${t(`relationship.${one.relationship}`)}: ${one.fullName}`);
   const styles = useStyles();
   const cover = useHouseholdCover(household);

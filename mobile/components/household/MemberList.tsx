@@ -1,7 +1,6 @@
 import { activeMembers, type Member } from '@cbhi/domain';
 import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MemberPhoto } from '@/components/member';
 import {
   Button,
@@ -36,7 +35,7 @@ function ListedMember({
   cover,
   editable,
 }: ListedMemberProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const ageText = useAgeText();
   const params = { id: householdId, memberId: member.id };
   const photoNote = photo && photo.state !== 'sent' && t(`household.photo.${photo.state}`);
@@ -84,7 +83,7 @@ interface MemberListProps {
 
 /** The active members, head first. */
 export function MemberList({ household, photos, editable = true }: MemberListProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { today } = useWorkspace();
   const isHead = (member: Member): number => Number(member.relationship === 'head');
   const members = activeMembers(household).sort((a, b) => isHead(b) - isHead(a));

@@ -1,8 +1,8 @@
 import type { MembershipStatus } from '@cbhi/domain';
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StatusChip } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
+import { useWording } from '@/hooks/useWording';
 import type { CoverText } from '@/i18n/coverText';
 import type { Setback, SyncState } from '@/services/database/queue';
 
@@ -28,12 +28,12 @@ const SETBACK_LOOKS: Record<Setback, Look> = {
 };
 
 export function SetbackChip({ state }: { state: Setback }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return <StatusChip label={t(`setback.${state}`)} {...SETBACK_LOOKS[state]} />;
 }
 
 export function MembershipChip({ status }: { status: MembershipStatus }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return <StatusChip label={t(`status.${status}`)} {...STATUS_LOOKS[status]} />;
 }
 
@@ -50,13 +50,13 @@ export function CoverChip({ cover: { label, tone } }: { cover: CoverText }): Rea
 }
 
 export function SyncChip({ state }: { state: SyncState }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return <StatusChip label={t(`syncState.${state}`)} {...SYNC_LOOKS[state]} />;
 }
 
 /** Beside a membership or a receipt, "Pending" would read as money owed. */
 export function HouseholdSyncChip({ state }: { state: SyncState }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   if (state !== 'pending') return <SyncChip state={state} />;
   return <StatusChip label={t('household.unsynced')} {...SYNC_LOOKS.pending} />;
 }

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SyncChip } from '@/components/household/StateChips';
 import { Column, Row } from '@/components/layout';
 import { ListRow, Text } from '@/components/ui';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useWording } from '@/hooks/useWording';
 import type { QueueEntry } from '@/services/database/queue';
 
 export function QueueRow({ entry }: { entry: QueueEntry }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const reason = useProblemText()(entry.error);
   return (
     <ListRow
