@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { CashEntryActions } from '@/components/cash/CashEntryActions';
 import { CashNotes, hasNotes } from '@/components/cash/CashNotes';
 import { entryName, householdName } from '@/components/cash/cashText';
-import { Hero, Page, TopRow } from '@/components/layout';
-import { Card, ErrorState, LoadingState, NothingHere, ValueRow } from '@/components/ui';
+import { Hero, LoadingPage, Page, TopRow } from '@/components/layout';
+import { Card, ErrorState, NothingHere, ValueRow } from '@/components/ui';
 import { useDeviceQuery } from '@/hooks/useDevice';
 import { useWording } from '@/hooks/useWording';
 import { viewCashEntry } from '@/services/queries/cashBook';
@@ -19,9 +19,9 @@ export default function CashEntryScreen(): ReactElement {
     error,
     refetch,
   } = useDeviceQuery('cashEntry', viewCashEntry, [id]);
+  if (isPending) return <LoadingPage />;
   return (
     <Page top={<TopRow back />}>
-      {isPending && <LoadingState />}
       {error && <ErrorState error={error} onRetry={() => void refetch()} />}
       {view === null && <NothingHere icon="cash-outline" title={t('cash.entryGone')} />}
       {view && (

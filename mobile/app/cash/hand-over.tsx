@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { HandoverForm } from '@/components/cash/HandoverForm';
-import { Page, TopRow } from '@/components/layout';
-import { ErrorState, LoadingState } from '@/components/ui';
+import { LoadingPage, Page, TopRow } from '@/components/layout';
+import { ErrorState } from '@/components/ui';
 import { useLatest } from '@/hooks/cash/useLatest';
 import { useDeviceQuery } from '@/hooks/useDevice';
 import { readCashTotals } from '@/services/queries/cashBook';
@@ -11,9 +11,10 @@ export default function HandoverScreen(): ReactElement {
   // The form proposes the amount that it opens with, so it waits for a fresh read.
   const totals = useLatest(isFetching ? undefined : data);
   if (totals) return <HandoverForm inHand={totals.inHand} />;
+  if (!error) return <LoadingPage />;
   return (
     <Page top={<TopRow back />}>
-      {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />}
+      <ErrorState error={error} onRetry={() => void refetch()} />
     </Page>
   );
 }

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { CashList } from '@/components/cash/CashList';
 import { CashRow } from '@/components/cash/CashRow';
 import { CashSums } from '@/components/cash/CashSums';
-import { Column, Page, TopRow } from '@/components/layout';
-import { Button, ErrorState, LoadingState, Notice, Subheading } from '@/components/ui';
+import { Column, LoadingPage, Page, TopRow } from '@/components/layout';
+import { Button, ErrorState, Notice, Subheading } from '@/components/ui';
 import { useDeviceQuery, useWorkspace } from '@/hooks/useDevice';
 import { useLatest } from '@/hooks/cash/useLatest';
 import { readCashBook, type CashBook } from '@/services/queries/cashBook';
@@ -40,6 +40,7 @@ export default function CashScreen(): ReactElement {
   const [limit, setLimit] = useState(FIRST_ENTRIES);
   const { data, error, refetch } = useDeviceQuery('cashBook', readCashBook, [limit]);
   const book = useLatest(data);
+  if (!book && !error) return <LoadingPage />;
   const footer = book && book.inHand > 0 && (
     <Button
       icon="arrow-redo-outline"
@@ -49,7 +50,6 @@ export default function CashScreen(): ReactElement {
   );
   return (
     <Page scroll={false} top={<TopRow back />} footer={footer}>
-      {!book && !error && <LoadingState />}
       {error && <ErrorState error={error} onRetry={() => void refetch()} />}
       {book && (
         <CashList

@@ -1,11 +1,11 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { EnrolledPage } from '@/components/enroll/EnrolledPage';
 import { WizardPage } from '@/components/enroll/WizardPage';
-import { Page, TopRow } from '@/components/layout';
-import { NothingHere, ErrorState, LoadingState } from '@/components/ui';
+import { LoadingPage, Page, TopRow } from '@/components/layout';
+import { NothingHere, ErrorState } from '@/components/ui';
 import { enrollmentDraftName, isEnrollmentDraft } from '@/forms/draftNames';
 import { useDevice, useKebele } from '@/hooks/useDevice';
 import { useOpenDraft } from '@/hooks/useDrafts';
@@ -35,15 +35,17 @@ export default function EnrollScreen(): ReactElement {
     corrects ?? kebeleId,
   );
 
-  // In the address, so that a browser's reload returns to this family.
+  // In the address, so that a browser's reload returns to this family. That redraws the navigators,
+  // so it waits until the form has been shown.
+  const shown = useDeferredValue(!!opening.data);
   useEffect(() => {
-    if (opening.data && !corrects && draft !== name) navigation.setParams({ draft: name });
-  }, [opening.data, corrects, draft, name, navigation]);
+    if (shown && !corrects && draft !== name) navigation.setParams({ draft: name });
+  }, [shown, corrects, draft, name, navigation]);
 
   if (opening.data) return <Enrollment opened={opening.data} />;
+  if (opening.isPending) return <LoadingPage />;
   return (
     <Page top={<TopRow back />}>
-      {opening.isPending && <LoadingState />}
       {opening.isError && (
         <ErrorState error={opening.error} onRetry={() => void opening.refetch()} />
       )}

@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page, TopRow } from '@/components/layout';
+import { LoadingPage, Page, TopRow } from '@/components/layout';
 import { EntryActions } from '@/components/sync/EntryActions';
 import { EntryDetails } from '@/components/sync/EntryDetails';
-import { NothingHere, ErrorState, LoadingState } from '@/components/ui';
+import { NothingHere, ErrorState } from '@/components/ui';
 import { useDeviceQuery } from '@/hooks/useDevice';
 import { viewEntry } from '@/services/queries/queue';
 
@@ -12,9 +12,9 @@ export default function SyncItemScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data: view, isPending, error, refetch } = useDeviceQuery('entry', viewEntry, [id]);
+  if (isPending) return <LoadingPage />;
   return (
     <Page top={<TopRow back />}>
-      {isPending && <LoadingState />}
       {error && <ErrorState error={error} onRetry={() => void refetch()} />}
       {view === null && (
         <NothingHere

@@ -2,6 +2,7 @@ import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react'
 import { useTranslation } from 'react-i18next';
 import { CardWarning } from '@/components/household/CardWarning';
 import { Keyboard, type TextInput } from 'react-native';
+import { FurtherDown } from '@/components/layout';
 import { DuplicateWarning, MemberFields, type MemberFieldsHandle } from '@/components/member';
 import { TextField } from '@/components/ui';
 import { useProblemText } from '@/hooks/useProblemText';
@@ -53,21 +54,24 @@ export function HeadStep({
           onChange={(text) => void update({ village: text })}
         />
       </MemberFields>
-      <LocationField
-        householdId={draft.householdId}
-        position={draft.position}
-        onChange={(position) => void update({ position })}
-      />
-      <TextField
-        label={t('enroll.cardNumber')}
-        hint={t('enroll.cardHint')}
-        error={problemText(shown.cardNumber)}
-        value={draft.cardNumber}
-        autoCapitalize="characters"
-        onChangeText={(cardNumber) => void update({ cardNumber })}
-        onSubmitEditing={Keyboard.dismiss}
-      />
-      <CardWarning householdId={draft.householdId} cardNumber={draft.cardNumber} />
+      <FurtherDown>
+        {' '}
+        <LocationField
+          householdId={draft.householdId}
+          position={draft.position}
+          onChange={(position) => void update({ position })}
+        />
+        <TextField
+          label={t('enroll.cardNumber')}
+          hint={t('enroll.cardHint')}
+          error={problemText(shown.cardNumber)}
+          value={draft.cardNumber}
+          autoCapitalize="characters"
+          onChangeText={(cardNumber) => void update({ cardNumber })}
+          onSubmitEditing={Keyboard.dismiss}
+        />
+        <CardWarning householdId={draft.householdId} cardNumber={draft.cardNumber} />
+      </FurtherDown>{' '}
     </>
   );
 }

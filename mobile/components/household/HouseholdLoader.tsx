@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useIsMutating } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Page, TopRow } from '@/components/layout';
-import { NothingHere, ErrorState, LoadingState } from '@/components/ui';
+import { LoadingPage, Page, TopRow } from '@/components/layout';
+import { NothingHere, ErrorState } from '@/components/ui';
 import { useDeviceQuery } from '@/hooks/useDevice';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useWording } from '@/hooks/useWording';
 import { readSubject, type Subject } from '@/services/queries/subject';
 
 interface NoHouseholdProps {
@@ -15,13 +15,12 @@ interface NoHouseholdProps {
 
 /** The page while the household is being read, or when it cannot be. */
 export function NoHousehold({ query }: NoHouseholdProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
+  if (query?.isPending) return <LoadingPage />;
   return (
     <Page top={<TopRow back />}>
-      {query?.isPending ? (
-        <LoadingState />
-      ) : query?.error ? (
+      {query?.error ? (
         <ErrorState message={problemText(query.error)} onRetry={query.refetch} />
       ) : (
         <NothingHere

@@ -1,4 +1,6 @@
+export { FurtherDown } from './FurtherDown';
 export { Hero } from './Hero';
+export { LoadingPage } from './LoadingPage';
 export { Page } from './Page';
 export { Column, Row } from './Stacks';
 export { TopRow } from './TopRow';

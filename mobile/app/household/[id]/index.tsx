@@ -10,7 +10,7 @@ import { MainActions, openPayment } from '@/components/household/MainActions';
 import { MemberList } from '@/components/household/MemberList';
 import { MembershipCard } from '@/components/household/MembershipCard';
 import { UnsyncedWork } from '@/components/household/UnsyncedWork';
-import { Page, TopRow } from '@/components/layout';
+import { FurtherDown, Page, TopRow } from '@/components/layout';
 import { CardButton } from '@/components/card/CardButton';
 import { PrintSlipButton } from '@/components/slip';
 import { Button, Subheading } from '@/components/ui';
@@ -35,29 +35,31 @@ export default function HouseholdScreen(): ReactElement {
       <PrintSlipButton household={household} />
       <CardButton household={household} />
       <MemberList household={household} photos={photos} />
-      {syncState === 'pending' && <UnsyncedWork {...view} />}
-      <Subheading title={t('household.history')} />
-      {membershipHistory(household).map((membership) => (
-        <MembershipCard
-          key={membership.id}
-          household={household}
-          membership={membership}
-          onPay={
-            !isRunning(membership, today) && accountOf(household, membership).outstanding > 0
-              ? () => openPayment(id, membership.id)
-              : undefined
-          }
-        />
-      ))}
-      {profile.role === 'supervisor' && (
-        <Button
-          kind="second"
-          label={t('household.supervise')}
-          onPress={() => router.push({ pathname: '/supervise/household/[id]', params: { id } })}
-        />
-      )}
-      <FormerMembers household={household} />
-      <HouseholdDetailsCard household={household} />
+      <FurtherDown>
+        {syncState === 'pending' && <UnsyncedWork {...view} />}
+        <Subheading title={t('household.history')} />
+        {membershipHistory(household).map((membership) => (
+          <MembershipCard
+            key={membership.id}
+            household={household}
+            membership={membership}
+            onPay={
+              !isRunning(membership, today) && accountOf(household, membership).outstanding > 0
+                ? () => openPayment(id, membership.id)
+                : undefined
+            }
+          />
+        ))}
+        {profile.role === 'supervisor' && (
+          <Button
+            kind="second"
+            label={t('household.supervise')}
+            onPress={() => router.push({ pathname: '/supervise/household/[id]', params: { id } })}
+          />
+        )}
+        <FormerMembers household={household} />
+        <HouseholdDetailsCard household={household} />
+      </FurtherDown>
     </Page>
   );
 }
