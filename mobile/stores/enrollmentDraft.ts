@@ -21,6 +21,8 @@ export interface OpenedDraft {
   /** The household, once the enrollment is committed. */
   saved: StoreApi<Household | null>;
   corrected: EntryView['entry'] | undefined;
+  /** The queued enrollment as a draft, when a correction starts from it and is not resumed. */
+  uncorrected?: Draft;
   submit: (input: EnrollmentInput) => Promise<void>;
 }
 
@@ -67,9 +69,8 @@ export async function openCorrection(device: Device, itemId: string): Promise<Op
   const view = await viewEntry(device, itemId);
   if (!view?.canCorrect || view.action.kind !== 'enroll') return null;
   const stored = await loadDraft<Draft>(device, CORRECTION_DRAFT);
-  const draft =
-    stored?.corrects?.itemId === itemId
-      ? stored
-      : correctionDraft(view.action, view.photos, view.entry.day);
-  return open(device, CORRECTION_DRAFT, draft, view.entry);
+  if (stored?.corrects?.itemId === itemId)
+    return open(device, CORRECTION_DRAFT, stored, view.entry);
+  const uncorrected = correctionDraft(view.action, view.photos, view.entry.day);
+  return { ...(await open(device, CORRECTION_DRAFT, uncorrected, view.entry)), uncorrected };
 }

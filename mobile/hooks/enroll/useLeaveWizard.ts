@@ -1,5 +1,4 @@
 import type { Santim } from '@cbhi/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Draft } from '@/forms/enrollmentDraft';
 import { useFailureToast } from '@/hooks/useFailureToast';
@@ -12,18 +11,19 @@ interface Leaving {
   /** What was typed as received. */
   amount: Santim | null;
   windowOpen: boolean;
+  /** A correction before anything is changed in it. */
+  uncorrected: Draft | undefined;
   exit: () => void;
 }
 
 /** Leaves the wizard, asking whether the family is set aside or discarded. */
 export function useLeaveWizard(
   { draft, blank, update, discard, hasEnded }: DraftState<Draft>,
-  { amount, windowOpen, exit }: Leaving,
+  { amount, windowOpen, uncorrected, exit }: Leaving,
 ): () => Promise<void> {
   const { t } = useTranslation();
   const { money } = useFormat();
   const showFailure = useFailureToast();
-  const [opening] = useState(draft);
 
   function ask(): Promise<'setAside' | 'discard' | null> {
     const answers: Answer<'setAside' | 'discard'>[] = [
@@ -45,7 +45,7 @@ export function useLeaveWizard(
 
   return async () => {
     if (hasEnded()) return;
-    const nothingToLose = blank || (!!draft.corrects && draft === opening);
+    const nothingToLose = blank || draft === uncorrected;
     // Nothing can be confirmed now, and discarding must not be the only way out.
     if (!windowOpen && !nothingToLose) return exit();
     const answer = nothingToLose ? 'discard' : await ask();

@@ -44,7 +44,7 @@ export interface Wizard extends DraftState<Draft>, Pick<OpenedDraft, 'submit'> {
   leave: () => Promise<void>;
 }
 
-export function useWizard({ store, corrected, submit }: OpenedDraft): Wizard {
+export function useWizard({ store, corrected, uncorrected, submit }: OpenedDraft): Wizard {
   const state = useStore(store);
   const { draft, update } = state;
   const workspace = useWorkspace();
@@ -65,7 +65,12 @@ export function useWizard({ store, corrected, submit }: OpenedDraft): Wizard {
     draftName: state.name,
     proposes: draft.step === 'premium',
   });
-  const leave = useLeaveWizard(state, { amount: cash.amount, windowOpen: !!period, exit });
+  const leave = useLeaveWizard(state, {
+    amount: cash.amount,
+    windowOpen: !!period,
+    uncorrected,
+    exit,
+  });
   const problems = draftProblems(draft, cash.problems, today, true);
   const shown = attempted ? problems : draftProblems(draft, cash.shown, today, false);
   const steps = stepsOf(draft);
