@@ -97,7 +97,6 @@ export const PROBLEMS = [
 ] as const;
 
 export type Problem = (typeof PROBLEMS)[number];
-export type HoldReason = (typeof HOLD_REASONS)[number];
 export type FieldProblems<Field extends string> = Partial<Record<Field, Problem>>;
 
 export type Refusal = { ok: false; problem: Problem };

@@ -184,18 +184,3 @@ export function anAddition(household: Household): Action<'addMember'> {
     payload,
   };
 }
-
-export function aRemoval(
-  memberId: string,
-  overrides: Partial<Action<'removeMember'>['payload']> = {},
-): Action<'removeMember'> {
-  const payload = { capturedAt: AT, reason: 'entered_in_error' as const, ...overrides };
-  return {
-    kind: 'removeMember',
-    table: 'members',
-    op: 'delete',
-    id: nextId('item'),
-    recordId: memberId,
-    payload,
-  };
-}

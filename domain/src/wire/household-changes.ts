@@ -8,7 +8,6 @@ export const cancellationSchema = z.object({
   /** Nothing that was paid is owed back. */
   noRefund: z.boolean().optional(),
 });
-export type Cancellation = z.output<typeof cancellationSchema>;
 
 export const repricingSchema = z.object({
   type: z.enum(MEMBERSHIP_TYPES),
