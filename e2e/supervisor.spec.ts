@@ -95,7 +95,7 @@ test('a deactivated officer is listed as such', async ({ page }) => {
   await decide(page.locator('body'), 'Deactivate officer');
   await expect(
     page.getByRole('main').filter({ hasText: 'Hirut Bekele', visible: true }),
-  ).toContainText(/Tolosa Gemechu.*Deactivated/);
+  ).toContainText(/Tolosa Gemechu.*Deactivated/s);
 });
 
 test('a merge leaves a person in the household that covers them, unless told otherwise', async ({

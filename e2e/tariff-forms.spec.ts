@@ -177,6 +177,8 @@ for (const language of ['am', 'om'] as const) {
     await tour.press('home.newHousehold');
     await tour.fill('member.fullName', names.enrolled[1]);
     await setAside();
+    // In Afaan Oromo the wizard's Next has the same label, so Home must be back first.
+    await expect(page.getByText(`${names.enrolled[1]} · ${names.enrolled[0]}`)).toBeVisible();
     await tour.press('home.resume');
     await tour.seeDialog('drafts', 'common.close');
   });
