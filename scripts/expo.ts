@@ -13,7 +13,8 @@ export function runExpo(args: string[], { cwd = mobileRoot, env = {} } = {}): vo
   try {
     execFileSync(process.execPath, [expoCli, ...args], {
       cwd,
-      env: { ...process.env, CI: '1', ...EXPO_ENV, ...env },
+      // The app's config is read by tsx, which must not inherit the caller's --tsconfig.
+      env: { ...process.env, TSX_TSCONFIG_PATH: undefined, CI: '1', ...EXPO_ENV, ...env },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
   } catch (error) {
