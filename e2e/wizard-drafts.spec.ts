@@ -207,6 +207,7 @@ test('a draft outlasts a window that closes and reopens', async ({ page, server 
   await expect(shown(page, 'This family is not enrolled')).toBeVisible();
   await button(page, 'Back').click();
   await expect(button(page, /New household/)).toBeDisabled();
+  await expect(page.getByText(/cash on receipt R-0012, give it back/)).toBeVisible();
 
   await changePeriod(server, server.period.id, { status: 'open' });
   await syncNow(page);

@@ -2,10 +2,16 @@ import type { MemberDraft } from './memberDraft';
 
 // A draft's name in the database says which form it belongs to.
 const ENROLLMENT = 'enrollment';
+const CORRECTION = 'enrollment-correction';
 const MEMBER = 'member';
 
-/** The enrollment that is being corrected, apart from the families that wait. */
-export const CORRECTION_DRAFT = `${ENROLLMENT}-correction`;
+export function correctionDraftName(itemId: string): string {
+  return `${CORRECTION}.${itemId}`;
+}
+
+export function isCorrectionDraft(name: string): boolean {
+  return name.split('.')[0] === CORRECTION;
+}
 
 export function enrollmentDraftName(id: string): string {
   return `${ENROLLMENT}.${id}`;

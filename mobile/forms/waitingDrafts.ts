@@ -2,7 +2,7 @@ import { loadDrafts } from '@/services/database/drafts';
 import type { Device } from '@/services/device';
 import { viewEntry } from '@/services/queries/queue';
 import { readSubject } from '@/services/queries/subject';
-import { CORRECTION_DRAFT, isEnrollmentDraft, isMemberDraft } from './draftNames';
+import { isCorrectionDraft, isEnrollmentDraft, isMemberDraft } from './draftNames';
 import type { Draft } from './enrollmentDraft';
 import type { MemberDraft } from './memberDraft';
 
@@ -46,7 +46,7 @@ async function describe(device: Device, name: string, value: unknown): Promise<W
 /** The one typed in last comes first. */
 export async function listWaitingDrafts(device: Device): Promise<WaitingDraft[]> {
   const drafts = (await loadDrafts(device)).filter(
-    ({ name }) => isEnrollmentDraft(name) || isMemberDraft(name) || name === CORRECTION_DRAFT,
+    ({ name }) => isEnrollmentDraft(name) || isMemberDraft(name) || isCorrectionDraft(name),
   );
   return Promise.all(drafts.map(({ name, value }) => describe(device, name, value)));
 }

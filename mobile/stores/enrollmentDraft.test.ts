@@ -17,3 +17,14 @@ test('a resumed correction keeps its changes, and does not pass for an unchanged
   expect(resumed.store.getState().draft.village).toBe('Wenz Dar');
   expect(resumed.uncorrected).toBeUndefined();
 });
+
+test("correcting one enrollment leaves another's waiting correction alone", async () => {
+  const { phone } = await startField();
+  await enroll(phone);
+  await enroll(phone);
+  const ids = (await phone.queue()).map(({ id }) => id);
+  for (const id of ids)
+    await (await openCorrection(phone, id)).store.getState().update({ village: id });
+  for (const id of ids)
+    expect((await openCorrection(phone, id)).store.getState().draft.village).toBe(id);
+});

@@ -1,6 +1,6 @@
 import { replaceById, type Household } from '@cbhi/domain';
 import { createStore, type StoreApi } from 'zustand';
-import { CORRECTION_DRAFT } from '@/forms/draftNames';
+import { correctionDraftName, isCorrectionDraft } from '@/forms/draftNames';
 import {
   correctionDraft,
   isBlankDraft,
@@ -10,7 +10,7 @@ import {
   type Draft,
 } from '@/forms/enrollmentDraft';
 import { enrollHousehold, type EnrollmentInput } from '@/services/capture/enrollHousehold';
-import { loadDraft } from '@/services/database/drafts';
+import { loadDraft, loadDrafts } from '@/services/database/drafts';
 import type { Device } from '@/services/device';
 import { readLastVillage } from '@/services/queries/proposals';
 import { viewEntry, type EntryView } from '@/services/queries/queue';
@@ -68,9 +68,14 @@ export async function openEnrollment(
 export async function openCorrection(device: Device, itemId: string): Promise<OpenedDraft | null> {
   const view = await viewEntry(device, itemId);
   if (!view?.canCorrect || view.action.kind !== 'enroll') return null;
-  const stored = await loadDraft<Draft>(device, CORRECTION_DRAFT);
-  if (stored?.corrects?.itemId === itemId)
-    return open(device, CORRECTION_DRAFT, stored, view.entry);
+  // Found by what it corrects, since the one that release 1.0 stored has no id in its name.
+  const stored = (await loadDrafts(device)).find(
+    ({ name, value }) => isCorrectionDraft(name) && (value as Draft).corrects?.itemId === itemId,
+  );
+  if (stored) return open(device, stored.name, stored.value as Draft, view.entry);
   const uncorrected = correctionDraft(view.action, view.photos, view.entry.day);
-  return { ...(await open(device, CORRECTION_DRAFT, uncorrected, view.entry)), uncorrected };
+  return {
+    ...(await open(device, correctionDraftName(itemId), uncorrected, view.entry)),
+    uncorrected,
+  };
 }

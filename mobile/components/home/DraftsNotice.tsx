@@ -6,6 +6,7 @@ import { ListRow, Notice, Sheet } from '@/components/ui';
 import type { WaitingDraft } from '@/forms/waitingDrafts';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useWaitingDrafts } from '@/hooks/useDrafts';
+import { LapsedDraftNotice } from './LapsedDraftNotice';
 
 const MOST_NAMED = 3;
 
@@ -18,13 +19,10 @@ function routeOf({ name, kind, householdId: id, memberId, corrects }: WaitingDra
 }
 
 /** One notice however many drafts wait, so that Home's tiles stay in reach. */
-export function DraftsNotice(): ReactElement | null {
+function ResumeNotice({ drafts }: { drafts: WaitingDraft[] }): ReactElement | null {
   const { t } = useTranslation();
-  const { kebeles, openPeriod } = useWorkspace();
+  const { kebeles } = useWorkspace();
   const [choosing, setChoosing] = useState(false);
-  const drafts = useWaitingDrafts().filter(
-    ({ kind, corrects }) => openPeriod || corrects || kind !== 'enroll',
-  );
   const [latest] = drafts;
   if (!latest) return null;
 
@@ -71,6 +69,23 @@ export function DraftsNotice(): ReactElement | null {
           />
         ))}
       </Sheet>
+    </>
+  );
+}
+
+export function DraftsNotice(): ReactElement {
+  const { openPeriod } = useWorkspace();
+  const drafts = useWaitingDrafts();
+  const canFinish = ({ kind, corrects }: WaitingDraft): boolean =>
+    !!openPeriod || !!corrects || kind !== 'enroll';
+  return (
+    <>
+      {drafts
+        .filter((draft) => !canFinish(draft) && draft.receiptNumber)
+        .map((draft) => (
+          <LapsedDraftNotice key={draft.name} draft={draft} />
+        ))}
+      <ResumeNotice drafts={drafts.filter(canFinish)} />
     </>
   );
 }
