@@ -1,6 +1,6 @@
 import { textProblem } from '../household/validation';
 import { fieldProblems, type FieldProblems } from '../problems';
-import type { Santim } from '../values/money';
+import { MAX_AMOUNT, type Santim } from '../values/money';
 import { referenceKey } from '../values/references';
 import { newestFirst, type CashEntry } from './entry';
 import { countsAsCash, sumCash } from './sum';
@@ -12,7 +12,7 @@ export function handoverProblems(handover: {
 }): FieldProblems<'amount' | 'reference'> {
   const { amount, reference } = handover;
   return fieldProblems({
-    amount: amount > 0 ? null : 'amount_required',
+    amount: amount > MAX_AMOUNT ? 'amount_too_large' : amount > 0 ? null : 'amount_required',
     reference: referenceKey(reference) ? textProblem(reference) : 'reference_required',
   });
 }
