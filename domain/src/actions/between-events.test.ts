@@ -139,7 +139,7 @@ describe('someone who joins another household', () => {
     ];
     transfer(from, to, 'e');
     const [place] = lentPlacesOf(supervise(from, cancelMembership, 'period').household);
-    const arrived = () => to.household.members.at(-1);
+    const arrived = () => to.household.members.find(({ id }) => id === 'new e');
     to.household = withLentPlace(to.household, arrived(), place, office(to).at);
     expect(to.cover('new e')).toMatchObject({ reason: 'extra_unpaid', due: 50_00 });
     expect(withLentPlace(to.household, arrived(), place, office(to).at)).toBe(to.household);
