@@ -1,4 +1,10 @@
-import type { ClinicKeysTable, CountersTable, Database, UsersTable } from '../db';
+import {
+  hasTable,
+  type ClinicKeysTable,
+  type CountersTable,
+  type Database,
+  type UsersTable,
+} from '../db';
 
 /** What a restore needs to know of a database. It may be of any release. */
 export interface Lineage {
@@ -16,7 +22,7 @@ export async function readLineage(db: Database): Promise<Lineage> {
   const schemes = await db.selectFrom('schemes').select('sequence').execute();
   const counters = await db.selectFrom('counters').select(['name', 'value']).execute();
   // Release 1.0 had no keys.
-  const hasKeys = (await db.introspection.getTables()).some(({ name }) => name === 'clinic_keys');
+  const hasKeys = await hasTable(db, 'clinic_keys');
   return {
     clinicKeys: hasKeys
       ? await db.selectFrom('clinicKeys').select(['id', 'revokedAt']).execute()

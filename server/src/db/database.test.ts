@@ -27,6 +27,15 @@ describe('opening a database', () => {
     expect(new Set(runs.map((run) => run.stdout)).size).toBe(1);
   });
 
+  it('takes no other schema’s tables for its own', async () => {
+    const { target, drop } = await createScratchDatabase();
+    onTestFinished(drop);
+    const upgrades = [];
+    const db = await openDatabase(target, async (_db, version) => void upgrades.push(version));
+    await db.destroy();
+    expect(upgrades).toEqual([]);
+  });
+
   it('refuses a database from a newer version', async () => {
     await sql`insert into migrations (version) values (1000)`.execute(server.db);
     await expect(openDatabase(server.target)).rejects.toThrow('newer version');

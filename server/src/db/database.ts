@@ -1,4 +1,4 @@
-import { Kysely, PostgresIntrospector } from 'kysely';
+import { Kysely } from 'kysely';
 import { migrate, outdatedVersion } from './migrate';
 import { postgresDialect } from './postgres';
 import { FlatCamelCasePlugin } from './results';
@@ -8,10 +8,6 @@ import type { Tables } from './tables';
 /** A connection or a transaction. SQLite has one connection: inside a transaction, use only `trx`. */
 export type Database = Kysely<Tables>;
 export type DatabaseTarget = { url: string } | { file: string };
-
-export function isPostgres(db: Database): boolean {
-  return db.introspection instanceof PostgresIntrospector;
-}
 
 /** Connects to the schema as it is. Close it with `destroy()`. */
 export async function connectDatabase(target: DatabaseTarget): Promise<Database> {

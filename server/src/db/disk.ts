@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { statfs } from 'node:fs/promises';
 import { sql } from 'kysely';
-import { isPostgres, type Database } from './database';
+import type { Database } from './database';
+import { isPostgres } from './engine';
 
 /** Node's, SQLite's and PostgreSQL's. A quota reaches SQLite as a failed write. */
 const NO_ROOM = [

@@ -1,5 +1,6 @@
 export * from './database';
 export * from './disk';
+export * from './engine';
 export * from './installation';
 export * from './match-key-rows';
 export * from './rows';

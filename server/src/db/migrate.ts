@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from './database';
+import { hasTable, type Engine } from './engine';
 import { createTables } from './migrations/0001-tables';
 import { addServerState } from './migrations/0002-server-state';
 import { nameItemStates } from './migrations/0003-item-states';
@@ -10,8 +11,6 @@ import { addCashBook } from './migrations/0007-cash-book';
 import { addClinicKeys } from './migrations/0008-clinic-keys';
 import { addChecks } from './migrations/0009-checks';
 import { addTallies } from './migrations/0010-tallies';
-
-export type Engine = 'postgres' | 'sqlite';
 
 /** Append only: a migration's place here is its version. */
 const MIGRATIONS = [
@@ -30,8 +29,7 @@ const MIGRATION_LOCK = 0x63626869;
 
 /** The schema's version, if it has one and that is not the latest. */
 export async function outdatedVersion(db: Database): Promise<number | undefined> {
-  const tables = await db.introspection.getTables();
-  if (!tables.some(({ name }) => name === 'migrations')) return undefined;
+  if (!(await hasTable(db, 'migrations'))) return undefined;
   const { rows } = await sql`select version from migrations`.execute(db);
   return rows.length < MIGRATIONS.length ? rows.length : undefined;
 }

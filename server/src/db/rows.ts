@@ -1,5 +1,6 @@
 import type { CompiledQuery, InsertObject, InsertQueryBuilder } from 'kysely';
-import { isPostgres, type Database } from './database';
+import type { Database } from './database';
+import { isPostgres } from './engine';
 import type { Tables } from './tables';
 
 /** Well under PostgreSQL's 65,535. */

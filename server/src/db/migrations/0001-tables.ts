@@ -1,16 +1,10 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Database } from '../database';
-import type { Engine } from '../migrate';
-
-/** `key` is text in byte order, so that ids and dates sort alike in both databases and in code. */
-const TYPES = {
-  postgres: { key: 'text collate "C"', bytes: 'bytea' },
-  sqlite: { key: 'text', bytes: 'blob' },
-};
+import { COLUMN_TYPES, type Engine } from '../engine';
 
 function statements(engine: Engine): string[] {
-  const { key, bytes } = TYPES[engine];
+  const { key, bytes } = COLUMN_TYPES[engine];
   const inScheme = `scheme_id ${key} not null, id ${key} not null`;
   const inHousehold = `${inScheme}, household_id ${key} not null, position integer not null`;
   const householdKeys = `primary key (scheme_id, id),

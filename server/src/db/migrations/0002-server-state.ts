@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../database';
-import type { Engine } from '../migrate';
+import type { Engine } from '../engine';
 
 export async function addServerState(trx: Database, engine: Engine): Promise<void> {
   const bytes = engine === 'postgres' ? 'bytea' : 'blob';

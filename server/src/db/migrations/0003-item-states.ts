@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
 import type { Database } from '../database';
-import type { Engine } from '../migrate';
+import { COLUMN_TYPES, type Engine } from '../engine';
 
 export async function nameItemStates(trx: Database, engine: Engine): Promise<void> {
-  const key = engine === 'postgres' ? 'text collate "C"' : 'text';
-  const bytes = engine === 'postgres' ? 'bytea' : 'blob';
+  const { key, bytes } = COLUMN_TYPES[engine];
   const statements = [
     `drop index sync_items_failed`,
     // Release 1.0 refused for good an item that it could not read, or that it had once acknowledged.

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import type { Database } from '../database';
 import { matchKeyRows } from '../match-key-rows';
-import type { Engine } from '../migrate';
+import { COLUMN_TYPES, type Engine } from '../engine';
 import { insertRows } from '../rows';
 
 function statements(engine: Engine): string[] {
-  const key = engine === 'postgres' ? 'text collate "C"' : 'text';
+  const { key } = COLUMN_TYPES[engine];
   return [
     // The key leads, or PostgreSQL would read the whole scheme whenever its statistics are stale.
     `create table match_keys (key ${key} not null, scheme_id ${key} not null,

@@ -8,13 +8,13 @@ import {
 } from '@cbhi/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database';
-import type { Engine } from '../migrate';
+import { COLUMN_TYPES, type Engine } from '../engine';
 import { chunksOf } from '../rows';
 
 const HOUSEHOLDS_AT_A_TIME = 500;
 
 function additions(engine: Engine): string[] {
-  const key = engine === 'postgres' ? 'text collate "C"' : 'text';
+  const { key } = COLUMN_TYPES[engine];
   const list = `text not null default '[]'`;
   const flag = 'integer not null default 0';
   const terms = [

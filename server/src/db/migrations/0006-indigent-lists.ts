@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import type { Database } from '../database';
-import type { Engine } from '../migrate';
+import { COLUMN_TYPES, type Engine } from '../engine';
 
 export async function addIndigentLists(trx: Database, engine: Engine): Promise<void> {
-  const key = engine === 'postgres' ? 'text collate "C"' : 'text';
+  const { key } = COLUMN_TYPES[engine];
   const statement = `create table indigent_entries (scheme_id ${key} not null,
     period_id ${key} not null, position integer not null, reference text not null,
     kebele_id ${key} not null, head_name text not null, village text not null,

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import type { Database } from '../database';
-import type { Engine } from '../migrate';
+import { COLUMN_TYPES, type Engine } from '../engine';
 
 export async function addCashBook(trx: Database, engine: Engine): Promise<void> {
-  const key = engine === 'postgres' ? 'text collate "C"' : 'text';
+  const { key } = COLUMN_TYPES[engine];
   const statements = [
     ...['payments', 'refunds'].flatMap((table) => [
       `alter table ${table} add column sequence bigint not null default 0`,

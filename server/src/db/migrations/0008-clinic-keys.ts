@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import type { Database } from '../database';
-import type { Engine } from '../migrate';
+import { COLUMN_TYPES, type Engine } from '../engine';
 
 export async function addClinicKeys(trx: Database, engine: Engine): Promise<void> {
-  const key = engine === 'postgres' ? 'text collate "C"' : 'text';
+  const { key } = COLUMN_TYPES[engine];
   for (const statement of [
     `create table clinic_keys (id ${key} primary key, scheme_id ${key} not null references schemes (id),
       name ${key} not null unique, key_hash ${key} not null unique, created_at ${key} not null,

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import type { Database } from '../database';
-import type { Engine } from '../migrate';
+import { COLUMN_TYPES, type Engine } from '../engine';
 
 export async function addChecks(trx: Database, engine: Engine): Promise<void> {
-  const key = engine === 'postgres' ? 'text collate "C"' : 'text';
+  const { key } = COLUMN_TYPES[engine];
   const statements = [
     `alter table change_log add column made_at ${key}`,
     'create index change_log_by_record on change_log (scheme_id, entity_id)',

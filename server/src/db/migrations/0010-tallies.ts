@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../database';
-import type { Engine } from '../migrate';
+import { COLUMN_TYPES, type Engine } from '../engine';
 
 // prettier-ignore
 const FIGURES = [
@@ -11,7 +11,7 @@ const FIGURES = [
 ];
 
 export async function addTallies(trx: Database, engine: Engine): Promise<void> {
-  const key = `${engine === 'postgres' ? 'text collate "C"' : 'text'} not null`;
+  const key = `${COLUMN_TYPES[engine].key} not null`;
   const statements = [
     `create table tallies (scheme_id ${key}, period_id ${key}, kebele_id ${key}, officer_id ${key},
       day ${key}, ${FIGURES.map((name) => `${name} bigint not null`).join(', ')},
