@@ -16,7 +16,6 @@ export function PageList<Item>(props: FlashListProps<Item>): ReactElement {
   const drawDistance = useDeferredValue(props.data?.length ? DRAW_DISTANCE : 0, 0);
   return (
     <WhileOnTop>
-      {' '}
       <FlashList
         drawDistance={drawDistance}
         keyboardShouldPersistTaps="handled"
