@@ -8,6 +8,11 @@ export function activeMembers(household: Household): Member[] {
   return household.members.filter(isActive);
 }
 
+export function headFirst(members: readonly Member[]): Member[] {
+  const isHead = (member: Member): number => Number(member.relationship === 'head');
+  return [...members].sort((a, b) => isHead(b) - isHead(a));
+}
+
 /** Nobody is left in it. Adding a head reopens it under its number. */
 export function isClosed(household: Pick<Household, 'members'>): boolean {
   return !household.members.some(isActive);

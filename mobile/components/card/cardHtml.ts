@@ -1,4 +1,11 @@
-import { activeMembers, coveredSince, type IsoDate, type Kebele, type Member } from '@cbhi/domain';
+import {
+  activeMembers,
+  headFirst,
+  coveredSince,
+  type IsoDate,
+  type Kebele,
+  type Member,
+} from '@cbhi/domain';
 import encodeQR from 'qr';
 import { element, escapeHtml, printedPage } from '@/components/print/html';
 import { personCovers } from '@/i18n/coverText';
@@ -28,7 +35,6 @@ export function cardHtml(household: PhoneHousehold, context: CardContext): strin
   const { householdNumber, temporaryNumber, village } = household;
   const counted = countedOf(household);
   const covers = personCovers(household, today, context);
-  const isHead = (member: Member): number => Number(member.relationship === 'head');
 
   const entry = (member: Member): string => {
     const cover = covers.get(member.id)?.cover;
@@ -54,7 +60,7 @@ export function cardHtml(household: PhoneHousehold, context: CardContext): strin
   };
 
   // An edit that the server has not accepted could put another name on someone's cover.
-  const members = activeMembers(counted).sort((a, b) => isHead(b) - isHead(a));
+  const members = headFirst(activeMembers(counted));
   return printedPage(householdNumber, language, STYLE, [
     '<header><div>',
     element('h2', `${t('slip.title')} · ${t('card.title')}`),

@@ -1,4 +1,4 @@
-import { activeMembers, type Member } from '@cbhi/domain';
+import { activeMembers, headFirst, type Member } from '@cbhi/domain';
 import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { MemberPhoto } from '@/components/member';
@@ -85,8 +85,7 @@ interface MemberListProps {
 export function MemberList({ household, photos, editable = true }: MemberListProps): ReactElement {
   const { t } = useWording();
   const { today } = useWorkspace();
-  const isHead = (member: Member): number => Number(member.relationship === 'head');
-  const members = activeMembers(household).sort((a, b) => isHead(b) - isHead(a));
+  const members = headFirst(activeMembers(household));
   const covers = personCovers(household, today, useWording());
   const add = (): void =>
     router.push({ pathname: '/household/[id]/add-member', params: { id: household.id } });
