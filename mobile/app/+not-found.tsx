@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Hero, Page, TopRow } from '@/components/layout';
 import { Button } from '@/components/ui';
+import { useWording } from '@/hooks/useWording';
 
 export default function NotFound(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Page top={<TopRow />}>
       <Hero title={t('notFound.title')} subtitle={t('notFound.message')} />

@@ -1,11 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { confirm } from '@/stores/dialog';
 import { useFailureToast } from './useFailureToast';
+import { useWording } from './useWording';
 
 /** Asks before a form's unsaved changes are left behind. */
 export function useDiscardGuard(unsaved: boolean, onDiscard?: () => Promise<void>): void {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const showFailure = useFailureToast();
   const navigation = useNavigation();
   usePreventRemove(unsaved, async ({ data }) => {

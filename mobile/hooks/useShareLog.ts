@@ -1,12 +1,12 @@
 import Constants from 'expo-constants';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { logError, readLog } from '@/platform/log';
 import { shareFile } from '@/platform/shareFile';
 import { toast } from '@/stores/toast';
+import { useWording } from './useWording';
 
 export function useShareLog(): () => void {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return () => {
     const heading = `CBHI Enrollment ${Constants.expoConfig?.version}, system ${Platform.Version}`;
     const content = `${heading}\n${readLog()}\n`;

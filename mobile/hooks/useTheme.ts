@@ -1,25 +1,21 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { themes, type PaletteName, type Theme } from '@/constants/theme';
-import { useSettings } from '@/stores/settings';
 
-/** Set by surfaces that are dark, or light, in both palettes, so that their content stays legible. */
-export const SurfacePalette = createContext<PaletteName | null>(null);
+/** The user's choice, except on a surface that is dark, or light, in both palettes. */
+export const SurfacePalette = createContext<PaletteName>('navy');
 
 export function useTheme(): Theme {
-  const chosen = useSettings((settings) => settings.palette);
-  return themes[useContext(SurfacePalette) ?? chosen];
+  return themes[useContext(SurfacePalette)];
 }
 
-/** Builds a style sheet for each palette, and returns the hook that picks the current one. */
+/** Returns the hook that gives the current palette's style sheet, built when it is first needed. */
 export function createStyles<T extends StyleSheet.NamedStyles<T>>(
   build: (theme: Theme) => T,
 ): () => T {
-  const sheets = {
-    navy: StyleSheet.create(build(themes.navy)),
-    daylight: StyleSheet.create(build(themes.daylight)),
-  };
+  const sheets: Partial<Record<PaletteName, T>> = {};
+  const sheetOf = (theme: Theme): T => (sheets[theme.name] ??= StyleSheet.create(build(theme)));
   return function useStyles() {
-    return sheets[useTheme().name];
+    return sheetOf(useTheme());
   };
 }

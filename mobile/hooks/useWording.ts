@@ -1,22 +1,11 @@
-import { i18n } from '@/i18n';
-import { createFormat, type Wording } from '@/i18n/format';
-import { calendarOf, useSettings, type Settings } from '@/stores/settings';
+import { createContext, useContext } from 'react';
+import type { Wording } from '@/i18n/format';
 
-const wordings = new Map<string, Wording>();
+export const WordingContext = createContext<Wording | null>(null);
 
-/** Shared by all who ask, since every row of a list does, and `useTranslation` is slow to mount. */
-function wordingOf(settings: Settings): Wording {
-  const calendar = calendarOf(settings);
-  const key = `${settings.language} ${calendar}`;
-  let wording = wordings.get(key);
-  if (!wording) {
-    const t = i18n.getFixedT(settings.language);
-    wording = { t, format: createFormat(t, calendar) };
-    wordings.set(key, wording);
-  }
-  return wording;
-}
-
+/** Labels, dates and money in the user's language and calendar. */
 export function useWording(): Wording {
-  return useSettings(wordingOf);
+  const wording = useContext(WordingContext);
+  if (!wording) throw new Error('This component needs a SettingsProvider above it');
+  return wording;
 }

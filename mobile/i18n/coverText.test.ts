@@ -9,7 +9,7 @@ import { recordRefund } from '@/services/capture/recordRefund';
 import { enroll, find, startField, verdicts } from '@/testing/field';
 import { memberInput, payingInput } from '@/testing/phone';
 import { householdCoverText, personCovers } from './coverText';
-import { createFormat } from './format';
+import { createWording } from './format';
 
 const t = await createInstance().init({ lng: 'en', resources: { en: { translation: en } } });
 
@@ -17,7 +17,7 @@ const t = await createInstance().init({ lng: 'en', resources: { en: { translatio
 async function wordsFor({ server, phone }, { id }) {
   const household = (await find(phone)).find((one) => one.id === id);
   const today = addisDay(server.clock.now());
-  const context = { t, format: createFormat(t, 'gregorian'), language: 'en', today };
+  const context = { ...createWording(t, 'en', 'gregorian'), today };
   return {
     header: householdCoverText(household, today, context),
     head: personCovers(household, today, context).get(household.members[0].id).label,

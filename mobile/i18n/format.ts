@@ -1,4 +1,11 @@
-import { addisDay, addisTime, displayMoney, toCalendar, type Calendar } from '@cbhi/domain';
+import {
+  addisDay,
+  addisTime,
+  displayMoney,
+  remember,
+  toCalendar,
+  type Calendar,
+} from '@cbhi/domain';
 import type { TFunction } from 'i18next';
 
 const MONTHS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '10', '11', '12'] as const;
@@ -19,10 +26,20 @@ export interface Format {
 export interface Wording {
   t: TFunction;
   format: Format;
+  language: string;
 }
 
-export function createFormat(t: TFunction, usualCalendar: Calendar): Format {
-  // Most rows of Find show the same few days, and are redrawn at every keystroke.
+export function createWording(translate: TFunction, language: string, calendar: Calendar): Wording {
+  // i18next looks a label up anew at each call, and most labels never vary.
+  const lookUp = translate as unknown as (key: string, values?: object) => string;
+  const plain = remember(lookUp);
+  const t = ((key: string, values?: object) =>
+    values ? lookUp(key, values) : plain(key)) as TFunction;
+  return { t, format: createFormat(t, calendar), language };
+}
+
+function createFormat(t: TFunction, usualCalendar: Calendar): Format {
+  // Most rows of a list show the same few days and amounts.
   const written: Record<string, string> = {};
   const date: Format['date'] = (iso, calendar = usualCalendar) =>
     (written[calendar + iso] ??= write(iso, calendar));
@@ -42,7 +59,7 @@ export function createFormat(t: TFunction, usualCalendar: Calendar): Format {
       const ms = new Date(instant).getTime();
       return t('date.withTime', { date: date(addisDay(ms)), time: addisTime(ms) });
     },
-    money: (santim) => t('common.money', { amount: displayMoney(santim) }),
+    money: (santim) => (written[santim] ??= t('common.money', { amount: displayMoney(santim) })),
   };
 }
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Hero, Page, TopRow } from '@/components/layout';
 import { Button, Card, LanguagePicker, Notice } from '@/components/ui';
+import { useWording } from '@/hooks/useWording';
 import { lockSettings } from '@/platform/screenLock';
 import { useSession } from '@/stores/session';
 
 export default function ScreenLockScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const signedIn = useSession((session) => session.phase === 'signedIn');
   const { system, open } = lockSettings;
   return (

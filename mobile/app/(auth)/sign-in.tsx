@@ -1,15 +1,15 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Hero, Page, TopRow } from '@/components/layout';
 import { ServerAddressSheet } from '@/components/session/ServerAddressSheet';
 import { SignInNotices } from '@/components/session/SignInNotices';
 import { AppVersion } from '@/components/settings/AppVersion';
 import { Button, Card, IconButton, LanguagePicker } from '@/components/ui';
 import { useOnline } from '@/hooks/useOnline';
+import { useWording } from '@/hooks/useWording';
 import { finishInterruptedSignIn, signIn } from '@/session';
 
 export default function SignInScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const online = useOnline();
   const [busy, setBusy] = useState(false);
   const [choosingServer, setChoosingServer] = useState(false);

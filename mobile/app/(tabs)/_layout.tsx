@@ -1,13 +1,13 @@
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { withScreenBoundary } from '@/components/layout/ScreenBoundary';
 import { TabBar, tabOptions } from '@/components/layout/TabBar';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useQueueCounts } from '@/hooks/useQueueCounts';
+import { useWording } from '@/hooks/useWording';
 
 export default function TabsLayout(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { profile } = useWorkspace();
   const unsynced = useQueueCounts()?.unsynced;
   return (

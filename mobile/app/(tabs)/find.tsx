@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { HouseholdFinder } from '@/components/find/HouseholdFinder';
 import { Hero, Page } from '@/components/layout';
 import { useKebele } from '@/hooks/useDevice';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+import { useWording } from '@/hooks/useWording';
 
 export default function FindScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const kebele = useKebele();
   const keyboardOpen = useKeyboardOpen();
   return (

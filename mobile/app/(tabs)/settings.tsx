@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Hero, Page, TopRow } from '@/components/layout';
 import { AppVersion } from '@/components/settings/AppVersion';
 import { KebeleSheet } from '@/components/settings/KebeleSheet';
@@ -7,10 +6,11 @@ import { ShareLogRow } from '@/components/settings/ShareLogRow';
 import { SignOutButton } from '@/components/settings/SignOutButton';
 import { Card, ChoiceChips, LanguagePicker, ListRow } from '@/components/ui';
 import { useKebele, useWorkspace } from '@/hooks/useDevice';
+import { useWording } from '@/hooks/useWording';
 import { useCalendar, useSettings } from '@/stores/settings';
 
 export default function SettingsTab(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { profile } = useWorkspace();
   const kebele = useKebele();
   const calendar = useCalendar();

@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Hero, Page, TopRow } from '@/components/layout';
 import { LoadFailure } from '@/components/supervise/Loaded';
 import { ServerNotices } from '@/components/supervise/ServerNotices';
 import { ListRow, StatusChip } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useSupervisorQuery } from '@/hooks/useSupervisor';
+import { useWording } from '@/hooks/useWording';
 
 const SECTIONS = [
   { name: 'periods', icon: 'calendar-outline' },
@@ -24,7 +24,7 @@ function countOf(length: number | undefined, more: boolean | undefined): string 
 }
 
 export default function SupervisorTab(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { profile, kebeles } = useWorkspace();
   const flags = useSupervisorQuery('listFlags');
   const held = useSupervisorQuery('listHeldItems');

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Page, TopRow } from '@/components/layout';
 import { PageList } from '@/components/layout/PageList';
 import { QueueRow } from '@/components/sync/QueueRow';
 import { SyncSummary } from '@/components/sync/SyncSummary';
 import { NothingHere, ErrorState, LoadingState } from '@/components/ui';
 import { useDeviceQuery } from '@/hooks/useDevice';
+import { useWording } from '@/hooks/useWording';
 import { listQueue } from '@/services/queries/queue';
 
 export default function SyncTab(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const queue = useDeviceQuery('queue', listQueue, []);
 
   function withoutRows(): ReactElement {

@@ -1,7 +1,6 @@
 import type { CashEntry } from '@cbhi/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CashList } from '@/components/cash/CashList';
 import { CashRow } from '@/components/cash/CashRow';
 import { CashSums } from '@/components/cash/CashSums';
@@ -9,6 +8,7 @@ import { Column, LoadingPage, Page, TopRow } from '@/components/layout';
 import { Button, ErrorState, Notice, Subheading } from '@/components/ui';
 import { useDeviceQuery, useWorkspace } from '@/hooks/useDevice';
 import { useLatest } from '@/hooks/cash/useLatest';
+import { useWording } from '@/hooks/useWording';
 import { readCashBook, type CashBook } from '@/services/queries/cashBook';
 
 const FIRST_ENTRIES = 60;
@@ -17,7 +17,7 @@ const ENTRIES_IN_SIGHT = 5;
 const open = (entry: CashEntry) => (): void => router.push(`/cash/${entry.id}`);
 
 function BookHeader({ book }: { book: CashBook }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { profile } = useWorkspace();
   // A change to a recent entry is seen in its place.
   const buried = book.changed.filter(
@@ -36,7 +36,7 @@ function BookHeader({ book }: { book: CashBook }): ReactElement {
 }
 
 export default function CashScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [limit, setLimit] = useState(FIRST_ENTRIES);
   const { data, error, refetch } = useDeviceQuery('cashBook', readCashBook, [limit]);
   const book = useLatest(data);

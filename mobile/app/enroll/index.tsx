@@ -1,6 +1,5 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { EnrolledPage } from '@/components/enroll/EnrolledPage';
 import { WizardPage } from '@/components/enroll/WizardPage';
@@ -9,6 +8,7 @@ import { NothingHere, ErrorState } from '@/components/ui';
 import { enrollmentDraftName, isEnrollmentDraft } from '@/forms/draftNames';
 import { useDevice, useKebele } from '@/hooks/useDevice';
 import { useOpenDraft } from '@/hooks/useDrafts';
+import { useWording } from '@/hooks/useWording';
 import { openCorrection, openEnrollment, type OpenedDraft } from '@/stores/enrollmentDraft';
 
 /** Success is drawn in the wizard's route, since a change of route costs more than the save. */
@@ -19,7 +19,7 @@ function Enrollment({ opened }: { opened: OpenedDraft }): ReactElement {
 
 /** Starts a household, resumes `?draft=`, or corrects the queued item `?corrects=`. */
 export default function EnrollScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { corrects, draft } = useLocalSearchParams<{ corrects?: string; draft?: string }>();
   const device = useDevice();
   const navigation = useNavigation<{ setParams: (params: { draft: string }) => void }>();

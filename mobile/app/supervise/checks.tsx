@@ -1,6 +1,5 @@
 import { CHECK_KINDS, type CheckKind, type ChecksQuery } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layout';
 import { CheckCard } from '@/components/supervise/CheckCard';
 import { ConfirmButton } from '@/components/supervise/ConfirmButton';
@@ -9,11 +8,12 @@ import { Pager } from '@/components/supervise/Pager';
 import { SupervisePage } from '@/components/supervise/SupervisePage';
 import { ChoiceChips, NothingHere, OptionSheet, Pill, type Option } from '@/components/ui';
 import { useSupervisorQuery } from '@/hooks/useSupervisor';
+import { useWording } from '@/hooks/useWording';
 
 const STATES = ['open', 'seen'] as const;
 
 export default function Checks(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [list, setList] = useState<ChecksQuery>({ state: 'open', page: 0 });
   const [picking, setPicking] = useState(false);
   const query = useSupervisorQuery('listChecks', list);

@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlagCard } from '@/components/supervise/FlagCard';
 import { Loaded } from '@/components/supervise/Loaded';
 import { SupervisePage } from '@/components/supervise/SupervisePage';
 import { Button, NothingHere, Text } from '@/components/ui';
 import { useSupervisorQuery } from '@/hooks/useSupervisor';
+import { useWording } from '@/hooks/useWording';
 
 /** Each card asks the server for its preview. */
 const CARDS_AT_ONCE = 5;
 
 export default function Duplicates(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const query = useSupervisorQuery('listFlags');
   const [shown, setShown] = useState(CARDS_AT_ONCE);
   return (

@@ -1,6 +1,5 @@
 import type { HeldQuery } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { HeldCard } from '@/components/supervise/HeldCard';
 import { HeldDecisions } from '@/components/supervise/HeldDecisions';
 import { Loaded } from '@/components/supervise/Loaded';
@@ -11,12 +10,13 @@ import { ChoiceChips, NothingHere, Notice, Text } from '@/components/ui';
 import { heldKeyOf, useHeldChoice } from '@/hooks/supervise/useHeldChoice';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useSupervisorQuery } from '@/hooks/useSupervisor';
+import { useWording } from '@/hooks/useWording';
 
 const STATES = ['held', 'rejected'] as const;
 const EVERYONE = '';
 
 export default function HeldWork(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
   const [list, setList] = useState<HeldQuery>({ state: 'held', page: 0 });
   const [wanted, setWanted] = useState(EVERYONE);

@@ -1,7 +1,6 @@
 import { accountProblems, ApiError, firstProblem } from '@cbhi/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KebeleChoices } from '@/components/supervise/KebeleChoices';
 import { NewPasswordField, newPasswordProblem } from '@/components/supervise/NewPasswordField';
 import { SaveFailure } from '@/components/supervise/SaveFailure';
@@ -11,12 +10,13 @@ import { Button, TextField } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useSupervisorChange } from '@/hooks/useSupervisor';
+import { useWording } from '@/hooks/useWording';
 import { useSettings } from '@/stores/settings';
 
 const BLANK = { displayName: '', username: '', password: '', kebeleIds: [] as string[] };
 
 export default function NewOfficer(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
   const language = useSettings((settings) => settings.language);
   const [form, setForm] = useState(BLANK);

@@ -1,7 +1,6 @@
 import type { Officer } from '@cbhi/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layout';
 import { Loaded } from '@/components/supervise/Loaded';
 import { SupervisePage } from '@/components/supervise/SupervisePage';
@@ -9,9 +8,10 @@ import { Button, NothingHere, ListRow, StatusChip } from '@/components/ui';
 import { useLastSyncText } from '@/hooks/supervise/useLastSyncText';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useSupervisorQuery } from '@/hooks/useSupervisor';
+import { useWording } from '@/hooks/useWording';
 
 function OfficerRow({ officer }: { officer: Officer }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { id, active, kebeleIds } = officer;
   const kebeles = useWorkspace().kebeles.filter((kebele) => kebeleIds.includes(kebele.id));
   const open = (): void => router.push({ pathname: '/supervise/officer/[id]', params: { id } });
@@ -33,7 +33,7 @@ function OfficerRow({ officer }: { officer: Officer }): ReactElement {
 }
 
 export default function Officers(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const query = useSupervisorQuery('listOfficers');
   return (
     <SupervisePage

@@ -1,14 +1,14 @@
 import { findById } from '@cbhi/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/supervise/Loaded';
 import { PeriodForm } from '@/components/supervise/PeriodForm';
 import { SupervisePage } from '@/components/supervise/SupervisePage';
 import { useSupervisorQuery } from '@/hooks/useSupervisor';
+import { useWording } from '@/hooks/useWording';
 
 export default function EditPeriod(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { id } = useLocalSearchParams<{ id?: string }>();
   const query = useSupervisorQuery('listPeriods');
   if (!query.data) {

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/supervise/Loaded';
 import { PeriodCard } from '@/components/supervise/PeriodCard';
 import { SupervisePage } from '@/components/supervise/SupervisePage';
 import { Button, NothingHere } from '@/components/ui';
 import { useSupervisorQuery } from '@/hooks/useSupervisor';
+import { useWording } from '@/hooks/useWording';
 
 export default function Periods(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const query = useSupervisorQuery('listPeriods');
   return (
     <SupervisePage

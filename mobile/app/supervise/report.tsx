@@ -1,6 +1,5 @@
 import type { Period } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ReportView, WHOLE_WOREDA } from '@/components/report/ReportView';
 import { ScopePicker } from '@/components/report/ScopePicker';
 import { Loaded } from '@/components/supervise/Loaded';
@@ -8,9 +7,10 @@ import { SupervisePage } from '@/components/supervise/SupervisePage';
 import { NothingHere, Text } from '@/components/ui';
 import { useReportScope } from '@/hooks/supervise/useReportScope';
 import { useSupervisorQuery } from '@/hooks/useSupervisor';
+import { useWording } from '@/hooks/useWording';
 
 function ChosenReport({ periods }: { periods: Period[] }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const form = useReportScope(periods);
   const [subjectId, setSubjectId] = useState(WHOLE_WOREDA);
   return (
@@ -26,7 +26,7 @@ function ChosenReport({ periods }: { periods: Period[] }): ReactElement {
 }
 
 export default function ReportScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const query = useSupervisorQuery('listPeriods');
   const periods = query.data?.filter(({ status }) => status !== 'draft') ?? [];
   return (

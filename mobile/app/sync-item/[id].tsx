@@ -1,15 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LoadingPage, Page, TopRow } from '@/components/layout';
 import { EntryActions } from '@/components/sync/EntryActions';
 import { EntryDetails } from '@/components/sync/EntryDetails';
 import { NothingHere, ErrorState } from '@/components/ui';
 import { useDeviceQuery } from '@/hooks/useDevice';
+import { useWording } from '@/hooks/useWording';
 import { viewEntry } from '@/services/queries/queue';
 
 export default function SyncItemScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data: view, isPending, error, refetch } = useDeviceQuery('entry', viewEntry, [id]);
   if (isPending) return <LoadingPage />;

@@ -1,7 +1,6 @@
 import { findById } from '@cbhi/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, FieldNote, Sheet, Text } from '@/components/ui';
 import { useAgeText } from '@/hooks/useAgeText';
 import { useDevice, useSignedIn, useWorkspace } from '@/hooks/useDevice';
@@ -13,7 +12,7 @@ import { cardHtml } from './cardHtml';
 
 export function CardButton({ household }: { household: PhoneHousehold }): ReactElement {
   const wording = useWording();
-  const { t, i18n } = useTranslation();
+  const { t } = wording;
   const ageText = useAgeText();
   const device = useDevice();
   const api = useSignedIn('cards');
@@ -26,7 +25,6 @@ export function CardButton({ household }: { household: PhoneHousehold }): ReactE
       const kebele = findById(kebeles, household.kebeleId);
       const html = cardHtml(household, {
         ...wording,
-        language: i18n.language,
         today,
         kebele,
         photos,

@@ -13,7 +13,6 @@ import type { Wording } from '@/i18n/format';
 import { countedOf, type PhoneHousehold } from '@/services/database/householdView';
 
 export interface CardContext extends Wording {
-  language: string;
   today: IsoDate;
   kebele: Kebele | undefined;
   /** Data addresses, by member id. */

@@ -1,7 +1,6 @@
 import type { CashEntry, CashFate } from '@cbhi/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layout';
 import { Button } from '@/components/ui';
 import { useCashFate } from '@/hooks/cash/useCashFate';
@@ -15,13 +14,13 @@ import { toast } from '@/stores/toast';
 import { sheetHtml } from './sheetHtml';
 
 function PrintSheetButton({ handover }: { handover: CashEntry }): ReactElement {
-  const { t, i18n } = useTranslation();
   const wording = useWording();
+  const { t } = wording;
   const device = useDevice();
   const { displayName: officerName } = useWorkspace().profile;
   async function print(): Promise<void> {
     const sheet = await readHandoverSheet(device, handover);
-    await printHtml(sheetHtml(sheet, { ...wording, officerName, language: i18n.language }));
+    await printHtml(sheetHtml(sheet, { ...wording, officerName }));
   }
   return (
     <Button
@@ -33,7 +32,7 @@ function PrintSheetButton({ handover }: { handover: CashEntry }): ReactElement {
 }
 
 function SayFateButton({ entry }: { entry: CashEntry }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const askFate = useCashFate();
   const showFailure = useFailureToast();
   const discard = useSave((device, fate: CashFate) => discardLostWork(device, entry, fate));
@@ -51,7 +50,7 @@ function SayFateButton({ entry }: { entry: CashEntry }): ReactElement {
 }
 
 export function CashEntryActions({ view }: { view: CashEntryView }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { entry, hasHousehold, inQueue } = view;
   return (
     <Column>

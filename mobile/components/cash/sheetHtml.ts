@@ -4,7 +4,6 @@ import type { Wording } from '@/i18n/format';
 import { changeText, entryName, householdName, signedAmount } from './cashText';
 
 interface SheetContext extends Wording {
-  language: string;
   officerName: string;
 }
 

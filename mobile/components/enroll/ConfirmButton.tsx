@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFamilyDuplicates } from '@/hooks/member/useDuplicates';
 import { Button, Notice } from '@/components/ui';
 import { useProblemText } from '@/hooks/useProblemText';
@@ -8,13 +7,14 @@ import { logError } from '@/platform/log';
 import { requestSync } from '@/stores/sync';
 import { enrollmentOf, membersOf } from '@/forms/enrollmentDraft';
 import type { Wizard } from '@/hooks/enroll/useWizard';
+import { useWording } from '@/hooks/useWording';
 
 // A quicker save is over before a spinner could be seen, and drawing one would only delay it.
 const SPINNER_AFTER_MS = 150;
 
 /** Holds the save's state itself, so that the review is not redrawn while the officer waits. */
 export function ConfirmButton({ wizard }: { wizard: Wizard }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
   const { draft, today, cash, sale, blocked, submit, hasEnded } = wizard;
   const { checking } = useFamilyDuplicates(draft.kebeleId, membersOf(draft));

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EntryProblem } from '@/components/sync/EntryProblem';
 import { Notice, Text } from '@/components/ui';
 import { useDeviceQuery } from '@/hooks/useDevice';
+import { useWording } from '@/hooks/useWording';
 import type { QueueEntry } from '@/services/database/queue';
 import { viewHousehold } from '@/services/queries/household';
 import type { Draft } from '@/forms/enrollmentDraft';
@@ -13,7 +13,7 @@ interface CorrectionNoticesProps {
 }
 
 export function CorrectionNotices({ entry, draft }: CorrectionNoticesProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { data: view } = useDeviceQuery('household', viewHousehold, [draft.householdId]);
   // A correction shows the enrollment alone, so a later payment or dependent would seem lost.
   const later = view?.unsynced.filter(({ kind }) => kind !== 'enroll') ?? [];

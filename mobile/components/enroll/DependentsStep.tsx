@@ -1,6 +1,5 @@
 import { LIMITS } from '@cbhi/domain';
 import { Fragment, type ReactElement, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout';
 import { DuplicateWarning, MemberFields, type MemberFieldsHandle } from '@/components/member';
@@ -18,6 +17,7 @@ import { useProblemText } from '@/hooks/useProblemText';
 import { filledDependents, surnamesFor } from '@/forms/enrollmentDraft';
 import { MemberSummary } from './MemberSummary';
 import type { Wizard } from '@/hooks/enroll/useWizard';
+import { useWording } from '@/hooks/useWording';
 
 const STARTERS = ['spouse', 'son', 'daughter', 'other'] as const;
 type Starter = (typeof STARTERS)[number];
@@ -34,7 +34,7 @@ interface DependentsStepProps {
 }
 
 export function DependentsStep({ wizard, fields }: DependentsStepProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
   const device = useDevice();
   const { draft, today, attempted, problems, update, updateMember, setAttempted } = wizard;

@@ -1,18 +1,18 @@
 import type { Household } from '@cbhi/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Page, TopRow } from '@/components/layout';
 import { CardButton } from '@/components/card/CardButton';
 import { PrintSlipButton } from '@/components/slip';
 import { Button, NothingHere } from '@/components/ui';
 import { useDeviceQuery, useWorkspace } from '@/hooks/useDevice';
+import { useWording } from '@/hooks/useWording';
 import { viewHousehold } from '@/services/queries/household';
 import { SavedHousehold } from './SavedHousehold';
 
 /** Shows the household as it was committed, and then follows it to its permanent number. */
 export function EnrolledPage({ saved }: { saved: Household }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { openPeriod } = useWorkspace();
   const { data: view } = useDeviceQuery('household', viewHousehold, [saved.id]);
   const household = view?.household ?? saved;

@@ -1,5 +1,4 @@
 import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardWarning } from '@/components/household/CardWarning';
 import { Keyboard, type TextInput } from 'react-native';
 import { FurtherDown } from '@/components/layout';
@@ -10,6 +9,7 @@ import { homeProblems } from '@/forms/enrollmentDraft';
 import { LocationField } from './LocationField';
 import { VillageField } from './VillageField';
 import type { Wizard } from '@/hooks/enroll/useWizard';
+import { useWording } from '@/hooks/useWording';
 
 export function HeadStep({
   wizard,
@@ -18,7 +18,7 @@ export function HeadStep({
   wizard: Wizard;
   ref: Ref<MemberFieldsHandle>;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
   const fields = useRef<MemberFieldsHandle>(null);
   const village = useRef<TextInput>(null);
@@ -55,7 +55,6 @@ export function HeadStep({
         />
       </MemberFields>
       <FurtherDown>
-        {' '}
         <LocationField
           householdId={draft.householdId}
           position={draft.position}
@@ -71,7 +70,7 @@ export function HeadStep({
           onSubmitEditing={Keyboard.dismiss}
         />
         <CardWarning householdId={draft.householdId} cardNumber={draft.cardNumber} />
-      </FurtherDown>{' '}
+      </FurtherDown>
     </>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layout';
 import { Button, FieldNote, IconButton, ListRow } from '@/components/ui';
 import { positionText } from '@/i18n/format';
 import { searchLocation, useLocationSearch } from '@/stores/locationSearch';
 import type { Draft } from '@/forms/enrollmentDraft';
+import { useWording } from '@/hooks/useWording';
 
 interface LocationFieldProps {
   householdId: string;
@@ -18,7 +18,7 @@ export function LocationField({
   position,
   onChange,
 }: LocationFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const search = useLocationSearch((searches) => searches[householdId]);
 
   if (position) {

@@ -1,14 +1,14 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MemberPhoto } from '@/components/member';
 import { type MemberForm } from '@/forms/memberForm';
 import { ListRow } from '@/components/ui';
 import { useAgeText } from '@/hooks/useAgeText';
+import { useWording } from '@/hooks/useWording';
 
 type MemberSummaryProps = { member: MemberForm } & Omit<ComponentProps<typeof ListRow>, 'title'>;
 
 export function MemberSummary({ member, ...row }: MemberSummaryProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const ageText = useAgeText();
   const { fullName, relationship, sex, dateOfBirth, dobEstimated, phone, photoUri } = member;
   const facts = [

@@ -1,14 +1,14 @@
 import { findDuplicates } from '@cbhi/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { comparablePeople } from '@/hooks/member/useDuplicates';
 import { Notice } from '@/components/ui';
 import { membersOf } from '@/forms/enrollmentDraft';
 import type { Wizard } from '@/hooks/enroll/useWizard';
+import { useWording } from '@/hooks/useWording';
 
 /** The kebele's check knows only saved people. This never blocks: twins can have near names. */
 export function RepeatedMembers({ wizard }: { wizard: Wizard }): ReactElement[] {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const people = comparablePeople(membersOf(wizard.draft));
   return people
     .filter(

@@ -1,18 +1,17 @@
 import type { Period } from '@cbhi/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardWarning } from '@/components/household/CardWarning';
 import { DuplicateNotices } from '@/components/member';
 import { useFamilyDuplicates } from '@/hooks/member/useDuplicates';
 import { Balance, LeftOutPeople, PriceLines } from '@/components/membership';
 import { Card, IconButton, Notice, Subheading, Text, ValueRow } from '@/components/ui';
-import { useFormat } from '@/hooks/useFormat';
 import { useProblemText } from '@/hooks/useProblemText';
 import { positionText } from '@/i18n/format';
 import { membersOf, type Step } from '@/forms/enrollmentDraft';
 import { MemberSummary } from './MemberSummary';
 import { RepeatedMembers } from './RepeatedMembers';
 import type { Wizard } from '@/hooks/enroll/useWizard';
+import { useWording } from '@/hooks/useWording';
 
 function Section({
   step,
@@ -23,7 +22,7 @@ function Section({
   wizard: Wizard;
   children: ReactNode;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const title = t(`enroll.steps.${step}`);
   return (
     <Card tight>
@@ -43,8 +42,7 @@ function Section({
 }
 
 export function ReviewStep({ wizard, period }: { wizard: Wizard; period: Period }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const problemText = useProblemText();
   const { draft, sale, due, problems, goTo } = wizard;
   const { type, indigentRef, indigentNote } = draft.membership;

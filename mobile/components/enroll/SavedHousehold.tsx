@@ -1,21 +1,19 @@
 import { accountOf, activeMembers, currentMembership, headOf } from '@cbhi/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CoverChip, HouseholdSyncChip } from '@/components/household/StateChips';
 import { Hero } from '@/components/layout';
 import { Balance } from '@/components/membership';
 import { Card, Text, ValueRow } from '@/components/ui';
 import { useHouseholdCover } from '@/hooks/household/useHouseholdCover';
 import { useWorkspace } from '@/hooks/useDevice';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import type { HouseholdView } from '@/services/queries/household';
 
 export function SavedHousehold({
   household,
   syncState,
 }: Pick<HouseholdView, 'household' | 'syncState'>): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const { today } = useWorkspace();
   const membership = currentMembership(household, today);
   const cover = useHouseholdCover(household);

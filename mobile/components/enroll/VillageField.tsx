@@ -1,10 +1,10 @@
 import type { ReactElement, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
 import { Row } from '@/components/layout';
 import { Pill, TextField } from '@/components/ui';
 import { hasProposedVillage, type Draft } from '@/forms/enrollmentDraft';
 import { useDeviceQuery } from '@/hooks/useDevice';
+import { useWording } from '@/hooks/useWording';
 import { listVillages } from '@/services/queries/search';
 
 const MOST_SUGGESTED = 4;
@@ -18,7 +18,7 @@ interface VillageFieldProps {
 
 /** The village, with the kebele's others a tap away. Typing replaces one that was proposed. */
 export function VillageField({ draft, error, onChange, ref }: VillageFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { data: villages = [] } = useDeviceQuery('villages', listVillages, [draft.kebeleId]);
   const proposed = hasProposedVillage(draft);
   const typed = proposed ? '' : draft.village.trim().toLowerCase();

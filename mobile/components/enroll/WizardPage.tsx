@@ -1,6 +1,5 @@
 import { findById } from '@cbhi/domain';
 import { useRef, type ReactElement, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Hero, Page, TopRow } from '@/components/layout';
 import { useRevealProblem } from '@/hooks/useField';
@@ -17,6 +16,7 @@ import type { OpenedDraft } from '@/stores/enrollmentDraft';
 import { HeadStep } from './HeadStep';
 import { ReviewStep } from './ReviewStep';
 import { useWizard, type Wizard } from '@/hooks/enroll/useWizard';
+import { useWording } from '@/hooks/useWording';
 
 /** Checks each person as they are typed and holds the answers for the review, without redrawing the form. */
 function EarlyDuplicateChecks({ opened }: { opened: OpenedDraft }): null {
@@ -32,7 +32,7 @@ function NextButton({
   wizard: Wizard;
   fields: RefObject<MemberFieldsHandle | null>;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const revealProblem = useRevealProblem();
   async function next(): Promise<void> {
     if (!(await wizard.next()) && !fields.current?.focusProblem()) revealProblem();
@@ -47,7 +47,7 @@ function NextButton({
 }
 
 function CurrentStep({ opened }: { opened: OpenedDraft }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { kebeles } = useWorkspace();
   const wizard = useWizard(opened);
   const fields = useRef<MemberFieldsHandle>(null);

@@ -1,17 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Column } from '@/components/layout';
 import { IconButton, TextField } from '@/components/ui';
 import { useHouseholdSearch } from '@/hooks/household/useHouseholdSearch';
 import { useWorkLists } from '@/hooks/household/useWorkLists';
+import { useWording } from '@/hooks/useWording';
 import { SearchResults } from './SearchResults';
 import { WorkListPicker } from './WorkListPicker';
 
 /** Holds the search, so that a keystroke leaves the page around it alone. */
 export function HouseholdFinder(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const work = useWorkLists();
   const search = useHouseholdSearch(work.filter);
   const { found, searchFor } = search;

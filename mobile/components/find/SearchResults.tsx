@@ -2,7 +2,6 @@ import type { Household } from '@cbhi/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout';
 import { Button, NothingHere, ErrorState, LoadingState, Notice, Text } from '@/components/ui';
@@ -10,6 +9,7 @@ import { space } from '@/constants/theme';
 import type { HouseholdSearch } from '@/hooks/household/useHouseholdSearch';
 import type { WorkLists } from '@/hooks/household/useWorkLists';
 import { useWorkspace } from '@/hooks/useDevice';
+import { useWording } from '@/hooks/useWording';
 import { WhileOnTop } from '@/platform/WhileOnTop';
 import { requestSync, useSync } from '@/stores/sync';
 import { HouseholdRow } from './HouseholdRow';
@@ -18,7 +18,7 @@ import { VillagePicker } from './VillagePicker';
 const FROM_THE_TOP = { disabled: true };
 
 function IncompleteNotice(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const busy = useSync((sync) => sync.phase !== null);
   return (
     <Notice
@@ -31,7 +31,7 @@ function IncompleteNotice(): ReactElement {
 }
 
 function NothingFound({ typed, work }: { typed: string; work: WorkLists }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { openPeriod } = useWorkspace();
   const { list, village } = work.filter;
   const filtered = list !== 'all' || village !== undefined;
@@ -71,7 +71,7 @@ export function SearchResults({
   search: HouseholdSearch;
   work: WorkLists;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { found, error, incomplete, retry, loadMore } = search;
   const { typed, notRenewedIn, owingOn, village } = found ?? {};
   const list = useRef<FlashListRef<Household>>(null);

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { OptionSheet, Pill } from '@/components/ui';
 import type { WorkLists } from '@/hooks/household/useWorkLists';
+import { useWording } from '@/hooks/useWording';
 
 const EVERY_VILLAGE = '';
 
 export function VillagePicker({ work }: { work: WorkLists }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [open, setOpen] = useState(false);
   const { lists, filter, villages, choose } = work;
   if (villages.length < 2 && filter.village === undefined) return null;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Text, Touchable } from '@/components/ui';
 import { radius, space } from '@/constants/theme';
 import type { WorkLists } from '@/hooks/household/useWorkLists';
 import { createStyles, useTheme } from '@/hooks/useTheme';
+import { useWording } from '@/hooks/useWording';
 
 /** Each count is above its name, since three chips with counts would take two rows from the results. */
 export function WorkListPicker({ work }: { work: WorkLists }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const styles = useStyles();
   const { colors } = useTheme();
   const { lists, filter, counts, choose } = work;

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NothingHere, ErrorState, LoadingState } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useWording } from '@/hooks/useWording';
 import { requestSync, useSync } from '@/stores/sync';
 
 /** Home while there is no kebele to work in: the first reply is awaited, or it named none. */
 export function AwaitingKebele(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
   const { loaded } = useWorkspace();
   const { phase, problem } = useSync();

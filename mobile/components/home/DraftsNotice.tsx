@@ -1,11 +1,11 @@
 import { findById } from '@cbhi/domain';
 import { router, type Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow, Notice, Sheet } from '@/components/ui';
 import type { WaitingDraft } from '@/forms/waitingDrafts';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useWaitingDrafts } from '@/hooks/useDrafts';
+import { useWording } from '@/hooks/useWording';
 import { LapsedDraftNotice } from './LapsedDraftNotice';
 
 const MOST_NAMED = 3;
@@ -20,7 +20,7 @@ function routeOf({ name, kind, householdId: id, memberId, corrects }: WaitingDra
 
 /** One notice however many drafts wait, so that Home's tiles stay in reach. */
 function ResumeNotice({ drafts }: { drafts: WaitingDraft[] }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { kebeles } = useWorkspace();
   const [choosing, setChoosing] = useState(false);
   const [latest] = drafts;

@@ -1,15 +1,13 @@
 import type { Kebele } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Hero } from '@/components/layout';
 import { KebeleSheet } from '@/components/settings/KebeleSheet';
 import { Pill, StatusChip } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 
 export function HomeHero({ kebele }: { kebele: Kebele }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const { profile, openPeriod } = useWorkspace();
   const [choosing, setChoosing] = useState(false);
   return (

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OutdatedNotice } from '@/components/sync/OutdatedNotice';
 import { Notice } from '@/components/ui';
 import { useKebele, useWorkspace } from '@/hooks/useDevice';
 import { useQueueCounts } from '@/hooks/useQueueCounts';
+import { useWording } from '@/hooks/useWording';
 import { DraftsNotice } from './DraftsNotice';
 
 /** What the officer should know before the next family, so it stands above the tiles. */
 export function HomeNotices(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { clock, deactivated, pulls } = useWorkspace();
   const kebele = useKebele();
   const failed = useQueueCounts()?.failed ?? 0;

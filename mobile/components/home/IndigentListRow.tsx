@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IndigentListSheet } from '@/components/membership/IndigentListSheet';
 import { ListRow } from '@/components/ui';
 import { useWaitingText } from '@/hooks/membership/useWaitingText';
 import { useDeviceQuery, useKebele, useWorkspace } from '@/hooks/useDevice';
+import { useWording } from '@/hooks/useWording';
 import { readIndigentList } from '@/services/queries/indigentList';
 
 /** Shown only while the open period has a list with families of this kebele. */
 export function IndigentListRow(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [open, setOpen] = useState(false);
   const periodId = useWorkspace().openPeriod?.id ?? '';
   const kebeleId = useKebele()?.id ?? '';

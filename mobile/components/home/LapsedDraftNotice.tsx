@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import type { WaitingDraft } from '@/forms/waitingDrafts';
 import { useDevice } from '@/hooks/useDevice';
 import { useFailureToast } from '@/hooks/useFailureToast';
+import { useWording } from '@/hooks/useWording';
 import { discardDraft } from '@/services/database/drafts';
 import { confirm } from '@/stores/dialog';
 
 /** A family that may have paid, and that the window closed on. Its cash is in no book. */
 export function LapsedDraftNotice({ draft }: { draft: WaitingDraft }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const device = useDevice();
   const showFailure = useFailureToast();
   const message = t('drafts.lapsedCash', { receipt: draft.receiptNumber });

@@ -2,11 +2,10 @@ import type { MembershipDifference } from '@cbhi/domain';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/components/ui';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useDevice, useDeviceQuery } from '@/hooks/useDevice';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { dismissNotice, listNotices } from '@/services/database/notices';
 
 // The rest follow as these are closed, so that a long run of them cannot bury Home.
@@ -14,8 +13,7 @@ const SHOWN_AT_ONCE = 3;
 
 /** The officer may have told the family what the phone showed, so each stays until it is closed. */
 export function OverruledNotices(): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const device = useDevice();
   const notices = useDeviceQuery('notices', listNotices, []).data ?? [];
   const dismiss = useMutation({

@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/layout';
 import { Card, Text } from '@/components/ui';
 import { useDeviceQuery, useWorkspace } from '@/hooks/useDevice';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { countDay } from '@/services/queries/queue';
 
 const COUNTS = ['new', 'renewed', 'updated'] as const;
 
 export function TodayCounts({ kebeleId }: { kebeleId: string }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const { today } = useWorkspace();
   const counts = useDeviceQuery('dayCounts', countDay, [kebeleId, today]).data;
   return (

@@ -1,8 +1,8 @@
 import { headOf } from '@cbhi/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice, Text } from '@/components/ui';
 import { useCardHolders } from '@/hooks/household/useCardHolders';
+import { useWording } from '@/hooks/useWording';
 
 const MOST_SHOWN = 3;
 
@@ -13,7 +13,7 @@ interface CardWarningProps {
 
 /** It never blocks: the mistake may be in the other family's record. */
 export function CardWarning({ householdId, cardNumber }: CardWarningProps): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { onPhone, elsewhere } = useCardHolders(householdId, cardNumber);
   if (onPhone.length === 0 && !elsewhere) return null;
   return (

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CashFields } from '@/components/membership';
 import { Card, ChoiceChips, Text, ValueRow } from '@/components/ui';
 import type { ExtraPremium } from '@/hooks/household/useExtraPremium';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 
 export function ExtraPremiumCard({
   charge,
@@ -14,8 +13,7 @@ export function ExtraPremiumCard({
   anyoneCosts,
   fullName,
 }: ExtraPremium & { fullName: string }): ReactElement | null {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   if (!charge) return null;
   const owedBefore = charge.due - charge.amount;
   return (

@@ -1,12 +1,12 @@
 import { headOf, type Household } from '@cbhi/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Hero, Page, TopRow } from '@/components/layout';
 import { useRevealProblem } from '@/hooks/useField';
 import { EntryProblem } from '@/components/sync/EntryProblem';
 import { Button, Notice } from '@/components/ui';
 import type { ButtonProps } from '@/components/ui/Button';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useWording } from '@/hooks/useWording';
 import type { Subject } from '@/services/queries/subject';
 
 interface FormPageProps {
@@ -40,7 +40,7 @@ export function FormShell({
   error,
   children,
 }: Pick<FormPageProps, 'action' | 'error' | 'children'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
   const footer = action && (
     <>

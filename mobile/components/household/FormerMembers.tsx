@@ -1,9 +1,8 @@
 import { isActive, type Household, type Member } from '@cbhi/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, IconButton, ListRow, Subheading } from '@/components/ui';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 
 function FormerMember({
   householdId,
@@ -12,8 +11,7 @@ function FormerMember({
   householdId: string;
   member: Member;
 }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const { id: memberId, fullName, removedReason, removedOn, mergedInto } = member;
   const merged = mergedInto && removedReason === 'entered_in_error';
   const why = t(
@@ -39,7 +37,7 @@ function FormerMember({
 }
 
 export function FormerMembers({ household }: { household: Household }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const former = household.members.filter((member) => !isActive(member));
   if (former.length === 0) return null;
   return (

@@ -1,13 +1,13 @@
 import { findById, type Household } from '@cbhi/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Card, Subheading, ValueRow } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
+import { useWording } from '@/hooks/useWording';
 import { positionText } from '@/i18n/format';
 
 export function HouseholdDetailsCard({ household }: { household: Household }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { kebeles } = useWorkspace();
   const { id, householdNumber, temporaryNumber, lat, lng } = household;
   const facts = [

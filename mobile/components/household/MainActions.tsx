@@ -10,11 +10,10 @@ import {
 } from '@cbhi/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layout';
 import { ActionTile, Button } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 
 export function openPayment(id: string, membershipId: string): void {
   router.push({ pathname: '/household/[id]/pay', params: { id, membershipId } });
@@ -22,8 +21,7 @@ export function openPayment(id: string, membershipId: string): void {
 
 /** Leads with what the family came for: renewing, or else paying what is left. */
 export function MainActions({ household }: { household: Household }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const { openPeriod, today } = useWorkspace();
   const { id } = household;
   if (isClosed(household)) {

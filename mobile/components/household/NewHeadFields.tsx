@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, ChoiceChips, Subheading } from '@/components/ui';
 import type { NewHead } from '@/hooks/household/useNewHead';
 import { useAgeText } from '@/hooks/useAgeText';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useWording } from '@/hooks/useWording';
 import { RelationshipChips } from './RelationshipChips';
 
 export function NewHeadFields({
@@ -13,7 +13,7 @@ export function NewHeadFields({
   choice: NewHead;
   attempted: boolean;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const ageText = useAgeText();
   const problemText = useProblemText();
   const { candidates, head, others } = choice;

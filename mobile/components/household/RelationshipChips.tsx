@@ -1,7 +1,7 @@
 import { RELATIONSHIPS, type Relationship } from '@cbhi/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '@/components/ui';
+import { useWording } from '@/hooks/useWording';
 
 interface RelationshipChipsProps {
   label: string;
@@ -11,7 +11,7 @@ interface RelationshipChipsProps {
 }
 
 export function RelationshipChips(chips: RelationshipChipsProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const options = RELATIONSHIPS.filter((value) => value !== 'head').map((value) => ({
     value,
     label: t(`relationship.${value}`),

@@ -7,14 +7,13 @@ import {
   type Period,
 } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CashFields, PremiumCard, TypeFields } from '@/components/membership';
 import { EMPTY_TYPE, membershipOf, typeFormOf, type TypeForm } from '@/forms/membershipForm';
 import { saleOf } from '@/forms/sale';
 import { Card, Notice, Text } from '@/components/ui';
 import { useCashForm } from '@/hooks/household/useCashForm';
 import { useSubmit } from '@/hooks/household/useSubmit';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { membershipInputOf } from '@/services/capture/inputs';
 import { renewMembership } from '@/services/capture/renewMembership';
 import { FormPage } from './FormPage';
@@ -29,8 +28,7 @@ export function RenewalForm({
   period: Period;
 }): ReactElement {
   const { household, photos, corrected } = subject;
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const history = membershipHistory(household);
   const previous = history.find(isLive) ?? history[0];
   const people = peopleToPrice(household, period);

@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Card, ListRow, Subheading } from '@/components/ui';
 import { useWithdraw } from '@/hooks/cash/useWithdraw';
 import { leaveScreen } from '@/hooks/household/useSubmit';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useWording } from '@/hooks/useWording';
 import { isWithdrawable, type QueueEntry } from '@/services/database/queue';
 import type { HouseholdView } from '@/services/queries/household';
 import { SyncChip } from './StateChips';
 
 /** The household's unsent or refused records. An enrollment among them can be edited or deleted outright. */
 export function UnsyncedWork({ unsynced }: HouseholdView): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
   const { withdraw, busy } = useWithdraw();
   if (unsynced.length === 0) return null;

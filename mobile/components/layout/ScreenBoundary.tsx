@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { Component, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, NothingHere } from '@/components/ui';
 import { useShareLog } from '@/hooks/useShareLog';
+import { useWording } from '@/hooks/useWording';
 import { logError } from '@/platform/log';
 import { Page } from './Page';
 import { TopRow } from './TopRow';
@@ -14,7 +14,7 @@ export function FaultPage({
   onRetry: () => void;
   onHome?: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const shareLog = useShareLog();
   return (
     <Page top={<TopRow />}>

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { radius, size, space } from '@/constants/theme';
+import { useWording } from '@/hooks/useWording';
 
 interface TopRowProps {
   /** A Back pill in place of the wordmark. True goes back; a function does its own thing. */
@@ -21,7 +21,7 @@ function goBack(): void {
 }
 
 export function TopRow({ back, backLabel, children }: TopRowProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <View style={styles.row}>
       {back ? (

@@ -1,10 +1,10 @@
 import type { IsoDate } from '@cbhi/domain';
 import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Column } from '@/components/layout';
 import { Button, ChoiceChips, DateField, TextField, type DateFieldHandle } from '@/components/ui';
 import { useAgeText } from '@/hooks/useAgeText';
+import { useWording } from '@/hooks/useWording';
 import { birthKindOf, estimatedBirth, type MemberForm } from '@/forms/memberForm';
 
 const AGE_UNITS = ['years', 'months'] as const;
@@ -27,7 +27,7 @@ export function BirthField({
   onDone,
   ref,
 }: BirthFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const ageText = useAgeText();
   const date = useRef<DateFieldHandle>(null);
   const age = useRef<TextInput>(null);

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice, Text } from '@/components/ui';
 import { useAgeText } from '@/hooks/useAgeText';
 import { useDuplicates, type CheckedMember, type Duplicate } from '@/hooks/member/useDuplicates';
+import { useWording } from '@/hooks/useWording';
 
 /** It never blocks: namesakes are common. */
 function DuplicateNotice({ person, match, household }: Duplicate): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const ageText = useAgeText();
   return (
     <Notice

@@ -1,11 +1,11 @@
 import { disabilityMatters, RELATIONSHIPS, SEXES, type IsoDate, type Tariff } from '@cbhi/domain';
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
 import { Column } from '@/components/layout';
 import { useRevealProblem } from '@/hooks/useField';
 import { ChoiceChips, TextField, type DateFieldHandle } from '@/components/ui';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useWording } from '@/hooks/useWording';
 import { BirthField } from './BirthField';
 import {
   memberFormProblems,
@@ -60,7 +60,7 @@ export function MemberFields({
   onBirthDone,
   ref,
 }: MemberFieldsProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
   const name = useRef<TextInput>(null);
   const birth = useRef<DateFieldHandle>(null);

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import { radius, size } from '@/constants/theme';
+import { useWording } from '@/hooks/useWording';
 import { displayUri } from '@/platform/photos';
 
 export function MemberPhoto({ uri }: { uri: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Image
       accessibilityLabel={t('member.photo')}

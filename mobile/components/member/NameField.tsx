@@ -6,7 +6,6 @@ import {
   WORDS_IN_FULL_NAME,
 } from '@cbhi/domain';
 import { useState, type ReactElement, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Row } from '@/components/layout';
 import { FieldNote, Pill, TextField } from '@/components/ui';
@@ -14,6 +13,7 @@ import { size, space } from '@/constants/theme';
 import type { MemberForm } from '@/forms/memberForm';
 import { useKnownNames } from '@/hooks/member/useKnownNames';
 import { useField } from '@/hooks/useField';
+import { useWording } from '@/hooks/useWording';
 
 interface NameFieldProps {
   form: MemberForm;
@@ -39,7 +39,7 @@ export function NameField({
   onDone,
   ref,
 }: NameFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const known = useKnownNames(kebeleId);
   const { field, reveal } = useField(null);
   // A saved or completed name gets no proposals until a letter is typed in it.

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout';
 import { Button, FieldNote, IconButton } from '@/components/ui';
+import { useWording } from '@/hooks/useWording';
 import { takePhoto } from '@/platform/photos';
 import { MemberPhoto } from './MemberPhoto';
 
@@ -23,7 +23,7 @@ export function PhotoField({
   memberId,
   noteCamera,
 }: PhotoFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [trouble, setTrouble] = useState<'cameraDenied' | 'cameraFailed' | null>(null);
 
   async function take(): Promise<void> {

@@ -1,13 +1,11 @@
 import type { Santim } from '@cbhi/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ValueRow } from '@/components/ui';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 
 /** What is outstanding or owed back. Nothing when the amount is exact. */
 export function Balance({ due, amount }: { due: Santim; amount: Santim }): ReactElement | null {
-  const { t } = useTranslation();
-  const { money } = useFormat();
+  const { t, format } = useWording();
   if (amount === due) return null;
   return (
     <ValueRow
@@ -15,7 +13,7 @@ export function Balance({ due, amount }: { due: Santim; amount: Santim }): React
       testID="balance"
       color="warning"
       label={t(amount < due ? 'membership.outstanding' : 'household.owedBack')}
-      value={money(Math.abs(due - amount))}
+      value={format.money(Math.abs(due - amount))}
     />
   );
 }

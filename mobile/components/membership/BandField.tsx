@@ -1,8 +1,7 @@
 import { findBand, type Period } from '@cbhi/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '@/components/ui';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 
 interface BandFieldProps {
   period: Period;
@@ -12,14 +11,13 @@ interface BandFieldProps {
 
 /** Nothing when the period has no bands. */
 export function BandField({ period, band, onChange }: BandFieldProps): ReactElement | null {
-  const { t } = useTranslation();
-  const { money } = useFormat();
+  const { t, format } = useWording();
   if (period.bands.length === 0) return null;
   // A band's name is never empty, so the empty one stands for the period's own amounts.
   const options = [{ ...period, name: '' }, ...period.bands].map(
     ({ name, premiumPerHousehold }) => ({
       value: name,
-      label: `${name || t('membership.standardBand')} · ${money(premiumPerHousehold)}`,
+      label: `${name || t('membership.standardBand')} · ${format.money(premiumPerHousehold)}`,
     }),
   );
   return (

@@ -1,11 +1,11 @@
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
 import { Column } from '@/components/layout';
 import { TextField } from '@/components/ui';
 import { amountText, withReceipt } from '@/forms/membershipForm';
 import type { CashCheck } from '@/hooks/membership/useCashCheck';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useWording } from '@/hooks/useWording';
 import { Balance } from './Balance';
 import { MethodField } from './MethodField';
 
@@ -15,7 +15,7 @@ interface CashFieldsProps {
 }
 
 export function CashFields({ cash, autoFocus }: CashFieldsProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
   const amountInput = useRef<TextInput>(null);
   const { form, setForm, due, amount, proposed, shown, usedBy } = cash;

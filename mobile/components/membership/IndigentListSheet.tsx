@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layout';
 import { Button, ListRow, Sheet, StatusChip, Text, TextField } from '@/components/ui';
 import { useWaitingText } from '@/hooks/membership/useWaitingText';
+import { useWording } from '@/hooks/useWording';
 import { orderFamilies, searchFamilies, type ListedFamily } from '@/services/queries/indigentList';
 
 const ROWS_AT_A_TIME = 20;
@@ -22,7 +22,7 @@ export function IndigentListSheet({
   onPick,
   onClose,
 }: IndigentListSheetProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [typed, setTyped] = useState('');
   const [limit, setLimit] = useState(ROWS_AT_A_TIME);
   const ordered = useMemo(() => orderFamilies(families, headName), [families, headName]);

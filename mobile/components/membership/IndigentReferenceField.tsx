@@ -1,8 +1,8 @@
 import { headOf, indigentEntryFinder, referenceKey } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Notice, TextField } from '@/components/ui';
 import { useDeviceQuery } from '@/hooks/useDevice';
+import { useWording } from '@/hooks/useWording';
 import { findHolders } from '@/services/queries/checks';
 import { readIndigentList } from '@/services/queries/indigentList';
 import { IndigentListSheet } from './IndigentListSheet';
@@ -25,7 +25,7 @@ interface IndigentReferenceFieldProps {
 /** Typed, or picked from the period's list. A doubtful reference is a warning, and never stops the work. */
 export function IndigentReferenceField(props: IndigentReferenceFieldProps): ReactElement | null {
   const { value, error, onChange, onSubmit, periodId, household } = props;
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [picking, setPicking] = useState(false);
   const key = referenceKey(value);
   const list = useDeviceQuery('indigentList', readIndigentList, [periodId, household.kebeleId]);

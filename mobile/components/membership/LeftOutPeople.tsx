@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import type { Sale } from '@/forms/sale';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 
 interface LeftOutPeopleProps {
   sale: Sale;
@@ -12,8 +11,8 @@ interface LeftOutPeopleProps {
 
 /** Says who will not be covered, and what would cover them. */
 export function LeftOutPeople({ sale, under }: LeftOutPeopleProps): ReactElement[] {
-  const { t } = useTranslation();
-  const amount = useFormat().money(sale.terms.premiumPerExtraMember);
+  const { t, format } = useWording();
+  const amount = format.money(sale.terms.premiumPerExtraMember);
   return sale.people
     .filter(({ id }) => sale.leftOutIds.includes(id))
     .map(({ id, fullName }) => (

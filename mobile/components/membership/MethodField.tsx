@@ -1,8 +1,8 @@
 import { PAYMENT_METHODS, type PaymentMethod } from '@cbhi/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, ChoiceChips } from '@/components/ui';
+import { useWording } from '@/hooks/useWording';
 
 interface MethodFieldProps {
   /** Undefined until the officer opens the choice. That means cash. */
@@ -12,7 +12,7 @@ interface MethodFieldProps {
 
 /** Nearly every family pays cash, so the choice is only a link until it is used. */
 export function MethodField({ method, onChange }: MethodFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return method ? (
     <ChoiceChips
       label={t('membership.method')}

@@ -1,10 +1,9 @@
 import { findById } from '@cbhi/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Divider, ValueRow } from '@/components/ui';
 import type { Sale } from '@/forms/sale';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { LeftOutPeople } from './LeftOutPeople';
 import { PriceLines } from './PriceLines';
 
@@ -15,8 +14,7 @@ interface PremiumCardProps {
 
 /** A paying household's premium, with the choice to leave out an extra person whom it cannot pay for. */
 export function PremiumCard({ sale, onLeaveOut }: PremiumCardProps): ReactElement {
-  const { t } = useTranslation();
-  const { money } = useFormat();
+  const { t, format } = useWording();
   const { price, people, optionalIds, leftOutIds } = sale;
 
   function toggle(id: string): ReactElement {
@@ -43,7 +41,7 @@ export function PremiumCard({ sale, onLeaveOut }: PremiumCardProps): ReactElemen
         large
         testID="premium-due"
         label={t('membership.premiumDue')}
-        value={money(price.total)}
+        value={format.money(price.total)}
       />
       <LeftOutPeople sale={sale} under={toggle} />
     </Card>

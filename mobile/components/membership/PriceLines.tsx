@@ -1,10 +1,9 @@
 import { wordsOf } from '@cbhi/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text, ValueRow } from '@/components/ui';
 import type { Sale } from '@/forms/sale';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { priceRows } from '@/i18n/priceText';
 
 interface PriceLinesProps {
@@ -15,10 +14,10 @@ interface PriceLinesProps {
 
 /** Who costs what, so that the price can be explained to the family. */
 export function PriceLines({ sale, underExtra }: PriceLinesProps): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const wording = useWording();
+  const { t, format } = wording;
   const { price, terms, people, leftOutIds } = sale;
-  const [household, ...others] = priceRows(price, terms, people, { t, format });
+  const [household, ...others] = priceRows(price, terms, people, wording);
   const included = people.filter(
     ({ id }) => !leftOutIds.includes(id) && !others.some(({ memberId }) => memberId === id),
   );

@@ -5,11 +5,11 @@ import {
   type Period,
 } from '@cbhi/domain';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Column } from '@/components/layout';
 import { ChoiceChips, TextField } from '@/components/ui';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useWording } from '@/hooks/useWording';
 import type { TypeForm } from '@/forms/membershipForm';
 import { BandField } from './BandField';
 import { IndigentReferenceField, type IndigentApplicant } from './IndigentReferenceField';
@@ -34,7 +34,7 @@ export function TypeFields({
   household,
   dropCash,
 }: TypeFieldsProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
   const note = useRef<TextInput>(null);
   const shown = attempted ? membershipProblems(form) : {};

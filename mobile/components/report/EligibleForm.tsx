@@ -1,12 +1,12 @@
 import { MOST_ELIGIBLE, type Eligible, type Report } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SaveFailure } from '@/components/supervise/SaveFailure';
 import { SupervisePage } from '@/components/supervise/SupervisePage';
 import { Button, Card, Text, TextField } from '@/components/ui';
 import { useDateRange } from '@/hooks/supervise/useDateRange';
 import { useLeaveWhenSaved } from '@/hooks/supervise/useLeaveWhenSaved';
 import { useSupervisorChange } from '@/hooks/useSupervisor';
+import { useWording } from '@/hooks/useWording';
 import { toast } from '@/stores/toast';
 
 /** Null for an empty field, and undefined for anything but a count. */
@@ -23,7 +23,7 @@ interface EligibleFormProps {
 }
 
 export function EligibleForm({ period, kebeles }: EligibleFormProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const range = useDateRange();
   // Only what was typed is sent, so that a colleague's numbers for other kebeles stay.
   const [typed, setTyped] = useState<Record<string, string>>({});

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Sheet, TextField } from '@/components/ui';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useWording } from '@/hooks/useWording';
 import { builtInServerUrl } from '@/platform/serverAddress';
 import { parseServerAddress } from '@/services/api/address';
 import { useSettings } from '@/stores/settings';
@@ -12,7 +12,7 @@ interface ServerAddressSheetProps {
 }
 
 export function ServerAddressSheet({ visible, onClose }: ServerAddressSheetProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
   const saved = useSettings((settings) => settings.serverUrl);
   const [typed, setTyped] = useState(saved ?? '');

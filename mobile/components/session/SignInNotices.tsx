@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { confirm } from '@/stores/dialog';
 import { Button, Notice } from '@/components/ui';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useShareLog } from '@/hooks/useShareLog';
+import { useWording } from '@/hooks/useWording';
 import { resumeSession, startOver } from '@/session';
 import { useSession, type SignInNotice } from '@/stores/session';
 
 function LostKey({ storeId }: { storeId: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
 
   async function offer(): Promise<void> {
     const agreed = await confirm({
@@ -32,7 +32,7 @@ function LostKey({ storeId }: { storeId: string }): ReactElement {
 }
 
 function Reason({ notice }: { notice: SignInNotice }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
   const shareLog = useShareLog();
   const retry = { label: t('common.retry'), onPress: () => void resumeSession() };
@@ -103,7 +103,7 @@ function Reason({ notice }: { notice: SignInNotice }): ReactElement {
 
 /** Why the officer is here, and what stands in the way. An unreachable server counts as offline. */
 export function SignInNotices({ online }: { online: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const notice = useSession((session) => session.notice);
   const unreachable = notice?.reason === 'refused' && notice.problem === 'offline';
   return (

@@ -1,10 +1,10 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui';
+import { useWording } from '@/hooks/useWording';
 
 export function AppVersion(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Text variant="small" color="muted" center>
       {t('settings.version', { version: Constants.expoConfig?.version })}

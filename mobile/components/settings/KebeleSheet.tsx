@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '@/components/ui';
 import { useKebele, useWorkspace } from '@/hooks/useDevice';
+import { useWording } from '@/hooks/useWording';
 import { useSettings } from '@/stores/settings';
 
 export function KebeleSheet(props: { visible: boolean; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { kebeles } = useWorkspace();
   const current = useKebele();
   return (

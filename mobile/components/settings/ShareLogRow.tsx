@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui';
 import { useShareLog } from '@/hooks/useShareLog';
+import { useWording } from '@/hooks/useWording';
 
 export function ShareLogRow(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <ListRow
       card

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { confirm } from '@/stores/dialog';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useDevice } from '@/hooks/useDevice';
+import { useWording } from '@/hooks/useWording';
 import { listWaitingDrafts } from '@/forms/waitingDrafts';
 import { countQueue, listQueue } from '@/services/queries/queue';
 import { signOut } from '@/session';
@@ -12,7 +12,7 @@ import { signOut } from '@/session';
 const MOST_NAMED = 10;
 
 export function SignOutButton(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const device = useDevice();
 
   // Read at the tap, so that the question names exactly what would be lost.

@@ -15,7 +15,6 @@ import { priceRows } from '@/i18n/priceText';
 import { countedOf, type PhoneHousehold } from '@/services/database/householdView';
 
 interface SlipContext extends Wording {
-  language: string;
   today: IsoDate;
   kebeleName: string;
 }

@@ -1,6 +1,5 @@
 import type { Officer } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { toast } from '@/stores/toast';
 import { useSupervisorChange } from '@/hooks/useSupervisor';
@@ -9,9 +8,10 @@ import { OfficerAccount } from './OfficerAccount';
 import { SaveFailure } from './SaveFailure';
 import { SupervisePage } from './SupervisePage';
 import { useLeaveWhenSaved } from '@/hooks/supervise/useLeaveWhenSaved';
+import { useWording } from '@/hooks/useWording';
 
 export function AssignmentForm({ officer }: { officer: Officer }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [chosen, setChosen] = useState(officer.kebeleIds);
   const save = useSupervisorChange((api) => api.assign(officer.id, chosen));
   const dirty =

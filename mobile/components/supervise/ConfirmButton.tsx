@@ -1,10 +1,10 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { confirm } from '@/stores/dialog';
 import { toast } from '@/stores/toast';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useSupervisorChange } from '@/hooks/useSupervisor';
+import { useWording } from '@/hooks/useWording';
 import type { SupervisorApi } from '@/services/api/supervisor';
 
 interface ConfirmButtonProps extends Pick<
@@ -21,7 +21,7 @@ interface ConfirmButtonProps extends Pick<
 /** Makes a change on the server, after saying what it will do. */
 export function ConfirmButton(props: ConfirmButtonProps): ReactElement {
   const { question, consequence, done, change, ...button } = props;
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
   const { mutateAsync, isPending } = useSupervisorChange(change);
 

@@ -1,9 +1,9 @@
 import { correctionProblems, displayMoney, parseMoney, type Santim } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AmountField } from '@/components/cash/AmountField';
 import { FieldNote, TextField } from '@/components/ui';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useWording } from '@/hooks/useWording';
 import { ReasonButton } from './ReasonButton';
 
 interface CorrectPaymentProps {
@@ -12,7 +12,7 @@ interface CorrectPaymentProps {
 
 /** Give it a key that changes with the payment, so that its fields start from the corrected values. */
 export function CorrectPaymentButton({ payment }: CorrectPaymentProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
   const [typed, setTyped] = useState(displayMoney(payment.amount));
   const [receipt, setReceipt] = useState(payment.receiptNumber);

@@ -1,11 +1,11 @@
 import { displayMoney, parseMoney, type CashEntry } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AmountField } from '@/components/cash/AmountField';
+import { useWording } from '@/hooks/useWording';
 import { ReasonButton } from './ReasonButton';
 
 export function CountHandoverButton({ handover }: { handover: CashEntry }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [typed, setTyped] = useState(displayMoney(handover.amount));
   const parsed = parseMoney(typed);
   const counted = parsed.ok ? parsed.value : undefined;

@@ -1,14 +1,14 @@
 import type { DuplicateFlag } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layout';
 import { Button, Card, Divider, StatusChip, Text } from '@/components/ui';
+import { useWording } from '@/hooks/useWording';
 import { ConfirmButton } from './ConfirmButton';
 import { FlagComparison } from './FlagComparison';
 import { MergeForm } from './MergeForm';
 
 export function FlagCard({ flag }: { flag: DuplicateFlag }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   // A shared number alone is seldom one family, so no merge is laid out until it is asked for.
   const [merging, setMerging] = useState(flag.reasons.includes('people'));
   return (

@@ -1,14 +1,13 @@
 import { findById, type FlaggedMember } from '@cbhi/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '@/components/layout';
 import { Divider, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgeText } from '@/hooks/useAgeText';
-import { useFormat } from '@/hooks/useFormat';
 import { useCoverText } from '@/hooks/supervise/useCoverText';
 import { useWorkspace } from '@/hooks/useDevice';
+import { useWording } from '@/hooks/useWording';
 
 const NOTHING = '–';
 
@@ -19,8 +18,7 @@ interface FlagComparisonProps {
 
 /** The two records side by side, fact by fact, so that each fact lines up with its counterpart. */
 export function FlagComparison({ earlier, later }: FlagComparisonProps): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const ageText = useAgeText();
   const coverText = useCoverText();
   const { kebeles } = useWorkspace();

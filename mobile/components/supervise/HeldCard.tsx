@@ -1,14 +1,14 @@
 import type { UnacceptedItem } from '@cbhi/domain';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layout';
+import { useWording } from '@/hooks/useWording';
 import { ConfirmButton } from './ConfirmButton';
 import { ReasonButton } from './ReasonButton';
 import { Tick } from './Tick';
 import { UnacceptedCard } from './UnacceptedCard';
 
 function Decisions({ item }: { item: UnacceptedItem }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   if (item.error === 'rejected') {
     return (
       <ConfirmButton
@@ -52,7 +52,7 @@ interface HeldCardProps {
 /** Ticking one card must not draw two hundred again. */
 export const HeldCard = memo(function HeldCard(props: HeldCardProps): ReactElement {
   const { item, chosen, onToggle } = props;
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <UnacceptedCard item={item}>
       <Column>

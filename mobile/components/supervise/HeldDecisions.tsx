@@ -1,7 +1,7 @@
 import type { HeldDecision, HeldQuery } from '@cbhi/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layout';
+import { useWording } from '@/hooks/useWording';
 import type { SupervisorApi } from '@/services/api/supervisor';
 import { ConfirmButton } from './ConfirmButton';
 import { ReasonButton } from './ReasonButton';
@@ -14,7 +14,7 @@ interface HeldDecisionsProps {
 
 /** The buttons that decide all the chosen items. */
 export function HeldDecisions({ state, count: n, decide }: HeldDecisionsProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const action = state === 'held' ? 'accept' : 'reopen';
   return (
     <Column>

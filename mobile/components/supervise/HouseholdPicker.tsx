@@ -1,8 +1,8 @@
 import { headOf, type Household } from '@cbhi/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceChips, TextField } from '@/components/ui';
 import { useHouseholdSearch } from '@/hooks/household/useHouseholdSearch';
+import { useWording } from '@/hooks/useWording';
 
 const SHOWN = 5;
 
@@ -19,7 +19,7 @@ export function HouseholdPicker({
   onChange,
   error,
 }: HouseholdPickerProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { found, searchFor } = useHouseholdSearch({ list: 'all' });
   const matches = found?.typed.trim()
     ? found.households.filter(({ id }) => id !== exceptId).slice(0, SHOWN)

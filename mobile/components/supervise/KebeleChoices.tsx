@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, Subheading, Text } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
+import { useWording } from '@/hooks/useWording';
 import { Tick } from './Tick';
 
 interface KebeleChoicesProps {
@@ -10,7 +10,7 @@ interface KebeleChoicesProps {
 }
 
 export function KebeleChoices({ chosen, onChange }: KebeleChoicesProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { kebeles } = useWorkspace();
   const toggle = (id: string): void =>
     onChange(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);

@@ -1,12 +1,12 @@
 import { ApiError } from '@cbhi/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LoadingState, Notice } from '@/components/ui';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useWording } from '@/hooks/useWording';
 
 export function LoadFailure({ query }: { query: UseQueryResult }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
   const { error, isFetching, refetch } = query;
   if (!error) return null;

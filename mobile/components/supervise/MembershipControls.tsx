@@ -8,21 +8,19 @@ import {
   type Payment,
 } from '@cbhi/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MembershipChip } from '@/components/household/StateChips';
 import { Column, Row } from '@/components/layout';
 import { Card, Divider, StatusChip, Text, ValueRow } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
-import { useFormat } from '@/hooks/useFormat';
 import { CancelMembershipButton } from './CancelMembershipButton';
 import { CorrectPaymentButton } from './CorrectPaymentButton';
 import { ReasonButton } from './ReasonButton';
 import { RepriceButton } from './RepriceButton';
 import { useDateRange } from '@/hooks/supervise/useDateRange';
+import { useWording } from '@/hooks/useWording';
 
 function PaymentControls({ payment }: { payment: Payment }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const named = { number: payment.receiptNumber, amount: format.money(payment.amount) };
   return (
     <Column gap="xs" testID="payment">
@@ -60,8 +58,7 @@ export function MembershipControls({
   household: Household;
   membership: Membership;
 }): ReactElement {
-  const { t } = useTranslation();
-  const { money } = useFormat();
+  const { t, format } = useWording();
   const range = useDateRange();
   const { today } = useWorkspace();
   const { premiumPaid, outstanding, owedBack } = accountOf(household, membership);
@@ -76,12 +73,12 @@ export function MembershipControls({
         <Text variant="heading" level={2}>
           {range(membership.coverageStart, membership.coverageEnd)}
         </Text>
-        <ValueRow label={t('supervise.household.paid')} value={money(premiumPaid)} />
+        <ValueRow label={t('supervise.household.paid')} value={format.money(premiumPaid)} />
         {outstanding > 0 && (
-          <ValueRow label={t('supervise.totals.outstanding')} value={money(outstanding)} />
+          <ValueRow label={t('supervise.totals.outstanding')} value={format.money(outstanding)} />
         )}
         {owedBack > 0 && (
-          <ValueRow label={t('supervise.totals.owedBack')} value={money(owedBack)} />
+          <ValueRow label={t('supervise.totals.owedBack')} value={format.money(owedBack)} />
         )}
       </Column>
       {isLive(membership) ? (

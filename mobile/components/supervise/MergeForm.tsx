@@ -1,16 +1,16 @@
 import { findById, type DuplicateFlag } from '@cbhi/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceChips, Text } from '@/components/ui';
 import { useMerge } from '@/hooks/supervise/useMerge';
 import { useWorkspace } from '@/hooks/useDevice';
+import { useWording } from '@/hooks/useWording';
 import { ConfirmButton } from './ConfirmButton';
 import { Loaded } from './Loaded';
 import { MergeOutcome } from './MergeOutcome';
 import { SamePeople } from './SamePeople';
 
 export function MergeForm({ flag }: { flag: DuplicateFlag }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { kebeles } = useWorkspace();
   const merge = useMerge(flag);
   const { kept, dropped, decision, kebeleId } = merge;

@@ -1,17 +1,15 @@
 import type { MergePreview } from '@cbhi/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column } from '@/components/layout';
 import { Divider, Notice, Subheading, Text, ValueRow } from '@/components/ui';
 import { useCoverText } from '@/hooks/supervise/useCoverText';
-import { useFormat } from '@/hooks/useFormat';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useWording } from '@/hooks/useWording';
 
 /** Each person's cover before and after a merge, and the money that it leaves open. */
 export function MergeOutcome({ preview }: { preview: MergePreview }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const coverText = useCoverText();
   const problemText = useProblemText();
   const { problem, people, outstanding, owedBack } = preview;

@@ -1,12 +1,12 @@
 import type { Household, Kebele } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, OptionSheet } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
+import { useWording } from '@/hooks/useWording';
 import { ConfirmButton } from './ConfirmButton';
 
 export function MoveHouseholdButton({ household }: { household: Household }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const others = useWorkspace().kebeles.filter(({ id }) => id !== household.kebeleId);
   const [open, setOpen] = useState(false);
   const [chosenId, setChosenId] = useState<string>();

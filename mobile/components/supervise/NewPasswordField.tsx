@@ -1,8 +1,8 @@
 import { passwordProblem, type Problem } from '@cbhi/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/ui';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useWording } from '@/hooks/useWording';
 
 interface NewPasswordFieldProps {
   value: string;
@@ -21,7 +21,7 @@ export function NewPasswordField({
   onChange,
   attempted,
 }: NewPasswordFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
   return (
     <TextField

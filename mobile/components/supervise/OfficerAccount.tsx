@@ -1,14 +1,14 @@
 import type { Officer } from '@cbhi/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layout';
 import { StatusChip, Text } from '@/components/ui';
 import { useLastSyncText } from '@/hooks/supervise/useLastSyncText';
+import { useWording } from '@/hooks/useWording';
 import { ConfirmButton } from './ConfirmButton';
 import { ResetPasswordButton } from './ResetPasswordButton';
 
 export function OfficerAccount({ officer }: { officer: Officer }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { id, displayName: name } = officer;
   return (
     <Column>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
+import { useWording } from '@/hooks/useWording';
 
 interface PagerProps {
   page: number;
@@ -9,7 +9,7 @@ interface PagerProps {
 }
 
 export function Pager({ page, more, onChange }: PagerProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <>
       {more && (

@@ -1,13 +1,12 @@
 import { isWindowOpen, type IsoDate, type Period, type PeriodStatus } from '@cbhi/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/layout';
 import { Button, Card, StatusChip, Text, ValueRow } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
-import { useFormat } from '@/hooks/useFormat';
 import { ConfirmButton } from './ConfirmButton';
 import { useDateRange } from '@/hooks/supervise/useDateRange';
+import { useWording } from '@/hooks/useWording';
 
 const TONES = {
   open: 'success',
@@ -24,8 +23,7 @@ function stateOf(period: Period, today: IsoDate): PeriodStatus | 'upcoming' | 'e
 }
 
 export function PeriodCard({ period }: { period: Period }): ReactElement {
-  const { t } = useTranslation();
-  const { money } = useFormat();
+  const { t, format } = useWording();
   const range = useDateRange();
   const { today } = useWorkspace();
   const state = stateOf(period, today);
@@ -50,7 +48,7 @@ export function PeriodCard({ period }: { period: Period }): ReactElement {
         />
         <ValueRow
           label={t('supervise.periods.perHousehold')}
-          value={money(period.premiumPerHousehold)}
+          value={format.money(period.premiumPerHousehold)}
         />
         {period.extraRule === 'headcount' ? (
           <ValueRow
@@ -65,16 +63,19 @@ export function PeriodCard({ period }: { period: Period }): ReactElement {
         )}
         <ValueRow
           label={t('supervise.periods.perExtraMember')}
-          value={money(period.premiumPerExtraMember)}
+          value={format.money(period.premiumPerExtraMember)}
         />
         {period.registrationFee > 0 && (
-          <ValueRow label={t('membership.registrationFee')} value={money(period.registrationFee)} />
+          <ValueRow
+            label={t('membership.registrationFee')}
+            value={format.money(period.registrationFee)}
+          />
         )}
         {period.bands.map((band) => (
           <ValueRow
             key={band.name}
             label={band.name}
-            value={`${money(band.premiumPerHousehold)} + ${money(band.premiumPerExtraMember)}`}
+            value={`${format.money(band.premiumPerHousehold)} + ${format.money(band.premiumPerExtraMember)}`}
           />
         ))}
       </Column>

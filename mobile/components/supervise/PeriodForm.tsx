@@ -1,6 +1,5 @@
 import { firstProblem, type Period, type PeriodSettings } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Card, DateField, FieldNote, Notice, Subheading } from '@/components/ui';
 import { toast } from '@/stores/toast';
 import { useWorkspace } from '@/hooks/useDevice';
@@ -11,6 +10,7 @@ import { SaveFailure } from './SaveFailure';
 import { SupervisePage } from './SupervisePage';
 import { TariffFields } from './TariffFields';
 import { useLeaveWhenSaved } from '@/hooks/supervise/useLeaveWhenSaved';
+import { useWording } from '@/hooks/useWording';
 
 interface PeriodFormProps {
   period: Period | undefined;
@@ -19,7 +19,7 @@ interface PeriodFormProps {
 }
 
 export function PeriodForm({ period, others }: PeriodFormProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
   const { today } = useWorkspace();
   // The version that was opened is the one sent back, so that a colleague's edit is not overwritten.

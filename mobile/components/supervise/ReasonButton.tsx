@@ -1,10 +1,10 @@
 import { reasonProblem } from '@cbhi/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Sheet, Text, TextField } from '@/components/ui';
 import { toast } from '@/stores/toast';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useSupervisorChange } from '@/hooks/useSupervisor';
+import { useWording } from '@/hooks/useWording';
 import type { SupervisorApi } from '@/services/api/supervisor';
 import { SaveFailure } from './SaveFailure';
 
@@ -34,7 +34,7 @@ export function ReasonButton({
   ready = true,
   needsReason = true,
 }: ReasonButtonProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
   const [open, setOpen] = useState(false);
   const [reason, setReason] = useState('');

@@ -1,12 +1,12 @@
 import { findById, MEMBERSHIP_TYPES, type Membership } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceChips, TextField } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
+import { useWording } from '@/hooks/useWording';
 import { ReasonButton } from './ReasonButton';
 
 export function RepriceButton({ membership }: { membership: Membership }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [type, setType] = useState(membership.type);
   const [band, setBand] = useState(membership.band ?? '');
   const [indigentRef, setIndigentRef] = useState(membership.indigentRef ?? '');

@@ -1,14 +1,14 @@
 import type { Officer } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Sheet, Text } from '@/components/ui';
 import { useSupervisorChange } from '@/hooks/useSupervisor';
+import { useWording } from '@/hooks/useWording';
 import { NewPasswordField, newPasswordProblem } from './NewPasswordField';
 import { SaveFailure } from './SaveFailure';
 import { SignInDetailsCard } from './SignInDetailsCard';
 
 export function ResetPasswordButton({ officer }: { officer: Officer }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [open, setOpen] = useState(false);
   const [password, setPassword] = useState('');
   const [attempted, setAttempted] = useState(false);

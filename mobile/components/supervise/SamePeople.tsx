@@ -1,9 +1,9 @@
 import type { FlaggedRelative, SamePerson } from '@cbhi/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '@/components/ui';
 import type { Merge } from '@/hooks/supervise/useMerge';
 import { useAgeText } from '@/hooks/useAgeText';
+import { useWording } from '@/hooks/useWording';
 
 const NOBODY = 'nobody';
 
@@ -15,7 +15,7 @@ export function SamePeople({
   merge: Merge;
   pairs: SamePerson[];
 }): ReactElement[] {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const ageText = useAgeText();
   const { kept, dropped, preview } = merge;
   const nameOf = (person: FlaggedRelative): string => `${person.fullName} (${ageText(person)})`;

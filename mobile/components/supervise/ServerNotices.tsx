@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, type ServerStatus } from '@cbhi/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice, Text } from '@/components/ui';
+import { useWording } from '@/hooks/useWording';
 
 /** A server that was off for a weekend makes its backup as it starts, so this means a failure. */
 const OVERDUE_MS = 2 * DAY_MS;
@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function ServerNotices({ status }: Props): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   if (!status) return null;
   return (
     <>
@@ -23,7 +23,7 @@ export function ServerNotices({ status }: Props): ReactElement | null {
 }
 
 function LastBackup({ status }: Props): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   // An age by a doubted clock would be untrue.
   if (!status?.backup || status.clock !== 'trusted') return null;
   const { at } = status.backup;

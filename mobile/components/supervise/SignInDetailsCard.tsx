@@ -1,7 +1,7 @@
 import type { SignInDetails } from '@cbhi/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, Text, ValueRow } from '@/components/ui';
+import { useWording } from '@/hooks/useWording';
 
 interface SignInDetailsCardProps {
   name: string;
@@ -9,7 +9,7 @@ interface SignInDetailsCardProps {
 }
 
 export function SignInDetailsCard({ name, details }: SignInDetailsCardProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Card>
       <Text variant="strong">{t('supervise.officers.giveTo', { name })}</Text>

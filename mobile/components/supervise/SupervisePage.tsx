@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Hero, Page, TopRow } from '@/components/layout';
+import { useWording } from '@/hooks/useWording';
 
 interface SupervisePageProps {
   title: string;
@@ -15,7 +15,7 @@ export function SupervisePage({
   footer,
   children,
 }: SupervisePageProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Page top={<TopRow back />} footer={footer}>
       <Hero slim eyebrow={t('tabs.supervisor')} title={title} subtitle={subtitle} />

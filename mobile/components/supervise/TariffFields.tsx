@@ -1,6 +1,5 @@
 import { EXTRA_RULES, LIMITS, type FieldProblems } from '@cbhi/domain';
 import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
@@ -12,6 +11,7 @@ import {
 } from '@/components/ui';
 import type { BandDraft, PeriodDraft, PeriodNumberField } from '@/forms/periodDraft';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useWording } from '@/hooks/useWording';
 
 interface TariffFieldsProps {
   draft: PeriodDraft;
@@ -22,7 +22,7 @@ interface TariffFieldsProps {
 const BAND_FIELDS = ['name', 'premiumPerHousehold', 'premiumPerExtraMember'] as const;
 
 export function TariffFields({ draft, problems, onChange }: TariffFieldsProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
   const { bands, extraRule } = draft;
   const setBand = (band: BandDraft, changed?: BandDraft): void =>

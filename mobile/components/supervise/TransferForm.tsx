@@ -7,13 +7,13 @@ import {
 } from '@cbhi/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NewHeadFields } from '@/components/household/NewHeadFields';
 import { Button, Card, ChoiceChips, FieldNote, Notice, Subheading } from '@/components/ui';
 import { useNewHead } from '@/hooks/household/useNewHead';
 import { useAgeText } from '@/hooks/useAgeText';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useSupervisorChange } from '@/hooks/useSupervisor';
+import { useWording } from '@/hooks/useWording';
 import { confirm } from '@/stores/dialog';
 import { HouseholdPicker } from './HouseholdPicker';
 import { SaveFailure } from './SaveFailure';
@@ -23,7 +23,7 @@ const DESTINATIONS = ['new', 'existing'] as const;
 const ROLES = ['stays', 'head', 'spouse', 'child', 'parent', 'other'] as const;
 
 export function TransferForm({ household }: { household: Household }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const ageText = useAgeText();
   const problemText = useProblemText();
   const [destination, setDestination] = useState<(typeof DESTINATIONS)[number]>('new');

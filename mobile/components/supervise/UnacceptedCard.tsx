@@ -1,10 +1,9 @@
 import { ITEM_TYPES, type UnacceptedItem } from '@cbhi/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/layout';
 import { Card, StatusChip, Text, ValueRow } from '@/components/ui';
-import { useFormat } from '@/hooks/useFormat';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useWording } from '@/hooks/useWording';
 
 interface UnacceptedCardProps {
   item: UnacceptedItem;
@@ -13,8 +12,7 @@ interface UnacceptedCardProps {
 
 /** Work that the server held or refused: whose it is, why, and the cash taken for it. */
 export function UnacceptedCard({ item, children }: UnacceptedCardProps): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const problemText = useProblemText();
   const kind = ITEM_TYPES.find((type) => type.kind === item.kind)?.kind;
   const action = kind ? t(`actionKind.${kind}`) : t('supervise.held.unreadable');

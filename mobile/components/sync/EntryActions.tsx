@@ -1,14 +1,13 @@
 import { cashOf } from '@cbhi/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layout';
 import { Button, Notice, Text } from '@/components/ui';
 import { toast } from '@/stores/toast';
 import { useWithdraw } from '@/hooks/cash/useWithdraw';
 import { useSave } from '@/hooks/useDevice';
-import { useFormat } from '@/hooks/useFormat';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useWording } from '@/hooks/useWording';
 import { recordPayment, type PaymentInput } from '@/services/capture/recordPayment';
 import type { EntryView } from '@/services/queries/queue';
 import { requestSync, useSync } from '@/stores/sync';
@@ -18,8 +17,7 @@ import { correctionRoute } from './correctionRoute';
 export function EntryActions({ view }: { view: EntryView }): ReactElement {
   const { entry, action, before, canCorrect, canWithdraw, movablePayment, receiptHolder, cash } =
     view;
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const problemText = useProblemText();
   const syncing = useSync((sync) => sync.phase !== null);
   const move = useSave((device, payment: PaymentInput) =>

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SyncChip } from '@/components/household/StateChips';
 import { Hero } from '@/components/layout';
 import { Card, ValueRow } from '@/components/ui';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { cashOn } from '@/services/database/queue';
 import type { EntryView } from '@/services/queries/queue';
 import { EntryProblem } from './EntryProblem';
@@ -15,8 +14,7 @@ const AMOUNT_LABELS = {
 } as const;
 
 export function EntryDetails({ view: { entry, action } }: { view: EntryView }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const cash = cashOn(entry);
   return (
     <>

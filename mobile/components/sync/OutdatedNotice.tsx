@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
+import { useWording } from '@/hooks/useWording';
 
 /** Says which side to update when the app and the server have different sync formats. */
 export function OutdatedNotice(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { outdated } = useWorkspace();
   if (!outdated) return null;
   return (

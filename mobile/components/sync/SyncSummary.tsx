@@ -1,20 +1,18 @@
 import { sumOf } from '@cbhi/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Hero } from '@/components/layout';
 import { Button, Notice, Pill, Text } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
-import { useFormat } from '@/hooks/useFormat';
 import { useOnline } from '@/hooks/useOnline';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useQueueCounts } from '@/hooks/useQueueCounts';
+import { useWording } from '@/hooks/useWording';
 import { requestSync, useSync } from '@/stores/sync';
 import { OutdatedNotice } from './OutdatedNotice';
 
 /** Where the phone stands with the server, and the way to try now. */
 export function SyncSummary(): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const problemText = useProblemText();
   const online = useOnline();
   const { lastSyncAt, pulls } = useWorkspace();

@@ -1,11 +1,11 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from './IconButton';
 import { fromPickerDate, toPickerDate, type CalendarButtonProps } from '@/platform/pickerDate';
+import { useWording } from '@/hooks/useWording';
 
 export function CalendarButton({ value, onPick }: CalendarButtonProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
 
   function open(): void {
     DateTimePickerAndroid.open({

@@ -1,15 +1,15 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Sheet } from './Sheet';
 import { useTheme } from '@/hooks/useTheme';
+import { useWording } from '@/hooks/useWording';
 import { fromPickerDate, toPickerDate, type CalendarButtonProps } from '@/platform/pickerDate';
 
 /** iOS draws its date wheels in place, so they get a sheet. */
 export function CalendarButton({ value, onPick }: CalendarButtonProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { name } = useTheme();
   const [shown, setShown] = useState<Date | null>(null);
   return (

@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { SettingsProvider } from '@/components/layout/SettingsProvider';
 import { useSettings } from '@/stores/settings';
 import { DateField } from './DateField';
 
@@ -20,7 +21,7 @@ function showField(calendar, { saved = null, bornBy } = {}) {
       />
     );
   }
-  render(<Form />);
+  render(<Form />, { wrapper: SettingsProvider });
   return { onChange, onDone };
 }
 

@@ -1,9 +1,7 @@
 import { useId, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useField } from '@/hooks/useField';
 import { space } from '@/constants/theme';
-import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/hooks/useTheme';
 import { CalendarButton } from './CalendarButton';
 import { BOX_LENGTH, DATE_BOXES, readBox, unfilledBox, type DateBox } from '@/forms/dateEntry';
@@ -13,6 +11,7 @@ import { InputBox } from './InputBox';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useDateEntry, type DateValue } from '@/hooks/useDateEntry';
+import { useWording } from '@/hooks/useWording';
 
 export interface DateFieldHandle {
   /** The first box that needs more, unless one is named. */
@@ -39,8 +38,7 @@ export function DateField({
   testID,
   ...dateValue
 }: DateFieldProps): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const { colors } = useTheme();
   const { bornBy } = dateValue;
   const entry = useDateEntry(dateValue);

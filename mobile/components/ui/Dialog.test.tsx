@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { SettingsProvider } from '@/components/layout/SettingsProvider';
 import { confirm } from '@/stores/dialog';
 import { DialogHost } from '@/components/ui';
 
@@ -11,7 +12,7 @@ function ask() {
 }
 
 test('cancelling answers false and closes the dialog', async () => {
-  render(<DialogHost />);
+  render(<DialogHost />, { wrapper: SettingsProvider });
   const answer = ask();
   fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
   expect(await answer).toBe(false);
@@ -19,7 +20,7 @@ test('cancelling answers false and closes the dialog', async () => {
 });
 
 test('a question asked twice by a double tap is confirmed once', async () => {
-  render(<DialogHost />);
+  render(<DialogHost />, { wrapper: SettingsProvider });
   const answers = [ask(), ask()];
   fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
   expect(await Promise.all(answers)).toEqual([true, false]);

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { radius, size, space } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
+import { useWording } from '@/hooks/useWording';
 import { answerQuestion, useQuestions } from '@/stores/dialog';
 import { Button } from './Button';
 import { DoubleTapGuard } from './DoubleTapGuard';
@@ -12,7 +12,7 @@ import { Text } from './Text';
 
 /** Draws the questions asked through `confirm` and `choose`, one at a time. */
 export function DialogHost(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const styles = useStyles();
   const question = useQuestions((state) => state.waiting[0]);
   if (!question) return null;

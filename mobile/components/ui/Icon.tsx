@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { radius, size as sizes, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -17,7 +17,16 @@ export function Icon({
   color?: string;
 }): ReactElement {
   const { colors } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={color ?? colors.text} />;
+  // The font is loaded before any screen, so the library's component would only check it again.
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, color: color ?? colors.text }]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
 
 /** An icon in a tinted rounded square. */
@@ -31,6 +40,7 @@ export function IconBadge({ name, tone = 'info' }: { name: IconName; tone?: Tone
 }
 
 const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
   badge: {
     width: sizes.badge,
     height: sizes.badge,

@@ -1,7 +1,7 @@
 import type { Language } from '@cbhi/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { chooseLanguage, useSettings } from '@/stores/settings';
+import { useWording } from '@/hooks/useWording';
 import { ChoiceChips, type Choice } from './ChoiceChips';
 
 // Each under its own name, so that a reader can find theirs whichever language is showing.
@@ -13,7 +13,7 @@ const LANGUAGE_CHOICES: Choice<Language>[] = [
 ];
 
 export function LanguagePicker({ labelHidden }: { labelHidden?: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const language = useSettings((settings) => settings.language);
   return (
     <ChoiceChips

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { createStyles, useTheme } from '@/hooks/useTheme';
+import { useWording } from '@/hooks/useWording';
 import { Icon } from './Icon';
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
@@ -30,7 +30,7 @@ export function OptionSheet<Value extends string>({
   onChange,
   ...sheet
 }: OptionSheetProps<Value>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const styles = useStyles();
   const { colors } = useTheme();
   const [search, setSearch] = useState('');

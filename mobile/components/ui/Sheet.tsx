@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FieldsContext } from '@/hooks/useField';
 import { radius, size, space } from '@/constants/theme';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { createStyles, SurfacePalette } from '@/hooks/useTheme';
+import { useWording } from '@/hooks/useWording';
 import { onFirstTap } from '@/stores/lastTap';
+import { useSettings } from '@/stores/settings';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -20,6 +21,7 @@ export interface SheetProps {
 
 /** A panel at the foot of the screen. iOS shows one modal at a time: close it before `confirm`. */
 export function Sheet({ visible, ...panel }: SheetProps): ReactElement | null {
+  const palette = useSettings((settings) => settings.palette);
   if (!visible) return null;
   return (
     <Modal
@@ -30,7 +32,7 @@ export function Sheet({ visible, ...panel }: SheetProps): ReactElement | null {
       aria-label={panel.title}
       onRequestClose={panel.onClose}
     >
-      <SurfacePalette value={null}>
+      <SurfacePalette value={palette}>
         <FieldsContext value={null}>
           <Panel {...panel} />
         </FieldsContext>
@@ -41,7 +43,7 @@ export function Sheet({ visible, ...panel }: SheetProps): ReactElement | null {
 }
 
 function Panel({ title, onClose, children }: Omit<SheetProps, 'visible'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const keyboardOpen = useKeyboardOpen();

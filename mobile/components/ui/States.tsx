@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { space, type Tone } from '@/constants/theme';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useTheme } from '@/hooks/useTheme';
+import { useWording } from '@/hooks/useWording';
 import { Button, type ButtonProps } from './Button';
 import { IconBadge, type IconName } from './Icon';
 import { Text } from './Text';
@@ -43,7 +43,7 @@ export function NothingHere({
 }
 
 export function LoadingState({ label }: { label?: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { colors } = useTheme();
   return (
     <View role="status" style={styles.state}>
@@ -65,7 +65,7 @@ interface ErrorStateProps {
 
 export function ErrorState({ title, message, error, onRetry }: ErrorStateProps): ReactElement {
   const problemText = useProblemText();
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <View role="alert">
       <NothingHere

@@ -1,8 +1,7 @@
 import type { Santim } from '@cbhi/domain';
-import { useTranslation } from 'react-i18next';
 import type { Draft } from '@/forms/enrollmentDraft';
 import { useFailureToast } from '@/hooks/useFailureToast';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { choose, type Answer } from '@/stores/dialog';
 import type { DraftState } from '@/stores/draftStore';
 import { toast } from '@/stores/toast';
@@ -21,8 +20,7 @@ export function useLeaveWizard(
   { draft, blank, update, discard, hasEnded }: DraftState<Draft>,
   { amount, windowOpen, uncorrected, exit }: Leaving,
 ): () => Promise<void> {
-  const { t } = useTranslation();
-  const { money } = useFormat();
+  const { t, format } = useWording();
   const showFailure = useFailureToast();
 
   function ask(): Promise<'setAside' | 'discard' | null> {
@@ -38,7 +36,8 @@ export function useLeaveWizard(
         answers: answers.slice(1),
       });
     const receipt = draft.cash.receiptNumber.trim();
-    const cash = receipt && amount && t('enroll.draftCash', { amount: money(amount), receipt });
+    const cash =
+      receipt && amount && t('enroll.draftCash', { amount: format.money(amount), receipt });
     const message = [t('enroll.setAsideMessage'), cash].filter(Boolean).join('\n\n');
     return choose({ ...question, message, answers });
   }

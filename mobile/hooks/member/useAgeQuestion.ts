@@ -1,13 +1,13 @@
 import type { AgeDoubt, IsoDate } from '@cbhi/domain';
-import { useTranslation } from 'react-i18next';
 import { useAgeText } from '@/hooks/useAgeText';
+import { useWording } from '@/hooks/useWording';
 import { confirm } from '@/stores/dialog';
 
 type Doubt = AgeDoubt<{ fullName: string; dateOfBirth: IsoDate; dobEstimated: boolean }>;
 
 /** Asks about unlikely ages. True at once when there are none, and when the officer goes on. */
 export function useAgeQuestion(): (doubts: Doubt[]) => Promise<boolean> {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const ageText = useAgeText();
 
   function sentence(doubt: Doubt): string {

@@ -12,7 +12,6 @@ import {
   type Action,
   type Santim,
 } from '@cbhi/domain';
-import { useTranslation } from 'react-i18next';
 import {
   amountOf,
   cashProblems,
@@ -25,13 +24,13 @@ import {
 } from '@/forms/membershipForm';
 import { useDevice, useDeviceQuery } from '@/hooks/useDevice';
 import { useWaitingDrafts } from '@/hooks/useDrafts';
-import { useFormat } from '@/hooks/useFormat';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { noteDroppedCash } from '@/services/capture/discards';
 import type { CashInput } from '@/services/capture/inputs';
 import { findHolders } from '@/services/queries/checks';
 import { listRecentReceipts } from '@/services/queries/proposals';
 import { useCashQuestions } from './useCashQuestions';
+import { useWording } from '@/hooks/useWording';
 
 export interface CashTerms {
   due: Santim;
@@ -77,8 +76,7 @@ export function useCashCheck(
   setForm: (form: CashForm) => void,
   { due, periodId, householdId, attempted, corrected, draftName, proposes = true }: CashTerms,
 ): CashCheck {
-  const { t } = useTranslation();
-  const { money } = useFormat();
+  const { t, format } = useWording();
   const ask = useCashQuestions();
   const device = useDevice();
   const showFailure = useFailureToast();
@@ -124,7 +122,7 @@ export function useCashCheck(
       ? null
       : { receiptNumber, amount, method: form.method };
 
-  const paid = amount ? money(amount) : '';
+  const paid = amount ? format.money(amount) : '';
 
   function usedBy(): string | undefined {
     if (!used) return undefined;

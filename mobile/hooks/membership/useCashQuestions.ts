@@ -1,8 +1,7 @@
 import { amountDoubt, type CashFate, type Santim } from '@cbhi/domain';
-import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/hooks/useFormat';
 import type { CashInput } from '@/services/capture/inputs';
 import { choose, confirm } from '@/stores/dialog';
+import { useWording } from '@/hooks/useWording';
 
 const FATE_LABELS = {
   given_back: 'membership.cashFate.givenBack',
@@ -19,8 +18,7 @@ interface CashQuestions {
 }
 
 export function useCashQuestions(): CashQuestions {
-  const { t } = useTranslation();
-  const { money } = useFormat();
+  const { t, format } = useWording();
   return {
     aboutGap: (receipt, last) =>
       confirm({
@@ -33,7 +31,11 @@ export function useCashQuestions(): CashQuestions {
     async aboutAmount(amount, due) {
       const doubt = amountDoubt(amount, due);
       if (!doubt) return true;
-      const sums = { amount: money(amount), due: money(due), extra: money(Math.abs(amount - due)) };
+      const sums = {
+        amount: format.money(amount),
+        due: format.money(due),
+        extra: format.money(Math.abs(amount - due)),
+      };
       const slip = doubt === 'digit_slip';
       return confirm({
         title: t(slip ? 'membership.slipTitle' : 'membership.overpayTitle', sums),
@@ -46,7 +48,7 @@ export function useCashQuestions(): CashQuestions {
 
     async aboutFate({ receiptNumber: receipt, amount }) {
       const fate = await choose({
-        title: t('membership.cashFateTitle', { amount: money(amount) }),
+        title: t('membership.cashFateTitle', { amount: format.money(amount) }),
         message: t('membership.cashFateMessage'),
         answers: FATES.map((value) => ({
           value,
@@ -56,7 +58,12 @@ export function useCashQuestions(): CashQuestions {
         cancelLabel: t('membership.keepPayment'),
       });
       const written = receipt ? [t('drafts.receipt', { receipt })] : [];
-      return fate && { fate, words: [...written, money(amount), t(FATE_LABELS[fate])].join(' · ') };
+      return (
+        fate && {
+          fate,
+          words: [...written, format.money(amount), t(FATE_LABELS[fate])].join(' · '),
+        }
+      );
     },
   };
 }

@@ -1,6 +1,5 @@
 import { activeMembers, isClosed, surnameProposals } from '@cbhi/domain';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ExtraPremiumCard } from '@/components/household/ExtraPremiumCard';
 import { FormPage } from '@/components/household/FormPage';
@@ -14,7 +13,7 @@ import { useExtraPremium } from '@/hooks/household/useExtraPremium';
 import { useMemberSubmit } from '@/hooks/member/useMemberSubmit';
 import { useTariffs } from '@/hooks/member/useTariffs';
 import { useDevice, useWorkspace } from '@/hooks/useDevice';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { addDependent } from '@/services/capture/addDependent';
 import type { Subject } from '@/services/queries/subject';
 import type { DraftStore } from '@/stores/draftStore';
@@ -27,8 +26,7 @@ function DependentForm({
   store: DraftStore<MemberDraft>;
 }): ReactElement {
   const { household, corrected } = subject;
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const { today } = useWorkspace();
   const stored = useStore(store);
   // A household that nobody is left in reopens with a head.

@@ -1,6 +1,5 @@
 import { editedValues, textProblem, villageProblem, type HouseholdDetails } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardWarning } from '@/components/household/CardWarning';
 import { FormPage } from '@/components/household/FormPage';
 import { HouseholdLoader } from '@/components/household/HouseholdLoader';
@@ -8,10 +7,11 @@ import { type Subject } from '@/services/queries/subject';
 import { Card, TextField } from '@/components/ui';
 import { useSubmit } from '@/hooks/household/useSubmit';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useWording } from '@/hooks/useWording';
 import { updateHousehold } from '@/services/capture/updateHousehold';
 
 function DetailsForm({ household, corrected }: Subject): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
   const action = corrected?.action;
   const earlier =

@@ -1,16 +1,16 @@
 import { activeMembers } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormPage } from '@/components/household/FormPage';
 import { HouseholdLoader } from '@/components/household/HouseholdLoader';
 import { NewHeadFields } from '@/components/household/NewHeadFields';
 import { useNewHead } from '@/hooks/household/useNewHead';
 import { useSubmit } from '@/hooks/household/useSubmit';
+import { useWording } from '@/hooks/useWording';
 import { changeHead } from '@/services/capture/changeHead';
 import type { Subject } from '@/services/queries/subject';
 
 function HeadForm({ household, corrected }: Subject): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const action = corrected?.action;
   const choice = useNewHead(
     activeMembers(household),

@@ -1,7 +1,6 @@
 import { accountOf, isRunning, membershipHistory } from '@cbhi/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormerMembers } from '@/components/household/FormerMembers';
 import { HouseholdDetailsCard } from '@/components/household/HouseholdDetailsCard';
 import { HouseholdHero } from '@/components/household/HouseholdHero';
@@ -15,10 +14,11 @@ import { CardButton } from '@/components/card/CardButton';
 import { PrintSlipButton } from '@/components/slip';
 import { Button, Subheading } from '@/components/ui';
 import { useDeviceQuery, useWorkspace } from '@/hooks/useDevice';
+import { useWording } from '@/hooks/useWording';
 import { viewHousehold } from '@/services/queries/household';
 
 export default function HouseholdScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { profile, today } = useWorkspace();
   const params = useLocalSearchParams<{ id: string }>();
   const query = useDeviceQuery('household', viewHousehold, [params.id]);

@@ -1,6 +1,5 @@
 import { editedValues, editsBetween, type Member, type MemberDetails } from '@cbhi/domain';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { FormPage } from '@/components/household/FormPage';
 import { MemberLoader } from '@/components/household/MemberLoader';
@@ -13,6 +12,7 @@ import { useFamilyDuplicates } from '@/hooks/member/useDuplicates';
 import { useMemberSubmit } from '@/hooks/member/useMemberSubmit';
 import { useTariffs } from '@/hooks/member/useTariffs';
 import { useWorkspace } from '@/hooks/useDevice';
+import { useWording } from '@/hooks/useWording';
 import { updateMember } from '@/services/capture/updateMember';
 import type { Subject } from '@/services/queries/subject';
 import { confirm } from '@/stores/dialog';
@@ -27,7 +27,7 @@ function UpdateForm({
   subject: Edited;
   store: DraftStore<MemberDraft>;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { today } = useWorkspace();
   const { household, corrected } = subject;
   const state = useStore(store);

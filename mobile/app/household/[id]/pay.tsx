@@ -1,7 +1,6 @@
 import { accountOf, findById, paysNothing, type Membership } from '@cbhi/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormPage } from '@/components/household/FormPage';
 import { HouseholdLoader, NoHousehold } from '@/components/household/HouseholdLoader';
 import { type Subject } from '@/services/queries/subject';
@@ -10,7 +9,7 @@ import { Card, ChoiceChips, Divider, FieldNote, ValueRow } from '@/components/ui
 import { useCashForm } from '@/hooks/household/useCashForm';
 import { usePayee } from '@/hooks/household/usePayee';
 import { useSubmit } from '@/hooks/household/useSubmit';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { recordPayment } from '@/services/capture/recordPayment';
 
 function PaymentForm({
@@ -20,8 +19,7 @@ function PaymentForm({
   subject: Subject;
   membership: Membership;
 }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const [attempted, setAttempted] = useState(false);
   const { premiumPaid, price } = accountOf(subject.household, membership);
   const payee = usePayee(subject, membership);

@@ -1,6 +1,5 @@
 import { activeMembers, REMOVAL_REASONS, type Member } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormPage } from '@/components/household/FormPage';
 import type { Subject } from '@/services/queries/subject';
 import { MemberLoader } from '@/components/household/MemberLoader';
@@ -10,10 +9,11 @@ import { useNewHead } from '@/hooks/household/useNewHead';
 import { useSubmit } from '@/hooks/household/useSubmit';
 import { useAgeText } from '@/hooks/useAgeText';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useWording } from '@/hooks/useWording';
 import { removeMember } from '@/services/capture/removeMember';
 
 function RemovalForm({ household, corrected, member }: Subject & { member: Member }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const problemText = useProblemText();
   const ageText = useAgeText();
   const earlier = corrected?.action.kind === 'removeMember' ? corrected.action.payload : undefined;

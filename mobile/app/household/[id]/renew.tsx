@@ -1,6 +1,5 @@
 import { captureTerms, liveMembership, peopleToPrice, isClosed } from '@cbhi/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormPage } from '@/components/household/FormPage';
 import { HouseholdLoader } from '@/components/household/HouseholdLoader';
 import { type Subject } from '@/services/queries/subject';
@@ -8,11 +7,10 @@ import { MembershipCard } from '@/components/household/MembershipCard';
 import { RenewalForm } from '@/components/household/RenewalForm';
 import { Notice } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useDevice';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 
 function Renewal({ subject }: { subject: Subject }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const { periods, today } = useWorkspace();
   const { household, corrected } = subject;
   const { period } = captureTerms(periods, today, corrected?.entry);

@@ -1,6 +1,5 @@
 import { isClosed, uncoveredByReturn, type Member } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormPage } from '@/components/household/FormPage';
 import { MemberLoader } from '@/components/household/MemberLoader';
 import { RelationshipChips } from '@/components/household/RelationshipChips';
@@ -9,11 +8,12 @@ import { useSubmit } from '@/hooks/household/useSubmit';
 import { useAgeText } from '@/hooks/useAgeText';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useWording } from '@/hooks/useWording';
 import { restoreMember } from '@/services/capture/restoreMember';
 import type { Subject } from '@/services/queries/subject';
 
 function ReturnForm({ household, corrected, member }: Subject & { member: Member }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const ageText = useAgeText();
   const problemText = useProblemText();
   const { today } = useWorkspace();

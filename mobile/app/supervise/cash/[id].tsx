@@ -1,7 +1,6 @@
 import { LIMITS, type CashEntry, type OfficerBook } from '@cbhi/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CashList } from '@/components/cash/CashList';
 import { CashRow } from '@/components/cash/CashRow';
 import { CashSums } from '@/components/cash/CashSums';
@@ -12,6 +11,7 @@ import { LoadFailure } from '@/components/supervise/Loaded';
 import { LoadingState, Subheading } from '@/components/ui';
 import { useLatest } from '@/hooks/cash/useLatest';
 import { useSupervisorQuery } from '@/hooks/useSupervisor';
+import { useWording } from '@/hooks/useWording';
 
 const FIRST_ENTRIES = 100;
 
@@ -32,7 +32,7 @@ function renderEntry(entry: CashEntry): ReactElement {
 }
 
 function BookHeader({ book }: { book: OfficerBook }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Column gap="md">
       <CashSums totals={book} officerName={book.officerName} />

@@ -1,17 +1,17 @@
 import { headOf, membershipHistory } from '@cbhi/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/supervise/Loaded';
 import { MembershipControls } from '@/components/supervise/MembershipControls';
 import { MoveHouseholdButton } from '@/components/supervise/MoveHouseholdButton';
 import { SupervisePage } from '@/components/supervise/SupervisePage';
 import { Button, NothingHere, Notice } from '@/components/ui';
 import { useDeviceQuery } from '@/hooks/useDevice';
+import { useWording } from '@/hooks/useWording';
 import { viewHousehold } from '@/services/queries/household';
 
 export default function SuperviseHousehold(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useDeviceQuery('household', viewHousehold, [id]);
   const household = query.data?.household;
