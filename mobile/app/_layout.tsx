@@ -10,6 +10,7 @@ import { logFile } from '@/platform/logFile';
 import { completeAuthorization } from '@/platform/signInReturn';
 import { onUncaughtError } from '@/platform/uncaughtErrors';
 import { queryClient } from '@/services/queryClient';
+import { resumeSession } from '@/session';
 
 keepLogIn(logFile);
 onUncaughtError((error) => logError('uncaught', error));
@@ -17,6 +18,8 @@ void SplashScreen.preventAutoHideAsync();
 
 // The sign-in popup only hands over its code. It must not start a second copy of the app.
 const isSignInPopup = completeAuthorization();
+// Not from a screen, so that the database opens while the fonts load.
+if (!isSignInPopup) void resumeSession();
 
 /** For a failure outside every screen, which takes the navigator with it. */
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {

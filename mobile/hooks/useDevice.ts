@@ -1,5 +1,5 @@
-import { findById, type Kebele } from '@cbhi/domain';
-import { useIsFocused } from '@react-navigation/native';
+import { findById, MINUTE_MS, type Kebele } from '@cbhi/domain';
+import { useNavigation } from '@react-navigation/native';
 import {
   useMutation,
   useQuery,
@@ -7,9 +7,10 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import type { Device } from '@/services/device';
 import type { Workspace } from '@/services/queries/workspace';
-import { DEVICE_QUERIES } from '@/services/queryClient';
+import { DEVICE_QUERIES, queryClient } from '@/services/queryClient';
 import { useSession, type SignedInUser } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 import { requestSync } from '@/stores/sync';
@@ -38,7 +39,13 @@ export function useKebele(): Kebele | undefined {
 
 export type DeviceQuery<Result> = UseQueryOptions<Result>;
 
-/** A read of the device database, keyed so that every change to it is heard. */
+// Long enough for a finger to lift and the next screen to take the answer.
+const READ_AHEAD_KEPT_MS = 1000;
+
+/**
+ * A read of the device database, keyed so that every change to it is heard. Until one is, the answer
+ * serves any screen that asks within a minute.
+ */
 export function deviceQuery<Args extends unknown[], Result>(
   device: Device,
   name: string,
@@ -48,6 +55,7 @@ export function deviceQuery<Args extends unknown[], Result>(
   return {
     queryKey: [DEVICE_QUERIES, device.userId, name, args],
     queryFn: () => query(device, ...args),
+    staleTime: MINUTE_MS,
   };
 }
 
@@ -59,14 +67,30 @@ export function useDeviceQuery<Args extends unknown[], Result>(
   name: string,
   query: (device: Device, ...args: Args) => Promise<Result>,
   args: Args,
-  { enabled = true, whileHidden = false } = {},
+  { enabled = true, whileHidden = false, staleTime = MINUTE_MS } = {},
 ): UseQueryResult<Result> {
-  const device = useDevice();
-  const focused = useIsFocused();
+  const options = { ...deviceQuery(useDevice(), name, query, args), staleTime };
+  // Asked and listened for, since `useIsFocused` would redraw each screen as it is covered.
+  const navigation = useNavigation();
+  const catchUp = useEffectEvent(() => void (enabled && queryClient.prefetchQuery(options)));
+  useEffect(() => navigation.addListener('focus', () => catchUp()), [navigation]);
   return useQuery({
-    ...deviceQuery(device, name, query, args),
-    enabled: enabled && (focused || whileHidden),
+    ...options,
+    enabled: () => enabled && (whileHidden || navigation.isFocused()),
   });
+}
+
+/** For `onPressIn`: starts the next screen's read as the finger lands, so that it opens with its content. */
+export function useReadAhead<Args extends unknown[]>(
+  name: string,
+  query: (device: Device, ...args: Args) => Promise<unknown>,
+): (...args: Args) => void {
+  const device = useDevice();
+  return (...args) =>
+    void queryClient.prefetchQuery({
+      ...deviceQuery(device, name, query, args),
+      gcTime: READ_AHEAD_KEPT_MS,
+    });
 }
 
 /** Runs a use case that saves work on the phone, then syncs. A broken rule arrives as a `RefusedError`. */

@@ -8,7 +8,8 @@ const DRAFTS = 'drafts';
 
 /** The drafts that can still be finished. */
 export function useWaitingDrafts(): WaitingDraft[] {
-  const { data = [] } = useDeviceQuery(DRAFTS, listWaitingDrafts, []);
+  // Drafts are written without waking other screens, so each screen reads them anew.
+  const { data = [] } = useDeviceQuery(DRAFTS, listWaitingDrafts, [], { staleTime: 0 });
   return data.filter((draft) => draft.canResume);
 }
 
@@ -18,7 +19,7 @@ export function useOpenDraft<Opened>(
   key?: string,
 ): UseQueryResult<Opened> {
   const visit = useId();
-  // Drafts are written without waking other screens, so they learn of this one as it closes.
+  // Screens that are open already learn of this draft as it closes.
   useEffect(
     () => () =>
       void queryClient.invalidateQueries({

@@ -6,15 +6,25 @@ import { CashRow } from '@/components/cash/CashRow';
 import { CashSums } from '@/components/cash/CashSums';
 import { Column, LoadingPage, Page, TopRow } from '@/components/layout';
 import { Button, ErrorState, Notice, Subheading } from '@/components/ui';
-import { useDeviceQuery, useWorkspace } from '@/hooks/useDevice';
+import { FIRST_ENTRIES, useCashBook } from '@/hooks/cash/useCashBook';
+import { useReadAhead, useWorkspace } from '@/hooks/useDevice';
 import { useLatest } from '@/hooks/cash/useLatest';
 import { useWording } from '@/hooks/useWording';
-import { readCashBook, type CashBook } from '@/services/queries/cashBook';
+import { viewCashEntry, type CashBook } from '@/services/queries/cashBook';
 
-const FIRST_ENTRIES = 60;
 const ENTRIES_IN_SIGHT = 5;
 
-const open = (entry: CashEntry) => (): void => router.push(`/cash/${entry.id}`);
+function OwnCashRow({ entry, dated }: { entry: CashEntry; dated?: boolean }): ReactElement {
+  const readAhead = useReadAhead('cashEntry', viewCashEntry);
+  return (
+    <CashRow
+      entry={entry}
+      dated={dated}
+      onPressIn={() => readAhead(entry.id)}
+      onPress={() => router.push(`/cash/${entry.id}`)}
+    />
+  );
+}
 
 function BookHeader({ book }: { book: CashBook }): ReactElement {
   const { t } = useWording();
@@ -29,7 +39,7 @@ function BookHeader({ book }: { book: CashBook }): ReactElement {
       {!book.complete && <Notice tone="warning" title={t('cash.incomplete')} />}
       {buried.length > 0 && <Subheading title={t('cash.changedLately')} />}
       {buried.map((entry) => (
-        <CashRow key={entry.id} dated entry={entry} onPress={open(entry)} />
+        <OwnCashRow key={entry.id} dated entry={entry} />
       ))}
     </Column>
   );
@@ -38,7 +48,7 @@ function BookHeader({ book }: { book: CashBook }): ReactElement {
 export default function CashScreen(): ReactElement {
   const { t } = useWording();
   const [limit, setLimit] = useState(FIRST_ENTRIES);
-  const { data, error, refetch } = useDeviceQuery('cashBook', readCashBook, [limit]);
+  const { data, error, refetch } = useCashBook(limit);
   const book = useLatest(data);
   if (!book && !error) return <LoadingPage />;
   const footer = book && book.inHand > 0 && (
@@ -55,7 +65,7 @@ export default function CashScreen(): ReactElement {
         <CashList
           book={book}
           header={<BookHeader book={book} />}
-          renderEntry={(entry) => <CashRow entry={entry} onPress={open(entry)} />}
+          renderEntry={(entry) => <OwnCashRow entry={entry} />}
           onMore={() => setLimit(limit * 2)}
         />
       )}

@@ -10,10 +10,11 @@ interface CashRowProps {
   /** For a row that stands under no day's heading. */
   dated?: boolean;
   onPress?: () => void;
+  onPressIn?: () => void;
   children?: ReactNode;
 }
 
-export function CashRow({ entry, dated, onPress, children }: CashRowProps): ReactElement {
+export function CashRow({ entry, dated, children, ...press }: CashRowProps): ReactElement {
   const wording = useWording();
   const time = dated ? wording.format.dateTime(entry.at) : addisTime(Date.parse(entry.at));
   const notes = hasNotes(entry) && <CashNotes entry={entry} />;
@@ -23,7 +24,7 @@ export function CashRow({ entry, dated, onPress, children }: CashRowProps): Reac
       testID="cash-row"
       title={`${signedAmount(entry, wording)} · ${entryName(entry, wording)}`}
       subtitle={[householdName(entry), time].filter(Boolean).join(' · ')}
-      onPress={onPress}
+      {...press}
     >
       {(notes || children) && (
         <>

@@ -7,9 +7,11 @@ import { Row } from '@/components/layout';
 import { Text, Touchable } from '@/components/ui';
 import { radius, space } from '@/constants/theme';
 import { useHouseholdCover } from '@/hooks/household/useHouseholdCover';
+import { useReadAhead } from '@/hooks/useDevice';
 import { createStyles } from '@/hooks/useTheme';
 import { useWording } from '@/hooks/useWording';
 import type { PhoneHousehold } from '@/services/database/householdView';
+import { viewHousehold } from '@/services/queries/household';
 
 interface HouseholdRowProps {
   household: PhoneHousehold;
@@ -23,12 +25,18 @@ export function HouseholdRow({ household, matched = [] }: HouseholdRowProps): Re
   const members = matched.map((one) => `${t(`relationship.${one.relationship}`)}: ${one.fullName}`);
   const styles = useStyles();
   const cover = useHouseholdCover(household);
+  const readAhead = useReadAhead('household', viewHousehold);
   const open = (): void => {
     Keyboard.dismiss();
     router.push({ pathname: '/household/[id]', params: { id: household.id } });
   };
   return (
-    <Touchable testID="household-row" onPress={open} style={styles.row}>
+    <Touchable
+      testID="household-row"
+      onPressIn={() => readAhead(household.id)}
+      onPress={open}
+      style={styles.row}
+    >
       <Text variant="strong">{headOf(household)?.fullName}</Text>
       <Text variant="small" color="muted">
         {`${household.householdNumber} · ${household.village}`}

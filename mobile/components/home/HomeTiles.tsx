@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { inHandLabel } from '@/components/cash/cashText';
 import { Row } from '@/components/layout';
 import { ActionTile, ListRow } from '@/components/ui';
-import { useDeviceQuery, useWorkspace } from '@/hooks/useDevice';
+import { useCashBook } from '@/hooks/cash/useCashBook';
+import { useWorkspace } from '@/hooks/useDevice';
 import { useQueueCounts } from '@/hooks/useQueueCounts';
 import { useWording } from '@/hooks/useWording';
-import { readCashTotals } from '@/services/queries/cashBook';
 import { requestSync } from '@/stores/sync';
 import { IndigentListRow } from './IndigentListRow';
 
@@ -15,7 +15,7 @@ export function HomeTiles(): ReactElement {
   const { t, format } = wording;
   const { openPeriod, deactivated } = useWorkspace();
   const counts = useQueueCounts();
-  const cash = useDeviceQuery('cashTotals', readCashTotals, []).data;
+  const cash = useCashBook().data;
   return (
     <>
       <Row>

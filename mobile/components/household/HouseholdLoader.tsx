@@ -7,6 +7,7 @@ import { NothingHere, ErrorState } from '@/components/ui';
 import { useDeviceQuery } from '@/hooks/useDevice';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useWording } from '@/hooks/useWording';
+import { viewHousehold } from '@/services/queries/household';
 import { readSubject, type Subject } from '@/services/queries/subject';
 
 interface NoHouseholdProps {
@@ -40,7 +41,10 @@ export function HouseholdLoader({
   children: (subject: Subject) => ReactElement;
 }): ReactElement {
   const { id, corrects } = useLocalSearchParams<{ id: string; corrects?: string }>();
-  const query = useDeviceQuery('subject', readSubject, [id, corrects]);
+  // The household's own screen has mostly just made the same read.
+  const current = useDeviceQuery('household', viewHousehold, [id], { enabled: !corrects });
+  const earlier = useDeviceQuery('subject', readSubject, [id, corrects], { enabled: !!corrects });
+  const query = corrects ? earlier : current;
   // A form starts from a fresh read, and keeps what was typed if its record goes meanwhile.
   const [subject, setSubject] = useState<Subject>();
   // It stands still while it saves and leaves, or it would answer its own save with "Already enrolled".

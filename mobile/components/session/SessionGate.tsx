@@ -2,25 +2,44 @@ import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { withScreenBoundary } from '@/components/layout/ScreenBoundary';
 import { useScreenLock } from '@/hooks/useScreenLock';
-import { resumeSession } from '@/session';
 import { dismissQuestions } from '@/stores/dialog';
 import { useSession } from '@/stores/session';
 
-const SIGNED_IN_ROUTES = ['(tabs)', 'enroll', 'household', 'supervise', 'sync-item/[id]', 'cash'];
+// An officer's screens share one stack, since each further navigator slows their opening.
+const SIGNED_IN_ROUTES = [
+  '(tabs)',
+  'enroll/index',
+  'household/[id]/index',
+  'household/[id]/add-member',
+  'household/[id]/edit',
+  'household/[id]/head',
+  'household/[id]/member',
+  'household/[id]/pay',
+  'household/[id]/refund',
+  'household/[id]/remove-member',
+  'household/[id]/renew',
+  'household/[id]/restore-member',
+  'cash/index',
+  'cash/[id]',
+  'cash/hand-over',
+  'sync-item/[id]',
+  'supervise',
+];
 
-/** Opens the cached session, then offers either the app or the sign-in, never both, and neither without a screen lock. */
+/** Offers either the app or the sign-in, never both, and neither without a screen lock. */
 export function SessionGate(): ReactElement | null {
   const phase = useSession((session) => session.phase);
   const hasLock = useScreenLock();
+  const started = phase !== 'starting';
   useEffect(() => {
-    void resumeSession().then(() => SplashScreen.hideAsync());
-  }, []);
+    if (started) void SplashScreen.hideAsync();
+  }, [started]);
   // An open question may name a household, and must not wait there for the next user.
   useEffect(() => {
     if (phase === 'signedOut' || hasLock === false) dismissQuestions();
   }, [phase, hasLock]);
 
-  if (phase === 'starting' || hasLock === null) return null;
+  if (!started || hasLock === null) return null;
   return (
     <Stack screenLayout={withScreenBoundary} screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={hasLock && phase === 'signedIn'}>

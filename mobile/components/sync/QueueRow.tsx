@@ -4,19 +4,23 @@ import { StyleSheet } from 'react-native';
 import { SyncChip } from '@/components/household/StateChips';
 import { Column, Row } from '@/components/layout';
 import { ListRow, Text } from '@/components/ui';
+import { useReadAhead } from '@/hooks/useDevice';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useWording } from '@/hooks/useWording';
 import type { QueueEntry } from '@/services/database/queue';
+import { viewEntry } from '@/services/queries/queue';
 
 export function QueueRow({ entry }: { entry: QueueEntry }): ReactElement {
   const { t } = useWording();
   const reason = useProblemText()(entry.error);
+  const readAhead = useReadAhead('entry', viewEntry);
   return (
     <ListRow
       card
       testID="queue-row"
       title={entry.headName}
       subtitle={`${t(`actionKind.${entry.kind}`)} · ${entry.householdNumber}`}
+      onPressIn={() => readAhead(entry.id)}
       onPress={() => router.push(`/sync-item/${entry.id}`)}
     >
       <Column gap="xs" style={styles.fill}>

@@ -18,6 +18,7 @@ interface ListRowProps {
   /** Under the subtitle, such as status chips. */
   children?: ReactNode;
   onPress?: () => void;
+  onPressIn?: () => void;
   /** Draws its own card, for a row that stands directly on the page. */
   card?: boolean;
   disabled?: boolean;
@@ -34,6 +35,7 @@ export function ListRow(props: ListRowProps): ReactElement {
     trailing,
     children,
     onPress,
+    onPressIn,
     card,
     disabled,
     testID,
@@ -62,7 +64,7 @@ export function ListRow(props: ListRowProps): ReactElement {
       style={[styles.row, card && styles.card, card && !!trailing && styles.cardEnd]}
     >
       {onPress ? (
-        <Touchable onPress={onPress} disabled={disabled} style={body}>
+        <Touchable onPress={onPress} onPressIn={onPressIn} disabled={disabled} style={body}>
           {content}
         </Touchable>
       ) : (
