@@ -18,8 +18,6 @@ void SplashScreen.preventAutoHideAsync();
 
 // The sign-in popup only hands over its code. It must not start a second copy of the app.
 const isSignInPopup = completeAuthorization();
-// Not from a screen, so that the database opens while the fonts load.
-if (!isSignInPopup) void resumeSession();
 
 /** For a failure outside every screen, which takes the navigator with it. */
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
@@ -32,6 +30,10 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElemen
 }
 
 export default function RootLayout(): ReactElement | null {
+  // Here and not in SessionGate, so that the database opens while the fonts load.
+  useEffect(() => {
+    if (!isSignInPopup) void resumeSession();
+  }, []);
   const ready = useAppReady();
   if (!ready || isSignInPopup) return null;
   return (

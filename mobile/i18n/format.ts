@@ -30,16 +30,14 @@ export interface Wording {
 }
 
 export function createWording(translate: TFunction, language: string, calendar: Calendar): Wording {
-  // i18next looks a label up anew at each call, and most labels never vary.
-  const lookUp = translate as unknown as (key: string, values?: object) => string;
-  const plain = remember(lookUp);
-  const t = ((key: string, values?: object) =>
-    values ? lookUp(key, values) : plain(key)) as TFunction;
+  // i18next works a label out anew at each call, and screens and rows repeat the same few.
+  const label = remember((call): string => translate(...(JSON.parse(call) as ['common.money'])));
+  const t = ((...call: unknown[]) => label(JSON.stringify(call))) as unknown as TFunction;
   return { t, format: createFormat(t, calendar), language };
 }
 
 function createFormat(t: TFunction, usualCalendar: Calendar): Format {
-  // Most rows of a list show the same few days and amounts.
+  // Most rows of a list show the same few days.
   const written: Record<string, string> = {};
   const date: Format['date'] = (iso, calendar = usualCalendar) =>
     (written[calendar + iso] ??= write(iso, calendar));
@@ -59,7 +57,7 @@ function createFormat(t: TFunction, usualCalendar: Calendar): Format {
       const ms = new Date(instant).getTime();
       return t('date.withTime', { date: date(addisDay(ms)), time: addisTime(ms) });
     },
-    money: (santim) => (written[santim] ??= t('common.money', { amount: displayMoney(santim) })),
+    money: (santim) => t('common.money', { amount: displayMoney(santim) }),
   };
 }
 

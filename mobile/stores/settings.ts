@@ -33,7 +33,7 @@ export const settingsLoaded = new Promise<void>((resolve) => {
 export const useSettings = create<Settings>()(
   persist(
     (): Settings => ({
-      language: phoneLanguage(),
+      language: 'en',
       languageChosen: false,
       calendar: null,
       palette: 'navy',
@@ -43,6 +43,8 @@ export const useSettings = create<Settings>()(
     {
       name: 'cbhi.settings',
       storage: createJSONStorage(() => AsyncStorage),
+      // Asked only when nothing is stored, since the first question about locales is slow.
+      merge: (stored, defaults) => ({ ...defaults, ...(stored ?? { language: phoneLanguage() }) }),
       onRehydrateStorage: () => () => markLoaded(),
     },
   ),

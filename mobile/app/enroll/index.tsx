@@ -1,5 +1,6 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { EnrolledPage } from '@/components/enroll/EnrolledPage';
 import { WizardPage } from '@/components/enroll/WizardPage';
@@ -14,7 +15,18 @@ import { openCorrection, openEnrollment, type OpenedDraft } from '@/stores/enrol
 /** Success is drawn in the wizard's route, since a change of route costs more than the save. */
 function Enrollment({ opened }: { opened: OpenedDraft }): ReactElement {
   const saved = useStore(opened.saved);
-  return saved ? <EnrolledPage saved={saved} /> : <WizardPage opened={opened} />;
+  // The wizard is hidden at once, and taken down only when success has been shown.
+  const shown = useDeferredValue(saved);
+  return (
+    <>
+      {!shown && (
+        <View style={saved ? styles.hidden : styles.fill}>
+          <WizardPage opened={opened} />
+        </View>
+      )}
+      {saved && <EnrolledPage saved={saved} />}
+    </>
+  );
 }
 
 /** Starts a household, resumes `?draft=`, or corrects the queued item `?corrects=`. */
@@ -59,3 +71,5 @@ export default function EnrollScreen(): ReactElement {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { display: 'none' } });

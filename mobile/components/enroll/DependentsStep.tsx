@@ -1,6 +1,7 @@
 import { LIMITS } from '@cbhi/domain';
 import { Fragment, type ReactElement, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Column, Row } from '@/components/layout';
 import { DuplicateWarning, MemberFields, type MemberFieldsHandle } from '@/components/member';
 import {
@@ -10,12 +11,12 @@ import {
   type DraftMember,
   type MemberForm,
 } from '@/forms/memberForm';
-import { Button, Card, FieldNote, IconButton, Subheading, Text } from '@/components/ui';
-import { confirm } from '@/stores/dialog';
+import { Button, Card, FieldNote, Subheading, Text } from '@/components/ui';
 import { useDevice } from '@/hooks/useDevice';
 import { useProblemText } from '@/hooks/useProblemText';
 import { filledDependents, surnamesFor } from '@/forms/enrollmentDraft';
 import { MemberSummary } from './MemberSummary';
+import { RemoveDependentButton } from './RemoveDependentButton';
 import type { Wizard } from '@/hooks/enroll/useWizard';
 import { useWording } from '@/hooks/useWording';
 
@@ -25,6 +26,31 @@ type Starter = (typeof STARTERS)[number];
 function presetOf(starter: Starter, head: MemberForm): Partial<MemberForm> {
   if (starter === 'spouse') return { relationship: 'spouse', sex: head.sex === 'M' ? 'F' : 'M' };
   return starter === 'other' ? {} : { relationship: 'child', sex: starter === 'son' ? 'M' : 'F' };
+}
+
+interface ClosedDependentProps extends Pick<Wizard, 'update'> {
+  member: DraftMember;
+  problem: string | undefined;
+  onRemove: (id: string) => void;
+}
+
+/** A component of its own, so that typing one dependent redraws none of the others. */
+function ClosedDependent({
+  member,
+  problem,
+  update,
+  onRemove,
+}: ClosedDependentProps): ReactElement {
+  return (
+    <MemberSummary
+      card
+      member={member}
+      trailing={<RemoveDependentButton member={member} onRemove={onRemove} />}
+      onPress={() => void update({ openId: member.id })}
+    >
+      {problem && <FieldNote error={problem} />}
+    </MemberSummary>
+  );
 }
 
 interface DependentsStepProps {
@@ -41,10 +67,8 @@ export function DependentsStep({ wizard, fields }: DependentsStepProps): ReactEl
   const full = filledDependents(draft).length + 1 >= LIMITS.householdMembers;
   const problemOf = (id: string | null): string | undefined =>
     problemText(problems.find(({ member }) => member?.id === id)?.problem);
-  const nameOf = (member: DraftMember): string =>
-    member.fullName.trim() || t('enroll.newDependent');
 
-  function add(starter: Starter): void {
+  const add = useLatestCallback((starter: Starter): void => {
     const unfinished = !!problemOf(draft.openId);
     setAttempted(unfinished);
     if (unfinished) return void fields.current?.focusProblem();
@@ -53,27 +77,11 @@ export function DependentsStep({ wizard, fields }: DependentsStepProps): ReactEl
     const preset = { ...presetOf(starter, draft.head), ...birthLike(previous) };
     const member = { ...emptyMemberForm(preset), id: device.newId() };
     void update({ dependents: [...dependents, member], openId: member.id });
-  }
+  });
 
-  async function remove(member: DraftMember): Promise<void> {
-    const agreed =
-      isBlankMember(member) ||
-      (await confirm({
-        title: t('enroll.removeTitle', { name: nameOf(member) }),
-        confirmLabel: t('common.remove'),
-        danger: true,
-      }));
-    if (agreed) await update({ dependents: draft.dependents.filter(({ id }) => id !== member.id) });
-  }
-
-  const removeButton = (member: DraftMember): ReactElement => (
-    <IconButton
-      danger
-      icon="trash-outline"
-      label={t('enroll.removeNamed', { name: nameOf(member) })}
-      onPress={() => void remove(member)}
-    />
-  );
+  const remove = useLatestCallback((removedId: string): void => {
+    void update({ dependents: draft.dependents.filter(({ id }) => id !== removedId) });
+  });
 
   return (
     <>
@@ -87,7 +95,7 @@ export function DependentsStep({ wizard, fields }: DependentsStepProps): ReactEl
                     ? t(`relationship.${member.relationship}`)
                     : t('enroll.newDependent')
                 }
-                trailing={removeButton(member)}
+                trailing={<RemoveDependentButton member={member} onRemove={remove} />}
               />
               <MemberFields
                 ref={fields}
@@ -105,14 +113,12 @@ export function DependentsStep({ wizard, fields }: DependentsStepProps): ReactEl
               </MemberFields>
             </Card>
           ) : (
-            <MemberSummary
-              card
+            <ClosedDependent
               member={member}
-              trailing={removeButton(member)}
-              onPress={() => void update({ openId: member.id })}
-            >
-              {problemOf(member.id) && <FieldNote error={problemOf(member.id)} />}
-            </MemberSummary>
+              problem={problemOf(member.id)}
+              update={update}
+              onRemove={remove}
+            />
           )}
         </Fragment>
       ))}

@@ -1,7 +1,7 @@
 import type { Household } from '@cbhi/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Page, TopRow } from '@/components/layout';
+import { FurtherDown, Page, TopRow } from '@/components/layout';
 import { CardButton } from '@/components/card/CardButton';
 import { PrintSlipButton } from '@/components/slip';
 import { Button, NothingHere } from '@/components/ui';
@@ -35,7 +35,7 @@ export function EnrolledPage({ saved }: { saved: Household }): ReactElement {
         <SavedHousehold household={household} syncState={view?.syncState ?? 'pending'} />
       )}
       {view !== null && (
-        <>
+        <FurtherDown>
           <PrintSlipButton household={household} />
           <CardButton household={household} />
           <Button
@@ -43,7 +43,7 @@ export function EnrolledPage({ saved }: { saved: Household }): ReactElement {
             label={t('enroll.openHousehold')}
             onPress={() => router.push(`/household/${household.id}`)}
           />
-        </>
+        </FurtherDown>
       )}
     </Page>
   );

@@ -1,6 +1,7 @@
 import type { Period } from '@cbhi/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { CardWarning } from '@/components/household/CardWarning';
+import { FurtherDown } from '@/components/layout';
 import { DuplicateNotices } from '@/components/member';
 import { useFamilyDuplicates } from '@/hooks/member/useDuplicates';
 import { Balance, LeftOutPeople, PriceLines } from '@/components/membership';
@@ -95,29 +96,31 @@ export function ReviewStep({ wizard, period }: { wizard: Wizard; period: Period 
         {optionalRow(t('enroll.location'), draft.position && positionText(draft.position))}
         {optionalRow(t('enroll.paperCard'), draft.cardNumber)}
       </Section>
-      <Section step="dependents" wizard={wizard}>
-        {draft.dependents.map((member) => (
-          <MemberSummary key={member.id} member={member} />
-        ))}
-        {draft.dependents.length === 0 && <Text color="muted">{t('enroll.none')}</Text>}
-      </Section>
-      <Section step="type" wizard={wizard}>
-        {type && <Text variant="strong">{t(`membershipType.${type}`)}</Text>}
-        {type === 'indigent' && (
-          <>
-            {optionalRow(t('membership.indigentRef'), indigentRef)}
-            {!!indigentNote.trim() && <Text color="muted">{indigentNote}</Text>}
-            {premiumDue}
-          </>
-        )}
-        <ValueRow
-          label={t('membership.coverage')}
-          value={t('membership.dateRange', {
-            from: format.date(period.coverageStart),
-            to: format.date(period.coverageEnd),
-          })}
-        />
-      </Section>
+      <FurtherDown>
+        <Section step="dependents" wizard={wizard}>
+          {draft.dependents.map((member) => (
+            <MemberSummary key={member.id} member={member} />
+          ))}
+          {draft.dependents.length === 0 && <Text color="muted">{t('enroll.none')}</Text>}
+        </Section>
+        <Section step="type" wizard={wizard}>
+          {type && <Text variant="strong">{t(`membershipType.${type}`)}</Text>}
+          {type === 'indigent' && (
+            <>
+              {optionalRow(t('membership.indigentRef'), indigentRef)}
+              {!!indigentNote.trim() && <Text color="muted">{indigentNote}</Text>}
+              {premiumDue}
+            </>
+          )}
+          <ValueRow
+            label={t('membership.coverage')}
+            value={t('membership.dateRange', {
+              from: format.date(period.coverageStart),
+              to: format.date(period.coverageEnd),
+            })}
+          />
+        </Section>
+      </FurtherDown>
     </>
   );
 }

@@ -1,13 +1,11 @@
-import { findById } from '@cbhi/domain';
 import { useRef, type ReactElement, type RefObject } from 'react';
 import { useStore } from 'zustand';
-import { Hero, Page, TopRow } from '@/components/layout';
+import { Page, TopRow } from '@/components/layout';
 import { useRevealProblem } from '@/hooks/useField';
 import { useFamilyDuplicates } from '@/hooks/member/useDuplicates';
 import { type MemberFieldsHandle } from '@/components/member';
 import { CashFields, PremiumCard, TypeFields } from '@/components/membership';
 import { Button, NothingHere, IconButton, Notice } from '@/components/ui';
-import { useWorkspace } from '@/hooks/useDevice';
 import { ConfirmButton } from './ConfirmButton';
 import { CorrectionNotices } from './CorrectionNotices';
 import { DependentsStep } from './DependentsStep';
@@ -15,6 +13,7 @@ import { membersOf, stepsOf } from '@/forms/enrollmentDraft';
 import type { OpenedDraft } from '@/stores/enrollmentDraft';
 import { HeadStep } from './HeadStep';
 import { ReviewStep } from './ReviewStep';
+import { WizardHero } from './WizardHero';
 import { useWizard, type Wizard } from '@/hooks/enroll/useWizard';
 import { useWording } from '@/hooks/useWording';
 
@@ -34,8 +33,9 @@ function NextButton({
 }): ReactElement {
   const { t } = useWording();
   const revealProblem = useRevealProblem();
+  const { next: goOn } = wizard;
   async function next(): Promise<void> {
-    if (!(await wizard.next()) && !fields.current?.focusProblem()) revealProblem();
+    if (!(await goOn()) && !fields.current?.focusProblem()) revealProblem();
   }
   return (
     <Button
@@ -48,17 +48,15 @@ function NextButton({
 
 function CurrentStep({ opened }: { opened: OpenedDraft }): ReactElement {
   const { t } = useWording();
-  const { kebeles } = useWorkspace();
   const wizard = useWizard(opened);
   const fields = useRef<MemberFieldsHandle>(null);
-  const { draft, period, sale, cash, update } = wizard;
+  const { draft, period, sale, cash, update, back, leave } = wizard;
   const { step } = draft;
   const steps = stepsOf(draft);
-  const progress = { step: steps.indexOf(step) + 1, steps: steps.length };
 
   const top = (
-    <TopRow back={wizard.back}>
-      <IconButton icon="close" label={t('common.close')} onPress={() => void wizard.leave()} />
+    <TopRow back={back}>
+      <IconButton icon="close" label={t('common.close')} onPress={() => void leave()} />
     </TopRow>
   );
   if (!period || !sale) {
@@ -86,17 +84,12 @@ function CurrentStep({ opened }: { opened: OpenedDraft }): ReactElement {
   return (
     // The key starts each step at its top.
     <Page key={step} top={top} footer={footer}>
-      <Hero
-        slim
-        eyebrow={[
-          t(draft.corrects ? 'enroll.correcting' : 'enroll.title'),
-          findById(kebeles, draft.kebeleId)?.name,
-        ]
-          .filter(Boolean)
-          .join(' · ')}
-        title={t(`enroll.steps.${step}`)}
-        subtitle={t('enroll.stepOf', progress)}
-        progress={progress}
+      <WizardHero
+        step={step}
+        place={steps.indexOf(step) + 1}
+        steps={steps.length}
+        kebeleId={draft.kebeleId}
+        correcting={!!draft.corrects}
       />
       {step === 'review' && opened.corrected && (
         <CorrectionNotices entry={opened.corrected} draft={draft} />

@@ -1,9 +1,10 @@
 import type { Household } from '@cbhi/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout';
+import { DRAW_DISTANCE } from '@/components/layout/PageList';
 import { Button, NothingHere, ErrorState, LoadingState, Notice, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import type { HouseholdSearch } from '@/hooks/household/useHouseholdSearch';
@@ -75,10 +76,12 @@ export function SearchResults({
   const { found, error, incomplete, retry, loadMore } = search;
   const { typed, notRenewedIn, owingOn, village } = found ?? {};
   const list = useRef<FlashListRef<Household>>(null);
-  const scrolled = useRef(false);
-  useEffect(() => {
-    if (scrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [typed, notRenewedIn, owingOn, village]);
+  // Rows beyond the edge are drawn only once the list moves, since each slows every keystroke.
+  const [scrolled, setScrolled] = useState(false);
+  const toTop = useEffectEvent(() => {
+    if (scrolled) list.current?.scrollToOffset({ offset: 0, animated: false });
+  });
+  useEffect(() => toTop(), [typed, notRenewedIn, owingOn, village]);
 
   if (error) return <ErrorState error={error} onRetry={retry} />;
   if (!found) return <LoadingState />;
@@ -90,13 +93,11 @@ export function SearchResults({
         renderItem={({ item }) => (
           <HouseholdRow household={item} matched={found.matched[item.id]} />
         )}
-        drawDistance={60}
+        drawDistance={scrolled ? DRAW_DISTANCE : 0}
         maintainVisibleContentPosition={FROM_THE_TOP}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
-        onScroll={({ nativeEvent }) => {
-          scrolled.current = nativeEvent.contentOffset.y > 0;
-        }}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
         onEndReached={loadMore}
         onEndReachedThreshold={0.5}
         ListHeaderComponent={

@@ -18,6 +18,8 @@ function routeOf({ name, kind, householdId: id, memberId, corrects }: WaitingDra
     : { pathname: '/household/[id]/member', params: { id, memberId, corrects } };
 }
 
+const joined = (...parts: (string | undefined)[]): string => parts.filter(Boolean).join(' · ');
+
 /** One notice however many drafts wait, so that Home's tiles stay in reach. */
 function ResumeNotice({ drafts }: { drafts: WaitingDraft[] }): ReactElement | null {
   const { t } = useWording();
@@ -29,7 +31,6 @@ function ResumeNotice({ drafts }: { drafts: WaitingDraft[] }): ReactElement | nu
   const nameOf = (draft: WaitingDraft): string => draft.fullName || t('drafts.noName');
   const placeOf = (draft: WaitingDraft): string | undefined =>
     findById(kebeles, draft.kebeleId)?.name;
-  const joined = (...parts: (string | undefined)[]): string => parts.filter(Boolean).join(' · ');
 
   function resume(draft: WaitingDraft): void {
     setChoosing(false);

@@ -7,6 +7,7 @@ import {
   type Period,
 } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
+import { FurtherDown } from '@/components/layout';
 import { CashFields, PremiumCard, TypeFields } from '@/components/membership';
 import { EMPTY_TYPE, membershipOf, typeFormOf, type TypeForm } from '@/forms/membershipForm';
 import { saleOf } from '@/forms/sale';
@@ -102,7 +103,9 @@ export function RenewalForm({
         </Text>
       )}
       {/* A change made now would be queued after the renewal that is being corrected. */}
-      <MemberList household={household} photos={photos} editable={!corrected} />
+      <FurtherDown>
+        <MemberList household={household} photos={photos} editable={!corrected} />
+      </FurtherDown>
     </FormPage>
   );
 }

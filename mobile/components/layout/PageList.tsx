@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { WhileOnTop } from '@/platform/WhileOnTop';
 
-const DRAW_DISTANCE = 250;
+export const DRAW_DISTANCE = 250;
 
 function Gap(): ReactElement {
   return <View style={styles.gap} />;

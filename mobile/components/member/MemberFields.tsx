@@ -1,6 +1,14 @@
-import { disabilityMatters, RELATIONSHIPS, SEXES, type IsoDate, type Tariff } from '@cbhi/domain';
+import {
+  disabilityMatters,
+  RELATIONSHIPS,
+  SEXES,
+  type IsoDate,
+  type Sex,
+  type Tariff,
+} from '@cbhi/domain';
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Column } from '@/components/layout';
 import { useRevealProblem } from '@/hooks/useField';
 import { ChoiceChips, TextField, type DateFieldHandle } from '@/components/ui';
@@ -47,7 +55,7 @@ interface MemberFieldsProps {
 
 export function MemberFields({
   form,
-  onChange,
+  onChange: latestOnChange,
   today,
   attempted,
   autoFocus,
@@ -62,11 +70,24 @@ export function MemberFields({
 }: MemberFieldsProps): ReactElement {
   const { t } = useWording();
   const problemText = useProblemText();
+  // The same function from key to key, so that only the field being typed in is redrawn.
+  const onChange = useLatestCallback(latestOnChange);
   const name = useRef<TextInput>(null);
   const birth = useRef<DateFieldHandle>(null);
   const phone = useRef<TextInput>(null);
   const revealProblem = useRevealProblem();
   const shown = shownMemberProblems(form, today, attempted);
+
+  const sexes = SEXES.map((value) => ({ value, label: t(`sex.${value}`) }));
+  const relationships = DEPENDENT_RELATIONSHIPS.map((value) => ({
+    value,
+    label: t(`relationship.${value}`),
+  }));
+
+  const chooseSex = useLatestCallback((sex: Sex): void => {
+    onChange({ sex });
+    if (!form.dateOfBirth) (form.fullName.trim() ? birth : name).current?.focus();
+  });
 
   useImperativeHandle(ref, () => ({
     focusProblem: () => {
@@ -95,13 +116,10 @@ export function MemberFields({
       />
       <ChoiceChips
         label={t('member.sex')}
-        options={SEXES.map((value) => ({ value, label: t(`sex.${value}`) }))}
+        options={sexes}
         value={form.sex}
         error={problemText(shown.sex)}
-        onChange={(sex) => {
-          onChange({ sex });
-          if (!form.dateOfBirth) (form.fullName.trim() ? birth : name).current?.focus();
-        }}
+        onChange={chooseSex}
       />
       <BirthField
         ref={birth}
@@ -116,10 +134,7 @@ export function MemberFields({
         <ChoiceChips
           grid
           label={t('member.relationship')}
-          options={DEPENDENT_RELATIONSHIPS.map((value) => ({
-            value,
-            label: t(`relationship.${value}`),
-          }))}
+          options={relationships}
           value={form.relationship}
           error={problemText(shown.relationship)}
           onChange={(relationship) => onChange({ relationship })}

@@ -6,7 +6,7 @@ import { dismissQuestions } from '@/stores/dialog';
 import { useSession } from '@/stores/session';
 
 // An officer's screens share one stack, since each further navigator slows their opening.
-const SIGNED_IN_ROUTES = [
+export const SIGNED_IN_ROUTES = [
   '(tabs)',
   'enroll/index',
   'household/[id]/index',

@@ -1,4 +1,5 @@
 import type { Santim } from '@cbhi/domain';
+import useLatestCallback from 'use-latest-callback';
 import type { Draft } from '@/forms/enrollmentDraft';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useWording } from '@/hooks/useWording';
@@ -42,7 +43,7 @@ export function useLeaveWizard(
     return choose({ ...question, message, answers });
   }
 
-  return async () => {
+  return useLatestCallback(async () => {
     if (hasEnded()) return;
     const nothingToLose = blank || draft === uncorrected;
     // Nothing can be confirmed now, and discarding must not be the only way out.
@@ -52,5 +53,5 @@ export function useLeaveWizard(
     if (answer === 'discard') await discard().catch(showFailure);
     else if (!(await update({}))) return toast(t('enroll.draftNotSaved'), 'danger');
     exit();
-  };
+  });
 }

@@ -1,5 +1,6 @@
 import { ageDoubtKey, captureTerms, type IsoDate, type Period, type Santim } from '@cbhi/domain';
 import { useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import {
   draftProblems,
@@ -51,7 +52,7 @@ export function useWizard({ store, corrected, uncorrected, submit }: OpenedDraft
   const askAges = useAgeQuestion();
   const [attempted, setAttempted] = useState(false);
   useEffect(() => () => stopLocationSearch(draft.householdId), [draft.householdId]);
-  const exit = useWizardExit(() => back());
+  const [leaving, setLeaving] = useState(false);
 
   const { day: today, period } = captureTerms(workspace.periods, workspace.today, corrected);
   const sale = period && draftSale(draft, period, today);
@@ -69,7 +70,7 @@ export function useWizard({ store, corrected, uncorrected, submit }: OpenedDraft
     amount: cash.amount,
     windowOpen: !!period,
     uncorrected,
-    exit,
+    exit: () => setLeaving(true),
   });
   const problems = draftProblems(draft, cash.problems, today, true);
   const shown = attempted ? problems : draftProblems(draft, cash.shown, today, false);
@@ -77,10 +78,11 @@ export function useWizard({ store, corrected, uncorrected, submit }: OpenedDraft
   const place = steps.indexOf(draft.step);
   const isHere = ({ step }: DraftProblem): boolean => step === draft.step;
 
-  const goTo: Wizard['goTo'] = (step, options = {}) => {
+  // These stay the same functions from key to key, so that the buttons which call them are not redrawn.
+  const goTo = useLatestCallback<Wizard['goTo']>((step, options = {}) => {
     setAttempted(options.attempted ?? false);
     void update({ step, openId: options.openId ?? null, dependents: filledDependents(draft) });
-  };
+  });
 
   async function passesQuestions(): Promise<boolean> {
     if (draft.step === 'premium') return (await cash.accept()) !== null;
@@ -91,7 +93,7 @@ export function useWizard({ store, corrected, uncorrected, submit }: OpenedDraft
     return true;
   }
 
-  async function next(): Promise<boolean> {
+  const next = useLatestCallback(async (): Promise<boolean> => {
     const following = steps[place + 1];
     if (!following) return true;
     const problem = problems.find(isHere);
@@ -103,13 +105,14 @@ export function useWizard({ store, corrected, uncorrected, submit }: OpenedDraft
     }
     if (await passesQuestions()) goTo(following);
     return true;
-  }
+  });
 
-  function back(): void {
+  const back = useLatestCallback((): void => {
     const previous = steps[place - 1];
     if (previous && period) goTo(previous);
     else void leave();
-  }
+  });
+  useWizardExit(leaving, back);
 
   return {
     ...state,

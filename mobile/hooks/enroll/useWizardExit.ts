@@ -1,12 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { undoBrowserBack } from '@/platform/history';
 
-/** Turns the system's back into `onBack`, and returns the way to really leave. */
-export function useWizardExit(onBack: () => void): () => void {
+/** Turns the system's back into `onBack`, until `leaving` takes the officer out. */
+export function useWizardExit(leaving: boolean, onBack: () => void): void {
   const navigation = useNavigation();
-  const [leaving, setLeaving] = useState(false);
 
   usePreventRemove(!leaving, ({ data: { action } }) => {
     // A jump to another screen may pass: the draft is saved, and Home offers to resume it.
@@ -20,6 +19,4 @@ export function useWizardExit(onBack: () => void): () => void {
     if (router.canGoBack()) router.back();
     else router.replace('/');
   }, [leaving]);
-
-  return () => setLeaving(true);
 }

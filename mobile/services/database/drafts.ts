@@ -3,7 +3,8 @@ import type { Sql } from './connection';
 
 /** Keeps a half-filled form through a kill. Each draft has a name of its own. */
 export async function saveDraft(device: Device, name: string, draft: object): Promise<void> {
-  await device.db.writeQuietly((sql) =>
+  // It runs at every key and is one statement, so it opens no transaction.
+  await device.db.read((sql) =>
     sql.run('INSERT OR REPLACE INTO drafts VALUES (?, ?)', name, JSON.stringify(draft)),
   );
 }

@@ -43,8 +43,13 @@ function join(clauses: Clause[], operator: string): Clause {
 /** `lineMatches` in SQL. With a space as `ending`, only whole terms match. */
 function matches(text: string, query: SearchQuery, ending = ''): Clause {
   const starts = (prefix: string): Clause => [`instr(${text}, ?) > 0`, ` ${prefix}${ending}`];
+  // Whatever starts with `aba` starts with `ab`, and each search of the text costs the same.
+  const needed = (prefixes: string[]): string[] =>
+    prefixes.filter(
+      (one) => !prefixes.some((other) => other !== one && one.startsWith(other + ending)),
+    );
   return join(
-    query.map((prefixes) => join(prefixes.map(starts), 'OR')),
+    query.map((prefixes) => join(needed(prefixes).map(starts), 'OR')),
     'AND',
   );
 }
@@ -82,10 +87,12 @@ export function searchHouseholds(device: Device, search: Search): Promise<Found>
   return device.db.read(async (sql) => {
     // The households come with the matches, since a second call would cost more than the search.
     const rows = await sql.all<{ json: string; lines: string; total: number }>(
-      `SELECT (SELECT coalesce(view, base) FROM households WHERE id = householdId) AS json, total,
+      `WITH matching AS MATERIALIZED (
+         SELECT householdId, headName, ${rank} AS rank FROM listings WHERE ${conditions})
+       SELECT (SELECT coalesce(view, base) FROM households WHERE id = householdId) AS json,
+         (SELECT count(*) FROM matching) AS total,
          (SELECT searchText FROM listings WHERE householdId = found.householdId) AS lines
-       FROM (SELECT householdId, headName, ${rank} AS rank, count(*) OVER () AS total
-         FROM listings WHERE ${conditions} ORDER BY ${order} LIMIT ?) AS found
+       FROM (SELECT * FROM matching ORDER BY ${order} LIMIT ?) AS found
        ORDER BY ${order}`,
       ...rankParams,
       ...params,

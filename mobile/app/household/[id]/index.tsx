@@ -34,8 +34,8 @@ export default function HouseholdScreen(): ReactElement {
       <MainActions household={household} />
       <PrintSlipButton household={household} />
       <CardButton household={household} />
-      <MemberList household={household} photos={photos} />
       <FurtherDown>
+        <MemberList household={household} photos={photos} />
         {syncState === 'pending' && <UnsyncedWork {...view} />}
         <Subheading title={t('household.history')} />
         {membershipHistory(household).map((membership) => (
