@@ -48,7 +48,7 @@ async function serveMembers(tour: Tour) {
   const { page, t, names, language } = tour;
   // The rows move when the new household joins them, and a press at that moment lands on another.
   await tour.tab('find');
-  await expect(page.getByTestId('household-row')).toHaveCount(5);
+  await expect(shown(page, t('find.count', { n: '5' }))).toBeVisible();
   await tour.openHousehold(names.due[0]);
   await tour.see('household');
   for (const [screen, label] of [
@@ -105,7 +105,7 @@ for (const { language, palette } of LOOKS) {
     await tour.signIn('password');
     await goOffline(page);
     await tour.tab('find');
-    await expect(page.getByTestId('household-row')).toHaveCount(4);
+    await expect(shown(page, t('find.count', { n: '4' }))).toBeVisible();
     await tour.see('find');
     await tour.press('find.allVillages');
     await tour.seeDialog('villages', 'common.close');

@@ -59,6 +59,17 @@ export function deviceQuery<Args extends unknown[], Result>(
   };
 }
 
+/** What another screen has read, unless the database has changed since. */
+export function currentAnswer<Result>({ queryKey }: DeviceQuery<Result>): Result | undefined {
+  const state = queryClient.getQueryState<Result>(queryKey);
+  return state?.isInvalidated ? undefined : state?.data;
+}
+
+interface ReadOptions<Result> extends Pick<DeviceQuery<Result>, 'staleTime' | 'initialData'> {
+  enabled?: boolean;
+  whileHidden?: boolean;
+}
+
 /**
  * Reads the device database, and reads again whenever it changes. A hidden screen waits for a lull
  * or until it shows, so as not to hold up the one in front.
@@ -67,9 +78,9 @@ export function useDeviceQuery<Args extends unknown[], Result>(
   name: string,
   query: (device: Device, ...args: Args) => Promise<Result>,
   args: Args,
-  { enabled = true, whileHidden = false, staleTime = MINUTE_MS } = {},
+  { enabled = true, whileHidden = false, ...others }: ReadOptions<Result> = {},
 ): UseQueryResult<Result> {
-  const options = { ...deviceQuery(useDevice(), name, query, args), staleTime };
+  const options = { ...deviceQuery(useDevice(), name, query, args), ...others };
   // Asked and listened for, since `useIsFocused` would redraw each screen as it is covered.
   const navigation = useNavigation();
   const catchUp = useEffectEvent(() => void (enabled && queryClient.prefetchQuery(options)));

@@ -4,7 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { LoadingPage, Page, TopRow } from '@/components/layout';
 import { NothingHere, ErrorState } from '@/components/ui';
-import { useDeviceQuery } from '@/hooks/useDevice';
+import { currentAnswer, deviceQuery, useDevice, useDeviceQuery } from '@/hooks/useDevice';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useWording } from '@/hooks/useWording';
 import { viewHousehold } from '@/services/queries/household';
@@ -41,10 +41,12 @@ export function HouseholdLoader({
   children: (subject: Subject) => ReactElement;
 }): ReactElement {
   const { id, corrects } = useLocalSearchParams<{ id: string; corrects?: string }>();
-  // The household's own screen has mostly just made the same read.
-  const current = useDeviceQuery('household', viewHousehold, [id], { enabled: !corrects });
-  const earlier = useDeviceQuery('subject', readSubject, [id, corrects], { enabled: !!corrects });
-  const query = corrects ? earlier : current;
+  // The household's own screen has mostly just read it. Sharing that screen's query would show it
+  // the household as it was before this form's save.
+  const shown = currentAnswer(deviceQuery(useDevice(), 'household', viewHousehold, [id]));
+  const query = useDeviceQuery('subject', readSubject, [id, corrects], {
+    initialData: corrects ? undefined : shown,
+  });
   // A form starts from a fresh read, and keeps what was typed if its record goes meanwhile.
   const [subject, setSubject] = useState<Subject>();
   // It stands still while it saves and leaves, or it would answer its own save with "Already enrolled".
