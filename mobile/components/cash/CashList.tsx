@@ -1,11 +1,14 @@
 import type { CashEntry, ReceiptGap } from '@cbhi/domain';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { PageList } from '@/components/layout/PageList';
+import { FlatList, StyleSheet } from 'react-native';
+import { LIST_LOOK } from '@/components/layout/listLook';
 import { Button, NothingHere, Subheading, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useWording } from '@/hooks/useWording';
 import { bookLines, type BookLine } from './bookLines';
+
+const LINES_IN_SIGHT = 4;
+const SCREENS_DRAWN = 5;
 
 interface CashListProps {
   book: { entries: CashEntry[]; more: boolean; gaps?: ReceiptGap[] };
@@ -38,10 +41,13 @@ export function CashList({ book, header, renderEntry, onMore }: CashListProps): 
   }
 
   return (
-    <PageList
+    // Not a FlashList, which measures and draws in several passes: the book opened a third later.
+    <FlatList
+      {...LIST_LOOK}
+      initialNumToRender={LINES_IN_SIGHT}
+      windowSize={SCREENS_DRAWN}
       data={lines}
       keyExtractor={(line) => line.key}
-      getItemType={(line) => line.type}
       renderItem={renderLine}
       ListHeaderComponent={header}
       ListEmptyComponent={
