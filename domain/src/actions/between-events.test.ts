@@ -146,6 +146,31 @@ describe('someone who joins another household', () => {
   });
 });
 
+describe('money that was taken offline on the day of a move, and arrives after it', () => {
+  function afterMove(life) {
+    transfer(life.wait(9), neighbours(['x'], 250), 'f');
+    return life;
+  }
+  const lentTo = (life) => lentPlacesOf(life.household).map(({ keptFor }) => keptFor);
+
+  test('covers the mover whom it was taken for', () => {
+    const life = afterMove(new FamilyLife(FIVE, 250).add('f')).pay(50, 'f');
+    expect(lentTo(life)).toEqual(['new f']);
+    expect(life.figures()).toMatchObject({ due: 300, outstanding: 0, owedBack: 0 });
+  });
+
+  test("covers the mover once it completes the family's price", () => {
+    const life = afterMove(new FamilyLife([...FIVE, 'f'], 100)).pay(150);
+    expect([lentTo(life), life.covered().length]).toEqual([[], 5]);
+    expect(lentTo(life.pay(50))).toEqual(['new f']);
+  });
+
+  test('stays with a newcomer whom it was taken for', () => {
+    const life = afterMove(new FamilyLife([...FIVE, 'f'], 250)).add('baby', 50);
+    expect([lentTo(life), life.cover('baby').state]).toEqual([[], 'covered']);
+  });
+});
+
 describe('a sixth whom release 1.0 covered without a charge', () => {
   function upgraded() {
     const life = new FamilyLife([...FIVE, 'f'], 250);

@@ -1,3 +1,4 @@
+import { withMoversPaidFor } from '../household/kept-cover';
 import { activeMembers, isClosed } from '../household/members';
 import { liveMembership } from '../household/membership';
 import type {
@@ -91,7 +92,9 @@ export function addMembership(
     payments: [],
     refunds: [],
   };
-  const enrolled = { ...household, memberships: [...household.memberships, membership] };
+  const sold = { ...household, memberships: [...household.memberships, membership] };
+  // An indigent sale covers its people with no payment.
+  const enrolled = withMoversPaidFor(sold, sale.id, context.day);
   return sale.payment ? addPayment(enrolled, sale.id, sale.payment, context) : accept(enrolled);
 }
 

@@ -1,3 +1,4 @@
+import { withMoversPaidFor } from '../household/kept-cover';
 import { currentRecordOf, findById, replaceById } from '../household/members';
 import { liveMembership, MERGED_REASON } from '../household/membership';
 import type {
@@ -70,7 +71,8 @@ export function addPayment(
     voidReason: null,
   };
   const paid = { ...membership, payments: [...membership.payments, payment] };
-  return accept({ ...household, memberships: replaceById(household.memberships, paid) });
+  const memberships = replaceById(household.memberships, paid);
+  return accept(withMoversPaidFor({ ...household, memberships }, paid.id, context.day));
 }
 
 export function pay(

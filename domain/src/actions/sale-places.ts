@@ -48,13 +48,10 @@ export function placesOfSale(
   const soldFor = sale.soldForIds?.map((id) => currentRecordOf(household, id)?.id);
   return household.members.flatMap((member): Place | [] => {
     if (!needsPlace(member, period)) return [];
-    const { id, removedReason, removedOn, mergedInto } = member;
+    const { id, removedOn } = member;
     const place = placeAsPriced(household, member, sale, period, context);
     const sold = soldFor ? soldFor.includes(id) : isActive(member);
     if (isActive(member)) return sold ? place : { ...place, joinedAt: context.at };
-    if (!sold || !removedOn) return [];
-    const wentSince =
-      mergedInto && removedReason !== 'entered_in_error' && removedOn >= context.day;
-    return wentSince ? { ...place, keptFor: mergedInto } : { ...place, leftOn: removedOn };
+    return sold && removedOn ? { ...place, leftOn: removedOn } : [];
   });
 }

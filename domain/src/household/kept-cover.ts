@@ -111,6 +111,48 @@ export function withPlacesKept<T extends Family>(
   );
 }
 
+/**
+ * Money that was taken by the day of a move can arrive after it. A mover whom it pays for keeps their
+ * place, as if it had come first, unless that would take the money from someone who stayed.
+ */
+export function withMoversPaidFor<T extends Family>(
+  family: T,
+  membershipId: string,
+  takenOn: IsoDate,
+): T {
+  const movers = family.members.filter(
+    ({ mergedInto, removedReason, removedOn }) =>
+      mergedInto && removedReason !== 'entered_in_error' && removedOn && removedOn >= takenOn,
+  );
+  if (movers.length === 0) return family;
+  const keeping = (some: Member[]): T =>
+    mapPlaces(family, (place, { id }) => {
+      const { leftOn, ...held } = place;
+      const keptFor = findById(some, place.memberId)?.mergedInto;
+      return id === membershipId && leftOn && keptFor ? { ...held, keptFor } : place;
+    });
+  const paidIn = (one: Family, people: Member[]): Member[] =>
+    people.filter(({ id }) => isPaidFor(one, membershipId, id));
+  const kept = keeping(paidIn(keeping(movers), movers));
+  const paid = paidIn(family, family.members);
+  return paidIn(kept, paid).length === paid.length ? kept : family;
+}
+
+/** Someone who brings this cover pays for no other place that it makes needless. */
+function withoutSecondPlace<T extends Family>(family: T, memberId: string, span: KeptCover): T {
+  const memberships = family.memberships.map((membership) => {
+    const own = paidSpanOf(family, membership, memberId);
+    const needless =
+      isLive(membership) &&
+      membership.id !== span.membershipId &&
+      span.from <= (own?.from ?? membership.coverageEnd) &&
+      membership.coverageEnd <= span.until;
+    const places = membership.places.filter((place) => place.memberId !== memberId);
+    return needless ? { ...membership, places } : membership;
+  });
+  return { ...family, memberships };
+}
+
 /** What a membership now gives a person who uses its place from another household. */
 export interface LentPlace {
   keptFor: string;
@@ -138,6 +180,7 @@ export function lentPlacesOf(family: Family): LentPlace[] {
 /**
  * The member's household, with the cover that this place gives now, or the same object if nothing
  * changes. A cancelled place is gone for good, so they then join the household's own memberships.
+ * One that is paid for only now takes them off those, so that nobody is paid for twice.
  */
 export function withLentPlace<T extends Family>(
   family: T,
@@ -149,6 +192,7 @@ export function withLentPlace<T extends Family>(
   const others = member.keptCover.filter((one) => one !== known);
   const updated = { ...member, keptCover: span ? [...others, span] : others };
   const covered = { ...family, members: replaceById(family.members, updated) };
+  if (span && !known) return withoutSecondPlace(covered, member.id, span);
   const placed = cancelled && isActive(member) ? withJoiner(covered, updated, at) : covered;
   const placesIn = ({ memberships }: Family): number =>
     memberships.flatMap(({ places }) => places).length;
