@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { needsRenewalToJoin } from '../household/charges';
 import { valueOrThrow } from '../problems';
 import { aHousehold, aPeriod } from '../testing/factories';
 import { FamilyLife } from '../testing/family-life';
@@ -50,6 +51,15 @@ test('people who are split off keep their cover and its place, and renew with no
     registrationFee: 40_00,
   });
   expect(to.renew(250, next).figures('next')).toMatchObject({ status: 'active', due: 250 });
+});
+
+test('someone who joins a split-off household waits for its renewal, which is known beforehand', () => {
+  const [from, to] = [new FamilyLife(SIX, 300).wait(30), splitOff()];
+  transfer(from, to, { e: 'head' });
+  const waits = (life) => needsRenewalToJoin(life.household, life.today);
+  expect([waits(from), waits(to)]).toEqual([false, true]);
+  expect(to.add('baby').cover('baby')).toEqual({ state: 'uncovered', reason: 'not_enrolled' });
+  expect(waits(to.renew(250))).toBe(false);
 });
 
 test('a covered person who joins a full household is not charged again', () => {

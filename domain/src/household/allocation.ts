@@ -45,17 +45,37 @@ function paidForOnNext(family: Family, membership: Membership, later: Occupant[]
     .filter((id) => sharesWhileThere(id).some((one) => one.memberId === id && one.paidFor));
 }
 
+export function allocate(family: Family, membership: Membership): Allocation {
+  return allocateWith(family, membership, (later) => paidForOnNext(family, membership, later));
+}
+
+/** The part of what is outstanding that falls away once the next membership is paid in full. */
+export function clearedByNext(family: Family, membership: Membership): Santim {
+  const next = membership.places.some(isLaterDependent) && nextMembership(family, membership);
+  if (!next) return 0;
+  const onNext = allocate(family, next).shares.map(({ memberId }) => memberId);
+  const then = allocateWith(family, membership, (later) => [
+    ...paidForOnNext(family, membership, later),
+    ...later.map(({ id }) => id).filter((id) => onNext.includes(id)),
+  ]);
+  return allocate(family, membership).outstanding - then.outstanding;
+}
+
 /**
  * Money goes first to the people whom the membership was sold for. Past that, what was taken for a
  * later dependent is set aside for them, and the rest reaches them in joining order. Were a part
  * payment to move its person up the line instead, it could uncover someone ahead of them.
  */
-export function allocate(family: Family, membership: Membership): Allocation {
+function allocateWith(
+  family: Family,
+  membership: Membership,
+  waive: (later: Occupant[]) => string[],
+): Allocation {
   const occupants = occupantsOf(family, membership);
   const present = occupants.filter(({ place }) => !place.leftOn);
   const sold = present.filter(({ place }) => !isLaterDependent(place));
   const later = present.slice(sold.length);
-  const waivedIds = paidForOnNext(family, membership, later);
+  const waivedIds = waive(later);
   const price = priceOf(
     membership,
     present.filter(({ id }) => !waivedIds.includes(id)),

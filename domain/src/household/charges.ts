@@ -3,7 +3,7 @@ import type { Santim } from '../values/money';
 import { allocate } from './allocation';
 import { coverOf } from './cover';
 import { replaceById } from './members';
-import { isRunning, type Family } from './membership';
+import { isRunning, nextMembership, type Family } from './membership';
 import type { Member, Membership } from './model';
 import { withJoiner } from './places';
 import type { PricedPerson } from './premium';
@@ -20,7 +20,10 @@ function endOf(day: IsoDate): Instant {
   return toInstant(startOfAddisDay(day) + DAY_MS - 1);
 }
 
-/** The running memberships on which this person would cost extra if they joined on that day. */
+/**
+ * The running memberships on which this person would cost extra if they joined on that day. One whose
+ * charge falls away with paying for them on the next is left out.
+ */
 export function chargesForNewMember(
   family: Family,
   person: Omit<PricedPerson, 'id'>,
@@ -43,12 +46,19 @@ export function chargesForNewMember(
     member,
     endOf(day),
   );
-  return joined.memberships.flatMap((grown, index) => {
+  const charges = joined.memberships.flatMap((grown, index) => {
     if (!isRunning(grown, day)) return [];
     const share = allocate(joined, grown).shares.find(({ memberId }) => memberId === member.id);
     const membership = family.memberships[index] as Membership;
     return share?.charge ? { membership, amount: share.charge, due: share.due } : [];
   });
+  const charged = new Set<Membership | undefined>(charges.map(({ membership }) => membership));
+  return charges.filter(({ membership }) => !charged.has(nextMembership(family, membership)));
+}
+
+/** Whether someone who joins must wait for a renewal, as in a household that is split off or imported. */
+export function needsRenewalToJoin(family: Family, day: IsoDate): boolean {
+  return !family.memberships.some((one) => isRunning(one, day) && !one.imported);
 }
 
 /** Whose cover would stop if this member took their place back: a stand-in's, or an underpaid family's. */

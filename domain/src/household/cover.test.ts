@@ -1,9 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { aPeriod } from '../testing/factories';
 import { FamilyLife, NEXT_YEAR } from '../testing/family-life';
+import { clearedByNext } from './allocation';
 import { chargesForNewMember } from './charges';
 import { householdCoverOf } from './cover';
 import { headOf, isClosed } from './members';
+import { isBetterPaidOnNext } from './owing';
 
 const FIVE = ['b', 'c', 'd', 'e', 'head'];
 const paidFive = () => new FamilyLife(FIVE, 250).wait(1);
@@ -68,6 +70,40 @@ describe('at 250 for five people and 50 for each more', () => {
     expect(life.figures()).toEqual({ status: 'active', due: 250, outstanding: 0, owedBack: 0 });
     expect(life.cover('a')).toMatchObject({ state: 'covered', until: '2027-05-31' });
     expect(life.cover('a', '2025-12-01').state).toBe('uncovered');
+  });
+
+  test('a baby born after an early renewal costs 50, on the next year, and not 100', () => {
+    const life = paidFive().wait(300).renew(250).wait(1);
+    expect(chargesForNewMember(life.household, BABY, life.today)).toMatchObject([
+      { membership: { id: 'next' }, amount: 50_00, due: 50_00 },
+    ]);
+    const toCollect = () => householdCoverOf(life.household, life.today).outstanding;
+    life.add('a');
+    expect(toCollect()).toBe(50_00);
+    expect(life.household.memberships.map((one) => clearedByNext(life.household, one))).toEqual([
+      50_00, 0,
+    ]);
+    expect(life.pay(50, 'a', 'next').cover('a').state).toBe('covered');
+    expect(toCollect()).toBe(0);
+  });
+
+  test.each([
+    [250, true],
+    [100, false],
+  ])('with %i paid on the next year, a baby is better paid for there: %s', (birr, better) => {
+    const { household } = paidFive().wait(300).renew(birr).wait(1).add('a');
+    expect(isBetterPaidOnNext(household, household.memberships[0])).toBe(better);
+  });
+
+  test("the next year clears a newcomer's charge on this one, and not the family's own debt", () => {
+    const life = new FamilyLife(FIVE, 100).wait(1).add('a').wait(300).renew(120);
+    // 150 of this year's 250, and 180 of the next year's 300.
+    expect(householdCoverOf(life.household, life.today).outstanding).toBe(330_00);
+    life.pay(150).pay(180, undefined, 'next');
+    expect(householdCoverOf(life.household, life.today)).toMatchObject({
+      count: 6,
+      outstanding: 0,
+    });
   });
 
   test('renewing refunds nothing of what was paid for a sixth during the year', () => {

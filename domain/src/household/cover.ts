@@ -1,6 +1,6 @@
 import { shiftDate, type IsoDate } from '../values/dates';
 import { sumOf, type Santim } from '../values/money';
-import { allocate, type Allocation } from './allocation';
+import { allocate, clearedByNext, type Allocation } from './allocation';
 import { keptCoverOf } from './kept-cover';
 import { isPaidFor } from './kept-cover';
 import { isActive } from './members';
@@ -117,7 +117,7 @@ export interface HouseholdCover {
   /** How many members have cover in that state. */
   count: number;
   members: number;
-  /** Still to collect on the memberships that are running. */
+  /** What would leave nothing outstanding on the memberships that are running. */
   outstanding: Santim;
 }
 
@@ -138,6 +138,10 @@ export function householdCoverOf(family: Family, today: IsoDate): HouseholdCover
     ),
     count: best.length,
     members: covers.length,
-    outstanding: sumOf(running, ([, { outstanding }]) => outstanding),
+    outstanding: sumOf(
+      running,
+      ([membership, { outstanding }]) =>
+        outstanding && outstanding - clearedByNext(family, membership),
+    ),
   };
 }
