@@ -2,7 +2,13 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { NOW } from '../testing/factories';
 import { DAY_MS, HOUR_MS } from '../values/dates';
-import { clockAtContact, clockAtUntimedContact, readClock, timeAgreedBetween } from './clock';
+import {
+  clockAfterLooking,
+  clockAtContact,
+  clockAtUntimedContact,
+  readClock,
+  timeAgreedBetween,
+} from './clock';
 
 const exact = clockAtContact(NOW, NOW);
 
@@ -56,6 +62,43 @@ test.each([3, 8, 365])('a clock that was %i days ahead is followed back, as unce
     warning: true,
     sessionExpired: false,
   });
+});
+
+/** The app is opened once a day, with the clock on these days. Gives how many opened before it expired. */
+function daysOfUse(days) {
+  let memory = exact;
+  return days.findIndex((day) => {
+    memory = clockAfterLooking(memory, NOW + day * DAY_MS);
+    return readClock(memory, NOW + day * DAY_MS).sessionExpired;
+  });
+}
+
+const daysFrom = (first, count) => Array.from({ length: count }, (_, day) => first + day);
+
+test.each([-20_000, -30, 3000])(
+  'the session runs out on a clock that jumped by %i days',
+  (jump) => {
+    // Three days are seen before the jump. The night of the jump is not, and four more make seven.
+    expect(daysOfUse([1, 2, 3, ...daysFrom(jump, 20)])).toBe(7);
+  },
+);
+
+test('setting the clock back again and again ends the session all the same', () => {
+  // The first six days may have been a fast clock. Day 1 is then believed, and 4 + 2 more tick by.
+  const five = daysFrom(1, 5);
+  expect(daysOfUse([...daysFrom(1, 6), ...five, ...five, ...five])).toBe(6 + 5 + 2);
+});
+
+test('setting a wrong clock right uses up none of the session', () => {
+  expect(daysOfUse([1, -30, -29, ...daysFrom(4, 9)])).toBe(6);
+});
+
+test('any contact starts the count again', () => {
+  const lost = Date.parse('1970-01-01');
+  const memory = [0, 8].reduce((one, day) => clockAfterLooking(one, lost + day * DAY_MS), exact);
+  const now = lost + 8 * DAY_MS;
+  expect(readClock(memory, now).sessionExpired).toBe(true);
+  expect(readClock(clockAtUntimedContact(memory, now), now).sessionExpired).toBe(false);
 });
 
 test('a time before the latest one seen is always uncertain', () => {

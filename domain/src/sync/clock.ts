@@ -15,6 +15,15 @@ export interface ClockMemory {
   lastContact: number;
   /** The latest that it has been since then, by the phone's clock. */
   latestSeen: number;
+  /** Kept from when the phone's clock is first in doubt, since `now` then stops or runs again. */
+  doubt?: Doubt;
+}
+
+interface Doubt {
+  /** The least time that has passed since the last contact. */
+  passed: number;
+  /** What the phone's clock said at the last look, if it was in doubt then. */
+  phoneTime?: number;
 }
 
 export interface ClockReading {
@@ -34,11 +43,33 @@ export function clockAtContact(serverTime: number, phoneTime: number): ClockMemo
 /** For a contact with a server that doubts its own clock. The session goes on by the phone's time. */
 export function clockAtUntimedContact(memory: ClockMemory, phoneTime: number): ClockMemory {
   const { now } = readClock(memory, phoneTime);
-  return { ...clockAfterSeeing(memory, now), lastContact: now };
+  const { offset, latestSeen } = clockAfterSeeing(memory, now);
+  return { offset, latestSeen, lastContact: now };
 }
 
 export function clockAfterSeeing(memory: ClockMemory, now: number): ClockMemory {
   return { ...memory, latestSeen: Math.max(memory.latestSeen, now) };
+}
+
+/** A clock that is wrong still ticks, and so tells how long it has been between two looks at it. */
+function timePassed({ lastContact, doubt }: ClockMemory, now: number, phoneTime: number): number {
+  const step = phoneTime - (doubt?.phoneTime ?? phoneTime);
+  const ticked = step > 0 && step <= IMPLAUSIBLE_LEAP_MS ? step : 0;
+  return Math.max(now - lastContact, (doubt?.passed ?? 0) + ticked);
+}
+
+/** What to remember after a look at the phone's clock, or the same object if there is nothing new. */
+export function clockAfterLooking(memory: ClockMemory, phoneTime: number): ClockMemory {
+  const { now, uncertain } = readClock(memory, phoneTime);
+  const { doubt, latestSeen } = memory;
+  if (uncertain) {
+    if (Math.abs(phoneTime - (doubt?.phoneTime ?? Infinity)) <= MINUTE_MS) return memory;
+    const passed = timePassed(memory, now, phoneTime);
+    return { ...clockAfterSeeing(memory, now), doubt: { passed, phoneTime } };
+  }
+  if (doubt?.phoneTime !== undefined)
+    return { ...clockAfterSeeing(memory, now), doubt: { passed: doubt.passed } };
+  return now > latestSeen + MINUTE_MS ? clockAfterSeeing(memory, now) : memory;
 }
 
 /** How much time both the server's clock and the phone's saw pass between two contacts. */
@@ -55,10 +86,8 @@ export function timeAgreedBetween(earlier: ClockMemory, later: ClockMemory): num
  * Both are followed, so that nobody is locked out, but as uncertain: the supervisor then decides on
  * the work. A clock that is behind the last contact, or far ahead, is wrong for certain and is ignored.
  */
-export function readClock(
-  { offset, lastContact, latestSeen }: ClockMemory,
-  phoneTime: number,
-): ClockReading {
+export function readClock(memory: ClockMemory, phoneTime: number): ClockReading {
+  const { offset, lastContact, latestSeen } = memory;
   const drifted = Math.abs(offset) > DRIFT_WARNING_MS;
   // An officer who was warned of drift may since have set the clock right, which voids the offset.
   const candidates = drifted ? [phoneTime + offset, phoneTime] : [phoneTime + offset];
@@ -72,10 +101,11 @@ export function readClock(
   const time = ambiguous ? phoneTime : (onward[0] ?? possible[0] ?? latestSeen);
   const now = Math.max(time, onward.length > 0 ? latestSeen : lastContact);
   const uncertain = onward.length === 0 || ambiguous;
+  const passed = uncertain ? timePassed(memory, now, phoneTime) : now - lastContact;
   return {
     now,
     uncertain,
     warning: uncertain || Math.abs(time - phoneTime) > DRIFT_WARNING_MS,
-    sessionExpired: now - lastContact >= OFFLINE_SESSION_MS,
+    sessionExpired: passed >= OFFLINE_SESSION_MS,
   };
 }

@@ -104,6 +104,20 @@ test('setting the clock back into a window that has closed buys no accepted work
   expect(await verdicts(phone)).toEqual(['held_clock', 'held_clock']);
 });
 
+test('a phone whose clock has fallen to 1970 asks for a sign-in after seven days', async () => {
+  const { server, phone } = await startField();
+  const expired = [];
+  phone.setClock(0);
+  for (let day = 0; day <= 7; day++) {
+    await noteTimeSeen(phone);
+    expired.push((await readWorkspace(phone)).clock.sessionExpired);
+    server.clock.advance(DAY_MS);
+  }
+  expect(expired).toEqual([...Array(7).fill(false), true]);
+  await phone.signIn(await server.session('officer'));
+  expect((await readWorkspace(phone)).clock.sessionExpired).toBe(false);
+});
+
 test('reading the workspace writes nothing', async () => {
   const { server, phone } = await startField();
   server.clock.advance(DAY_MS);
