@@ -6,6 +6,7 @@ import { addEntries, cashOn, deleteEntries, readUnsyncedOf } from '../database/q
 import type { Device } from '../device';
 import { readWithdrawable } from './capture';
 import { discardOf } from './discards';
+import { keepSpentReceipt } from './spentReceipts';
 
 /**
  * Deletes an unsent item or discards a refused one; an enrollment takes its household's later items
@@ -27,6 +28,9 @@ export async function withdrawItem(device: Device, itemId: string, fate?: CashFa
         ...(replaces ? [discardOf(device, one, replaces, now)] : []),
       ];
     });
+    if (fate === 'given_back')
+      for (const cash of entries.map(cashOn))
+        if (cash?.kind === 'receipt') await keepSpentReceipt(sql, cash.reference);
     await deleteEntries(sql, entries);
     await addEntries(sql, discards);
     // Its file goes with the next launch's sweep.

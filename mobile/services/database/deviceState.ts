@@ -46,6 +46,8 @@ export interface DeviceState {
   cashComplete: boolean;
   /** Where the cash went, by the id of an item whose correction is being typed and drops its payment. */
   droppedCash: Record<string, CashFate>;
+  /** The last few that were written and are on no record, the latest first. */
+  spentReceipts: string[];
   lastSyncAt: number | null;
   deactivated: boolean;
   /** How many batches have included an item that was sent before. */
@@ -66,6 +68,7 @@ const BEFORE_FIRST_SYNC: Omit<DeviceState, 'profile' | 'clock' | 'numbering'> = 
   cashCursor: '',
   cashComplete: false,
   droppedCash: {},
+  spentReceipts: [],
   lastSyncAt: null,
   deactivated: false,
   resends: 0,

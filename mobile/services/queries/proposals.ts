@@ -1,4 +1,5 @@
 import { countNames, type KnownName, type Sex, type SyncItem } from '@cbhi/domain';
+import { readDeviceState } from '../database/deviceState';
 import { cashOn, readLastEnrollment, readLatest } from '../database/queue';
 import type { Device } from '../device';
 
@@ -19,10 +20,17 @@ export async function readKnownNames(device: Device, kebeleId: string): Promise<
   );
 }
 
-/** The receipts that this officer has saved lately, the latest first. A refused one was written too. */
-export async function listRecentReceipts(device: Device): Promise<string[]> {
-  const entries = await device.db.read((sql) => readLatest(sql, RECENT_ENTRIES));
-  return entries.map(cashOn).flatMap((cash) => (cash?.kind === 'receipt' && cash.reference) || []);
+/**
+ * The receipts that this officer has written lately: the saved ones, refused or not, with the latest
+ * first, and then those that were given up. Those alone may be months old, and show no place in a book.
+ */
+export function listRecentReceipts(device: Device): Promise<string[]> {
+  return device.db.read(async (sql) => {
+    const saved = (await readLatest(sql, RECENT_ENTRIES))
+      .map(cashOn)
+      .flatMap((cash) => (cash?.kind === 'receipt' && cash.reference) || []);
+    return saved.length > 0 ? [...saved, ...(await readDeviceState(sql)).spentReceipts] : [];
+  });
 }
 
 /** The village of the last household that this officer enrolled in the kebele. */
