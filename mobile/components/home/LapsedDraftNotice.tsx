@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui';
 import type { WaitingDraft } from '@/forms/waitingDrafts';
 import { useDevice } from '@/hooks/useDevice';
 import { useFailureToast } from '@/hooks/useFailureToast';
-import { discardDraft } from '@/services/database/drafts';
+import { abandonDraft } from '@/services/capture/spentReceipts';
 import { confirm } from '@/stores/dialog';
 
 /** A family that may have paid, and that the window closed on. Its cash is in no book. */
@@ -21,7 +21,7 @@ export function LapsedDraftNotice({ draft }: { draft: WaitingDraft }): ReactElem
       confirmLabel: t('enroll.discard'),
     };
     if (await confirm({ ...question, danger: true }))
-      await discardDraft(device, draft.name).catch(showFailure);
+      await abandonDraft(device, draft.name).catch(showFailure);
   }
 
   return (

@@ -29,6 +29,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { noteDroppedCash } from '@/services/capture/discards';
 import type { CashInput } from '@/services/capture/inputs';
+import { noteSpentReceipt } from '@/services/capture/spentReceipts';
 import { findHolders } from '@/services/queries/checks';
 import { listRecentReceipts } from '@/services/queries/proposals';
 import { useCashQuestions } from './useCashQuestions';
@@ -151,6 +152,8 @@ export function useCashCheck(
     // If this fails, the supervisor still sees the cash, as a discard that does not say.
     if (answer && corrected)
       await noteDroppedCash(device, corrected.id, answer.fate).catch(showFailure);
+    if (answer && answer.fate === 'given_back')
+      await noteSpentReceipt(device, typed).catch(showFailure);
     setForm(EMPTY_CASH);
     return answer ? answer.words : '';
   }
