@@ -174,6 +174,20 @@ test('refused cash names the holder of its receipt, and can be given up from a n
   expect(await Promise.all(figures)).toEqual([25_000, 25_000, 25_000]);
 });
 
+test('cash that is put on another record counts once, from when it is entered there', async () => {
+  const field = await startField();
+  const { phone } = field;
+  const right = await enroll(phone, paying('R-1', 10_000));
+  await enroll(phone, paying('R-2', 15_000));
+  await withdrawItem(phone, (await phone.queue())[1].id, 'other_record');
+  expect(await inHand(phone)).toBe(10_000);
+  await recordPayment(phone, { ...on(right), receiptNumber: 'R-2', amount: 15_000 });
+  await phone.sync();
+  const book = await onServer(field);
+  expect([await inHand(phone), book.inHand]).toEqual([25_000, 25_000]);
+  expect(book.entries).toContainEqual(expect.objectContaining({ fate: 'other_record' }));
+});
+
 test("a closed account's cash stays in its book once the supervisor accepts it", async () => {
   const { server, phone, supervisor } = await startField();
   const office = await supervisor();
