@@ -1,5 +1,6 @@
 import {
   accountOf,
+  isBetterPaidOnNext,
   isClosed,
   isRunning,
   liveMembership,
@@ -55,6 +56,7 @@ export function MainActions({ household }: { household: Household }): ReactEleme
           membershipStatus(household, membership, today) !== 'pending_payment'
         )
           return null;
+        if (isBetterPaidOnNext(household, membership)) return null;
         const toCollect = t('household.toCollect', { amount: format.money(outstanding) });
         const year = t('household.renewFor', { date: format.date(membership.coverageEnd) });
         return (

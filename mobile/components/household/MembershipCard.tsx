@@ -1,5 +1,6 @@
 import {
   accountOf,
+  clearedByNext,
   findById,
   membershipStatus,
   MERGED_REASON,
@@ -32,6 +33,7 @@ export function MembershipCard({
   const { today } = useWorkspace();
   const { type, kind, cancelReason, indigentRef, indigentNote, band, imported } = membership;
   const { price, premiumPaid, outstanding, owedBack } = accountOf(household, membership);
+  const cleared = outstanding && clearedByNext(household, membership);
   const counted = countedOf(household);
   const accepted = findById(counted.memberships, membership.id);
   const rows = priceRows(price, membership, household.members, wording);
@@ -90,6 +92,9 @@ export function MembershipCard({
             value={format.money(outstanding)}
             color="warning"
           />
+        )}
+        {cleared > 0 && (
+          <ValueRow label={t('household.clearedByNext')} value={format.money(cleared)} />
         )}
         {owedBack > 0 && (
           <ValueRow

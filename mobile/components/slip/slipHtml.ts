@@ -1,6 +1,7 @@
 import {
   accountOf,
   activeMembers,
+  clearedByNext,
   findById,
   isRunning,
   membershipHistory,
@@ -32,6 +33,7 @@ function membershipRows(
 ): string[][] {
   const { t, format } = context;
   const { price, outstanding, refunded } = accountOf(household, membership);
+  const cleared = clearedByNext(household, membership);
   const rows = priceRows(price, membership, household.members, context);
   const coverage = {
     from: format.date(membership.coverageStart),
@@ -52,6 +54,7 @@ function membershipRows(
     ]),
     ...(refunded > 0 ? [[t('actionKind.refund'), format.money(refunded)]] : []),
     ...(outstanding > 0 ? [[t('membership.outstanding'), format.money(outstanding)]] : []),
+    ...(cleared > 0 ? [[t('household.clearedByNext'), format.money(cleared)]] : []),
   ];
 }
 

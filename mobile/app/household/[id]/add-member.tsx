@@ -1,4 +1,4 @@
-import { activeMembers, isClosed, surnameProposals } from '@cbhi/domain';
+import { activeMembers, isClosed, needsRenewalToJoin, surnameProposals } from '@cbhi/domain';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -75,6 +75,7 @@ function DependentForm({
       action={{ label, busy, onPress: () => void add() }}
     >
       {state.unsaved && <Notice tone="warning" title={t('enroll.draftNotSaved')} />}
+      {needsRenewalToJoin(household, today) && <Notice title={t('addMember.needsRenewal')} />}
       {charge && extra.anyoneCosts && (
         <Notice
           icon="cash-outline"
