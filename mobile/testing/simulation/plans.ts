@@ -65,14 +65,19 @@ type Planner = (world: World, phone: Phone, household: Household) => Plan | unde
 
 /** What an officer can do to a household that is on the phone. */
 export const HOUSEHOLD_PLANS = {
-  renew(world, phone, { id: householdId }) {
+  renew(world, phone, household) {
     const { amount, input } = newMembership(world);
+    const soldForIds = activeMembers(household).map(({ id }) => id);
     return {
       facts: [],
       amount,
       opensMembership: true,
       perform: (receipt, options) =>
-        renewMembership(phone, { householdId, membership: input(receipt) }, options),
+        renewMembership(
+          phone,
+          { householdId: household.id, membership: { ...input(receipt), soldForIds } },
+          options,
+        ),
     };
   },
 
