@@ -1,4 +1,12 @@
-import { addisDay, findDuplicates, type Household, type Member, type Person } from '@cbhi/domain';
+import {
+  addisDay,
+  findDuplicates,
+  readClock,
+  type Household,
+  type Member,
+  type Person,
+} from '@cbhi/domain';
+import { readDeviceState } from '../database/deviceState';
 import { readHouseholds } from '../database/households';
 import { lookUp, lookupKeys, readPeers } from '../database/indexes';
 import type { Device } from '../device';
@@ -16,7 +24,7 @@ export function findPossibleDuplicates<P extends Person & { id: string }>(
   people: P[],
 ): Promise<PossibleDuplicate<P>[]> {
   return device.db.read(async (sql) => {
-    const today = addisDay(device.phoneTime());
+    const today = addisDay(readClock((await readDeviceState(sql)).clock, device.phoneTime()).now);
     const found: PossibleDuplicate<P>[] = [];
     for (const person of people) {
       const candidates = await readPeers(sql, kebeleId, person, today);

@@ -2,9 +2,10 @@ import { addisDay, DAY_MS, HOUR_MS, toInstant } from '@cbhi/domain';
 import { takeSnapshot } from '@cbhi/server/testing';
 import { expect, test } from 'vitest';
 import { enroll, find, startField, syncThrough, verdicts } from '@/testing/field';
-import { startPhone } from '@/testing/phone';
+import { memberInput, startPhone } from '@/testing/phone';
 import { noteTimeSeen } from '../account/noteTimeSeen';
 import { receivedOn } from '../../testing/cash';
+import { findPossibleDuplicates } from '../queries/checks';
 import { readWorkspace } from '../queries/workspace';
 
 function telling(time, clockDoubted = undefined) {
@@ -116,6 +117,14 @@ test('a phone whose clock has fallen to 1970 asks for a sign-in after seven days
   expect(expired).toEqual([...Array(7).fill(false), true]);
   await phone.signIn(await server.session('officer'));
   expect((await readWorkspace(phone)).clock.sessionExpired).toBe(false);
+});
+
+test('a clock at 1970 does not narrow the search for someone whose age is an estimate', async () => {
+  const { phone, kebeleId } = await startField();
+  const aged = (dateOfBirth) => memberInput({ dateOfBirth, dobEstimated: true });
+  await enroll(phone, { members: [aged('1960-07-01')] });
+  phone.setClock(0);
+  expect(await findPossibleDuplicates(phone, kebeleId, [aged('1966-07-01')])).toHaveLength(1);
 });
 
 test('reading the workspace writes nothing', async () => {
