@@ -71,13 +71,14 @@ async function startWithMover(birr) {
       return [outstanding / 100, owedBack / 100, covered];
     });
   }
-  return { phone, other, to, move, standings };
+  const totals = () => office.readTotals(next.id);
+  return { phone, other, to, move, standings, totals };
 }
 
 test.each(['old', 'new'])(
   "a mover whom both households paid for is owed back once, when the %s one's renewal arrives first",
   async (first) => {
-    const { phone, other, to, move, standings } = await startWithMover(300);
+    const { phone, other, to, move, standings, totals } = await startWithMover(300);
     await move();
     await other.sync();
     await renew(other, to, 300);
@@ -86,6 +87,7 @@ test.each(['old', 'new'])(
       [0, 0, 5],
       [0, 50, 6],
     ]);
+    expect((await totals()).rows.map(({ owedBack }) => owedBack)).toEqual([0, 5000]);
   },
 );
 
