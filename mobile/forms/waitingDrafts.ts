@@ -43,6 +43,11 @@ async function describe(device: Device, name: string, value: unknown): Promise<W
   };
 }
 
+/** One that cannot be finished still matters while cash may have been taken on it that is in no book. */
+export function needsAttention({ canResume, corrects, receiptNumber }: WaitingDraft): boolean {
+  return canResume || (!corrects && receiptNumber !== '');
+}
+
 /** The one typed in last comes first. */
 export async function listWaitingDrafts(device: Device): Promise<WaitingDraft[]> {
   const drafts = (await loadDrafts(device)).filter(
