@@ -1,15 +1,15 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useId } from 'react';
-import { listWaitingDrafts, type WaitingDraft } from '@/forms/waitingDrafts';
+import { listWaitingDrafts, needsAttention, type WaitingDraft } from '@/forms/waitingDrafts';
 import { DEVICE_QUERIES, queryClient } from '@/services/queryClient';
 import { useDeviceQuery } from './useDevice';
 
 const DRAFTS = 'drafts';
 
-/** The drafts that can still be finished. */
+/** The drafts that can still be finished, or that hold a receipt. */
 export function useWaitingDrafts(): WaitingDraft[] {
   const { data = [] } = useDeviceQuery(DRAFTS, listWaitingDrafts, []);
-  return data.filter((draft) => draft.canResume);
+  return data.filter(needsAttention);
 }
 
 /** Opens a form's draft once a visit, or when `key` changes: from then on its store is ahead of the database. */

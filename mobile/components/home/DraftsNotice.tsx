@@ -76,8 +76,8 @@ function ResumeNotice({ drafts }: { drafts: WaitingDraft[] }): ReactElement | nu
 export function DraftsNotice(): ReactElement {
   const { openPeriod } = useWorkspace();
   const drafts = useWaitingDrafts();
-  const canFinish = ({ kind, corrects }: WaitingDraft): boolean =>
-    !!openPeriod || !!corrects || kind !== 'enroll';
+  const canFinish = ({ kind, corrects, canResume }: WaitingDraft): boolean =>
+    canResume && (!!openPeriod || !!corrects || kind !== 'enroll');
   return (
     <>
       {drafts

@@ -7,12 +7,14 @@ import { useFailureToast } from '@/hooks/useFailureToast';
 import { abandonDraft } from '@/services/capture/spentReceipts';
 import { confirm } from '@/stores/dialog';
 
-/** A family that may have paid, and that the window closed on. Its cash is in no book. */
+/** A family that may have paid, and that the window closed on or that left the phone. Its cash is in no book. */
 export function LapsedDraftNotice({ draft }: { draft: WaitingDraft }): ReactElement {
   const { t } = useTranslation();
   const device = useDevice();
   const showFailure = useFailureToast();
-  const message = t('drafts.lapsedCash', { receipt: draft.receiptNumber });
+  const message = t(draft.canResume ? 'drafts.lapsedCash' : 'drafts.goneCash', {
+    receipt: draft.receiptNumber,
+  });
 
   async function discard(): Promise<void> {
     const question = {
