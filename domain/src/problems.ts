@@ -4,6 +4,7 @@ export const HOLD_REASONS = [
   'held_deactivated',
   'held_restored',
   'held_reopened',
+  'held_discarded',
 ] as const;
 
 /** Every reason for which input or work can be refused. The codes are stable; the app translates them. */
