@@ -54,6 +54,22 @@ test('work that was discarded and entered again meanwhile counts once', async ()
   expect(await inHand(server, phone)).toEqual({ server: '250.00', phone: 250 });
 });
 
+test('work whose cash was given back is not accepted, though a delayed request holds it again', async () => {
+  const { server, phone, office, item } = await reopened();
+  const [{ item: copy }] = await phone.queue();
+  await withdrawItem(phone, item.id, 'given_back');
+  await server.call('POST', '/sync', {
+    token: phone.token,
+    body: { items: [{ ...copy, resend: 1 }] },
+  });
+  await phone.sync();
+  expect(await office.decideHeldItems([item], { action: 'accept' })).toEqual(['held_discarded']);
+  await office.decideHeldItem(item, { action: 'reject', reason: 'Given back' });
+  await phone.sync();
+  expect(await find(phone)).toEqual([]);
+  expect(await inHand(server, phone)).toEqual({ server: '0.00', phone: 0 });
+});
+
 test('work that is accepted without its phone reaches that phone as accepted', async () => {
   const { server, phone, office, item } = await reopened();
   await office.decideHeldItem(item, { action: 'accept', withoutPhone: true });

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { simulate } from './simulate';
 
 // Every fourth seed has a restore, which is where most faults have been found.
-const SEEDS = [1, 2, 5, 64, 112, 124, 436, 468];
+const SEEDS = [1, 2, 5, 64, 112, 124, 399, 436, 468];
 
 describe('several phones and a server, with faults', () => {
   it.each(SEEDS)('keep every confirmed record exactly once, with seed %i', async (seed) => {

@@ -11,6 +11,7 @@ const STATUSES: Partial<Record<Problem, number>> = {
   already_decided: 409,
   already_enrolled: 409,
   card_shared: 409,
+  held_discarded: 409,
   held_reopened: 409,
   id_in_use: 409,
   period_in_use: 409,

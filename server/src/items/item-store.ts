@@ -108,6 +108,11 @@ export class ItemStore {
     this.move(id, 'held', { error: 'held_reopened', decidedBy: null, note: null });
   }
 
+  /** Its discard waits for the supervisor, who can then only reject it: the cash may have gone back. */
+  markGivenUp(id: string): void {
+    this.move(id, 'held', { error: 'held_discarded' });
+  }
+
   markCorrected(id: string, correctionId: string): void {
     this.move(id, 'corrected', { replacedBy: correctionId });
   }

@@ -168,6 +168,7 @@ export function judge(incoming: Incoming, context: BatchContext): Verdict {
   // Giving up an enrollment gives up its later items too, and one of them may be held. The discard
   // then waits for the supervisor, or the item's cash would be listed as still with the officer.
   if (store.get(action.recordId)?.state === 'held') {
+    store.markGivenUp(action.recordId);
     store.fail(arrivalOf(incoming, context), 'blocked');
     return 'stored';
   }
