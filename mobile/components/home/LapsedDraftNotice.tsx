@@ -4,15 +4,17 @@ import type { WaitingDraft } from '@/forms/waitingDrafts';
 import { useDevice } from '@/hooks/useDevice';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useWording } from '@/hooks/useWording';
-import { discardDraft } from '@/services/database/drafts';
+import { abandonDraft } from '@/services/capture/spentReceipts';
 import { confirm } from '@/stores/dialog';
 
-/** A family that may have paid, and that the window closed on. Its cash is in no book. */
+/** A family that may have paid, and that the window closed on or that left the phone. Its cash is in no book. */
 export function LapsedDraftNotice({ draft }: { draft: WaitingDraft }): ReactElement {
   const { t } = useWording();
   const device = useDevice();
   const showFailure = useFailureToast();
-  const message = t('drafts.lapsedCash', { receipt: draft.receiptNumber });
+  const message = t(draft.canResume ? 'drafts.lapsedCash' : 'drafts.goneCash', {
+    receipt: draft.receiptNumber,
+  });
 
   async function discard(): Promise<void> {
     const question = {
@@ -21,7 +23,7 @@ export function LapsedDraftNotice({ draft }: { draft: WaitingDraft }): ReactElem
       confirmLabel: t('enroll.discard'),
     };
     if (await confirm({ ...question, danger: true }))
-      await discardDraft(device, draft.name).catch(showFailure);
+      await abandonDraft(device, draft.name).catch(showFailure);
   }
 
   return (
