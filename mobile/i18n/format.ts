@@ -1,11 +1,4 @@
-import {
-  addisDay,
-  addisTime,
-  displayMoney,
-  remember,
-  toCalendar,
-  type Calendar,
-} from '@cbhi/domain';
+import { addisDay, addisTime, displayMoney, toCalendar, type Calendar } from '@cbhi/domain';
 import type { TFunction } from 'i18next';
 
 const MONTHS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '10', '11', '12'] as const;
@@ -29,10 +22,18 @@ export interface Wording {
   language: string;
 }
 
+// Several screens' worth, with their names and amounts.
+const MOST_LABELS_KEPT = 2000;
+
 export function createWording(translate: TFunction, language: string, calendar: Calendar): Wording {
   // i18next works a label out anew at each call, and screens and rows repeat the same few.
-  const label = remember((call): string => translate(...(JSON.parse(call) as ['common.money'])));
-  const t = ((...call: unknown[]) => label(JSON.stringify(call))) as unknown as TFunction;
+  const labels = new Map<string, string>();
+  const t = ((...call: Parameters<TFunction>) => {
+    const key = JSON.stringify(call);
+    if (labels.size > MOST_LABELS_KEPT) labels.clear();
+    if (!labels.has(key)) labels.set(key, String(translate(...call)));
+    return labels.get(key);
+  }) as TFunction;
   return { t, format: createFormat(t, calendar), language };
 }
 

@@ -1,4 +1,4 @@
-import { addisDayOf, sumCash, type IsoDate, type Santim } from '@cbhi/domain';
+import { addisDayOf, sumCash, type CashTotals, type IsoDate, type Santim } from '@cbhi/domain';
 import { readCashBook, WHOLE_BOOK } from '../services/queries/cashBook';
 import type { Phone } from './phone';
 
@@ -6,4 +6,9 @@ import type { Phone } from './phone';
 export async function receivedOn(phone: Phone, day: IsoDate): Promise<Santim> {
   const { entries } = await readCashBook(phone, WHOLE_BOOK);
   return sumCash(entries.filter(({ at }) => addisDayOf(at) === day)).received;
+}
+
+export async function readCashTotals(phone: Phone): Promise<CashTotals> {
+  const { received, refunded, handedOver, inHand } = await readCashBook(phone, 0);
+  return { received, refunded, handedOver, inHand };
 }

@@ -10,7 +10,7 @@ import {
   versionHeaders,
   type Problem,
 } from '@cbhi/domain';
-import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { ZodType } from 'zod';
 import { version } from '../../package.json';
 import { parseServerAddress } from './address';
@@ -76,13 +76,6 @@ export function createHttp(
   { phoneTime, silenceMs = SILENCE_MS }: HttpOptions = {},
 ): Http {
   const address = parseServerAddress(serverUrl);
-  const instance = create({
-    // Android's own limit covers the whole call, so it is only a backstop: timers stop in the background.
-    timeout: LONGEST_CALL_MS,
-    // The default Accept is longer, and an idle sync is to stay under 1 KB.
-    headers: { Accept: '*/*', ...versionHeaders(version) },
-    transitional: { clarifyTimeoutError: true },
-  });
 
   return async (reply, { token, headers, ...config }) => {
     if (!address.ok) throw new ApiError(address.problem);
@@ -90,10 +83,21 @@ export function createHttp(
     const silence = watchForSilence(silenceMs);
     let response: AxiosResponse;
     try {
-      response = await instance.request({
+      // No instance is made beforehand, so that a start without a connection never loads axios.
+      response = await axios.request({
+        // Android's own limit covers the whole call, so it is only a backstop: timers stop in the background.
+        timeout: LONGEST_CALL_MS,
+        transitional: { clarifyTimeoutError: true },
         ...config,
         baseURL: address.value,
-        headers: { ...headers, ...authorization, [PHONE_TIME_HEADER]: phoneTime?.() },
+        headers: {
+          // The default Accept is longer, and an idle sync is to stay under 1 KB.
+          Accept: '*/*',
+          ...versionHeaders(version),
+          ...headers,
+          ...authorization,
+          [PHONE_TIME_HEADER]: phoneTime?.(),
+        },
         signal: silence.signal,
         onDownloadProgress: silence.restart,
       });

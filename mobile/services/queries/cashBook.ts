@@ -61,10 +61,6 @@ async function newestWith(sql: Sql, queued: CashEntry[], limit: number): Promise
   return entries.sort(newestFirst).slice(0, limit);
 }
 
-export function readCashTotals(device: Device): Promise<CashTotals> {
-  return device.db.read(async (sql) => totalsWith(sql, await readQueuedCash(sql)));
-}
-
 export interface CashBook extends CashTotals {
   /** The part of `received` whose work is in the queue. */
   unaccepted: Santim;

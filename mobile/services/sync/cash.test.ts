@@ -11,7 +11,8 @@ import { handOver } from '../capture/handOver';
 import { recordPayment } from '../capture/recordPayment';
 import { recordRefund } from '../capture/recordRefund';
 import { withdrawItem } from '../capture/withdrawItem';
-import { readCashBook, readCashTotals, readHandoverSheet } from '../queries/cashBook';
+import { readCashTotals } from '@/testing/cash';
+import { readCashBook, readHandoverSheet } from '../queries/cashBook';
 import { countDay, countQueue, viewEntry } from '../queries/queue';
 
 const paying = (receiptNumber, amount = 25_000) => ({

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { enroll, find, losingTheReply, startField, syncThrough, verdicts } from '@/testing/field';
 import { payingInput, startPhone } from '@/testing/phone';
 import { withdrawItem } from '../capture/withdrawItem';
-import { readCashTotals } from '../queries/cashBook';
+import { readCashTotals } from '@/testing/cash';
 
 async function inHand(server, phone) {
   const { body } = await server.call('GET', '/cash', { token: await server.token('officer') });

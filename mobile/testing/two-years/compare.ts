@@ -7,7 +7,7 @@ import { parse } from 'csv-parse/sync';
 import { readSheet } from 'read-excel-file/node';
 import { expect } from 'vitest';
 import { countedOf } from '../../services/database/householdView';
-import { readCashTotals } from '../../services/queries/cashBook';
+import { readCashTotals } from '../cash';
 import { find } from '../field';
 import type { Office } from './office';
 import { ownName, type Officer } from './officer';
