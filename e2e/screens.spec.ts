@@ -105,7 +105,7 @@ for (const { language, palette } of LOOKS) {
     await tour.signIn('password');
     await goOffline(page);
     await tour.tab('find');
-    await expect(shown(page, t('find.count', { n: '4' }))).toBeVisible();
+    await expect(shown(page, tour.t('find.count', { n: '4' }))).toBeVisible();
     await tour.see('find');
     await tour.press('find.allVillages');
     await tour.seeDialog('villages', 'common.close');

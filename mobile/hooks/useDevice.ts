@@ -7,7 +7,8 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { Device } from '@/services/device';
 import type { Workspace } from '@/services/queries/workspace';
 import { DEVICE_QUERIES, queryClient } from '@/services/queryClient';
@@ -83,8 +84,8 @@ export function useDeviceQuery<Args extends unknown[], Result>(
   const options = { ...deviceQuery(useDevice(), name, query, args), ...others };
   // Asked and listened for, since `useIsFocused` would redraw each screen as it is covered.
   const navigation = useNavigation();
-  const catchUp = useEffectEvent(() => void (enabled && queryClient.prefetchQuery(options)));
-  useEffect(() => navigation.addListener('focus', () => catchUp()), [navigation]);
+  const catchUp = useLatestCallback(() => void (enabled && queryClient.prefetchQuery(options)));
+  useEffect(() => navigation.addListener('focus', catchUp), [navigation, catchUp]);
   return useQuery({
     ...options,
     enabled: () => enabled && (whileHidden || navigation.isFocused()),

@@ -1,5 +1,4 @@
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import am from '@/locales/am.json';
 import en from '@/locales/en.json';
 import om from '@/locales/om.json';
@@ -16,7 +15,7 @@ declare module 'i18next' {
 export const i18n = createInstance();
 
 // Hermes has no Intl.PluralRules, so labels are worded to fit any number and never use `count`.
-void i18n.use(initReactI18next).init({
+void i18n.init({
   resources: {
     am: { translation: am },
     en: { translation: en },

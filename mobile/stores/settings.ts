@@ -45,7 +45,10 @@ export const useSettings = create<Settings>()(
       storage: createJSONStorage(() => AsyncStorage),
       // Asked only when nothing is stored, since the first question about locales is slow.
       merge: (stored, defaults) => ({ ...defaults, ...(stored ?? { language: phoneLanguage() }) }),
-      onRehydrateStorage: () => () => markLoaded(),
+      onRehydrateStorage: () => (_stored, error) => {
+        if (error) useSettings.setState({ language: phoneLanguage() });
+        markLoaded();
+      },
     },
   ),
 );

@@ -1,8 +1,9 @@
 import type { Household } from '@cbhi/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Column, Row } from '@/components/layout';
 import { DRAW_DISTANCE } from '@/components/layout/PageList';
 import { Button, NothingHere, ErrorState, LoadingState, Notice, Text } from '@/components/ui';
@@ -78,10 +79,10 @@ export function SearchResults({
   const list = useRef<FlashListRef<Household>>(null);
   // Rows beyond the edge are drawn only once the list moves, since each slows every keystroke.
   const [scrolled, setScrolled] = useState(false);
-  const toTop = useEffectEvent(() => {
+  const toTop = useLatestCallback(() => {
     if (scrolled) list.current?.scrollToOffset({ offset: 0, animated: false });
   });
-  useEffect(() => toTop(), [typed, notRenewedIn, owingOn, village]);
+  useEffect(() => toTop(), [toTop, typed, notRenewedIn, owingOn, village]);
 
   if (error) return <ErrorState error={error} onRetry={retry} />;
   if (!found) return <LoadingState />;
