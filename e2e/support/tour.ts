@@ -98,7 +98,14 @@ export class Tour {
 
   async openHousehold(headName: string): Promise<void> {
     await this.tab('find');
-    await this.page.getByTestId('household-row').filter({ hasText: headName }).click();
+    const rows = this.page.getByTestId('household-row');
+    const row = rows.filter({ hasText: headName });
+    // Rows beyond the edge are drawn once the list moves.
+    await expect(async () => {
+      if ((await row.count()) === 0) await rows.last().evaluate((last) => last.scrollIntoView());
+      await expect(row).toBeVisible({ timeout: 1000 });
+    }).toPass();
+    await row.click();
     await expect(this.page.getByTestId('household-hero')).toContainText(headName);
   }
 
