@@ -11,6 +11,7 @@ import {
   removeDatabase,
   verifyDatabase,
 } from './files';
+import { whileFlushing } from './while-flushing';
 
 /** Left free after a backup, whose disk may be the database's. */
 const SPARE_BYTES = 20_000_000;
@@ -38,7 +39,7 @@ export async function backUp(db: Database, file: string): Promise<void> {
   await refuseWithoutRoom(db, dirname(file));
   const staging = createStagingFile(file);
   try {
-    await sql`vacuum into ${staging}`.execute(db);
+    await whileFlushing(staging, () => sql`vacuum into ${staging}`.execute(db));
     await addChecksum(staging);
     flushFile(staging);
     await verifyChecksum(staging);
