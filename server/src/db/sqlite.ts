@@ -20,6 +20,11 @@ const BUSY_TIMEOUT_MS = 15_000;
 const WAL_ATTEMPTS = 50;
 const WAL_RETRY_MS = 100;
 const KEPT_STATEMENTS = 200;
+/**
+ * About 50 MB. One push of 100 households fills SQLite's default of 1,000 pages, and the same index
+ * pages would then be copied into the database, and flushed, after every push.
+ */
+const WAL_PAGES_PER_CHECKPOINT = 12_000;
 
 class FileDriver extends SqliteDriver {
   constructor(private readonly sqlite: Sqlite.Database) {
@@ -64,6 +69,7 @@ function prepare(database: Sqlite.Database, source: string): SqliteStatement {
     iterate: (parameters) => statement.raw(false).iterate(parameters),
     all(parameters) {
       const rows = statement.raw().all(parameters);
+      if (rows.length === 0) return [];
       return nameCells(
         statement.columns().map((column) => column.name),
         rows,
@@ -111,6 +117,7 @@ export async function sqliteDialect(file: string): Promise<Dialect> {
   });
   // WAL alone does not flush each commit, and an acknowledged item must survive a power cut.
   database.pragma('synchronous = FULL');
+  database.pragma(`wal_autocheckpoint = ${WAL_PAGES_PER_CHECKPOINT}`);
   database.pragma('foreign_keys = ON');
   return new FileDialect(database);
 }
