@@ -96,10 +96,16 @@ async function takeReply(
   return { restored: false, unanswered, behind, moreCash };
 }
 
-/** One request: a batch goes up, and with the last batch the server's changes come down. */
-export async function exchange(link: Link, batch: Batch): Promise<Exchange> {
+/** Makes the request, and returns the step that stores its reply. */
+export async function beginExchange(link: Link, batch: Batch): Promise<() => Promise<Exchange>> {
   const { device, api, token } = link;
   const reply = await api.sync(token, requestFor(batch, await device.db.read(readDeviceState)));
   const receivedAt = device.phoneTime();
-  return device.db.write((sql) => takeReply(sql, link, batch, reply, receivedAt));
+  return () => device.db.write((sql) => takeReply(sql, link, batch, reply, receivedAt));
+}
+
+/** One request: a batch goes up, and with the last batch the server's changes come down. */
+export async function exchange(link: Link, batch: Batch): Promise<Exchange> {
+  const storeReply = await beginExchange(link, batch);
+  return storeReply();
 }

@@ -13,7 +13,7 @@ import { exchange, type Exchange } from './exchange';
 import { failureOf } from './failures';
 import type { Link } from './link';
 import { takeBatch, type Batch } from './outbox';
-import { pullKebele } from './pull';
+import { pullTheRest } from './pull';
 import { uploadPhotos } from './uploadPhotos';
 
 export type SyncPhase = 'sending' | 'receiving' | 'photos';
@@ -68,18 +68,11 @@ async function push(link: Link): Promise<Omit<Exchange, 'restored'>> {
   }
 }
 
-/** After the households, which the officer needs first. */
-async function pullCashBook(link: Link): Promise<void> {
-  const nothing: Batch = { entries: [], items: [], last: false };
-  while ((await exchange(link, nothing)).moreCash);
-}
-
 async function exchangeRecords(link: Link, { onPhase }: SyncOptions): Promise<void> {
   onPhase?.('sending');
   const { behind, moreCash, unanswered } = await push(link);
   onPhase?.('receiving');
-  for (const firstPage of behind) await pullKebele(link, firstPage);
-  if (moreCash) await pullCashBook(link);
+  await pullTheRest(link, { behind, moreCash });
   if (unanswered > 0) throw new ApiError('bad_reply');
 }
 
