@@ -31,17 +31,24 @@ function mapTexts(
   change: (text: string, column: Column) => string,
 ): unknown {
   const columns = new Map<string, Column>();
-  function copy(value: unknown, field: string): unknown {
-    if (typeof value === 'string') {
-      let column = columns.get(field);
-      if (!column) {
-        column = { texts: newColumn(columns.size), count: 0, previous: '' };
-        columns.set(field, column);
-      }
-      return change(value, column);
+  function columnOf(field: string): Column {
+    let column = columns.get(field);
+    if (!column) {
+      column = { texts: newColumn(columns.size), count: 0, previous: '' };
+      columns.set(field, column);
     }
+    return column;
+  }
+  function copyList(list: unknown[], field: string): unknown[] {
+    let column: Column | undefined;
+    return list.map((inner) =>
+      typeof inner === 'string' ? change(inner, (column ??= columnOf(field))) : copy(inner, field),
+    );
+  }
+  function copy(value: unknown, field: string): unknown {
+    if (typeof value === 'string') return change(value, columnOf(field));
     if (typeof value !== 'object' || value === null) return value;
-    if (Array.isArray(value)) return value.map((inner) => copy(inner, field));
+    if (Array.isArray(value)) return copyList(value, field);
     const fields: Record<string, unknown> = { ...value };
     for (const name of Object.keys(fields)) fields[name] = copy(fields[name], name);
     return fields;

@@ -1,23 +1,19 @@
-import { unpackPlaces, type Household, type Membership } from '@cbhi/domain';
+import type { Household, Membership } from '@cbhi/domain';
 import type { Database } from '../db';
 import { CHILD_TABLES } from './children';
+import {
+  MEMBER_COLUMNS,
+  memberOf,
+  MEMBERSHIP_COLUMNS,
+  membershipOf,
+  PAYMENT_COLUMNS,
+  paymentOf,
+} from './from-rows';
 
 // prettier-ignore
 export const HOUSEHOLD_COLUMNS = [
   'id', 'householdNumber', 'temporaryNumber', 'kebeleId', 'village', 'cardNumber', 'lat', 'lng',
   'createdBy', 'createdAt', 'updatedAt', 'version', 'mergedInto', 'splitFrom', 'formerKebeles',
-] as const;
-
-// prettier-ignore
-const MEMBER_COLUMNS = [
-  'householdId', 'position', 'id', 'fullName', 'sex', 'dateOfBirth', 'dobEstimated', 'relationship',
-  'phone', 'disabled', 'removedReason', 'removedOn', 'mergedInto', 'keptCover',
-] as const;
-
-// prettier-ignore
-const PAYMENT_COLUMNS = [
-  'membershipId', 'position', 'id', 'receiptNumber', 'amount', 'method', 'memberId', 'receivedBy',
-  'receivedAt', 'voidReason',
 ] as const;
 
 type HouseholdRow = Omit<Household, 'members' | 'memberships' | 'formerKebeles'> & {
@@ -44,44 +40,21 @@ export async function withChildren(
     .where('schemeId', '=', schemeId)
     .where('householdId', 'in', ids)
     .execute();
-  for (const row of members) {
-    // Spelt out, since a rest pattern would take as long as the query.
-    (households.get(row.householdId) as Household).members[row.position] = {
-      id: row.id,
-      fullName: row.fullName,
-      sex: row.sex,
-      dateOfBirth: row.dateOfBirth,
-      dobEstimated: row.dobEstimated === 1,
-      relationship: row.relationship,
-      phone: row.phone,
-      disabled: row.disabled === 1,
-      removedReason: row.removedReason,
-      removedOn: row.removedOn,
-      mergedInto: row.mergedInto,
-      keptCover: JSON.parse(row.keptCover),
-    };
-  }
+  for (const row of members)
+    (households.get(row.householdId) as Household).members[row.position] = memberOf(row);
 
   const memberships = new Map<string, Membership>();
   const membershipRows = await db
     .selectFrom('memberships')
-    .selectAll()
+    .select(MEMBERSHIP_COLUMNS)
     .where('schemeId', '=', schemeId)
     .where('householdId', 'in', ids)
     .execute();
-  for (const { schemeId: _schemeId, householdId, position, ...row } of membershipRows) {
-    const household = households.get(householdId) as Household;
-    const membership = {
-      payments: [],
-      refunds: [],
-      ...row,
-      places: unpackPlaces(JSON.parse(row.places), household.members),
-      imported: row.imported === 1,
-      noRefund: row.noRefund === 1,
-      late: row.late === 1,
-    };
+  for (const row of membershipRows) {
+    const household = households.get(row.householdId) as Household;
+    const membership = membershipOf(row, household.members);
     memberships.set(row.id, membership);
-    household.memberships[position] = membership;
+    household.memberships[row.position] = membership;
   }
 
   const payments = await db
@@ -90,9 +63,8 @@ export async function withChildren(
     .where('schemeId', '=', schemeId)
     .where('householdId', 'in', ids)
     .execute();
-  for (const { membershipId, position, ...payment } of payments) {
-    (memberships.get(membershipId) as Membership).payments[position] = payment;
-  }
+  for (const row of payments)
+    (memberships.get(row.membershipId) as Membership).payments[row.position] = paymentOf(row);
 
   const refunds = await db
     .selectFrom('refunds')

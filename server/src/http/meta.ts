@@ -3,17 +3,16 @@ import swagger from '@fastify/swagger';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import * as z from 'zod';
 import type { Feature } from './feature';
+import { describeWireForm } from './wire-form';
 
 /** The route takes items as unknown, so that a malformed one fails alone. */
 const documentedSyncRequest = syncRequestSchema.extend({
   items: z.array(z.union(ITEM_TYPES.map(({ kind, wire }) => wire.meta({ title: kind })))),
 });
 
-/** A codec's input is its form on the wire, in replies too. */
 function onWire(schema: unknown): unknown {
   if (!(schema instanceof z.ZodType)) return schema;
-  const documented = schema === syncRequestSchema ? documentedSyncRequest : schema;
-  return z.toJSONSchema(documented, { io: 'input', target: 'openapi-3.0', unrepresentable: 'any' });
+  return describeWireForm(schema === syncRequestSchema ? documentedSyncRequest : schema);
 }
 
 function withWireForms(parts: object): FastifySchema {

@@ -10,8 +10,13 @@ import * as z from 'zod';
 import { readInstallation, readSnapshot } from '../db';
 import { requireKebele } from '../http/access';
 import type { Feature } from '../http/feature';
+import { plainPart } from '../http/wire-form';
 import { requireHouseholdByNumber } from '../households/by-number';
 import { PAGE_SIZE, readPage } from '../households/pages';
+
+const pageSchema = pageReplySchema.extend({
+  households: plainPart(pageReplySchema.shape.households),
+});
 
 export const householdRoutes: Feature = (app, { db, now }) => {
   app.get(
@@ -21,7 +26,7 @@ export const householdRoutes: Feature = (app, { db, now }) => {
       schema: {
         summary: "One page of a kebele's changed households",
         querystring: z.object({ kebele: idSchema, since: cursorSchema.default('') }),
-        response: { 200: pageReplySchema },
+        response: { 200: pageSchema },
       },
     },
     ({ caller, query }) => {

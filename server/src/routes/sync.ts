@@ -10,6 +10,7 @@ import * as z from 'zod';
 import { isOlderCopy, leaveEpoch } from '../backup';
 import { readInstallation } from '../db';
 import type { Feature } from '../http/feature';
+import { plainPart } from '../http/wire-form';
 import {
   forgetLostDeliveries,
   readDownloads,
@@ -32,6 +33,10 @@ const headers = z.looseObject({
     .catch('0'),
 });
 
+const replySchema = syncReplySchema.extend({
+  pages: plainPart(syncReplySchema.shape.pages.unwrap()).optional(),
+});
+
 const OLDER_COPY =
   'This database is an older copy: a phone has seen later work. It is now treated as restored. ' +
   'Repeat every deactivation, password reset and decision made since the copy.';
@@ -47,7 +52,7 @@ export const syncRoutes: Feature = (app, { db, now, clock }) => {
         summary: "Send a batch of an officer's actions, and learn what has changed",
         headers,
         body: syncRequestSchema,
-        response: { 200: syncReplySchema },
+        response: { 200: replySchema },
       },
     },
     async ({ caller, body, headers, clockDoubted, log }) => {
