@@ -13,6 +13,8 @@ export async function addChecks(trx: Database, engine: Engine): Promise<void> {
     ),
     `create index payments_by_time on payments
       (scheme_id, received_at, received_by, receipt_number, receipt_key)`,
+    `create index memberships_indigent on memberships (scheme_id, period_id, enrolled_at, id)
+      where indigent_ref is not null`,
     `create table checks (scheme_id ${key} not null, id ${key} not null, kind ${key} not null,
       at ${key} not null, user_id ${key} not null, household_ids text not null, facts text not null,
       seen_by ${key}, seen_at ${key}, primary key (scheme_id, id))`,
