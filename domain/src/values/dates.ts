@@ -21,9 +21,12 @@ export function toInstant(time: number): Instant {
   return new Date(time).toISOString();
 }
 
+// Writing out a date is slow, and the rules ask about the same few days again and again.
+const nthDay = remember((count): IsoDate => toInstant(Number(count) * DAY_MS).slice(0, 10));
+
 /** The day in Addis Ababa, where every window and coverage date is judged. */
 export function addisDay(time: number): IsoDate {
-  return toInstant(time + ADDIS_OFFSET_MS).slice(0, 10);
+  return nthDay(String(Math.floor((time + ADDIS_OFFSET_MS) / DAY_MS)));
 }
 
 export function addisDayOf(instant: Instant): IsoDate {
