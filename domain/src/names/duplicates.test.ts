@@ -83,6 +83,22 @@ test('an index finds just what comparing everyone finds', () => {
   }
 });
 
+test('an index finds compound, shortened and oddly spaced names as comparing everyone does', () => {
+  const people = [
+    ...['Gebre Mariam Kassa Tola', 'Gebremariam Kassa Tola', 'G/Mariam Kassa Tola'],
+    ...['ገብረ ማርያም ካሳ ቶላ', 'ገብረማርያም፡ካሳ፡ቶላ', ' Gebremariam  Kassa', 'Ge bre Mariam Kassa Tola'],
+    ...['Gebre Kassa Tola', 'Gebremariam', ''],
+  ].map((fullName) => ({ ...almaz, fullName }));
+  for (const person of people) {
+    const expected = people
+      .map((match) => ({ match, score: personSimilarity(person, match, TODAY) }))
+      .filter(({ score }) => score > 0)
+      .sort((a, b) => b.score - a.score);
+    expect(findDuplicates(person, people, TODAY)).toEqual(expected);
+  }
+  expect(findDuplicates(people[0]!, people, TODAY).length).toBeGreaterThan(4);
+});
+
 test('at most 2% of new households draw a false warning in a kebele of 2,000', () => {
   const all = households(1, 3000);
   const index = createDuplicateIndex(all.slice(0, 2000).flat(), TODAY);

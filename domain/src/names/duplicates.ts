@@ -1,5 +1,7 @@
 import { birthRange, mayBeOneBirth, yearOf, type Birth } from './births';
-import { compareNames, readName, type Name } from './similarity';
+import { compareNames, mayStartWith, readName, type Name } from './similarity';
+import { firstWordOf } from './typed';
+import { readWord, type Word } from './word';
 
 export interface Person extends Birth {
   fullName: string;
@@ -23,10 +25,11 @@ interface Entry<T> {
   name?: Name;
 }
 
-/** Everyone of one sex and birth year. */
-interface Cohort<T> {
-  exact: Entry<T>[];
-  estimated: Entry<T>[];
+/** Everyone of one sex whose own name is spelt the same, by year of birth. */
+interface Namesakes<T> {
+  ownName: Word;
+  exact: Map<number, Entry<T>[]>;
+  estimated: Map<number, Entry<T>[]>;
 }
 
 /** For checking many people against one kebele. */
@@ -34,15 +37,27 @@ export function createDuplicateIndex<T extends Person>(
   people: Iterable<T>,
   today: string,
 ): DuplicateIndex<T> {
-  const cohorts = { M: new Map<number, Cohort<T>>(), F: new Map<number, Cohort<T>>() };
+  const bySex = { M: new Map<string, Namesakes<T>>(), F: new Map<string, Namesakes<T>>() };
   let arrivals = 0;
 
+  function namesakesOf({ fullName, sex }: Person): Namesakes<T> {
+    const typed = firstWordOf(fullName);
+    let namesakes = bySex[sex].get(typed);
+    if (!namesakes) {
+      namesakes = { ownName: readWord(typed), exact: new Map(), estimated: new Map() };
+      bySex[sex].set(typed, namesakes);
+    }
+    return namesakes;
+  }
+
   function add(person: T): void {
+    const { exact, estimated } = namesakesOf(person);
+    const byYear = person.dobEstimated ? estimated : exact;
     const year = yearOf(person.dateOfBirth);
-    const cohort = cohorts[person.sex].get(year) ?? { exact: [], estimated: [] };
-    cohorts[person.sex].set(year, cohort);
     const entry = { person, arrival: arrivals++, name: undefined };
-    (person.dobEstimated ? cohort.estimated : cohort.exact).push(entry);
+    const entries = byYear.get(year);
+    if (entries) entries.push(entry);
+    else byYear.set(year, [entry]);
   }
 
   function find(person: Person): Duplicate<T>[] {
@@ -55,10 +70,13 @@ export function createDuplicateIndex<T extends Person>(
     };
     const born = yearOf(person.dateOfBirth);
     const range = birthRange(person.dateOfBirth, today);
-    for (let year = yearOf(range.from), last = yearOf(range.to); year <= last; year++) {
-      const cohort = cohorts[person.sex].get(year);
-      cohort?.estimated.forEach(compare);
-      if (person.dobEstimated || Math.abs(year - born) <= 1) cohort?.exact.forEach(compare);
+    const [first, last] = [yearOf(range.from), yearOf(range.to)];
+    for (const { ownName, exact, estimated } of bySex[person.sex].values()) {
+      if (!mayStartWith(name, ownName)) continue;
+      for (let year = first; year <= last; year++) {
+        estimated.get(year)?.forEach(compare);
+        if (person.dobEstimated || Math.abs(year - born) <= 1) exact.get(year)?.forEach(compare);
+      }
     }
     return found
       .sort((a, b) => b.score - a.score || a.entry.arrival - b.entry.arrival)

@@ -1,5 +1,5 @@
 import { UNRELATED } from './spelling-cost';
-import { wordsOf } from './typed';
+import { firstWordOf, wordsOf } from './typed';
 import { differInLastVowel, nearlyCovers, readWord, wordCost, type Word } from './word';
 
 export interface Name {
@@ -24,14 +24,22 @@ export function readName(fullName: string): Name {
 
 /** Bits for the sounds that a name may start with. Names that share none are never alike. */
 export function nameOpening(fullName: string): number {
-  return readWord(wordsOf(fullName)[0] ?? '').opening;
+  return readWord(firstWordOf(fullName)).opening;
+}
+
+/** Whether `part` may be one of the two words of the compound name `whole`. */
+function mayBePartOf(whole: Word, part: Word): boolean {
+  return (
+    whole.sound.length > part.sound.length && nearlyCovers(whole.consonants, part.sureConsonants)
+  );
 }
 
 /** The cost of reading two words as one compound name (Gebre Mariam, Gebremariam). */
 function compoundCost(whole: Word, first: Word, second: Word | undefined): number {
   const isPossible =
     second !== undefined &&
-    whole.sound.length > Math.max(first.sound.length, second.sound.length) &&
+    mayBePartOf(whole, first) &&
+    mayBePartOf(whole, second) &&
     nearlyCovers(whole.consonants, first.sureConsonants | second.sureConsonants) &&
     nearlyCovers(first.consonants | second.consonants, whole.sureConsonants);
   if (!isPossible) return UNRELATED;
@@ -67,6 +75,18 @@ function areSiblings([ownA, ...restA]: Word[], [ownB, ...restB]: Word[]): boolea
     const other = restB[at] ?? word;
     return word.typed === other.typed || word.geez || other.geez;
   });
+}
+
+/** Whether a name that starts with `word` can be like this one. It spares comparing most names. */
+export function mayStartWith({ words, withoutSpaces, opening }: Name, word: Word): boolean {
+  const own = words[0];
+  if (!own || (opening & word.opening) === 0) return false;
+  return (
+    mayBePartOf(own, word) ||
+    wordCost(own, word) < UNRELATED ||
+    compoundCost(word, own, words[1]) < UNRELATED ||
+    withoutSpaces.startsWith(word.typed)
+  );
 }
 
 export function compareNames(a: Name, b: Name): number {

@@ -30,6 +30,12 @@ export function wordsOf(name: string): string[] {
   return name.split(WORD_GAPS).filter((word) => word !== '');
 }
 
+export function firstWordOf(name: string): string {
+  const end = name.search(WORD_GAPS);
+  if (end === 0) return wordsOf(name)[0] ?? '';
+  return end < 0 ? name : name.slice(0, end);
+}
+
 /** One spelling for a word however its case and accents were typed. */
 export function foldCase(word: string): string {
   return word.normalize('NFC').toLowerCase();

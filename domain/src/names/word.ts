@@ -1,5 +1,5 @@
 import { readingsOf, type Reading } from './readings';
-import { remember } from '../values/remember';
+import { remember, rememberPairs } from '../values/remember';
 import { FAINT_VOWEL, isGeez } from './romanize';
 import { isOneSlipApart } from './slip';
 import {
@@ -123,8 +123,8 @@ function shortenedCost(short: Word, whole: Word): number {
 }
 
 // A kebele has few different names, so the same pairs come up again and again.
-const costOfPair = remember((pair): number => {
-  const [a, b] = pair.split(' ').map(readWord) as [Word, Word];
+const costOfPair = rememberPairs((first, second) => {
+  const [a, b] = [readWord(first), readWord(second)];
   const isSlip =
     Math.max(a.typed.length, b.typed.length) >= MIN_SLIP_LETTERS &&
     isOneSlipApart(a.typed, b.typed);
@@ -143,7 +143,7 @@ export function wordCost(a: Word, b: Word): number {
     (a.opening & b.opening) !== 0 &&
     nearlyCovers(a.consonants, b.sureConsonants) &&
     nearlyCovers(b.consonants, a.sureConsonants);
-  return mayAgree ? costOfPair(`${a.typed} ${b.typed}`) : UNRELATED;
+  return mayAgree ? costOfPair(a.typed, b.typed) : UNRELATED;
 }
 
 /** Whether two words differ only in their last vowel, as Abebe and Abeba or Haile and Hailu do. */

@@ -16,3 +16,20 @@ export function remember<T extends object | string | number>(
     return value;
   };
 }
+
+/** The same for two texts, which is quicker than joining them into one. */
+export function rememberPairs(
+  compute: (first: string, second: string) => number,
+): (first: string, second: string) => number {
+  const known = new Map<string, Map<string, number>>();
+  let size = 0;
+  return (first, second) => {
+    let value = known.get(first)?.get(second);
+    if (value === undefined) {
+      if (size++ % CAPACITY === 0) known.clear();
+      value = compute(first, second);
+      known.set(first, (known.get(first) ?? new Map<string, number>()).set(second, value));
+    }
+    return value;
+  };
+}
