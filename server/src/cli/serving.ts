@@ -9,7 +9,7 @@ const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
 /** A phone on a weak signal must not hold up a stop. It sends again what was cut off. */
 const GRACE_MS = 10_000;
 /** Left alone, V8 lets garbage grow to three times the live heap on a machine with memory to spare. */
-const HEAP_GROWTH_FLAG = '--heap-growing-percent=50';
+const HEAP_GROWTH_FLAG = '--heap-growing-percent=100';
 
 export type Serving = Omit<Settings, 'dataDir' | 'database' | 'backupDir' | 'backupsKept'> &
   Pick<AppOptions, 'webDir' | 'log'> & {

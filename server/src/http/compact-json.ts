@@ -1,6 +1,7 @@
 import { COMPACT_JSON_TYPE, compactJson, expandJson, RefusedError } from '@cbhi/domain';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyBodyParser, FastifyInstance } from 'fastify';
 import * as z from 'zod';
+import { takeTurn } from './take-turn';
 
 /** A reply with fewer texts gains little, and an idle sync's would grow. */
 const FEWEST_TEXTS = 200;
@@ -8,20 +9,22 @@ const FEWEST_TEXTS = 200;
 /** Lets a phone send compact JSON, and get it back by naming it in `Accept`. */
 export function speakCompactJson(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('remove', 'remove');
+  const parseCompact: FastifyBodyParser<string> = (request, text, done) =>
+    parseJson(request, text, (error, compact) => {
+      if (error) return done(error);
+      let body: unknown;
+      try {
+        body = expandJson(compact);
+      } catch {
+        return done(new RefusedError('invalid_request'));
+      }
+      done(null, body);
+    });
+  // These are the large batches. Each waits its turn as text, which takes the least memory.
   app.addContentTypeParser<string>(
     COMPACT_JSON_TYPE,
     { parseAs: 'string' },
-    (request, text, done) =>
-      parseJson(request, text, (error, compact) => {
-        if (error) return done(error);
-        let body: unknown;
-        try {
-          body = expandJson(compact);
-        } catch {
-          return done(new RefusedError('invalid_request'));
-        }
-        done(null, body);
-      }),
+    (request, text, done) => void takeTurn().then(() => parseCompact(request, text, done)),
   );
 
   app.addHook('preSerialization', async (request, reply, body) => {
