@@ -1,4 +1,4 @@
-import { PostgresDialect, type Dialect, type QueryCompiler } from 'kysely';
+import { CompiledQuery, PostgresDialect, type Dialect, type QueryCompiler } from 'kysely';
 import pg from 'pg';
 import { PostgresListCompiler } from './lists';
 
@@ -6,6 +6,12 @@ const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 20_000;
 /** A process that hangs inside a transaction would otherwise hold its scheme's lock for ever. */
 const IDLE_IN_TRANSACTION_MS = 60_000;
+
+/**
+ * The default prices each lookup as a seek on a spinning disk. PostgreSQL then reads a woreda's whole
+ * tables to find the ids of one batch, while the scheme is locked.
+ */
+const CHEAP_LOOKUPS = CompiledQuery.raw('set random_page_cost = 1.1');
 
 class ServerDialect extends PostgresDialect {
   override createQueryCompiler(): QueryCompiler {
@@ -30,5 +36,8 @@ export function postgresDialect(url: string): Dialect {
   const ignore = (): void => {};
   pool.on('error', ignore);
   pool.on('connect', (client) => client.on('error', ignore));
-  return new ServerDialect({ pool });
+  return new ServerDialect({
+    pool,
+    onCreateConnection: async (connection) => void (await connection.executeQuery(CHEAP_LOOKUPS)),
+  });
 }

@@ -1,5 +1,6 @@
 import { RefusedError, toInstant } from '@cbhi/domain';
 import type { Database } from './database';
+import { inLine } from './line';
 import type { CountersTable, SchemesTable } from './tables';
 
 /** A write transaction, or the one that `db` already is. */
@@ -16,15 +17,18 @@ export function inScheme<T>(
   schemeId: string,
   work: (trx: Database, scheme: SchemesTable) => Promise<T>,
 ): Promise<T> {
-  return inTransaction(db, async (trx) => {
-    const scheme = await trx
-      .updateTable('schemes')
-      .set((eb) => ({ sequence: eb('sequence', '+', 1) }))
-      .where('id', '=', schemeId)
-      .returningAll()
-      .executeTakeFirstOrThrow(() => new RefusedError('not_found'));
-    return work(trx, scheme);
-  });
+  const write = (): Promise<T> =>
+    inTransaction(db, async (trx) => {
+      const scheme = await trx
+        .updateTable('schemes')
+        .set((eb) => ({ sequence: eb('sequence', '+', 1) }))
+        .where('id', '=', schemeId)
+        .returningAll()
+        .executeTakeFirstOrThrow(() => new RefusedError('not_found'));
+      return work(trx, scheme);
+    });
+  // Writes that waited for the lock in PostgreSQL would take every connection, and stop all reading.
+  return db.isTransaction ? write() : inLine(db, schemeId, write);
 }
 
 /** Several queries that see one moment. */
