@@ -26,7 +26,7 @@ const IMPORT_DEVICE = 0;
  */
 const PACES = {
   alone: { households: 500, restPerLockedMs: 0 },
-  besidePhones: { households: 10, restPerLockedMs: 3 },
+  besidePhones: { households: 4, restPerLockedMs: 3 },
 };
 /** A server that is waiting for SQLite's write lock tries again about this often. */
 const LEAST_REST_MS = 25;
