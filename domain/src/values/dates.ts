@@ -29,9 +29,9 @@ export function addisDay(time: number): IsoDate {
   return nthDay(String(Math.floor((time + ADDIS_OFFSET_MS) / DAY_MS)));
 }
 
-export function addisDayOf(instant: Instant): IsoDate {
-  return addisDay(Date.parse(instant));
-}
+export const addisDayOf: (instant: Instant) => IsoDate = remember((instant) =>
+  addisDay(Date.parse(instant)),
+);
 
 /** `HH:mm` in Addis Ababa. */
 export function addisTime(time: number): string {

@@ -125,11 +125,12 @@ const householdRecordSchema = z.object({
 export type HouseholdRecord = z.output<typeof householdRecordSchema>;
 export const householdReplySchema = replyOf({ household: householdRecordSchema });
 
-/** A household for other systems to read, with all that is derived worked out. */
+/** A household for other systems to read, with all that is derived worked out, and all or some of its memberships. */
 export function householdRecord(
   household: Household,
   today: IsoDate,
   photoUriOf: (memberId: string) => string | null,
+  memberships = household.memberships,
 ): HouseholdRecord {
   const parent = { householdId: household.id, version: household.version };
   const covers = coverOf(household, today);
@@ -143,21 +144,21 @@ export function householdRecord(
     ...household,
     closed: isClosed(household),
     members: household.members.map((member) => ({
-      ...member,
-      ...parent,
       active: isActive(member),
       covered: covers.get(member.id)?.state === 'covered',
       cover: datedCover(member),
       photoUri: photoUriOf(member.id),
+      ...member,
+      ...parent,
     })),
-    memberships: household.memberships.map((membership) => {
+    memberships: memberships.map((membership) => {
       const { price, ...account } = accountOf(household, membership);
       return {
+        priceLines: price.lines,
+        status: membershipStatus(household, membership, today),
         ...membership,
         ...parent,
         ...account,
-        priceLines: price.lines,
-        status: membershipStatus(household, membership, today),
       };
     }),
   };

@@ -39,10 +39,9 @@ async function* entryPages(db: Database, period: PeriodKey, now: number): AsyncG
   for await (const page of householdsInPeriod(db, period)) {
     const historyOf = await loadHistories(db, schemeId, page);
     yield page.map((household) => {
-      const record = householdRecord(household, today, () => null);
-      const memberships = record.memberships.filter(({ periodId }) => periodId === period.id);
+      const memberships = household.memberships.filter(({ periodId }) => periodId === period.id);
       return {
-        household: { ...record, memberships },
+        household: householdRecord(household, today, () => null, memberships),
         history: historyOf(household),
         kebele: kebeles.get(household.kebeleId),
         usernames,
