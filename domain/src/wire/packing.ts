@@ -156,7 +156,8 @@ export function packHouseholds(
     for (const column of columnsOf(table)) {
       const cells = rows.map((row) => row[column]);
       columns[column] = isTable(column) ? (cells as Row[][]).map((own) => own.length) : cells;
-      if (isTable(column)) pack(column, (cells as Row[][]).flat());
+      // `flat` takes several times as long.
+      if (isTable(column)) pack(column, ([] as Row[]).concat(...(cells as Row[][])));
     }
   };
   pack(
