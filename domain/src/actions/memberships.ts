@@ -1,4 +1,3 @@
-import { withMoversPaidFor } from '../household/kept-cover';
 import { activeMembers, isClosed } from '../household/members';
 import { liveMembership } from '../household/membership';
 import type {
@@ -8,6 +7,7 @@ import type {
   Membership,
   MembershipKind,
 } from '../household/model';
+import { withMoversPaidFor } from '../household/movers';
 import { needsPlace } from '../household/places';
 import { isCore } from '../household/premium';
 import { membershipProblems, rosterProblem } from '../household/validation';
@@ -94,7 +94,7 @@ export function addMembership(
   };
   const sold = { ...household, memberships: [...household.memberships, membership] };
   // An indigent sale covers its people with no payment.
-  const enrolled = withMoversPaidFor(sold, sale.id, context.day);
+  const enrolled = withMoversPaidFor(household, sold, context.day);
   return sale.payment ? addPayment(enrolled, sale.id, sale.payment, context) : accept(enrolled);
 }
 

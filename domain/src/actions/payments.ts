@@ -1,4 +1,3 @@
-import { withMoversPaidFor } from '../household/kept-cover';
 import { currentRecordOf, findById, replaceById } from '../household/members';
 import { liveMembership, MERGED_REASON } from '../household/membership';
 import type {
@@ -8,6 +7,7 @@ import type {
   Payment,
   PaymentMethod,
 } from '../household/model';
+import { withMoversPaidFor } from '../household/movers';
 import { receiptProblem } from '../household/validation';
 import { LIMITS } from '../limits';
 import { accept, refuse, type Outcome } from '../problems';
@@ -72,7 +72,9 @@ export function addPayment(
   };
   const paid = { ...membership, payments: [...membership.payments, payment] };
   const memberships = replaceById(household.memberships, paid);
-  return accept(withMoversPaidFor({ ...household, memberships }, paid.id, context.day));
+  return accept(
+    withMoversPaidFor(household, { ...household, memberships }, context.day, payment.memberId),
+  );
 }
 
 export function pay(

@@ -111,33 +111,6 @@ export function withPlacesKept<T extends Family>(
   );
 }
 
-/**
- * Money that was taken by the day of a move can arrive after it. A mover whom it pays for keeps their
- * place, as if it had come first, unless that would take the money from someone who stayed.
- */
-export function withMoversPaidFor<T extends Family>(
-  family: T,
-  membershipId: string,
-  takenOn: IsoDate,
-): T {
-  const movers = family.members.filter(
-    ({ mergedInto, removedReason, removedOn }) =>
-      mergedInto && removedReason !== 'entered_in_error' && removedOn && removedOn >= takenOn,
-  );
-  if (movers.length === 0) return family;
-  const keeping = (some: Member[]): T =>
-    mapPlaces(family, (place, { id }) => {
-      const { leftOn, ...held } = place;
-      const keptFor = findById(some, place.memberId)?.mergedInto;
-      return id === membershipId && leftOn && keptFor ? { ...held, keptFor } : place;
-    });
-  const paidIn = (one: Family, people: Member[]): Member[] =>
-    people.filter(({ id }) => isPaidFor(one, membershipId, id));
-  const kept = keeping(paidIn(keeping(movers), movers));
-  const paid = paidIn(family, family.members);
-  return paidIn(kept, paid).length === paid.length ? kept : family;
-}
-
 /** Someone who brings this cover pays for no other place that it makes needless. */
 function withoutSecondPlace<T extends Family>(family: T, memberId: string, span: KeptCover): T {
   const memberships = family.memberships.map((membership) => {
