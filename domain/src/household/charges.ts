@@ -21,8 +21,8 @@ function endOf(day: IsoDate): Instant {
 }
 
 /**
- * The running memberships on which this person would cost extra if they joined on that day. One whose
- * charge falls away with paying for them on the next is left out.
+ * The running memberships on which this person would cost extra if they joined on that day, the
+ * one to pay first. One is left out if paying for them on the next, which clears it, takes no more.
  */
 export function chargesForNewMember(
   family: Family,
@@ -52,8 +52,12 @@ export function chargesForNewMember(
     const membership = family.memberships[index] as Membership;
     return share?.charge ? { membership, amount: share.charge, due: share.due } : [];
   });
-  const charged = new Set<Membership | undefined>(charges.map(({ membership }) => membership));
-  return charges.filter(({ membership }) => !charged.has(nextMembership(family, membership)));
+  return charges
+    .filter(({ membership, due }) => {
+      const next = nextMembership(family, membership);
+      return !charges.some((other) => other.membership === next && other.due <= due);
+    })
+    .sort((a, b) => a.due - b.due);
 }
 
 /** Whether someone who joins must wait for a renewal, as in a household that is split off or imported. */

@@ -87,6 +87,15 @@ describe('at 250 for five people and 50 for each more', () => {
     expect(toCollect()).toBe(0);
   });
 
+  test('a baby born after a part-paid renewal is paid for on this year, where 50 covers them', () => {
+    const life = paidFive().wait(300).renew(100).wait(1);
+    expect(chargesForNewMember(life.household, BABY, life.today)).toMatchObject([
+      { membership: { id: 'period' }, amount: 50_00, due: 50_00 },
+      { membership: { id: 'next' }, amount: 50_00, due: 200_00 },
+    ]);
+    expect(life.add('a', 50).cover('a').state).toBe('covered');
+  });
+
   test.each([
     [250, true],
     [100, false],

@@ -47,7 +47,7 @@ export function useExtraPremium(
         amount: 0,
         due: accountOf(household, paid).outstanding,
       })
-    : charges[charges.length - 1];
+    : charges[0];
 
   const cash = useCashCheck(draft.cash, (form) => void update({ cash: form }), {
     due: charge?.due ?? 0,
