@@ -93,9 +93,13 @@ test('setting a wrong clock right uses up none of the session', () => {
   expect(daysOfUse([1, -30, -29, ...daysFrom(4, 9)])).toBe(6);
 });
 
+test('mending the year but not the hour uses up none of the session, then or at a later doubt', () => {
+  expect(daysOfUse([1, 1 - 365, 0.75, 2, 1.5, ...daysFrom(3, 9)])).toBe(9);
+});
+
 test('any contact starts the count again', () => {
   const lost = Date.parse('1970-01-01');
-  const memory = [0, 8].reduce((one, day) => clockAfterLooking(one, lost + day * DAY_MS), exact);
+  const memory = [0, 4, 8].reduce((one, day) => clockAfterLooking(one, lost + day * DAY_MS), exact);
   const now = lost + 8 * DAY_MS;
   expect(readClock(memory, now).sessionExpired).toBe(true);
   expect(readClock(clockAtUntimedContact(memory, now), now).sessionExpired).toBe(false);

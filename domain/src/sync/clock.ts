@@ -54,7 +54,8 @@ export function clockAfterSeeing(memory: ClockMemory, now: number): ClockMemory 
 /** A clock that is wrong still ticks, and so tells how long it has been between two looks at it. */
 function timePassed({ lastContact, doubt }: ClockMemory, now: number, phoneTime: number): number {
   const step = phoneTime - (doubt?.phoneTime ?? phoneTime);
-  const ticked = step > 0 && step <= IMPLAUSIBLE_LEAP_MS ? step : 0;
+  // A longer step may be the clock being set. Locking an honest officer out is worse than one more session.
+  const ticked = step > 0 && step <= OFFLINE_SESSION_MS ? step : 0;
   return Math.max(now - lastContact, (doubt?.passed ?? 0) + ticked);
 }
 
