@@ -1,5 +1,5 @@
 import { coverSpansOf, withPlacesKept } from '../household/kept-cover';
-import { findById, isActive } from '../household/members';
+import { findById, headFirst, isActive } from '../household/members';
 import type { Change, Household, Member, Relationship } from '../household/model';
 import { birthProblem } from '../household/validation';
 import { accept, refuse, type Outcome } from '../problems';
@@ -34,25 +34,18 @@ export function transferMembers(
   if (from.id === to.id) return refuse('same_household');
   if (new Set(movers.map((one) => one.memberId)).size < movers.length)
     return refuse('invalid_request');
-  const moves: { old: Member; moved: Member }[] = [];
+  const moves = new Map<Member, Member>();
   for (const { memberId, newId, relationship } of movers) {
     const old = findById(from.members, memberId);
     if (!old) return refuse('not_found');
     if (!isActive(old)) return refuse('member_removed');
     if (birthProblem(old.dateOfBirth, relationship, context.day) === 'spouse_too_young')
       return refuse('spouse_too_young');
-    moves.push({
-      old,
-      moved: { ...old, id: newId, relationship, keptCover: coverSpansOf(from, old) },
-    });
+    moves.set(old, { ...old, id: newId, relationship, keptCover: coverSpansOf(from, old) });
   }
-  const headFirst = (side: 'old' | 'moved'): typeof moves =>
-    [...moves].sort(
-      (a, b) => Number(b[side].relationship === 'head') - Number(a[side].relationship === 'head'),
-    );
 
   let joined = to;
-  for (const { moved } of headFirst('moved')) {
+  for (const moved of headFirst([...moves.values()])) {
     const outcome = takeIn(joined, moved, context.at);
     if (!outcome.ok) return outcome;
     joined = outcome.value;
@@ -62,7 +55,8 @@ export function transferMembers(
   const changes: Change[] = [];
   const removedReason = to.splitFrom === from.id && to.version === 0 ? 'own_household' : 'moved';
   // The head goes last, when it is plain who is left to succeed them.
-  for (const { old, moved } of headFirst('old').reverse()) {
+  for (const old of headFirst([...moves.keys()]).reverse()) {
+    const moved = moves.get(old) as Member;
     const keeping = withPlacesKept(left, old.id, moved.id, moved.keptCover);
     const outcome = takeOff(
       keeping,
