@@ -20,3 +20,8 @@ export const heldDecisionsSchema = z.object({
 
 /** For each item in order, null or why the decision did not go through. */
 export const heldDecisionsReplySchema = replyOf({ errors: z.array(z.string().nullable()) });
+
+/** Held work that its officer has discarded can only be rejected. */
+export function mayBeAccepted({ error }: { error?: string | null }): boolean {
+  return error !== 'held_discarded';
+}

@@ -36,9 +36,7 @@ export default function HeldWork(): ReactElement {
     <SupervisePage
       title={t('supervise.held.title')}
       footer={
-        chosen.length > 0 && (
-          <HeldDecisions state={list.state} count={chosen.length} decide={decide} />
-        )
+        chosen.length > 0 && <HeldDecisions state={list.state} chosen={chosen} decide={decide} />
       }
     >
       <ChoiceChips

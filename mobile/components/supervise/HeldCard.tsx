@@ -1,4 +1,4 @@
-import type { UnacceptedItem } from '@cbhi/domain';
+import { mayBeAccepted, type UnacceptedItem } from '@cbhi/domain';
 import { memo, type ReactElement } from 'react';
 import { Column } from '@/components/layout';
 import { useWording } from '@/hooks/useWording';
@@ -25,14 +25,16 @@ function Decisions({ item }: { item: UnacceptedItem }): ReactElement {
   const label = withoutPhone ? 'withoutPhone' : 'accept';
   return (
     <>
-      <ConfirmButton
-        kind={withoutPhone ? 'second' : 'main'}
-        label={t(`supervise.held.${label}`)}
-        question={t('supervise.held.acceptTitle')}
-        consequence={t(`supervise.held.${label}Message`)}
-        done={t('supervise.held.accepted')}
-        change={(api) => api.decideHeldItem(item, { action: 'accept', withoutPhone })}
-      />
+      {mayBeAccepted(item) && (
+        <ConfirmButton
+          kind={withoutPhone ? 'second' : 'main'}
+          label={t(`supervise.held.${label}`)}
+          question={t('supervise.held.acceptTitle')}
+          consequence={t(`supervise.held.${label}Message`)}
+          done={t('supervise.held.accepted')}
+          change={(api) => api.decideHeldItem(item, { action: 'accept', withoutPhone })}
+        />
+      )}
       <ReasonButton
         label={t('supervise.held.reject')}
         consequence={t('supervise.held.rejectMessage')}

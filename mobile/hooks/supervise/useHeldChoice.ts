@@ -1,4 +1,9 @@
-import type { HeldDecision, HeldItemKey, UnacceptedItem } from '@cbhi/domain';
+import {
+  mayBeAccepted,
+  type HeldDecision,
+  type HeldItemKey,
+  type UnacceptedItem,
+} from '@cbhi/domain';
 import { useCallback, useState } from 'react';
 import type { SupervisorApi } from '@/services/api/supervisor';
 
@@ -28,12 +33,13 @@ export function useHeldChoice(shown: UnacceptedItem[]): HeldChoice {
     toggle,
     toggleAll: () => setKeys(chosen.length < shown.length ? shown.map(heldKeyOf) : []),
     async decide(api, decision) {
-      const errors = await api.decideHeldItems(chosen, decision);
-      const failures = chosen.flatMap((item, index) => {
+      const items = decision.action === 'accept' ? chosen.filter(mayBeAccepted) : chosen;
+      const errors = await api.decideHeldItems(items, decision);
+      const failures = items.flatMap((item, index) => {
         const error = errors[index];
         return error ? [{ item, error }] : [];
       });
-      setOutcome({ count: chosen.length, failures });
+      setOutcome({ count: items.length, failures });
       setKeys([]);
     },
     outcome,

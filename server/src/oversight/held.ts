@@ -6,6 +6,7 @@ import {
   isProvisional,
   knownPartOf,
   LIMITS,
+  mayBeAccepted,
   targetIdOf,
   type HeldDecision,
   type HeldItemKey,
@@ -106,7 +107,7 @@ async function accept(
 function obstacleTo(decision: HeldDecision, item: StoredItem | undefined): Problem | undefined {
   if (!item) return 'not_found';
   if (item.state !== (decision.action === 'reopen' ? 'rejected' : 'held')) return 'already_decided';
-  if (decision.action === 'accept' && item.error === 'held_discarded') return 'held_discarded';
+  if (decision.action === 'accept' && !mayBeAccepted(item)) return 'held_discarded';
   // Since the rejection the officer may have given the cash back, and only their phone knows.
   const needsPhone = decision.action === 'accept' && !decision.withoutPhone;
   return needsPhone && item.error === 'held_reopened' ? 'held_reopened' : undefined;
