@@ -237,3 +237,25 @@ test('a photo taken while the system killed the app lands on the member it was t
   const photographed = api.households[0].members.filter(({ id }) => api.photos.has(id));
   expect(photographed).toMatchObject([{ fullName: SON.name }]);
 });
+
+test.each([
+  ['Never taken', 'R-1002'],
+  ['Given back to the family', 'R-1003'],
+])('after a family on R-1002 is discarded with "%s", %s is proposed', async (fate, proposed) => {
+  async function reachPremium() {
+    await enterFamily();
+    await press('Next');
+    await press('Paying', 'radio');
+    await press('Next');
+  }
+  await enterFamily();
+  await payAndConfirm();
+  await press('Done');
+  await reachPremium();
+  await press(/^Next.*R-1002/);
+  await press('Close');
+  await press('Discard');
+  await press(fate);
+  await reachPremium();
+  expect(screen.getByRole('button', { name: new RegExp(`^Next.*${proposed}`) })).toBeOnTheScreen();
+});

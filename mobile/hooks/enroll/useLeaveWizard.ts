@@ -1,6 +1,6 @@
-import type { Santim } from '@cbhi/domain';
 import useLatestCallback from 'use-latest-callback';
 import type { Draft } from '@/forms/enrollmentDraft';
+import type { CashCheck } from '@/hooks/membership/useCashCheck';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useWording } from '@/hooks/useWording';
 import { choose, type Answer } from '@/stores/dialog';
@@ -8,8 +8,7 @@ import type { DraftState } from '@/stores/draftStore';
 import { toast } from '@/stores/toast';
 
 interface Leaving {
-  /** What was typed as received. */
-  amount: Santim | null;
+  cash: Pick<CashCheck, 'amount' | 'drop'>;
   windowOpen: boolean;
   /** A correction before anything is changed in it. */
   uncorrected: Draft | undefined;
@@ -19,10 +18,11 @@ interface Leaving {
 /** Leaves the wizard, asking whether the family is set aside or discarded. */
 export function useLeaveWizard(
   { draft, blank, update, discard, hasEnded }: DraftState<Draft>,
-  { amount, windowOpen, uncorrected, exit }: Leaving,
+  { cash: { amount, drop }, windowOpen, uncorrected, exit }: Leaving,
 ): () => Promise<void> {
   const { t, format } = useWording();
   const showFailure = useFailureToast();
+  const receipt = draft.cash.receiptNumber.trim();
 
   function ask(): Promise<'setAside' | 'discard' | null> {
     const answers: Answer<'setAside' | 'discard'>[] = [
@@ -36,7 +36,6 @@ export function useLeaveWizard(
         message: t('enroll.discardMessage'),
         answers: answers.slice(1),
       });
-    const receipt = draft.cash.receiptNumber.trim();
     const cash =
       receipt && amount && t('enroll.draftCash', { amount: format.money(amount), receipt });
     const message = [t('enroll.setAsideMessage'), cash].filter(Boolean).join('\n\n');
@@ -50,6 +49,8 @@ export function useLeaveWizard(
     if (!windowOpen && !nothingToLose) return exit();
     const answer = nothingToLose ? 'discard' : await ask();
     if (!answer) return;
+    // The receipt may only have been proposed, and only the officer knows whether its page is used.
+    if (answer === 'discard' && receipt && !draft.corrects && (await drop()) === null) return;
     if (answer === 'discard') await discard().catch(showFailure);
     else if (!(await update({}))) return toast(t('enroll.draftNotSaved'), 'danger');
     exit();

@@ -67,7 +67,7 @@ export function useWizard({ store, corrected, uncorrected, submit }: OpenedDraft
     proposes: draft.step === 'premium',
   });
   const leave = useLeaveWizard(state, {
-    amount: cash.amount,
+    cash,
     windowOpen: !!period,
     uncorrected,
     exit: () => setLeaving(true),

@@ -1,6 +1,6 @@
 import { amountDoubt, type CashFate, type Santim } from '@cbhi/domain';
 import type { CashInput } from '@/services/capture/inputs';
-import { choose, confirm } from '@/stores/dialog';
+import { choose, confirm, type Answer } from '@/stores/dialog';
 import { useWording } from '@/hooks/useWording';
 
 const FATE_LABELS = {
@@ -10,6 +10,8 @@ const FATE_LABELS = {
 const FATES = ['given_back', 'never_taken'] as const;
 
 interface CashQuestions {
+  /** What can have become of a payment that was never recorded. */
+  fates: Answer<(typeof FATES)[number]>[];
   aboutGap: (receipt: string, last: string) => Promise<boolean>;
   /** True at once when the amount is an ordinary one. */
   aboutAmount: (amount: Santim, due: Santim) => Promise<boolean>;
@@ -19,7 +21,14 @@ interface CashQuestions {
 
 export function useCashQuestions(): CashQuestions {
   const { t, format } = useWording();
+  const fates: CashQuestions['fates'] = FATES.map((value) => ({
+    value,
+    label: t(FATE_LABELS[value]),
+    kind: 'second',
+  }));
   return {
+    fates,
+
     aboutGap: (receipt, last) =>
       confirm({
         title: t('membership.gapTitle', { receipt }),
@@ -50,11 +59,7 @@ export function useCashQuestions(): CashQuestions {
       const fate = await choose({
         title: t('membership.cashFateTitle', { amount: format.money(amount) }),
         message: t('membership.cashFateMessage'),
-        answers: FATES.map((value) => ({
-          value,
-          label: t(FATE_LABELS[value]),
-          kind: 'second',
-        })),
+        answers: fates,
         cancelLabel: t('membership.keepPayment'),
       });
       const written = receipt ? [t('drafts.receipt', { receipt })] : [];
