@@ -26,7 +26,7 @@ test('check 3: a paying family is active for the period and gets its number at s
     const [, day, month, year] = new Date(date).toUTCString().split(' ');
     return `${Number(day)} ${month} ${year}`;
   };
-  await expect(page.getByTestId('coverage')).toContainText(
+  await expect(page.getByRole('main').getByTestId('coverage')).toContainText(
     `${written(coverageStart)} – ${written(coverageEnd)}`,
   );
   await button(page, 'Done').click();
@@ -60,7 +60,7 @@ test('check 5: an indigent family needs a reference, then is active for nothing'
   await button(page, 'Next').click();
   await button(page, 'Confirm').click();
   await expect(shown(page, /^Active$/)).toBeVisible();
-  await expect(page.getByTestId('premium-due')).toHaveText(/due\s*0 ETB/);
+  await expect(page.getByRole('main').getByTestId('premium-due')).toHaveText(/due\s*0 ETB/);
 });
 
 test('check 7: a birth in the future shows an error and disables Next', async ({ page }) => {
