@@ -15,7 +15,6 @@ interface PriceLinesProps {
 /** Who costs what, so that the price can be explained to the family. */
 export function PriceLines({ sale, underExtra }: PriceLinesProps): ReactElement {
   const wording = useWording();
-  const { t, format } = wording;
   const { price, terms, people, leftOutIds } = sale;
   const [household, ...others] = priceRows(price, terms, people, wording);
   const included = people.filter(
