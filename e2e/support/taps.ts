@@ -10,6 +10,8 @@ export async function centreOf(target: Locator): Promise<[x: number, y: number]>
 
 /** Runs `taps` with the page's clock stopped, so that a slow machine cannot stretch a double tap. */
 export async function inOneMoment(page: Page, taps: () => Promise<void>): Promise<void> {
+  // An earlier tap's timer would run on in real time, and lift the next guard early.
+  await expect(page.getByTestId('double-tap-guard')).toHaveCount(0);
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 1000);
   await taps();
