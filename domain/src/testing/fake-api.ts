@@ -4,7 +4,15 @@ import type { Period } from '../period';
 import type { Problem } from '../problems';
 import type { AdmissionInput } from '../sync/admission';
 import { DAY_MS, toInstant } from '../values/dates';
-import type { Kebele, PageReply, Profile, SyncReply, SyncRequest, TokenReply } from '../wire/api';
+import {
+  latestResendIn,
+  type Kebele,
+  type PageReply,
+  type Profile,
+  type SyncReply,
+  type SyncRequest,
+  type TokenReply,
+} from '../wire/api';
 import { ApiError, type ApiClient, type Authorization } from '../wire/client';
 import { SYNC_FORMAT } from '../wire/versions';
 import { FakeRegister } from './fake-register';
@@ -106,6 +114,7 @@ export class FakeApi implements ApiClient {
         .filter((page) => page.cursor !== cursors[page.kebeleId]);
     return this.stamp({
       results,
+      resend: latestResendIn(items),
       epoch,
       format: SYNC_FORMAT,
       revision: REVISION,

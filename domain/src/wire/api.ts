@@ -154,6 +154,8 @@ const referenceSchema = z.object({
 export type Reference = z.output<typeof referenceSchema>;
 
 const resultsPart = {
+  /** The request's `latestResendIn`, by which a client can tell an earlier reply from this one. */
+  resend: z.number().optional(),
   results: z.array(itemResultSchema),
   epoch: z.string(),
   /**
@@ -177,6 +179,13 @@ const downloadsPart = {
   cash: cashPageSchema.optional(),
 };
 const downloadsSchema = z.object(downloadsPart);
+
+/** The highest count among a request's items, which the server takes unread. */
+export function latestResendIn(items: readonly unknown[]): number | undefined {
+  const counts = items.map((item): unknown => Object(item).resend);
+  const whole = counts.filter((count): count is number => Number.isSafeInteger(count));
+  return whole.length > 0 ? Math.max(...whole) : undefined;
+}
 
 /** What the server writes. */
 export const syncReplySchema = replyOf({ ...resultsPart, ...downloadsPart });

@@ -1,4 +1,10 @@
-import { membersSentIn, SYNC_FORMAT, type SyncReply, type SyncRequest } from '@cbhi/domain';
+import {
+  latestResendIn,
+  membersSentIn,
+  SYNC_FORMAT,
+  type SyncReply,
+  type SyncRequest,
+} from '@cbhi/domain';
 import type { Sql } from '../database/connection';
 import {
   clocksAfter,
@@ -43,11 +49,14 @@ function requestFor(batch: Batch, state: DeviceState): SyncRequest {
 /** Returns how many entries the server gave no result for. */
 async function takeResults(
   sql: Sql,
-  { entries }: Batch,
+  { entries, items }: Batch,
   reply: SyncReply,
   state: DeviceState,
 ): Promise<number> {
-  const byId = new Map(resultsIn(reply).map((result) => [result.id, result]));
+  // An earlier reply, repeated on the way, could refuse what has just been accepted, and the officer
+  // would give its cash back. A server of another format may not name the count.
+  const isEarlier = !state.outdated && reply.resend !== latestResendIn(items);
+  const byId = new Map((isEarlier ? [] : resultsIn(reply)).map((result) => [result.id, result]));
   const answered = entries.flatMap(({ id }) => byId.get(id) ?? []);
   const unanswered = entries.filter(({ id }) => !byId.has(id));
   await recordResults(sql, answered, state.retentionClock);

@@ -123,3 +123,22 @@ test("the manual's way to enter a lost phone's receipts after the window", async
   expect(await inHand(server, lost)).toEqual({ server: '250.00', phone: 250 });
   expect(await find(lost)).toHaveLength(1);
 });
+
+test('an earlier reply that comes again does not make it discardable', async () => {
+  const { phone, office, item } = await reopened();
+  await office.decideHeldItem(item, { action: 'reject', reason: 'No such family' });
+  let earlier;
+  const repeating = (real) => ({
+    sync: async (token, request) => {
+      const reply = await real.sync(token, request);
+      return (earlier ??= reply);
+    },
+  });
+  await syncThrough(phone, repeating);
+  expect(await verdicts(phone)).toEqual(['rejected']);
+  await office.decideHeldItem(item, { action: 'reopen' });
+  await syncThrough(phone, repeating);
+  await expect(withdrawItem(phone, item.id, 'given_back')).rejects.toThrow();
+  await phone.sync();
+  expect(await phone.queue()).toMatchObject([{ status: 'held' }]);
+});

@@ -1,5 +1,6 @@
 import {
   APP_VERSION_HEADER,
+  latestResendIn,
   SYNC_FORMAT,
   SYNC_FORMAT_HEADER,
   syncReplySchema,
@@ -60,7 +61,12 @@ export const syncRoutes: Feature = (app, { db, now, clock }) => {
       const format = Number(headers[SYNC_FORMAT_HEADER] ?? UNNAMED_FORMAT);
       const installation = await readInstallation(db);
       const { epoch, secret } = installation;
-      const status = { epoch, format: SYNC_FORMAT, clockDoubted: clockDoubted || undefined };
+      const status = {
+        epoch,
+        format: SYNC_FORMAT,
+        clockDoubted: clockDoubted || undefined,
+        resend: latestResendIn(body.items),
+      };
       if (await isOlderCopy(db, installation, caller.schemeId, body.cashCursor)) {
         log.warn(OLDER_COPY);
         return { ...status, epoch: await leaveEpoch(db, epoch, now()), results: [] };
