@@ -83,10 +83,11 @@ interface MemberListProps {
 
 /** The active members, head first. */
 export function MemberList({ household, photos, editable = true }: MemberListProps): ReactElement {
-  const { t } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const { today } = useWorkspace();
   const members = headFirst(activeMembers(household));
-  const covers = personCovers(household, today, useWording());
+  const covers = personCovers(household, today, wording);
   const add = (): void =>
     router.push({ pathname: '/household/[id]/add-member', params: { id: household.id } });
 
