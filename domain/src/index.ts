@@ -53,6 +53,7 @@ export * from './values/money';
 export * from './values/phone';
 export * from './values/receipt-number';
 export * from './values/references';
+export * from './values/remember';
 export * from './wire/api';
 export * from './wire/cash';
 export * from './wire/cash-supervision';

@@ -20,13 +20,10 @@ export const queryClient = new QueryClient({
 const CATCH_UP_MS = 1000;
 let catchUp: ReturnType<typeof setTimeout> | undefined;
 
-/**
- * The screen in front reads as soon as the writer has drawn its own result. Hidden ones follow after
- * a lull, so that none shows old news.
- */
+/** The screen in front reads at once. Hidden ones follow after a lull, so that none shows old news. */
 export function rereadDevice(): void {
   const queryKey = [DEVICE_QUERIES];
-  setTimeout(() => void queryClient.invalidateQueries({ queryKey }));
+  void queryClient.invalidateQueries({ queryKey });
   clearTimeout(catchUp);
   catchUp = setTimeout(() => {
     for (const query of queryClient.getQueryCache().findAll({ queryKey })) {

@@ -6,6 +6,7 @@ import { phoneFaultOf } from '@/platform/storageErrors';
 import { useSession } from '@/stores/session';
 import { IDLE_SYNC, useSync } from '@/stores/sync';
 import { noteTimeSeen } from '@/services/account/noteTimeSeen';
+import { afterChange } from '@/services/afterChange';
 import { createCardsApi } from '@/services/api/cards';
 import { createHttp } from '@/services/api/http';
 import { createApiClient } from '@/services/api/officer';
@@ -59,10 +60,8 @@ export function startWork(
   const scheduler = new SyncScheduler(sync);
   const timer = setInterval(() => void refreshWorkspace(), MINUTE_MS);
   const subscriptions = [
-    device.db.onChange(() => {
-      void refreshWorkspace();
-      rereadDevice();
-    }),
+    device.db.onChange(() => void refreshWorkspace()),
+    afterChange(device, rereadDevice),
     onConnectionRegained(() => void scheduler.request('reconnected')),
     onForeground(() => void refreshWorkspace().then(() => scheduler.request('foreground'))),
   ];

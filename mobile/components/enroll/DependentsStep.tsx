@@ -1,4 +1,4 @@
-import { LIMITS } from '@cbhi/domain';
+import { findById, LIMITS } from '@cbhi/domain';
 import { Fragment, type ReactElement, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -13,6 +13,7 @@ import {
 } from '@/forms/memberForm';
 import { Button, Card, FieldNote, Subheading, Text } from '@/components/ui';
 import { useDevice } from '@/hooks/useDevice';
+import { useKeptWhileEqual } from '@/hooks/useKeptWhileEqual';
 import { useProblemText } from '@/hooks/useProblemText';
 import { filledDependents, surnamesFor } from '@/forms/enrollmentDraft';
 import { MemberSummary } from './MemberSummary';
@@ -68,6 +69,9 @@ export function DependentsStep({ wizard, fields }: DependentsStepProps): ReactEl
   const problemOf = (id: string | null): string | undefined =>
     problemText(problems.find(({ member }) => member?.id === id)?.problem);
 
+  const open = findById(draft.dependents, draft.openId);
+  const surnames = useKeptWhileEqual(open && surnamesFor(draft, open));
+
   const add = useLatestCallback((starter: Starter): void => {
     const unfinished = !!problemOf(draft.openId);
     setAttempted(unfinished);
@@ -105,7 +109,7 @@ export function DependentsStep({ wizard, fields }: DependentsStepProps): ReactEl
                 autoFocus={member.fullName === ''}
                 kebeleId={draft.kebeleId}
                 tariffs={wizard.period && [wizard.period]}
-                surnames={surnamesFor(draft, member)}
+                surnames={surnames}
                 onChange={(change) => updateMember(member.id, change)}
                 noteCamera={wizard.noteCamera}
               >

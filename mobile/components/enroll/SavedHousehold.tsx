@@ -1,7 +1,7 @@
 import { accountOf, activeMembers, currentMembership, headOf } from '@cbhi/domain';
 import type { ReactElement } from 'react';
 import { CoverChip, HouseholdSyncChip } from '@/components/household/StateChips';
-import { Hero } from '@/components/layout';
+import { FurtherDown, Hero } from '@/components/layout';
 import { Balance } from '@/components/membership';
 import { Card, Text, ValueRow } from '@/components/ui';
 import { useHouseholdCover } from '@/hooks/household/useHouseholdCover';
@@ -51,21 +51,23 @@ export function SavedHousehold({
               to: format.date(membership.coverageEnd),
             })}
           />
-          <ValueRow
-            testID="premium-due"
-            label={t('membership.premiumDue')}
-            value={format.money(account.premiumDue)}
-          />
-          {!!account.receiptNumber && (
-            <>
-              <ValueRow
-                label={t('membership.received')}
-                value={format.money(account.premiumPaid)}
-              />
-              <ValueRow label={t('membership.receipt')} value={account.receiptNumber} />
-            </>
-          )}
-          <Balance due={account.premiumDue} amount={account.premiumPaid} />
+          <FurtherDown>
+            <ValueRow
+              testID="premium-due"
+              label={t('membership.premiumDue')}
+              value={format.money(account.premiumDue)}
+            />
+            {!!account.receiptNumber && (
+              <>
+                <ValueRow
+                  label={t('membership.received')}
+                  value={format.money(account.premiumPaid)}
+                />
+                <ValueRow label={t('membership.receipt')} value={account.receiptNumber} />
+              </>
+            )}
+            <Balance due={account.premiumDue} amount={account.premiumPaid} />
+          </FurtherDown>
         </Card>
       )}
     </>

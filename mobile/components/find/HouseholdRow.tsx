@@ -22,7 +22,9 @@ interface HouseholdRowProps {
 /** Redrawn at every keystroke, so it holds as few views as it can. */
 export function HouseholdRow({ household, matched = [] }: HouseholdRowProps): ReactElement {
   const { t } = useWording();
-  const members = matched.map((one) => `${t(`relationship.${one.relationship}`)}: ${one.fullName}`);
+  const members = matched
+    .map((one) => `${t(`relationship.${one.relationship}`)}: ${one.fullName}`)
+    .join('\n');
   const styles = useStyles();
   const cover = useHouseholdCover(household);
   const readAhead = useReadAhead('household', viewHousehold);
@@ -41,9 +43,9 @@ export function HouseholdRow({ household, matched = [] }: HouseholdRowProps): Re
       <Text variant="small" color="muted">
         {`${household.householdNumber} · ${household.village}`}
       </Text>
-      {members.length > 0 && (
+      {members !== '' && (
         <Text variant="label" color="link" testID="matched-members">
-          {members.join('\n')}
+          {members}
         </Text>
       )}
       <Row style={styles.status}>

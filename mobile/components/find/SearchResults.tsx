@@ -2,7 +2,7 @@ import type { Household } from '@cbhi/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { Column, Row } from '@/components/layout';
 import { DRAW_DISTANCE } from '@/components/layout/PageList';
@@ -90,6 +90,8 @@ export function SearchResults({
     <WhileOnTop>
       <FlashList
         ref={list}
+        // The default is an animated one, which FlashList would wrap to animate it again.
+        renderScrollComponent={ScrollView}
         data={found.households}
         renderItem={({ item }) => (
           <HouseholdRow household={item} matched={found.matched[item.id]} />
@@ -100,7 +102,7 @@ export function SearchResults({
         showsVerticalScrollIndicator={false}
         onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
         onEndReached={loadMore}
-        onEndReachedThreshold={0.5}
+        onEndReachedThreshold={scrolled ? 1 : 0}
         ListHeaderComponent={
           <Column style={styles.header}>
             {incomplete && <IncompleteNotice />}

@@ -6,7 +6,14 @@ import {
   type Sex,
   type Tariff,
 } from '@cbhi/domain';
-import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { Column } from '@/components/layout';
@@ -60,7 +67,7 @@ export function MemberFields({
   attempted,
   autoFocus,
   kebeleId,
-  surnames = [],
+  surnames,
   tariffs = [],
   photoSent,
   noteCamera,
@@ -76,7 +83,11 @@ export function MemberFields({
   const birth = useRef<DateFieldHandle>(null);
   const phone = useRef<TextInput>(null);
   const revealProblem = useRevealProblem();
-  const shown = shownMemberProblems(form, today, attempted);
+  // Without this the compiler takes it that wording a problem may change it, and redraws every field.
+  const shown = useMemo(
+    () => shownMemberProblems(form, today, attempted),
+    [form, today, attempted],
+  );
 
   const sexes = SEXES.map((value) => ({ value, label: t(`sex.${value}`) }));
   const relationships = DEPENDENT_RELATIONSHIPS.map((value) => ({
@@ -106,7 +117,9 @@ export function MemberFields({
     <Column gap="md">
       <NameField
         ref={name}
-        form={form}
+        fullName={form.fullName}
+        sex={form.sex}
+        relationship={form.relationship}
         kebeleId={kebeleId}
         surnames={surnames}
         error={problemText(shown.fullName)}

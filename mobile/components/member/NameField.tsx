@@ -15,12 +15,11 @@ import { useKnownNames } from '@/hooks/member/useKnownNames';
 import { useField } from '@/hooks/useField';
 import { useWording } from '@/hooks/useWording';
 
-interface NameFieldProps {
-  form: MemberForm;
+interface NameFieldProps extends Pick<MemberForm, 'fullName' | 'sex' | 'relationship'> {
   /** Whose people's names are proposed. */
   kebeleId: string;
   /** Fathers' and grandfathers' names, offered after the person's own. */
-  surnames: string[];
+  surnames?: string[];
   error?: string;
   autoFocus?: boolean;
   onChange: (change: Partial<MemberForm>) => void;
@@ -30,9 +29,11 @@ interface NameFieldProps {
 
 /** A full name, with each word proposed from the kebele's names as it is begun. */
 export function NameField({
-  form,
+  fullName,
+  sex,
+  relationship,
   kebeleId,
-  surnames,
+  surnames = [],
   error,
   autoFocus,
   onChange,
@@ -44,19 +45,19 @@ export function NameField({
   const { field, reveal } = useField(null);
   // A saved or completed name gets no proposals until a letter is typed in it.
   const [typing, setTyping] = useState(false);
-  const [ownName, ...otherNames] = wordsOf(form.fullName);
+  const [ownName, ...otherNames] = wordsOf(fullName);
   const atOwnName = !!ownName && otherNames.length === 0;
   // A child's whole name is one tap, since it nearly always goes on with the likeliest surname.
-  const [childSurname] = atOwnName && form.relationship === 'child' ? surnames : [];
-  const completions = typing ? nameCompletions(form, known) : [];
+  const [childSurname] = atOwnName && relationship === 'child' ? surnames : [];
+  const completions = typing ? nameCompletions({ fullName, sex }, known) : [];
   const offeredSurnames = atOwnName
     ? surnames.slice(childSurname && completions.length > 0 ? 1 : 0)
     : [];
 
-  function accept(fullName: string): void {
-    const [own = '', ...others] = wordsOf(fullName);
+  function accept(name: string): void {
+    const [own = '', ...others] = wordsOf(name);
     setTyping(false);
-    onChange({ fullName, sex: form.sex ?? sexOfName(own, known) });
+    onChange({ fullName: name, sex: sex ?? sexOfName(own, known) });
     if (others.length + 1 >= WORDS_IN_FULL_NAME) onDone();
     else ref.current?.focus();
   }
@@ -73,14 +74,14 @@ export function NameField({
         ref={ref}
         label={t('member.fullName')}
         error={error}
-        value={form.fullName}
+        value={fullName}
         autoFocus={autoFocus}
         autoCapitalize="words"
         returnKeyType="next"
         onFocus={reveal}
-        onChangeText={(fullName) => {
+        onChangeText={(typed) => {
           setTyping(true);
-          onChange({ fullName });
+          onChange({ fullName: typed });
         }}
         onSubmitEditing={onDone}
       />
@@ -92,7 +93,7 @@ export function NameField({
               key={word}
               label={name}
               spokenLabel={t('member.useName', { name })}
-              onPress={() => accept(childSurname ? name : completeName(form.fullName, word))}
+              onPress={() => accept(childSurname ? name : completeName(fullName, word))}
             />
           );
         })}

@@ -1,13 +1,14 @@
 import { useId, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useField } from '@/hooks/useField';
 import { space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { CalendarButton } from './CalendarButton';
-import { BOX_LENGTH, DATE_BOXES, readBox, unfilledBox, type DateBox } from '@/forms/dateEntry';
+import { DATE_BOXES, readBox, unfilledBox, type DateBox } from '@/forms/dateEntry';
+import { DigitsBox, type DigitsBoxEvents } from './DigitsBox';
 import { FieldNote } from './FieldNote';
 import { Icon } from './Icon';
-import { InputBox } from './InputBox';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useDateEntry, type DateValue } from '@/hooks/useDateEntry';
@@ -54,19 +55,6 @@ export function DateField({
     },
   }));
 
-  function moveOn(index: number): void {
-    const next = inputs.current[index + 1];
-    if (next) next.focus();
-    else onDone?.();
-  }
-
-  function type(box: DateBox, index: number, typed: string): void {
-    setSentHere(false);
-    const read = readBox(box, typed, entry, bornBy);
-    const entered = entry.enter({ ...digits, [box]: read.digits });
-    if (read.finished && (box !== 'year' || entered)) moveOn(index);
-  }
-
   function errorToShow(): string | null {
     if (fault === 'impossible') return t(`date.noSuchDay.${calendar}`);
     // A date that is still being typed is not wrong yet, but a form that stopped at it must say why.
@@ -81,13 +69,40 @@ export function DateField({
     .join(' · ');
   const calendarName = t(`date.calendar.${calendar}`);
 
+  // These stay the same functions from key to key, so that only the box being typed in is redrawn.
+  const switchCalendar = useLatestCallback(entry.switchCalendar);
+  const moveOn = useLatestCallback((from: DateBox): void => {
+    const next = inputs.current[DATE_BOXES.indexOf(from) + 1];
+    if (next) next.focus();
+    else onDone?.();
+  });
+  const type = useLatestCallback((box: DateBox, typed: string): void => {
+    setSentHere(false);
+    const read = readBox(box, typed, entry, bornBy);
+    const entered = entry.enter({ ...digits, [box]: read.digits });
+    if (read.finished && (box !== 'year' || entered)) moveOn(box);
+  });
+  const events: DigitsBoxEvents = {
+    attach(box, input) {
+      inputs.current[DATE_BOXES.indexOf(box)] = input;
+    },
+    type,
+    moveOn,
+    moveBack: (from) => inputs.current[DATE_BOXES.indexOf(from) - 1]?.focus(),
+    focus() {
+      setTyping(true);
+      reveal();
+    },
+    blur: () => setTyping(false),
+  };
+
   return (
     <View ref={field} collapsable={false} role="group" aria-label={label} testID={testID}>
       <View style={styles.head}>
         <Text variant="strong">{label}</Text>
         <Touchable
           aria-label={t('date.switchCalendar', { calendar: calendarName })}
-          onPress={entry.switchCalendar}
+          onPress={switchCalendar}
           style={styles.calendar}
         >
           <Icon name="swap-horizontal" size={18} color={colors.link} />
@@ -97,37 +112,16 @@ export function DateField({
         </Touchable>
       </View>
       <View style={styles.boxes}>
-        {DATE_BOXES.map((box, index) => (
-          <View key={box} style={box === 'year' ? styles.wide : styles.narrow}>
-            <InputBox
-              ref={(input) => {
-                inputs.current[index] = input;
-              }}
-              aria-label={t(`date.${box}`)}
-              accessibilityHint={shownError || `${label}, ${calendarName}`}
-              placeholder={t(`date.${box}`)}
-              noteId={shownError || note ? noteId : undefined}
-              invalid={!!shownError}
-              inputMode="numeric"
-              returnKeyType="next"
-              maxLength={BOX_LENGTH[box]}
-              maxFontSizeMultiplier={1.4}
-              selectTextOnFocus
-              value={digits[box]}
-              onChangeText={(typed) => type(box, index, typed)}
-              onSubmitEditing={() => moveOn(index)}
-              onKeyPress={({ nativeEvent }) => {
-                if (nativeEvent.key === 'Backspace' && digits[box] === '')
-                  inputs.current[index - 1]?.focus();
-              }}
-              onFocus={() => {
-                setTyping(true);
-                reveal();
-              }}
-              onBlur={() => setTyping(false)}
-              style={styles.digits}
-            />
-          </View>
+        {DATE_BOXES.map((box) => (
+          <DigitsBox
+            key={box}
+            box={box}
+            value={digits[box]}
+            spokenHint={shownError || `${label}, ${calendarName}`}
+            noteId={shownError || note ? noteId : undefined}
+            invalid={!!shownError}
+            events={events}
+          />
         ))}
         {calendar === 'gregorian' && <CalendarButton value={date} onPick={entry.pick} />}
       </View>
@@ -146,7 +140,4 @@ const styles = StyleSheet.create({
   },
   calendar: { flexDirection: 'row', alignItems: 'center', gap: space.xxs, maxWidth: '60%' },
   boxes: { flexDirection: 'row', gap: space.xs, marginBottom: space.xs },
-  narrow: { flex: 4 },
-  wide: { flex: 5 },
-  digits: { textAlign: 'center', paddingHorizontal: 2 },
 });

@@ -2,10 +2,12 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useDevice, useKebele, useWorkspace } from '@/hooks/useDevice';
 import { logError } from '@/platform/log';
+import { afterChange } from '@/services/afterChange';
 import { searchHouseholds, type Found, type Search } from '@/services/queries/search';
 import type { WorkList } from '@/services/queries/workLists';
 
-const FIRST_PAGE = 10;
+// A little more than a phone shows.
+const FIRST_PAGE = 6;
 
 type Question = Pick<Search, 'typed' | 'limit'>;
 
@@ -69,16 +71,7 @@ export function useHouseholdSearch({ list, village }: HouseholdFilter): Househol
   // Also while the tab is hidden: rows that caught up once it showed would move under the finger.
   useEffect(() => {
     ask({ limit: FIRST_PAGE });
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const unsubscribe = device.db.onChange(() => {
-      clearTimeout(timer);
-      // The writer draws its own result first.
-      timer = setTimeout(() => ask());
-    });
-    return () => {
-      unsubscribe();
-      clearTimeout(timer);
-    };
+    return afterChange(device, () => ask());
   }, [device, ask]);
 
   return {

@@ -1,8 +1,7 @@
 import { tidyName, type Person } from '@cbhi/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQueries, useQuery } from '@tanstack/react-query';
-import { deviceQuery, useDevice, type DeviceQuery } from '@/hooks/useDevice';
-import type { Device } from '@/services/device';
+import { deviceQuery, useDevice, useWorkspace, type DeviceQuery } from '@/hooks/useDevice';
 import { findPossibleDuplicates, type PossibleDuplicate } from '@/services/queries/checks';
 import type { MemberForm } from '@/forms/memberForm';
 
@@ -25,22 +24,26 @@ export function comparablePeople(members: CheckedMember[]): Duplicate['person'][
   });
 }
 
-/** An answer stands until the person or the phone's households change. */
-function checkOf(
-  device: Device,
-  kebeleId: string,
-  member: CheckedMember,
-): DeviceQuery<Duplicate[]> {
-  const people = comparablePeople([member]);
-  const check = deviceQuery(device, 'duplicates', findPossibleDuplicates, [kebeleId, people]);
-  return { ...check, staleTime: Infinity, select: fewest };
+/** An answer stands until the person, the day or the phone's households change. */
+function useCheck(kebeleId: string): (member: CheckedMember) => DeviceQuery<Duplicate[]> {
+  const device = useDevice();
+  const { today } = useWorkspace();
+  const enabled = useIsFocused();
+  return (member) => {
+    const people = comparablePeople([member]);
+    const check = deviceQuery(device, 'duplicates', findPossibleDuplicates, [
+      kebeleId,
+      people,
+      today,
+    ]);
+    return { ...check, enabled, staleTime: Infinity, select: fewest };
+  };
 }
 
 /** Who in the kebele may be this person. */
 export function useDuplicates(kebeleId: string, member: CheckedMember): Duplicate[] {
-  const check = checkOf(useDevice(), kebeleId, member);
-  const enabled = useIsFocused();
-  return useQuery({ ...check, enabled, placeholderData: keepPreviousData }).data ?? [];
+  const checkOf = useCheck(kebeleId);
+  return useQuery({ ...checkOf(member), placeholderData: keepPreviousData }).data ?? [];
 }
 
 export interface FamilyDuplicates {
@@ -50,10 +53,9 @@ export interface FamilyDuplicates {
 }
 
 export function useFamilyDuplicates(kebeleId: string, members: CheckedMember[]): FamilyDuplicates {
-  const device = useDevice();
-  const enabled = useIsFocused();
+  const checkOf = useCheck(kebeleId);
   return useQueries({
-    queries: members.map((member) => ({ ...checkOf(device, kebeleId, member), enabled })),
+    queries: members.map(checkOf),
     combine: (checks) => ({
       found: checks.flatMap((check) => check.data ?? []),
       checking: checks.some((check) => check.isPending),

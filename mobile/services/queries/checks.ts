@@ -1,12 +1,10 @@
 import {
-  addisDay,
   findDuplicates,
-  readClock,
   type Household,
+  type IsoDate,
   type Member,
   type Person,
 } from '@cbhi/domain';
-import { readDeviceState } from '../database/deviceState';
 import { readHouseholds } from '../database/households';
 import { lookUp, lookupKeys, readPeers } from '../database/indexes';
 import type { Device } from '../device';
@@ -22,9 +20,9 @@ export function findPossibleDuplicates<P extends Person & { id: string }>(
   device: Device,
   kebeleId: string,
   people: P[],
+  today: IsoDate,
 ): Promise<PossibleDuplicate<P>[]> {
   return device.db.read(async (sql) => {
-    const today = addisDay(readClock((await readDeviceState(sql)).clock, device.phoneTime()).now);
     const found: PossibleDuplicate<P>[] = [];
     for (const person of people) {
       const candidates = await readPeers(sql, kebeleId, person, today);

@@ -1,5 +1,6 @@
 import {
   matchedMembers,
+  remember,
   searchQueryOf,
   type Household,
   type IsoDate,
@@ -34,6 +35,13 @@ export interface Found {
 type Clause = [source: string, ...params: SqlValue[]];
 
 const MAX_WORDS = 6;
+const HOUSEHOLDS_REMEMBERED = 100;
+
+// No term holds a comma, and reading each match as JSON would take a third of the search's time.
+const HEAD_LINE = "substr(searchText, 1, instr(searchText || ',', ','))";
+
+/** The next letter often finds the same households, whose rows are then not drawn again. */
+const parseHousehold = remember<Household>(JSON.parse, HOUSEHOLDS_REMEMBERED);
 
 function join(clauses: Clause[], operator: string): Clause {
   const source = clauses.map(([text]) => text).join(` ${operator} `);
@@ -73,7 +81,7 @@ function conditionsOf(search: Search, query: SearchQuery): Clause {
 function rankOf({ notRenewedIn, owingOn }: Search, query: SearchQuery): Clause {
   // A list of visits goes village by village.
   if (query.length === 0) return [notRenewedIn || owingOn ? 'lower(village)' : '0'];
-  const [byHead, ...headParams] = matches('searchText ->> 0', query);
+  const [byHead, ...headParams] = matches(HEAD_LINE, query);
   const [whole, ...wholeParams] = matches('searchText', query, ' ');
   return [`-(2 * ${byHead} + ${whole})`, ...headParams, ...wholeParams];
 }
@@ -98,7 +106,7 @@ export function searchHouseholds(device: Device, search: Search): Promise<Found>
       ...params,
       search.limit,
     );
-    let households = rows.map((row): Household => JSON.parse(row.json));
+    let households = rows.map((row) => parseHousehold(row.json));
     const matched = households.map((one, place) => [
       one.id,
       matchedMembers(one, JSON.parse(rows[place]!.lines), query),

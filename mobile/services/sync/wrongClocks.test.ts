@@ -124,7 +124,9 @@ test('a clock at 1970 does not narrow the search for someone whose age is an est
   const aged = (dateOfBirth) => memberInput({ dateOfBirth, dobEstimated: true });
   await enroll(phone, { members: [aged('1960-07-01')] });
   phone.setClock(0);
-  expect(await findPossibleDuplicates(phone, kebeleId, [aged('1966-07-01')])).toHaveLength(1);
+  const { today } = await readWorkspace(phone);
+  const found = await findPossibleDuplicates(phone, kebeleId, [aged('1966-07-01')], today);
+  expect(found).toHaveLength(1);
 });
 
 test('reading the workspace writes nothing', async () => {
