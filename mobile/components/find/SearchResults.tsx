@@ -1,34 +1,29 @@
-import type { Household } from '@cbhi/domain';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/components/layout';
-import { DRAW_DISTANCE } from '@/components/layout/PageList';
 import { Button, NothingHere, ErrorState, LoadingState, Notice, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import type { HouseholdSearch } from '@/hooks/household/useHouseholdSearch';
 import type { WorkLists } from '@/hooks/household/useWorkLists';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useWording } from '@/hooks/useWording';
-import { WhileOnTop } from '@/platform/WhileOnTop';
 import { requestSync, useSync } from '@/stores/sync';
-import { HouseholdRow } from './HouseholdRow';
+import { HouseholdList } from './HouseholdList';
 import { VillagePicker } from './VillagePicker';
-
-const FROM_THE_TOP = { disabled: true };
 
 function IncompleteNotice(): ReactElement {
   const { t } = useWording();
   const busy = useSync((sync) => sync.phase !== null);
   return (
-    <Notice
-      tone="warning"
-      title={t('find.incomplete')}
-      message={t('find.incompleteHint')}
-      action={{ label: t('find.syncNow'), busy, onPress: () => void requestSync('manual') }}
-    />
+    <View style={styles.notice}>
+      <Notice
+        tone="warning"
+        title={t('find.incomplete')}
+        message={t('find.incompleteHint')}
+        action={{ label: t('find.syncNow'), busy, onPress: () => void requestSync('manual') }}
+      />
+    </View>
   );
 }
 
@@ -74,56 +69,37 @@ export function SearchResults({
   work: WorkLists;
 }): ReactElement {
   const { t } = useWording();
-  const { found, error, incomplete, retry, loadMore } = search;
-  const { typed, notRenewedIn, owingOn, village } = found ?? {};
-  const list = useRef<FlashListRef<Household>>(null);
-  // Rows beyond the edge are drawn only once the list moves, since each slows every keystroke.
-  const [scrolled, setScrolled] = useState(false);
-  const toTop = useLatestCallback(() => {
-    if (scrolled) list.current?.scrollToOffset({ offset: 0, animated: false });
-  });
-  useEffect(() => toTop(), [toTop, typed, notRenewedIn, owingOn, village]);
-
+  const { found, error, incomplete, inSight, retry, loadMore } = search;
   if (error) return <ErrorState error={error} onRetry={retry} />;
   if (!found) return <LoadingState />;
-  return (
-    <WhileOnTop>
-      <FlashList
-        ref={list}
-        // The default is an animated one, which FlashList would wrap to animate it again.
-        renderScrollComponent={ScrollView}
-        data={found.households}
-        renderItem={({ item }) => (
-          <HouseholdRow household={item} matched={found.matched[item.id]} />
+  const { typed, total, notRenewedIn, owingOn, village } = found;
+  const header = (
+    <>
+      {incomplete && <IncompleteNotice />}
+      <Row style={styles.summary}>
+        <VillagePicker work={work} />
+        {total > 0 && (
+          <Text variant="small" color="muted" aria-live="polite">
+            {t('find.count', { n: total })}
+          </Text>
         )}
-        drawDistance={scrolled ? DRAW_DISTANCE : 0}
-        maintainVisibleContentPosition={FROM_THE_TOP}
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
-        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
-        onEndReached={loadMore}
-        onEndReachedThreshold={scrolled ? 1 : 0}
-        ListHeaderComponent={
-          <Column style={styles.header}>
-            {incomplete && <IncompleteNotice />}
-            <Row style={styles.summary}>
-              <VillagePicker work={work} />
-              {found.total > 0 && (
-                <Text variant="small" color="muted" aria-live="polite">
-                  {t('find.count', { n: found.total })}
-                </Text>
-              )}
-            </Row>
-          </Column>
-        }
-        ListEmptyComponent={<NothingFound typed={found.typed} work={work} />}
-      />
-    </WhileOnTop>
+      </Row>
+      {total === 0 && <NothingFound typed={typed} work={work} />}
+    </>
+  );
+  return (
+    <HouseholdList
+      found={found}
+      inSight={inSight}
+      question={JSON.stringify([typed, notRenewedIn, owingOn, village])}
+      header={header}
+      onMore={loadMore}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { marginBottom: space.xs },
-  summary: { justifyContent: 'space-between' },
+  notice: { marginBottom: space.sm },
+  summary: { justifyContent: 'space-between', marginBottom: space.xs },
   actions: { alignSelf: 'stretch', marginTop: space.xs },
 });

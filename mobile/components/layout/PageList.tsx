@@ -3,7 +3,7 @@ import { useDeferredValue, type ReactElement } from 'react';
 import { WhileOnTop } from '@/platform/WhileOnTop';
 import { LIST_LOOK } from './listLook';
 
-export const DRAW_DISTANCE = 250;
+const DRAW_DISTANCE = 250;
 
 /** A long list of cards, for a Page with `scroll={false}`. */
 export function PageList<Item>(props: FlashListProps<Item>): ReactElement {

@@ -1,13 +1,22 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { Dimensions } from 'react-native';
+import { createStore, useStore } from 'zustand';
 import { useDevice, useKebele, useWorkspace } from '@/hooks/useDevice';
 import { logError } from '@/platform/log';
 import { afterChange } from '@/services/afterChange';
 import { searchHouseholds, type Found, type Search } from '@/services/queries/search';
 import type { WorkList } from '@/services/queries/workLists';
 
-// A little more than a phone shows.
-const FIRST_PAGE = 6;
+// The least that a row takes, and that the fields and bars around the list take, of the screen's height.
+const ROW_HEIGHT = 92;
+const HEIGHT_AROUND_LIST = 300;
+const FEWEST_ROWS = 5;
+
+function rowsInSight(): number {
+  const room = Dimensions.get('window').height - HEIGHT_AROUND_LIST;
+  return Math.max(FEWEST_ROWS, Math.ceil(room / ROW_HEIGHT));
+}
 
 type Question = Pick<Search, 'typed' | 'limit'>;
 
@@ -23,6 +32,8 @@ export interface HouseholdSearch {
   error: Error | null;
   /** A searched kebele has not arrived whole yet. */
   incomplete: boolean;
+  /** How many households a new search gets: enough to fill the screen. */
+  inSight: number;
   searchFor: (typed: string) => void;
   retry: () => void;
   loadMore: () => void;
@@ -40,9 +51,12 @@ export function useHouseholdSearch({ list, village }: HouseholdFilter): Househol
   const notRenewedIn = list === 'notRenewed' ? openPeriod?.id : undefined;
   const owingOn = list === 'owing' ? today : undefined;
   const current = useKebele();
-  const [found, setFound] = useState<HouseholdSearch['found']>();
+  const [inSight] = useState(rowsInSight);
+  // A store's change is drawn at once, where React's own state would wait its turn.
+  const [answers] = useState(() => createStore<HouseholdSearch['found']>(() => undefined));
+  const found = useStore(answers);
   const [error, setError] = useState<Error | null>(null);
-  const latest = useRef<Question>({ typed: '', limit: FIRST_PAGE });
+  const latest = useRef<Question>({ typed: '', limit: inSight });
 
   const ask = useCallback(
     (change?: Partial<Question>): void => {
@@ -56,7 +70,7 @@ export function useHouseholdSearch({ list, village }: HouseholdFilter): Househol
           if (latest.current !== question) return;
           const answer = { ...search, ...matches };
           // The same question mostly gets the same answer, which then redraws nothing.
-          setFound((shown) => (change ? answer : replaceEqualDeep(shown, answer)));
+          answers.setState((shown) => (change ? answer : replaceEqualDeep(shown, answer)), true);
           setError(null);
         },
         (failure: Error) => {
@@ -65,25 +79,27 @@ export function useHouseholdSearch({ list, village }: HouseholdFilter): Househol
         },
       );
     },
-    [device, kebeles, current, village, notRenewedIn, owingOn],
+    [answers, device, kebeles, current, village, notRenewedIn, owingOn],
   );
 
   // Also while the tab is hidden: rows that caught up once it showed would move under the finger.
   useEffect(() => {
-    ask({ limit: FIRST_PAGE });
+    ask({ limit: inSight });
     return afterChange(device, () => ask());
-  }, [device, ask]);
+  }, [device, ask, inSight]);
 
   return {
     found,
     error,
     incomplete: !loaded || !!found?.kebeleIds.some((id) => !pulls[id]?.complete),
-    searchFor: (typed) => ask({ typed, limit: FIRST_PAGE }),
+    inSight,
+    searchFor: (typed) => ask({ typed, limit: inSight }),
     retry: () => ask(),
     loadMore() {
       const listed = found?.households.length ?? 0;
-      if (found?.typed === latest.current.typed && found.total > listed)
-        ask({ limit: Math.max(latest.current.limit, listed * 3) });
+      const answered =
+        found?.typed === latest.current.typed && found.limit === latest.current.limit;
+      if (answered && found.total > listed) ask({ limit: found.limit * 3 });
     },
   };
 }
