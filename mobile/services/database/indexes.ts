@@ -61,9 +61,11 @@ export async function readPeers(
 ): Promise<ListedPerson[]> {
   const { sex, dateOfBirth, fullName } = person;
   const { from, to } = birthRange(dateOfBirth, today);
+  // Sorted, so that the whole search runs in the first call to the database, while the screen is drawn.
   const rows = await sql.all<{ householdId: string; key: string; value: string }>(
     `SELECT householdId, key, value FROM listings, json_each(people)
-     WHERE kebeleId = ? AND key BETWEEN ? AND ? AND CAST(substr(key, 15) AS INTEGER) & ?`,
+     WHERE kebeleId = ? AND key BETWEEN ? AND ? AND CAST(substr(key, 15) AS INTEGER) & ?
+     ORDER BY key`,
     kebeleId,
     sex + from,
     `${sex}${to}~`,
