@@ -1,9 +1,11 @@
+import type { CashDraft } from './cashDraft';
 import type { MemberDraft } from './memberDraft';
 
 // A draft's name in the database says which form it belongs to.
 const ENROLLMENT = 'enrollment';
 const CORRECTION = 'enrollment-correction';
 const MEMBER = 'member';
+const CASH = 'cash';
 
 export function correctionDraftName(itemId: string): string {
   return `${CORRECTION}.${itemId}`;
@@ -29,4 +31,12 @@ export function memberDraftName({ householdId, corrects, shown, member }: Member
 
 export function isMemberDraft(name: string): boolean {
   return name.split('.')[0] === MEMBER;
+}
+
+export function cashDraftName({ householdId, corrects, periodId }: CashDraft): string {
+  return `${CASH}.${householdId}.${corrects ?? periodId}`;
+}
+
+export function isCashDraft(name: string): boolean {
+  return name.split('.')[0] === CASH;
 }

@@ -3,8 +3,8 @@ import { confirm } from '@/stores/dialog';
 import { useFailureToast } from './useFailureToast';
 import { useWording } from './useWording';
 
-/** Asks before a form's unsaved changes are left behind. */
-export function useDiscardGuard(unsaved: boolean, onDiscard?: () => Promise<void>): void {
+/** Asks before a form's unsaved changes are left behind. `onDiscard` gives false to stay after all. */
+export function useDiscardGuard(unsaved: boolean, onDiscard?: () => Promise<boolean>): void {
   const { t } = useWording();
   const showFailure = useFailureToast();
   const navigation = useNavigation();
@@ -17,7 +17,7 @@ export function useDiscardGuard(unsaved: boolean, onDiscard?: () => Promise<void
       danger: true,
     });
     if (!discard) return;
-    await onDiscard?.().catch(showFailure);
+    if ((await onDiscard?.().catch(showFailure)) === false) return;
     navigation.dispatch(data.action);
   });
 }

@@ -1,8 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useId } from 'react';
 import { listWaitingDrafts, needsAttention, type WaitingDraft } from '@/forms/waitingDrafts';
+import type { Device } from '@/services/device';
 import { DEVICE_QUERIES, queryClient } from '@/services/queryClient';
-import { useDeviceQuery } from './useDevice';
+import { currentAnswer, deviceQuery, useDeviceQuery } from './useDevice';
 
 const DRAFTS = 'drafts';
 
@@ -13,20 +14,40 @@ export function useWaitingDrafts(): WaitingDraft[] {
   return data.filter(needsAttention);
 }
 
-/** Opens a form's draft once a visit, or when `key` changes: from then on its store is ahead of the database. */
+/** The drafts as another screen has read them. Undefined when they may have changed since. */
+export function knownDrafts(device: Device): WaitingDraft[] | undefined {
+  return currentAnswer(deviceQuery(device, DRAFTS, listWaitingDrafts, []));
+}
+
+/** Hidden screens read too, so that the next form finds the drafts known. */
+function rereadDrafts(): void {
+  const queries = queryClient.getQueryCache().findAll({
+    queryKey: [DEVICE_QUERIES],
+    predicate: ({ queryKey }) => queryKey[2] === DRAFTS,
+  });
+  for (const query of queries) {
+    query.invalidate();
+    // A failure stays on the query.
+    query.fetch(undefined, { cancelRefetch: true }).catch(() => undefined);
+  }
+}
+
+/**
+ * Opens a form's draft once a visit, or when `key` changes: from then on its store is ahead of the
+ * database. `atOnce` gives it where nothing need be read.
+ */
 export function useOpenDraft<Opened>(
   open: () => Promise<Opened>,
   key?: string,
+  atOnce?: () => Opened | undefined,
 ): UseQueryResult<Opened> {
   const visit = useId();
   // Screens that are open already learn of this draft as it closes.
-  useEffect(
-    () => () =>
-      void queryClient.invalidateQueries({
-        queryKey: [DEVICE_QUERIES],
-        predicate: ({ queryKey }) => queryKey[2] === DRAFTS,
-      }),
-    [],
-  );
-  return useQuery({ queryKey: ['draft', visit, key], queryFn: open, staleTime: 'static' });
+  useEffect(() => rereadDrafts, []);
+  return useQuery({
+    queryKey: ['draft', visit, key],
+    queryFn: open,
+    initialData: atOnce,
+    staleTime: 'static',
+  });
 }

@@ -54,7 +54,7 @@ export async function removePhotoFiles(
 /** The latest visit to each draft. A GPS fix can arrive minutes late, and must not undo a later visit's work. */
 const latestVisits = new Map<string, symbol>();
 
-function createDraftStore<Draft extends WithCamera>(
+export function createDraftStore<Draft extends WithCamera>(
   device: Device,
   name: string,
   initial: Draft,

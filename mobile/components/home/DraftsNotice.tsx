@@ -2,7 +2,7 @@ import { findById } from '@cbhi/domain';
 import { router, type Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ListRow, Notice, Sheet } from '@/components/ui';
-import type { WaitingDraft } from '@/forms/waitingDrafts';
+import { UNFINISHED_LABELS, type WaitingDraft } from '@/forms/waitingDrafts';
 import { useWorkspace } from '@/hooks/useDevice';
 import { useWaitingDrafts } from '@/hooks/useDrafts';
 import { useWording } from '@/hooks/useWording';
@@ -10,9 +10,15 @@ import { LapsedDraftNotice } from './LapsedDraftNotice';
 
 const MOST_NAMED = 3;
 
-function routeOf({ name, kind, householdId: id, memberId, corrects }: WaitingDraft): Href {
+function routeOf(draft: WaitingDraft): Href {
+  const { name, kind, householdId: id, memberId, membershipId, corrects } = draft;
   if (kind === 'enroll')
     return { pathname: '/enroll', params: corrects ? { corrects } : { draft: name } };
+  if (kind === 'renew' || kind === 'pay')
+    return {
+      pathname: `/household/[id]/${kind}`,
+      params: { id, membershipId, corrects, draft: name },
+    };
   return kind === 'addMember'
     ? { pathname: '/household/[id]/add-member', params: { id, corrects } }
     : { pathname: '/household/[id]/member', params: { id, memberId, corrects } };
@@ -31,6 +37,8 @@ function ResumeNotice({ drafts }: { drafts: WaitingDraft[] }): ReactElement | nu
   const nameOf = (draft: WaitingDraft): string => draft.fullName || t('drafts.noName');
   const placeOf = (draft: WaitingDraft): string | undefined =>
     findById(kebeles, draft.kebeleId)?.name;
+  const receiptOf = ({ receiptNumber: receipt }: WaitingDraft): string =>
+    receipt && t('drafts.receipt', { receipt });
 
   function resume(draft: WaitingDraft): void {
     setChoosing(false);
@@ -41,8 +49,8 @@ function ResumeNotice({ drafts }: { drafts: WaitingDraft[] }): ReactElement | nu
     return (
       <Notice
         icon="create-outline"
-        title={t(latest.kind === 'enroll' ? 'home.draft' : 'drafts.member')}
-        message={joined(latest.fullName, placeOf(latest))}
+        title={t(UNFINISHED_LABELS[latest.kind])}
+        message={`${joined(latest.fullName, placeOf(latest))}\n${receiptOf(latest)}`.trim()}
         action={{ label: t('home.resume'), onPress: () => resume(latest) }}
       />
     );
@@ -61,11 +69,7 @@ function ResumeNotice({ drafts }: { drafts: WaitingDraft[] }): ReactElement | nu
             key={draft.name}
             card
             title={nameOf(draft)}
-            subtitle={joined(
-              t(`actionKind.${draft.kind}`),
-              placeOf(draft),
-              draft.receiptNumber && t('drafts.receipt', { receipt: draft.receiptNumber }),
-            )}
+            subtitle={joined(t(`actionKind.${draft.kind}`), placeOf(draft), receiptOf(draft))}
             onPress={() => resume(draft)}
           />
         ))}
@@ -74,11 +78,18 @@ function ResumeNotice({ drafts }: { drafts: WaitingDraft[] }): ReactElement | nu
   );
 }
 
-export function DraftsNotice(): ReactElement {
+/** The drafts of every household, or of one. */
+export function DraftsNotice({ householdId }: { householdId?: string }): ReactElement {
   const { openPeriod } = useWorkspace();
-  const drafts = useWaitingDrafts();
-  const canFinish = ({ kind, corrects, canResume }: WaitingDraft): boolean =>
-    canResume && (!!openPeriod || !!corrects || kind !== 'enroll');
+  const drafts = useWaitingDrafts().filter(
+    (draft) => !householdId || draft.householdId === householdId,
+  );
+  const canFinish = ({ kind, corrects, periodId, canResume }: WaitingDraft): boolean => {
+    const needsWindow = !corrects && (kind === 'enroll' || kind === 'renew');
+    // A renewal's receipt was written for its own period, and no other.
+    const isOpen = !!openPeriod && (!periodId || periodId === openPeriod.id);
+    return canResume && (isOpen || !needsWindow);
+  };
   return (
     <>
       {drafts

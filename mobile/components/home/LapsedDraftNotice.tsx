@@ -9,18 +9,23 @@ import { abandonDraft } from '@/services/capture/spentReceipts';
 import { discardDraft } from '@/services/database/drafts';
 import { choose } from '@/stores/dialog';
 
-/** A family that may have paid, and that the window closed on or that left the phone. Its cash is in no book. */
+/** A family that may have paid, on a form that can no longer be saved. Its cash is in no book. */
 export function LapsedDraftNotice({ draft }: { draft: WaitingDraft }): ReactElement {
-  const { t } = useWording();
+  const { t, format } = useWording();
   const device = useDevice();
   const showFailure = useFailureToast();
   const { fates } = useCashQuestions();
-  const message = t(draft.canResume ? 'drafts.lapsedCash' : 'drafts.goneCash', {
-    receipt: draft.receiptNumber,
-  });
+  const name = draft.fullName || t('drafts.noName');
+  const receipt = draft.receiptNumber;
+  const reason = draft.canResume ? 'lapsedCash' : draft.onPhone ? 'changedCash' : 'goneCash';
+  const entered = draft.amount ? [t('drafts.entered', { amount: format.money(draft.amount) })] : [];
 
   async function discard(): Promise<void> {
-    const fate = await choose({ title: t('enroll.discardTitle'), message, answers: fates });
+    const fate = await choose({
+      title: t('drafts.fateTitle', { receipt }),
+      message: [...entered, t('drafts.fateMessage', { name })].join(' '),
+      answers: fates,
+    });
     const remove = fate === 'given_back' ? abandonDraft : discardDraft;
     if (fate) await remove(device, draft.name).catch(showFailure);
   }
@@ -28,8 +33,8 @@ export function LapsedDraftNotice({ draft }: { draft: WaitingDraft }): ReactElem
   return (
     <Notice
       tone="warning"
-      title={t('drafts.lapsed', { name: draft.fullName || t('drafts.noName') })}
-      message={message}
+      title={t(draft.kind === 'enroll' ? 'drafts.lapsed' : 'drafts.notSaved', { name })}
+      message={[t(`drafts.${reason}`, { receipt }), ...entered].join(' ')}
       action={{ label: t('enroll.discard'), onPress: () => void discard() }}
     />
   );

@@ -7,16 +7,25 @@ import {
   type Period,
 } from '@cbhi/domain';
 import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { FurtherDown } from '@/components/layout';
 import { CashFields, PremiumCard, TypeFields } from '@/components/membership';
-import { EMPTY_TYPE, membershipOf, typeFormOf, type TypeForm } from '@/forms/membershipForm';
+import type { CashDraft } from '@/forms/cashDraft';
+import {
+  EMPTY_TYPE,
+  isBlankCash,
+  membershipOf,
+  typeFormOf,
+  type TypeForm,
+} from '@/forms/membershipForm';
 import { saleOf } from '@/forms/sale';
 import { Card, Notice, Text } from '@/components/ui';
 import { useCashForm } from '@/hooks/household/useCashForm';
-import { useSubmit } from '@/hooks/household/useSubmit';
+import { useDraftSubmit } from '@/hooks/household/useDraftSubmit';
 import { useWording } from '@/hooks/useWording';
 import { membershipInputOf } from '@/services/capture/inputs';
 import { renewMembership } from '@/services/capture/renewMembership';
+import type { DraftStore } from '@/stores/draftStore';
 import { FormPage } from './FormPage';
 import type { Subject } from '@/services/queries/subject';
 import { MemberList } from './MemberList';
@@ -24,32 +33,37 @@ import { MemberList } from './MemberList';
 export function RenewalForm({
   subject,
   period,
+  store,
 }: {
   subject: Subject;
   period: Period;
+  store: DraftStore<CashDraft>;
 }): ReactElement {
   const { household, photos, corrected } = subject;
   const { t, format } = useWording();
+  const state = useStore(store);
   const history = membershipHistory(household);
   const previous = history.find(isLive) ?? history[0];
   const people = peopleToPrice(household, period);
+  // A draft's cash must stay in sight, whatever the family was last year.
+  const type = isBlankCash(state.draft.cash) ? (previous?.type ?? null) : 'paying';
   // The reference is left empty, since the indigent list is drawn up anew each year.
   const [initial] = useState<TypeForm>(() =>
     corrected?.action.kind === 'renew'
       ? typeFormOf(membershipInputOf(corrected.action), people)
-      : { ...EMPTY_TYPE, type: previous?.type ?? null, band: previous?.band },
+      : { ...EMPTY_TYPE, type, band: previous?.band },
   );
-  const [typeForm, setTypeForm] = useState(initial);
+  const typeForm = state.draft.membership ?? initial;
   const [attempted, setAttempted] = useState(false);
   const changeType = (change: Partial<TypeForm>): void =>
-    setTypeForm((form) => ({ ...form, ...change }));
+    void state.update({ membership: { ...typeForm, ...change } });
 
   const paying = typeForm.type === 'paying';
   const sale = saleOf(period, kindOfSale(household, period.id), typeForm, people);
   const due = sale.price.total;
-  const cash = useCashForm(subject, { due, periodId: period.id, attempted, proposes: paying });
-  const { submit, busy, error } = useSubmit(renewMembership, {
-    dirty: cash.dirty || typeForm !== initial,
+  const cash = useCashForm(subject, state, { due, attempted, proposes: paying });
+  const { submit, busy, error } = useDraftSubmit(renewMembership, state, {
+    cash,
     doneMessage: t('renew.done'),
   });
 
@@ -73,6 +87,7 @@ export function RenewalForm({
       error={error}
       action={{ label, busy, onPress: () => void renew() }}
     >
+      {state.unsaved && <Notice tone="warning" title={t('enroll.draftNotSaved')} />}
       {!!lastRef && (
         <Notice
           title={t('renew.lastRef', { reference: lastRef })}
@@ -92,7 +107,7 @@ export function RenewalForm({
           household={{ ...household, headName: headOf(household)?.fullName }}
           dropCash={cash.drop}
         />
-        {paying && <CashFields cash={cash} autoFocus />}
+        {paying && <CashFields cash={cash} autoFocus={state.blank || !cash.form.receiptNumber} />}
       </Card>
       {paying && (
         <PremiumCard sale={sale} onLeaveOut={(leftOutIds) => changeType({ leftOutIds })} />

@@ -5,7 +5,7 @@ import { confirm } from '@/stores/dialog';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useDevice } from '@/hooks/useDevice';
 import { useWording } from '@/hooks/useWording';
-import { listWaitingDrafts } from '@/forms/waitingDrafts';
+import { listWaitingDrafts, UNFINISHED_LABELS } from '@/forms/waitingDrafts';
 import { countQueue, listQueue } from '@/services/queries/queue';
 import { signOut } from '@/session';
 
@@ -36,7 +36,7 @@ export function SignOutButton(): ReactElement {
       losses.push(t('settings.more', { n: records.length - MOST_NAMED }));
     if (photosWaiting > 0) losses.push(t('sync.photosWaiting', { n: photosWaiting }));
     for (const { kind, fullName } of drafts) {
-      const unfinished = t(kind === 'enroll' ? 'home.draft' : 'drafts.member');
+      const unfinished = t(UNFINISHED_LABELS[kind]);
       losses.push(`${fullName || t('drafts.noName')} · ${unfinished}`);
     }
     return confirm({

@@ -1,7 +1,8 @@
 import { allocate, findById, type Membership, type Santim } from '@cbhi/domain';
-import { useState } from 'react';
+import type { CashDraft } from '@/forms/cashDraft';
 import { useWording } from '@/hooks/useWording';
 import type { Subject } from '@/services/queries/subject';
+import type { DraftState } from '@/stores/draftStore';
 
 const EVERYONE = 'everyone';
 
@@ -15,11 +16,15 @@ export interface Payee {
 }
 
 /** Whom a payment is for, since money taken for a later dependent covers that person first. */
-export function usePayee({ household, corrected }: Subject, membership: Membership): Payee {
+export function usePayee(
+  { household, corrected }: Subject,
+  membership: Membership,
+  { draft, update }: DraftState<CashDraft>,
+): Payee {
   const { t, format } = useWording();
   const { shares, outstanding } = allocate(household, membership);
   const earlier = corrected?.action.kind === 'pay' ? corrected.action.payload.memberId : undefined;
-  const [chosen, choose] = useState(earlier ?? EVERYONE);
+  const chosen = draft.payee ?? earlier;
   const waiting = shares.filter(({ charge, due }) => charge > 0 && due > 0);
   const share = waiting.find(({ memberId }) => memberId === chosen);
   const option = (value: string, name: string | undefined, due: Santim) => ({
@@ -35,7 +40,7 @@ export function usePayee({ household, corrected }: Subject, membership: Membersh
       ...(waiting.length > 1 ? people : []),
     ],
     value: share?.memberId ?? EVERYONE,
-    choose,
+    choose: (payee) => void update({ payee }),
     memberId: share?.memberId,
     due: share?.due ?? outstanding,
   };

@@ -23,8 +23,8 @@ export interface Submission<Input> {
 interface SubmitOptions<Result> {
   dirty: boolean;
   doneMessage: string;
-  /** Deletes the form's draft, if it keeps one. */
-  onDiscard?: () => Promise<void>;
+  /** Deletes the form's draft, if it keeps one. False when the officer keeps it after all. */
+  onDiscard?: () => Promise<boolean>;
   /** Leaves the form, where that is not by going back. It must be the same function at each render. */
   onSaved?: (result: Result) => void;
 }

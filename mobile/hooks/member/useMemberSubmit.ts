@@ -1,6 +1,7 @@
 import { activeMembers, ageDoubtKey, ageDoubts, replaceById, type Household } from '@cbhi/domain';
 import type { MemberDraft } from '@/forms/memberDraft';
-import { useSubmit, type Submission } from '@/hooks/household/useSubmit';
+import { useDraftSubmit } from '@/hooks/household/useDraftSubmit';
+import type { Submission } from '@/hooks/household/useSubmit';
 import { useWorkspace } from '@/hooks/useDevice';
 import type { CaptureOptions } from '@/services/capture/capture';
 import type { Device } from '@/services/device';
@@ -15,15 +16,13 @@ interface MemberSubmission<Input> extends Submission<Input> {
 /** Saves a member's form, and ends its draft with the save or when the officer discards it. */
 export function useMemberSubmit<Input>(
   save: (device: Device, input: Input, options: CaptureOptions) => Promise<unknown>,
-  { name, draft, blank, finish, discard }: DraftState<MemberDraft>,
+  state: DraftState<MemberDraft>,
   { household, doneMessage }: { household: Household; doneMessage: string },
 ): MemberSubmission<Input> {
   const { today } = useWorkspace();
   const askAges = useAgeQuestion();
-  const submission = useSubmit<Input>(
-    (device, input, options) => finish(() => save(device, input, { ...options, draft: name })),
-    { dirty: !blank, doneMessage, onDiscard: discard },
-  );
+  const { draft } = state;
+  const submission = useDraftSubmit(save, state, { doneMessage });
 
   function acceptAges(): Promise<boolean> {
     const before = activeMembers(household);

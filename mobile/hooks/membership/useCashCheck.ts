@@ -145,13 +145,14 @@ export function useCashCheck(
 
   async function drop(): Promise<string | null> {
     const taken = isBlankCash(form) ? 0 : (amount ?? offeredAmount(form, due));
-    const answer = taken > 0 && (await ask.aboutFate({ receiptNumber: typed, amount: taken }));
+    const receipt = receiptNumber.trim();
+    const answer = taken > 0 && (await ask.aboutFate({ receiptNumber: receipt, amount: taken }));
     if (answer === null) return null;
     // If this fails, the supervisor still sees the cash, as a discard that does not say.
     if (answer && corrected)
       await noteDroppedCash(device, corrected.id, answer.fate).catch(showFailure);
     if (answer && answer.fate === 'given_back')
-      await noteSpentReceipt(device, typed).catch(showFailure);
+      await noteSpentReceipt(device, receipt).catch(showFailure);
     setForm(EMPTY_CASH);
     return answer ? answer.words : '';
   }

@@ -1,33 +1,40 @@
 import { accountOf, findById, paysNothing, type Membership } from '@cbhi/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { CashDraftLoader } from '@/components/household/CashDraftLoader';
 import { FormPage } from '@/components/household/FormPage';
 import { HouseholdLoader, NoHousehold } from '@/components/household/HouseholdLoader';
 import { type Subject } from '@/services/queries/subject';
 import { CashFields } from '@/components/membership';
-import { Card, ChoiceChips, Divider, FieldNote, ValueRow } from '@/components/ui';
+import { Card, ChoiceChips, Divider, FieldNote, Notice, ValueRow } from '@/components/ui';
+import { newCashDraft, type CashDraft } from '@/forms/cashDraft';
 import { useCashForm } from '@/hooks/household/useCashForm';
+import { useDraftSubmit } from '@/hooks/household/useDraftSubmit';
 import { usePayee } from '@/hooks/household/usePayee';
-import { useSubmit } from '@/hooks/household/useSubmit';
 import { useWording } from '@/hooks/useWording';
 import { recordPayment } from '@/services/capture/recordPayment';
+import type { DraftStore } from '@/stores/draftStore';
 
 function PaymentForm({
   subject,
   membership,
+  store,
 }: {
   subject: Subject;
   membership: Membership;
+  store: DraftStore<CashDraft>;
 }): ReactElement {
   const { t, format } = useWording();
+  const state = useStore(store);
   const [attempted, setAttempted] = useState(false);
   const { premiumPaid, price } = accountOf(subject.household, membership);
-  const payee = usePayee(subject, membership);
+  const payee = usePayee(subject, membership, state);
   const { due, memberId } = payee;
-  const cash = useCashForm(subject, { due, periodId: membership.periodId, attempted });
+  const cash = useCashForm(subject, state, { due, attempted });
   const { amount } = cash;
-  const { submit, busy, error } = useSubmit(recordPayment, {
-    dirty: cash.dirty,
+  const { submit, busy, error } = useDraftSubmit(recordPayment, state, {
+    cash,
     doneMessage: t('pay.done'),
   });
   const needsAmount = amount !== null && paysNothing(amount, due);
@@ -59,6 +66,14 @@ function PaymentForm({
         onPress: () => void pay(),
       }}
     >
+      {state.unsaved && <Notice tone="warning" title={t('enroll.draftNotSaved')} />}
+      {state.draft.kind === 'renew' && (
+        <Notice
+          tone="warning"
+          title={t('problems.already_enrolled')}
+          message={t('pay.afterRenewal')}
+        />
+      )}
       <Card>
         {payee.options.length > 1 && (
           <ChoiceChips
@@ -68,7 +83,7 @@ function PaymentForm({
             onChange={payee.choose}
           />
         )}
-        <CashFields cash={cash} autoFocus />
+        <CashFields cash={cash} autoFocus={state.blank || !cash.form.receiptNumber} />
         {attempted && needsAmount && <FieldNote error={t('pay.amountNeeded')} />}
       </Card>
       <Card tight>
@@ -90,7 +105,9 @@ export default function PayScreen(): ReactElement {
         const earlierId = action?.kind === 'pay' ? action.payload.membershipId : undefined;
         const membership = findById(subject.household.memberships, membershipId ?? earlierId);
         return membership ? (
-          <PaymentForm subject={subject} membership={membership} />
+          <CashDraftLoader fresh={newCashDraft('pay', subject, membership.periodId)}>
+            {(store) => <PaymentForm subject={subject} membership={membership} store={store} />}
+          </CashDraftLoader>
         ) : (
           <NoHousehold />
         );
