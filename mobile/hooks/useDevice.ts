@@ -11,7 +11,7 @@ import { useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import type { Device } from '@/services/device';
 import type { Workspace } from '@/services/queries/workspace';
-import { DEVICE_QUERIES, queryClient } from '@/services/queryClient';
+import { keyOfRead, queryClient } from '@/services/queryClient';
 import { useSession, type SignedInUser } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 import { requestSync } from '@/stores/sync';
@@ -49,12 +49,11 @@ const READ_AHEAD_KEPT_MS = 1000;
  */
 export function deviceQuery<Args extends unknown[], Result>(
   device: Device,
-  name: string,
   query: (device: Device, ...args: Args) => Promise<Result>,
   args: Args,
 ): DeviceQuery<Result> {
   return {
-    queryKey: [DEVICE_QUERIES, device.userId, name, args],
+    queryKey: [...keyOfRead(query), device.userId, args],
     queryFn: () => query(device, ...args),
     staleTime: MINUTE_MS,
   };
@@ -76,12 +75,11 @@ interface ReadOptions<Result> extends Pick<DeviceQuery<Result>, 'staleTime' | 'i
  * or until it shows, so as not to hold up the one in front.
  */
 export function useDeviceQuery<Args extends unknown[], Result>(
-  name: string,
   query: (device: Device, ...args: Args) => Promise<Result>,
   args: Args,
   { enabled = true, whileHidden = false, ...others }: ReadOptions<Result> = {},
 ): UseQueryResult<Result> {
-  const options = { ...deviceQuery(useDevice(), name, query, args), ...others };
+  const options = { ...deviceQuery(useDevice(), query, args), ...others };
   // Asked and listened for, since `useIsFocused` would redraw each screen as it is covered.
   const navigation = useNavigation();
   const catchUp = useLatestCallback(() => void (enabled && queryClient.prefetchQuery(options)));
@@ -94,13 +92,12 @@ export function useDeviceQuery<Args extends unknown[], Result>(
 
 /** For `onPressIn`: starts the next screen's read as the finger lands, so that it opens with its content. */
 export function useReadAhead<Args extends unknown[]>(
-  name: string,
   query: (device: Device, ...args: Args) => Promise<unknown>,
 ): (...args: Args) => void {
   const device = useDevice();
   return (...args) =>
     void queryClient.prefetchQuery({
-      ...deviceQuery(device, name, query, args),
+      ...deviceQuery(device, query, args),
       gcTime: READ_AHEAD_KEPT_MS,
     });
 }

@@ -2,29 +2,24 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useId } from 'react';
 import { listWaitingDrafts, needsAttention, type WaitingDraft } from '@/forms/waitingDrafts';
 import type { Device } from '@/services/device';
-import { DEVICE_QUERIES, queryClient } from '@/services/queryClient';
+import { keyOfRead, queryClient } from '@/services/queryClient';
 import { currentAnswer, deviceQuery, useDeviceQuery } from './useDevice';
-
-const DRAFTS = 'drafts';
 
 /** The drafts that can still be finished, or that hold a receipt. */
 export function useWaitingDrafts(): WaitingDraft[] {
   // Drafts are written without waking other screens, so each screen reads them anew.
-  const { data = [] } = useDeviceQuery(DRAFTS, listWaitingDrafts, [], { staleTime: 0 });
+  const { data = [] } = useDeviceQuery(listWaitingDrafts, [], { staleTime: 0 });
   return data.filter(needsAttention);
 }
 
 /** The drafts as another screen has read them. Undefined when they may have changed since. */
 export function knownDrafts(device: Device): WaitingDraft[] | undefined {
-  return currentAnswer(deviceQuery(device, DRAFTS, listWaitingDrafts, []));
+  return currentAnswer(deviceQuery(device, listWaitingDrafts, []));
 }
 
 /** Hidden screens read too, so that the next form finds the drafts known. */
 function rereadDrafts(): void {
-  const queries = queryClient.getQueryCache().findAll({
-    queryKey: [DEVICE_QUERIES],
-    predicate: ({ queryKey }) => queryKey[2] === DRAFTS,
-  });
+  const queries = queryClient.getQueryCache().findAll({ queryKey: keyOfRead(listWaitingDrafts) });
   for (const query of queries) {
     query.invalidate();
     // A failure stays on the query.

@@ -2,7 +2,16 @@ import { MutationCache, notifyManager, QueryCache, QueryClient } from '@tanstack
 import { logError } from '../platform/log';
 
 /** The first part of the key of every query that reads the device database. */
-export const DEVICE_QUERIES = 'device';
+const DEVICE_QUERIES = 'device';
+
+// Functions are numbered, since a release build shortens their names.
+const reads: unknown[] = [];
+
+/** How the key starts for every query that this function answers. */
+export function keyOfRead(read: unknown): [string, number] {
+  if (!reads.includes(read)) reads.push(read);
+  return [DEVICE_QUERIES, reads.indexOf(read)];
+}
 
 // By default a result waits for a timer, and so for a whole frame to be drawn without it.
 notifyManager.setScheduler((notify) => queueMicrotask(notify));

@@ -10,7 +10,7 @@ import { listQueue } from '@/services/queries/queue';
 
 export default function SyncTab(): ReactElement {
   const { t } = useWording();
-  const queue = useDeviceQuery('queue', listQueue, []);
+  const queue = useDeviceQuery(listQueue, []);
 
   function withoutRows(): ReactElement {
     if (queue.isPending) return <LoadingState />;

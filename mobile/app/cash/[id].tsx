@@ -18,7 +18,7 @@ export default function CashEntryScreen(): ReactElement {
     isPending,
     error,
     refetch,
-  } = useDeviceQuery('cashEntry', viewCashEntry, [id]);
+  } = useDeviceQuery(viewCashEntry, [id]);
   if (isPending) return <LoadingPage />;
   return (
     <Page top={<TopRow back />}>

@@ -15,7 +15,7 @@ import { viewCashEntry, type CashBook } from '@/services/queries/cashBook';
 const ENTRIES_IN_SIGHT = 5;
 
 function OwnCashRow({ entry, dated }: { entry: CashEntry; dated?: boolean }): ReactElement {
-  const readAhead = useReadAhead('cashEntry', viewCashEntry);
+  const readAhead = useReadAhead(viewCashEntry);
   return (
     <CashRow
       entry={entry}

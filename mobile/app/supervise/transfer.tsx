@@ -7,7 +7,7 @@ import { viewHousehold } from '@/services/queries/household';
 
 export default function TransferScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useDeviceQuery('household', viewHousehold, [id]);
+  const query = useDeviceQuery(viewHousehold, [id]);
   return query.data ? (
     <TransferForm household={query.data.household} />
   ) : (

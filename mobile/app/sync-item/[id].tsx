@@ -11,7 +11,7 @@ import { viewEntry } from '@/services/queries/queue';
 export default function SyncItemScreen(): ReactElement {
   const { t } = useWording();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data: view, isPending, error, refetch } = useDeviceQuery('entry', viewEntry, [id]);
+  const { data: view, isPending, error, refetch } = useDeviceQuery(viewEntry, [id]);
   if (isPending) return <LoadingPage />;
   return (
     <Page top={<TopRow back />}>

@@ -14,7 +14,7 @@ interface CorrectionNoticesProps {
 
 export function CorrectionNotices({ entry, draft }: CorrectionNoticesProps): ReactElement {
   const { t } = useWording();
-  const { data: view } = useDeviceQuery('household', viewHousehold, [draft.householdId]);
+  const { data: view } = useDeviceQuery(viewHousehold, [draft.householdId]);
   // A correction shows the enrollment alone, so a later payment or dependent would seem lost.
   const later = view?.unsynced.filter(({ kind }) => kind !== 'enroll') ?? [];
   return (

@@ -14,7 +14,7 @@ import { SavedHousehold } from './SavedHousehold';
 export function EnrolledPage({ saved }: { saved: Household }): ReactElement {
   const { t } = useWording();
   const { openPeriod } = useWorkspace();
-  const { data: view } = useDeviceQuery('household', viewHousehold, [saved.id]);
+  const { data: view } = useDeviceQuery(viewHousehold, [saved.id]);
   const household = view?.household ?? saved;
   return (
     <Page

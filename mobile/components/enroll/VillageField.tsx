@@ -19,7 +19,7 @@ interface VillageFieldProps {
 /** The village, with the kebele's others a tap away. Typing replaces one that was proposed. */
 export function VillageField({ draft, error, onChange, ref }: VillageFieldProps): ReactElement {
   const { t } = useWording();
-  const { data: villages = [] } = useDeviceQuery('villages', listVillages, [draft.kebeleId]);
+  const { data: villages = [] } = useDeviceQuery(listVillages, [draft.kebeleId]);
   const proposed = hasProposedVillage(draft);
   const typed = proposed ? '' : draft.village.trim().toLowerCase();
   const suggested = villages

@@ -27,7 +27,7 @@ export function HouseholdRow({ household, matched = [] }: HouseholdRowProps): Re
     .join('\n');
   const styles = useStyles();
   const cover = useHouseholdCover(household);
-  const readAhead = useReadAhead('household', viewHousehold);
+  const readAhead = useReadAhead(viewHousehold);
   const open = (): void => {
     Keyboard.dismiss();
     router.push({ pathname: '/household/[id]', params: { id: household.id } });

@@ -13,7 +13,7 @@ export function IndigentListRow(): ReactElement | null {
   const periodId = useWorkspace().openPeriod?.id ?? '';
   const kebeleId = useKebele()?.id ?? '';
   const families =
-    useDeviceQuery('indigentList', readIndigentList, [periodId, kebeleId]).data ?? [];
+    useDeviceQuery(readIndigentList, [periodId, kebeleId]).data ?? [];
   const waiting = useWaitingText(families);
   if (families.length === 0) return null;
   return (

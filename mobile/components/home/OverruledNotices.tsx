@@ -15,7 +15,7 @@ const SHOWN_AT_ONCE = 3;
 export function OverruledNotices(): ReactElement {
   const { t, format } = useWording();
   const device = useDevice();
-  const notices = useDeviceQuery('notices', listNotices, []).data ?? [];
+  const notices = useDeviceQuery(listNotices, []).data ?? [];
   const dismiss = useMutation({
     mutationFn: (id: number) => dismissNotice(device, id),
     onError: useFailureToast(),

@@ -11,7 +11,7 @@ const COUNTS = ['new', 'renewed', 'updated'] as const;
 export function TodayCounts({ kebeleId }: { kebeleId: string }): ReactElement {
   const { t, format } = useWording();
   const { today } = useWorkspace();
-  const counts = useDeviceQuery('dayCounts', countDay, [kebeleId, today]).data;
+  const counts = useDeviceQuery(countDay, [kebeleId, today]).data;
   return (
     <Card tight>
       <Text variant="label" color="muted" center level={2}>

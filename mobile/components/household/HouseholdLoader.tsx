@@ -43,8 +43,8 @@ export function HouseholdLoader({
   const { id, corrects } = useLocalSearchParams<{ id: string; corrects?: string }>();
   // The household's own screen has mostly just read it. Sharing that screen's query would show it
   // the household as it was before this form's save.
-  const shown = currentAnswer(deviceQuery(useDevice(), 'household', viewHousehold, [id]));
-  const query = useDeviceQuery('subject', readSubject, [id, corrects], {
+  const shown = currentAnswer(deviceQuery(useDevice(), viewHousehold, [id]));
+  const query = useDeviceQuery(readSubject, [id, corrects], {
     initialData: corrects ? undefined : shown,
   });
   // A form starts from a fresh read, and keeps what was typed if its record goes meanwhile.

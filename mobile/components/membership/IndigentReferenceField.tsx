@@ -28,8 +28,8 @@ export function IndigentReferenceField(props: IndigentReferenceFieldProps): Reac
   const { t } = useWording();
   const [picking, setPicking] = useState(false);
   const key = referenceKey(value);
-  const list = useDeviceQuery('indigentList', readIndigentList, [periodId, household.kebeleId]);
-  const holders = useDeviceQuery('holders', findHolders, ['indigent', periodId, key], {
+  const list = useDeviceQuery(readIndigentList, [periodId, household.kebeleId]);
+  const holders = useDeviceQuery(findHolders, ['indigent', periodId, key], {
     enabled: key !== '',
   });
   // Whether the keyboard opens by itself depends on there being a list.

@@ -13,7 +13,7 @@ import { viewEntry } from '@/services/queries/queue';
 export function QueueRow({ entry }: { entry: QueueEntry }): ReactElement {
   const { t } = useWording();
   const reason = useProblemText()(entry.error);
-  const readAhead = useReadAhead('entry', viewEntry);
+  const readAhead = useReadAhead(viewEntry);
   return (
     <ListRow
       card

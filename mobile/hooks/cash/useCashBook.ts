@@ -6,5 +6,5 @@ export const FIRST_ENTRIES = 60;
 
 /** Home takes its figure from the same read as the book and the hand-over, which then open at once. */
 export function useCashBook(limit = FIRST_ENTRIES): UseQueryResult<CashBook> {
-  return useDeviceQuery('cashBook', readCashBook, [limit]);
+  return useDeviceQuery(readCashBook, [limit]);
 }

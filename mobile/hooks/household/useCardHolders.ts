@@ -22,7 +22,7 @@ export function useCardHolders(householdId: string, cardNumber: string): CardHol
   }, [cardNumber]);
 
   const enabled = checked === cardNumber && isCardNumber(cardNumber);
-  const onPhone = useDeviceQuery('cardHolders', findCardHolders, [checked, householdId], {
+  const onPhone = useDeviceQuery(findCardHolders, [checked, householdId], {
     enabled,
   });
   const cards = useSignedIn('cards');

@@ -17,7 +17,7 @@ export function useWorkLists(): WorkLists {
   const { openPeriod, today } = useWorkspace();
   const kebeleId = useKebele()?.id ?? '';
   const [chosen, choose] = useState<HouseholdFilter>({ list: 'all' });
-  const counted = useDeviceQuery('villages', countByVillage, [
+  const counted = useDeviceQuery(countByVillage, [
     kebeleId,
     openPeriod?.id,
     today,

@@ -9,7 +9,7 @@ const KEPT_MS = 10 * MINUTE_MS;
 
 /** The names of the kebele's people, counted once and again only when the phone's households change. */
 export function useKnownNames(kebeleId: string): KnownName[] {
-  const query = deviceQuery(useDevice(), 'names', readKnownNames, [kebeleId]);
+  const query = deviceQuery(useDevice(), readKnownNames, [kebeleId]);
   const keeping = { staleTime: Infinity, gcTime: KEPT_MS, structuralSharing: false };
   return useQuery({ ...query, ...keeping }).data ?? NONE;
 }

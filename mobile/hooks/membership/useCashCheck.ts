@@ -84,7 +84,7 @@ export function useCashCheck(
   const drafts = useWaitingDrafts().filter(
     ({ name, receiptNumber }) => name !== draftName && receiptNumber,
   );
-  const { data: saved = [] } = useDeviceQuery('receipts', listRecentReceipts, []);
+  const { data: saved = [] } = useDeviceQuery(listRecentReceipts, []);
   const written = [...saved, ...drafts.map((draft) => draft.receiptNumber)];
 
   const amount = amountOf(form, due);
@@ -95,7 +95,7 @@ export function useCashCheck(
   const isOwn =
     isThis(form.acceptedReceipt) || isThis(corrected && cashOf(corrected)?.receiptNumber);
 
-  const holders = useDeviceQuery('holders', findHolders, ['receipt', periodId, key], {
+  const holders = useDeviceQuery(findHolders, ['receipt', periodId, key], {
     enabled: key !== '',
   });
   const holder = holders.data?.find(

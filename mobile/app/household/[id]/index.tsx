@@ -21,7 +21,7 @@ export default function HouseholdScreen(): ReactElement {
   const { t } = useWording();
   const { profile, today } = useWorkspace();
   const params = useLocalSearchParams<{ id: string }>();
-  const query = useDeviceQuery('household', viewHousehold, [params.id]);
+  const query = useDeviceQuery(viewHousehold, [params.id]);
   const view = query.data;
   if (!view) return <NoHousehold query={query} />;
 

@@ -13,7 +13,7 @@ import { viewHousehold } from '@/services/queries/household';
 export default function SuperviseHousehold(): ReactElement {
   const { t } = useWording();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useDeviceQuery('household', viewHousehold, [id]);
+  const query = useDeviceQuery(viewHousehold, [id]);
   const household = query.data?.household;
   const subtitle =
     household && [household.householdNumber, headOf(household)?.fullName].join(' · ');
