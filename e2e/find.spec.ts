@@ -101,3 +101,61 @@ test('a long list loads as it is scrolled, and a search follows what a sync brin
   await expect(field(page, 'Search')).toHaveValue('Zewditu');
   await expect(rows).toHaveText([/Zewditu/, /Zewditu/]);
 });
+
+for (const height of [560, 740, 1400]) {
+  test(`on a screen ${height} high, scrolling shows every household once, evenly spaced`, async ({
+    page,
+    server,
+  }) => {
+    await page.setViewportSize({ width: 360, height });
+    const numbers = [];
+    for (let family = 0; family < 40; family++)
+      numbers.push((await seedHousehold(server)).householdNumber);
+    await signIn(page);
+    await openTab(page, 'Find');
+    await expect(shown(page, 'Households: 40')).toBeVisible();
+    const rows = page.getByTestId('household-row');
+    await rows.first().hover();
+
+    const seen = new Set();
+    await expect(async () => {
+      const inSight = (
+        await rows.evaluateAll((all) =>
+          all.map((row) => ({ text: row.textContent, ...row.getBoundingClientRect().toJSON() })),
+        )
+      )
+        .filter(({ top, bottom }) => bottom > 0 && top < height)
+        .sort((a, b) => a.top - b.top);
+      const gaps = inSight.slice(1).map(({ top }, place) => Math.round(top - inSight[place].bottom));
+      expect(new Set(gaps)).toEqual(new Set([10]));
+      expect(new Set(inSight.map(({ text }) => text)).size).toBe(inSight.length);
+      for (const { text } of inSight) seen.add(text.match(/H-\d+/)[0]);
+      await page.mouse.wheel(0, 200);
+      expect([...seen].sort()).toEqual(numbers);
+    }).toPass({ intervals: [50], timeout: 60_000 });
+  });
+}
+
+test('the list keeps its place behind a household, and returns to its top for a new search', async ({
+  page,
+  server,
+}) => {
+  for (let family = 0; family < 30; family++) await seedHousehold(server);
+  await seedHousehold(server, { head: { fullName: 'Zewditu Alemu' } });
+  await signIn(page);
+  await openTab(page, 'Find');
+  const rows = page.getByTestId('household-row');
+  const last = rows.filter({ hasText: 'Zewditu Alemu' });
+  await rows.first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(last).toBeInViewport({ ratio: 1, timeout: 200 });
+  }).toPass();
+  await last.click();
+  await button(page, 'Back').click();
+  await expect(last).toBeInViewport();
+
+  await field(page, 'Search').fill('H-0000');
+  await expect(shown(page, 'Households: 31')).toBeInViewport();
+  await expect(rows.first()).toBeInViewport({ ratio: 1 });
+});

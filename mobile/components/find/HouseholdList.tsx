@@ -1,9 +1,9 @@
 import type { Household, Member } from '@cbhi/domain';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { WhileOnTop } from '@/platform/WhileOnTop';
+import { LongList } from '@/platform/LongList';
 import type { Found } from '@/services/queries/search';
 import { HouseholdRow } from './HouseholdRow';
 
@@ -75,8 +75,8 @@ export function HouseholdList({
   );
   return (
     <TopOfList value={top}>
-      <WhileOnTop>
-        <FlashList
+      
+        <LongList
           ref={list}
           data={others}
           renderItem={renderMatch}
@@ -87,7 +87,7 @@ export function HouseholdList({
           ListHeaderComponent={Top}
           ListFooterComponent={total > households.length ? RoomToScroll : null}
         />
-      </WhileOnTop>
+      
     </TopOfList>
   );
 }
