@@ -6,7 +6,15 @@ import { sql } from 'kysely';
 import { afterEach, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { createScratchDatabase, startTestServer, type TestServer } from '../testing';
 import { householdRow, membershipRow } from '../testing/households';
-import { inScheme, inTransaction, insertRows, openDatabase, readSnapshot, takeSerials } from '.';
+import {
+  inScheme,
+  inTransaction,
+  insertRows,
+  openDatabase,
+  readRows,
+  readSnapshot,
+  takeSerials,
+} from '.';
 
 const onPostgres = Boolean(process.env.DATABASE_URL);
 let server: TestServer;
@@ -48,6 +56,24 @@ describe('rows', () => {
     await inTransaction(server.db, (trx) => insertRows(trx, 'households', rows));
     const stored = await server.db.selectFrom('households').selectAll().orderBy('id').execute();
     expect(stored).toEqual(rows.sort((a, b) => (a.id < b.id ? -1 : 1)));
+  });
+
+  it('are the same when they are read a column at a time', async () => {
+    const columns = ['id', 'village', 'cardNumber', 'sequence'] as const;
+    const households = server.db.selectFrom('households');
+    expect(await readRows(server.db, households, columns)).toEqual([]);
+
+    const rows = ['ጎጥ 1', 'Ka\'o "😀" \\\n', '[1]', '007', 'null', ''].map((village, index) => ({
+      ...householdRow(server),
+      village,
+      cardNumber: index % 2 ? village : null,
+      sequence: 3e9 + index,
+    }));
+    await insertRows(server.db, 'households', rows);
+    const read = await readRows(server.db, households, columns);
+    expect(read.sort((a, b) => a.sequence - b.sequence)).toEqual(
+      await households.select(columns).orderBy('sequence').execute(),
+    );
   });
 
   it('sum to numbers beyond 32 bits', async () => {

@@ -8,7 +8,7 @@ import {
   type Member,
   type Person,
 } from '@cbhi/domain';
-import type { Database } from '../db';
+import { readRows, type Database } from '../db';
 import { alikePeople, MAX_FINDINGS_EACH, type Finding } from './finding';
 
 type Candidate = Person & { id: string };
@@ -40,16 +40,15 @@ async function loadCandidates(
   for (const sex of SEXES) {
     const ofSex = people.filter((person) => person.sex === sex);
     for (const { from, to } of birthRangesOf(ofSex, today)) {
-      const rows = await trx
+      const born = trx
         .selectFrom('members')
-        .select(['id', 'fullName', 'dateOfBirth', 'dobEstimated'])
         .where('schemeId', '=', schemeId)
         .where('kebeleId', '=', kebeleId)
         .where('sex', '=', sex)
         .where('dateOfBirth', '>=', from)
         .where('dateOfBirth', '<=', to)
-        .where('removedReason', 'is', null)
-        .execute();
+        .where('removedReason', 'is', null);
+      const rows = await readRows(trx, born, ['id', 'fullName', 'dateOfBirth', 'dobEstimated']);
       for (const { id, fullName, dateOfBirth, dobEstimated } of rows)
         found.push({ id, fullName, sex, dateOfBirth, dobEstimated: dobEstimated === 1 });
     }

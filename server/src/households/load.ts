@@ -1,5 +1,5 @@
 import type { Household, Membership } from '@cbhi/domain';
-import type { Database } from '../db';
+import { readRows, type Database } from '../db';
 import { CHILD_TABLES } from './children';
 import {
   MEMBER_COLUMNS,
@@ -34,22 +34,20 @@ export async function withChildren(
     ]),
   );
   const ids = [...households.keys()];
-  const members = await db
-    .selectFrom('members')
-    .select(MEMBER_COLUMNS)
-    .where('schemeId', '=', schemeId)
-    .where('householdId', 'in', ids)
-    .execute();
+  const members = await readRows(
+    db,
+    db.selectFrom('members').where('schemeId', '=', schemeId).where('householdId', 'in', ids),
+    MEMBER_COLUMNS,
+  );
   for (const row of members)
     (households.get(row.householdId) as Household).members[row.position] = memberOf(row);
 
   const memberships = new Map<string, Membership>();
-  const membershipRows = await db
-    .selectFrom('memberships')
-    .select(MEMBERSHIP_COLUMNS)
-    .where('schemeId', '=', schemeId)
-    .where('householdId', 'in', ids)
-    .execute();
+  const membershipRows = await readRows(
+    db,
+    db.selectFrom('memberships').where('schemeId', '=', schemeId).where('householdId', 'in', ids),
+    MEMBERSHIP_COLUMNS,
+  );
   for (const row of membershipRows) {
     const household = households.get(row.householdId) as Household;
     const membership = membershipOf(row, household.members);
@@ -57,12 +55,11 @@ export async function withChildren(
     household.memberships[row.position] = membership;
   }
 
-  const payments = await db
-    .selectFrom('payments')
-    .select(PAYMENT_COLUMNS)
-    .where('schemeId', '=', schemeId)
-    .where('householdId', 'in', ids)
-    .execute();
+  const payments = await readRows(
+    db,
+    db.selectFrom('payments').where('schemeId', '=', schemeId).where('householdId', 'in', ids),
+    PAYMENT_COLUMNS,
+  );
   for (const row of payments)
     (memberships.get(row.membershipId) as Membership).payments[row.position] = paymentOf(row);
 

@@ -10,7 +10,7 @@ import {
 } from '@cbhi/domain';
 import { sql } from 'kysely';
 import { loadUnacceptedCash, type OfficerEntry } from '../cash';
-import type { Database } from '../db';
+import { readRows, type Database } from '../db';
 import { loadChanges } from '../households';
 import { loadPeriods } from '../reference';
 import { listIndigentCases } from './indigent-cases';
@@ -126,12 +126,11 @@ async function findReceiptGaps(
   now: number,
 ): Promise<Check[]> {
   const since = toInstant(now - RECEIPT_DAYS * DAY_MS);
-  const written = await db
-    .selectFrom('payments')
-    .select(['receiptNumber', 'receiptKey', 'receivedBy', 'receivedAt'])
-    .where('schemeId', '=', schemeId)
-    .where('receivedAt', '>', since)
-    .execute();
+  const written = await readRows(
+    db,
+    db.selectFrom('payments').where('schemeId', '=', schemeId).where('receivedAt', '>', since),
+    ['receiptNumber', 'receiptKey', 'receivedBy', 'receivedAt'],
+  );
   for (const { kind, reference, officerId: receivedBy, at: receivedAt } of unaccepted) {
     if (kind !== 'receipt' || !reference || receivedAt <= since) continue;
     written.push({
