@@ -1,12 +1,17 @@
 import { execFile } from 'node:child_process';
+import { once } from 'node:events';
 import { statSync } from 'node:fs';
+import { connect, createServer, type AddressInfo } from 'node:net';
+import { pipeline } from 'node:stream';
 import { promisify } from 'node:util';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { afterEach, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { createScratchDatabase, startTestServer, type TestServer } from '../testing';
 import { householdRow, membershipRow } from '../testing/households';
+import { POOL_SIZE } from './postgres';
 import {
+  connectDatabase,
   inScheme,
   inTransaction,
   insertRows,
@@ -173,5 +178,26 @@ describe.runIf(onPostgres)('PostgreSQL', () => {
     );
     await expect(dropped).rejects.toThrow();
     expect(await takeSerials(server.db, 'household', 1, 0)).toBe(1);
+  });
+
+  it('loses no place in its pool to connections that drop as they open', async () => {
+    const url = new URL((server.target as { url: string }).url);
+    const postgres = { host: url.hostname, port: Number(url.port || 5432) };
+    let isDropping = true;
+    const relay = createServer((near) => {
+      const far = connect(postgres);
+      near.on('data', (data) => isDropping && data.includes('random_page_cost') && near.destroy());
+      pipeline(near, far, near, () => {});
+    });
+    await once(relay.listen(0, '127.0.0.1'), 'listening');
+    onTestFinished(() => void relay.close());
+    url.host = `127.0.0.1:${(relay.address() as AddressInfo).port}`;
+    const db = await connectDatabase({ url: url.href });
+    const ask = () => sql`show random_page_cost`.execute(db);
+
+    for (let tries = 0; tries < POOL_SIZE; tries++) await expect(ask()).rejects.toThrow();
+    isDropping = false;
+    expect((await ask()).rows).toEqual([{ randomPageCost: '1.1' }]);
+    await db.destroy();
   });
 });
