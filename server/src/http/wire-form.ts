@@ -6,11 +6,9 @@ export function describeWireForm(schema: z.ZodType): object {
 }
 
 /**
- * For a large part of a reply that has no codec, and so is the same on the wire. It is checked by
- * parsing, since zod goes twice through whatever has a check in order to encode it.
+ * For a large part of a reply that has no codec, and that is built from its schema's own list of
+ * fields. It is documented, and sent as it is: encoding would only copy every cell.
  */
 export function plainPart<Part>(schema: z.ZodType<Part, Part>): z.ZodType<Part, Part> {
-  const check = (part: Part): Part => schema.parse(part);
-  const documented = z.custom<Part>().meta({ ...describeWireForm(schema) });
-  return z.codec(documented, z.custom<Part>(), { decode: check, encode: check });
+  return z.custom<Part>().meta({ ...describeWireForm(schema) });
 }
