@@ -18,20 +18,24 @@ const CHECKS_PER_PAGE = 50;
 // Spelt as in the two indexes, which SQLite would otherwise not use.
 const IN_STATE = { open: sql<boolean>`seen_at is null`, seen: sql<boolean>`seen_at is not null` };
 
-/** A check that is found, not stored, gets its row only when it is seen. */
-async function findUnseen(db: Database, schemeId: string, now: number): Promise<ChecksTable[]> {
-  const rows = (await findChecks(db, schemeId, now)).map((check) => checkRow(schemeId, check));
-  const seen = await db
+async function loadStoredIds(db: Database, schemeId: string, ids: string[]): Promise<Set<string>> {
+  const rows = await db
     .selectFrom('checks')
     .select('id')
     .where('schemeId', '=', schemeId)
-    .where(
-      'id',
-      'in',
-      rows.map(({ id }) => id),
-    )
+    .where('id', 'in', ids)
     .execute();
-  const seenIds = new Set(seen.map(({ id }) => id));
+  return new Set(rows.map(({ id }) => id));
+}
+
+/** A check that is found, not stored, gets its row only when it is seen. */
+async function findUnseen(db: Database, schemeId: string, now: number): Promise<ChecksTable[]> {
+  const rows = (await findChecks(db, schemeId, now)).map((check) => checkRow(schemeId, check));
+  const seenIds = await loadStoredIds(
+    db,
+    schemeId,
+    rows.map(({ id }) => id),
+  );
   return rows.filter(({ id }) => !seenIds.has(id));
 }
 
@@ -99,7 +103,11 @@ export async function markSeen(
   now: number,
 ): Promise<void> {
   const seen = { seenBy: userId, seenAt: toInstant(now) };
-  const found = await readSnapshot(db, (trx) => findUnseen(trx, schemeId, now));
+  const storedIds = await loadStoredIds(db, schemeId, ids);
+  // Finding the others takes a year's receipts.
+  const found = ids.every((id) => storedIds.has(id))
+    ? []
+    : await readSnapshot(db, (trx) => findUnseen(trx, schemeId, now));
   const rows = found.filter(({ id }) => ids.includes(id));
   await inScheme(db, schemeId, async (trx) => {
     await insertRows(trx, 'checks', rows, { skipExisting: true });
