@@ -15,12 +15,12 @@ import { openCorrection, openEnrollment, type OpenedDraft } from '@/stores/enrol
 /** Success is drawn in the wizard's route, since a change of route costs more than the save. */
 function Enrollment({ opened }: { opened: OpenedDraft }): ReactElement {
   const saved = useStore(opened.saved);
-  // The wizard is hidden at once, and taken down only when success has been shown.
+  // The wizard is covered at once, and taken down only when success has been shown.
   const shown = useDeferredValue(saved);
   return (
     <>
       {!shown && (
-        <View style={saved ? styles.hidden : styles.fill}>
+        <View aria-hidden={!!saved} style={StyleSheet.absoluteFill}>
           <WizardPage opened={opened} />
         </View>
       )}
@@ -71,5 +71,3 @@ export default function EnrollScreen(): ReactElement {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { display: 'none' } });

@@ -21,11 +21,12 @@ export function EnrolledPage({ saved }: { saved: Household }): ReactElement {
       top={<TopRow back={() => router.dismissTo('/')} backLabel={t('common.done')} />}
       footer={
         openPeriod && (
+<FurtherDown>
           <Button
             icon="add"
             label={t('enroll.nextHousehold')}
             onPress={() => router.replace('/enroll')}
-          />
+          /></FurtherDown>
         )
       }
     >

@@ -6,6 +6,7 @@ import { IconButton, TextField } from '@/components/ui';
 import { useHouseholdSearch } from '@/hooks/household/useHouseholdSearch';
 import { useWorkLists } from '@/hooks/household/useWorkLists';
 import { useWording } from '@/hooks/useWording';
+import { ROWS_IN_SIGHT } from './HouseholdList';
 import { SearchResults } from './SearchResults';
 import { WorkListPicker } from './WorkListPicker';
 
@@ -13,7 +14,7 @@ import { WorkListPicker } from './WorkListPicker';
 export function HouseholdFinder(): ReactElement {
   const { t } = useWording();
   const work = useWorkLists();
-  const search = useHouseholdSearch(work.filter);
+  const search = useHouseholdSearch(work.filter, ROWS_IN_SIGHT);
   const { found, searchFor } = search;
 
   // A tab stays mounted, so autoFocus would serve the first family only.

@@ -26,7 +26,7 @@ export function HouseholdRow({ household, matched = [] }: HouseholdRowProps): Re
     .map((one) => `${t(`relationship.${one.relationship}`)}: ${one.fullName}`)
     .join('\n');
   const styles = useStyles();
-  const cover = useHouseholdCover(household);
+  const { label, tone, dates, owing } = useHouseholdCover(household);
   const readAhead = useReadAhead(viewHousehold);
   const open = (): void => {
     Keyboard.dismiss();
@@ -49,9 +49,9 @@ export function HouseholdRow({ household, matched = [] }: HouseholdRowProps): Re
         </Text>
       )}
       <Row style={styles.status}>
-        <CoverChip cover={cover} />
+        <CoverChip cover={{ label, tone }} />
         <Text variant="small" color="muted">
-          {[cover.dates, cover.owing].filter(Boolean).join(' · ')}
+          {[dates, owing].filter(Boolean).join(' · ')}
         </Text>
       </Row>
       {household.setback && (

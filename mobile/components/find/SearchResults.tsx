@@ -69,7 +69,7 @@ export function SearchResults({
   work: WorkLists;
 }): ReactElement {
   const { t } = useWording();
-  const { found, error, incomplete, inSight, retry, loadMore } = search;
+  const { found, error, incomplete, retry, loadMore } = search;
   if (error) return <ErrorState error={error} onRetry={retry} />;
   if (!found) return <LoadingState />;
   const { typed, total, notRenewedIn, owingOn, village } = found;
@@ -90,7 +90,6 @@ export function SearchResults({
   return (
     <HouseholdList
       found={found}
-      inSight={inSight}
       question={JSON.stringify([typed, notRenewedIn, owingOn, village])}
       header={header}
       onMore={loadMore}

@@ -20,7 +20,7 @@ export function HouseholdPicker({
   error,
 }: HouseholdPickerProps): ReactElement {
   const { t } = useWording();
-  const { found, searchFor } = useHouseholdSearch({ list: 'all' });
+  const { found, searchFor } = useHouseholdSearch({ list: 'all' }, SHOWN + 1);
   const matches = found?.typed.trim()
     ? found.households.filter(({ id }) => id !== exceptId).slice(0, SHOWN)
     : [];

@@ -1,22 +1,11 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { Dimensions } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { useDevice, useKebele, useWorkspace } from '@/hooks/useDevice';
 import { logError } from '@/platform/log';
 import { afterChange } from '@/services/afterChange';
 import { searchHouseholds, type Found, type Search } from '@/services/queries/search';
 import type { WorkList } from '@/services/queries/workLists';
-
-// The least that a row takes, and that the fields and bars around the list take, of the screen's height.
-const ROW_HEIGHT = 92;
-const HEIGHT_AROUND_LIST = 300;
-const FEWEST_ROWS = 5;
-
-function rowsInSight(): number {
-  const room = Dimensions.get('window').height - HEIGHT_AROUND_LIST;
-  return Math.max(FEWEST_ROWS, Math.ceil(room / ROW_HEIGHT));
-}
 
 type Question = Pick<Search, 'typed' | 'limit'>;
 
@@ -32,8 +21,6 @@ export interface HouseholdSearch {
   error: Error | null;
   /** A searched kebele has not arrived whole yet. */
   incomplete: boolean;
-  /** How many households a new search gets: enough to fill the screen. */
-  inSight: number;
   searchFor: (typed: string) => void;
   retry: () => void;
   loadMore: () => void;
@@ -45,18 +32,17 @@ export interface HouseholdSearch {
  * This does not use `useDeviceQuery`, which would draw each keystroke twice: for the new text, and
  * for its answer. That is a quarter more work, and a keystroke has only 50 ms.
  */
-export function useHouseholdSearch({ list, village }: HouseholdFilter): HouseholdSearch {
+export function useHouseholdSearch({ list, village }: HouseholdFilter, firstPage: number): HouseholdSearch {
   const device = useDevice();
   const { kebeles, pulls, loaded, openPeriod, today } = useWorkspace();
   const notRenewedIn = list === 'notRenewed' ? openPeriod?.id : undefined;
   const owingOn = list === 'owing' ? today : undefined;
   const current = useKebele();
-  const [inSight] = useState(rowsInSight);
   // A store's change is drawn at once, where React's own state would wait its turn.
   const [answers] = useState(() => createStore<HouseholdSearch['found']>(() => undefined));
   const found = useStore(answers);
   const [error, setError] = useState<Error | null>(null);
-  const latest = useRef<Question>({ typed: '', limit: inSight });
+  const latest = useRef<Question>({ typed: '', limit: firstPage });
 
   const ask = useCallback(
     (change?: Partial<Question>): void => {
@@ -84,16 +70,15 @@ export function useHouseholdSearch({ list, village }: HouseholdFilter): Househol
 
   // Also while the tab is hidden: rows that caught up once it showed would move under the finger.
   useEffect(() => {
-    ask({ limit: inSight });
+    ask({ limit: firstPage });
     return afterChange(device, () => ask());
-  }, [device, ask, inSight]);
+  }, [device, ask, firstPage]);
 
   return {
     found,
     error,
     incomplete: !loaded || !!found?.kebeleIds.some((id) => !pulls[id]?.complete),
-    inSight,
-    searchFor: (typed) => ask({ typed, limit: inSight }),
+    searchFor: (typed) => ask({ typed, limit: firstPage }),
     retry: () => ask(),
     loadMore() {
       const listed = found?.households.length ?? 0;
