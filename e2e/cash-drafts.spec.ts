@@ -46,6 +46,12 @@ async function expectProposed(page: Page, { id }: SeededHousehold, receipt: stri
   await expect(button(page, `Renew and record 250 ETB · receipt ${receipt}`)).toBeVisible();
 }
 
+async function setWindow(page: Page, server: TestServer, status: string): Promise<void> {
+  await changePeriod(server, server.period.id, { status });
+  await syncNow(page);
+  await openTab(page, 'Home');
+}
+
 /** Two families that are due, and a book whose last receipt is R-0012. Ends in the first one's renewal. */
 async function startRenewal(
   page: Page,
@@ -188,12 +194,7 @@ for (const [answer, proposed] of [
     const [, next] = await startRenewal(page, server);
     await field(page, /Receipt/).fill('R-0013');
     await restart(page);
-    const setWindow = async (status: string): Promise<void> => {
-      await changePeriod(server, server.period.id, { status });
-      await syncNow(page);
-      await openTab(page, 'Home');
-    };
-    await setWindow('closed');
+    await setWindow(page, server, 'closed');
     const notice = shown(page, /window closed.*receipt R-0013, give it back.*250 ETB/);
     for (const last of ['Cancel', answer]) {
       await expect(notice).toBeVisible();
@@ -204,8 +205,23 @@ for (const [answer, proposed] of [
       await button(page, last).click();
     }
     await expect(notice).toBeHidden();
-    await setWindow('open');
+    await setWindow(page, server, 'open');
     await expect(shown(page, 'not finished')).toBeHidden();
     await expectProposed(page, next, proposed);
   });
 }
+
+test('a proposed receipt whose cash was given back is not proposed again', async ({
+  page,
+  server,
+}) => {
+  const [, next] = await startRenewal(page, server);
+  await field(page, /Amount/).fill('100');
+  await expect(button(page, 'Renew and record 100 ETB · receipt R-0013')).toBeVisible();
+  await restart(page);
+  await setWindow(page, server, 'closed');
+  await button(page, 'Discard').click();
+  await button(page, 'Given back to the family').click();
+  await setWindow(page, server, 'open');
+  await expectProposed(page, next, 'R-0014');
+});

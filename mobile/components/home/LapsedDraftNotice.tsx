@@ -5,7 +5,7 @@ import { useCashQuestions } from '@/hooks/membership/useCashQuestions';
 import { useDevice } from '@/hooks/useDevice';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useWording } from '@/hooks/useWording';
-import { abandonDraft } from '@/services/capture/spentReceipts';
+import { noteSpentReceipt } from '@/services/capture/spentReceipts';
 import { discardDraft } from '@/services/database/drafts';
 import { choose } from '@/stores/dialog';
 
@@ -26,8 +26,8 @@ export function LapsedDraftNotice({ draft }: { draft: WaitingDraft }): ReactElem
       message: [...entered, t('drafts.fateMessage', { name })].join(' '),
       answers: fates,
     });
-    const remove = fate === 'given_back' ? abandonDraft : discardDraft;
-    if (fate) await remove(device, draft.name).catch(showFailure);
+    if (fate === 'given_back') await noteSpentReceipt(device, receipt);
+    if (fate) await discardDraft(device, draft.name);
   }
 
   return (
@@ -35,7 +35,7 @@ export function LapsedDraftNotice({ draft }: { draft: WaitingDraft }): ReactElem
       tone="warning"
       title={t(draft.kind === 'enroll' ? 'drafts.lapsed' : 'drafts.notSaved', { name })}
       message={[t(`drafts.${reason}`, { receipt }), ...entered].join(' ')}
-      action={{ label: t('enroll.discard'), onPress: () => void discard() }}
+      action={{ label: t('enroll.discard'), onPress: () => void discard().catch(showFailure) }}
     />
   );
 }
