@@ -16,7 +16,7 @@ import {
   test,
   type SeededHousehold,
 } from './support';
-import { expectSavedAndSynced, field, openHousehold } from './support/household';
+import { expectSavedAndSynced, field, openHousehold, typeDaughter } from './support/household';
 import { inspect } from './support/inspect';
 import { renewWithCash } from './support/renewal';
 
@@ -224,4 +224,54 @@ test('a proposed receipt whose cash was given back is not proposed again', async
   await button(page, 'Given back to the family').click();
   await setWindow(page, server, 'open');
   await expectProposed(page, next, 'R-0014');
+});
+
+async function discardForm(page: Page): Promise<void> {
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+}
+
+/** Offline, saves a renewal with this amount on R-0013, and opens its correction. */
+async function correctRenewal(page: Page, server: TestServer, amount: string): Promise<void> {
+  await startRenewal(page, server);
+  await goOffline(page);
+  await field(page, /Amount/).fill(amount);
+  await button(page, amount === '0' ? /^Renew / : /^Renew and record.*R-0013/).click();
+  await expect(page.getByTestId('household-hero')).toContainText('Not synced yet');
+  await restart(page);
+  await openTab(page, 'Sync');
+  await button(page, /Almaz Tesfaye.*Renewal/).click();
+  await button(page, /^Edit/).click();
+}
+
+test('discarding a new member’s form asks what became of its cash', async ({ page, server }) => {
+  const { householdNumber } = await seedHousehold(server, { dependents: [{}, {}, {}, {}] });
+  await signIn(page);
+  await openHousehold(page, householdNumber);
+  await button(page, /Add dependent/).click();
+  await typeDaughter(page, 'Meron Kebede');
+  await field(page, /Receipt/).fill('R-0013');
+  await discardForm(page);
+  await expect(page.getByRole('dialog')).toContainText('What became of the 50 ETB?');
+  await button(page, 'Keep the payment').click();
+  await expect(field(page, /Receipt/)).toHaveValue('R-0013');
+});
+
+test('discarding a correction asks about cash that it added', async ({ page, server }) => {
+  await correctRenewal(page, server, '0');
+  await field(page, /Amount/).fill('250');
+  await field(page, /Receipt/).fill('R-0013');
+  await discardForm(page);
+  await expect(page.getByRole('dialog')).toContainText('What became of the 250 ETB?');
+});
+
+test('discarding a correction leaves the cash that is in the book', async ({ page, server }) => {
+  await correctRenewal(page, server, '250');
+  await field(page, /Receipt/).fill('R-0014');
+  await discardForm(page);
+  await expect(button(page, /Almaz Tesfaye.*Renewal/)).toBeVisible();
+  await goOnline(page);
+  await expect
+    .poll(() => payments(server))
+    .toContainEqual({ receiptNumber: 'R-0013', amount: 250_00 });
 });

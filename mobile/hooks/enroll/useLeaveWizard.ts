@@ -8,7 +8,7 @@ import type { DraftState } from '@/stores/draftStore';
 import { toast } from '@/stores/toast';
 
 interface Leaving {
-  cash: Pick<CashCheck, 'amount' | 'drop'>;
+  cash: Pick<CashCheck, 'amount' | 'drop' | 'isInBook'>;
   windowOpen: boolean;
   /** A correction before anything is changed in it. */
   uncorrected: Draft | undefined;
@@ -18,7 +18,7 @@ interface Leaving {
 /** Leaves the wizard, asking whether the family is set aside or discarded. */
 export function useLeaveWizard(
   { draft, blank, update, discard, hasEnded }: DraftState<Draft>,
-  { cash: { amount, drop }, windowOpen, uncorrected, exit }: Leaving,
+  { cash: { amount, drop, isInBook }, windowOpen, uncorrected, exit }: Leaving,
 ): () => Promise<void> {
   const { t, format } = useWording();
   const showFailure = useFailureToast();
@@ -50,7 +50,7 @@ export function useLeaveWizard(
     const answer = nothingToLose ? 'discard' : await ask();
     if (!answer) return;
     // The receipt may only have been proposed, and only the officer knows whether its page is used.
-    if (answer === 'discard' && receipt && !draft.corrects && (await drop()) === null) return;
+    if (answer === 'discard' && receipt && !isInBook && (await drop()) === null) return;
     if (answer === 'discard') await discard().catch(showFailure);
     else if (!(await update({}))) return toast(t('enroll.draftNotSaved'), 'danger');
     exit();

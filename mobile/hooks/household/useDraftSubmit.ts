@@ -4,15 +4,20 @@ import type { Device } from '@/services/device';
 import type { DraftState } from '@/stores/draftStore';
 import { useSubmit, type Submission } from './useSubmit';
 
+export interface DraftSubmitOptions {
+  doneMessage: string;
+  /** Of a form that takes cash, so that a discard asks what became of it. */
+  cash?: Pick<CashCheck, 'drop' | 'isInBook'>;
+}
+
 /** Saves a form, and ends its draft with the save or when the officer discards it. */
-export function useDraftSubmit<Input, Draft extends { corrects: string | null }>(
+export function useDraftSubmit<Input, Draft>(
   save: (device: Device, input: Input, options: CaptureOptions) => Promise<unknown>,
-  { name, draft, blank, finish, discard }: DraftState<Draft>,
-  { doneMessage, cash }: { doneMessage: string; cash?: Pick<CashCheck, 'drop'> },
+  { name, blank, finish, discard }: DraftState<Draft>,
+  { doneMessage, cash }: DraftSubmitOptions,
 ): Submission<Input> {
   async function onDiscard(): Promise<boolean> {
-    // A correction's cash stays on the item that it corrects.
-    if (cash && !draft.corrects && (await cash.drop()) === null) return false;
+    if (cash && !cash.isInBook && (await cash.drop()) === null) return false;
     await discard();
     return true;
   }

@@ -1,6 +1,6 @@
 import { activeMembers, ageDoubtKey, ageDoubts, replaceById, type Household } from '@cbhi/domain';
 import type { MemberDraft } from '@/forms/memberDraft';
-import { useDraftSubmit } from '@/hooks/household/useDraftSubmit';
+import { useDraftSubmit, type DraftSubmitOptions } from '@/hooks/household/useDraftSubmit';
 import type { Submission } from '@/hooks/household/useSubmit';
 import { useWorkspace } from '@/hooks/useDevice';
 import type { CaptureOptions } from '@/services/capture/capture';
@@ -17,12 +17,12 @@ interface MemberSubmission<Input> extends Submission<Input> {
 export function useMemberSubmit<Input>(
   save: (device: Device, input: Input, options: CaptureOptions) => Promise<unknown>,
   state: DraftState<MemberDraft>,
-  { household, doneMessage }: { household: Household; doneMessage: string },
+  { household, ...options }: { household: Household } & DraftSubmitOptions,
 ): MemberSubmission<Input> {
   const { today } = useWorkspace();
   const askAges = useAgeQuestion();
   const { draft } = state;
-  const submission = useDraftSubmit(save, state, { doneMessage });
+  const submission = useDraftSubmit(save, state, options);
 
   function acceptAges(): Promise<boolean> {
     const before = activeMembers(household);

@@ -61,6 +61,8 @@ export interface CashCheck {
   shown: CashProblems;
   /** Says who has this receipt already. */
   usedBy: string | undefined;
+  /** The item that is being corrected has cash, which stays on it if this form is discarded. */
+  isInBook: boolean;
   /** The amount as the saving button names it. Empty when nothing is paid. */
   paidText: string;
   /** The label of the button that calls `accept`. It names a proposed receipt, which is then never unseen. */
@@ -92,8 +94,8 @@ export function useCashCheck(
   const next = proposes && !typed && amount ? proposeReceipt(written) : null;
   const key = receiptKey(next ?? typed);
   const isThis = (receipt?: string | null): boolean => !!receipt && receiptKey(receipt) === key;
-  const isOwn =
-    isThis(form.acceptedReceipt) || isThis(corrected && cashOf(corrected)?.receiptNumber);
+  const inBook = corrected && cashOf(corrected);
+  const isOwn = isThis(form.acceptedReceipt) || isThis(inBook?.receiptNumber);
 
   const holders = useDeviceQuery(findHolders, ['receipt', periodId, key], {
     enabled: key !== '',
@@ -149,7 +151,7 @@ export function useCashCheck(
     const answer = taken > 0 && (await ask.aboutFate({ receiptNumber: receipt, amount: taken }));
     if (answer === null) return null;
     // If this fails, the supervisor still sees the cash, as a discard that does not say.
-    if (answer && corrected)
+    if (answer && inBook)
       await noteDroppedCash(device, corrected.id, answer.fate).catch(showFailure);
     if (answer && answer.fate === 'given_back')
       await noteSpentReceipt(device, receipt).catch(showFailure);
@@ -167,6 +169,7 @@ export function useCashCheck(
     problems,
     shown: attempted ? problems : typedWrong,
     usedBy: usedBy(),
+    isInBook: !!inBook,
     paidText: form.method === 'bank' && paid ? t('membership.atBank', { amount: paid }) : paid,
     withReceipt: (action) =>
       proposed ? t('membership.withReceipt', { action, receipt: proposed }) : action,

@@ -43,6 +43,7 @@ function DependentForm({
   const paysNow = charge !== undefined && extra.pays === 'now';
   const { submit, acceptAges, busy, error } = useMemberSubmit(addDependent, state, {
     household,
+    cash,
     doneMessage: t('addMember.done'),
   });
 
