@@ -275,3 +275,19 @@ test('discarding a correction leaves the cash that is in the book', async ({ pag
     .poll(() => payments(server))
     .toContainEqual({ receiptNumber: 'R-0013', amount: 250_00 });
 });
+
+test('signing out does not call a payment unfinished once it has synced', async ({
+  page,
+  server,
+}) => {
+  await correctRenewal(page, server, '250');
+  await field(page, /Receipt/).fill('R-0014');
+  await restart(page);
+  await goOnline(page);
+  await openTab(page, 'Sync');
+  await expect(shown(page, 'Everything is sent')).toBeVisible();
+  await openTab(page, 'Settings');
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect(page.getByRole('dialog')).not.toContainText('not finished');
+});

@@ -5,7 +5,7 @@ import { confirm } from '@/stores/dialog';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useDevice } from '@/hooks/useDevice';
 import { useWording } from '@/hooks/useWording';
-import { listWaitingDrafts, UNFINISHED_LABELS } from '@/forms/waitingDrafts';
+import { listWaitingDrafts, needsAttention, UNFINISHED_LABELS } from '@/forms/waitingDrafts';
 import { countQueue, listQueue } from '@/services/queries/queue';
 import { signOut } from '@/session';
 
@@ -19,7 +19,7 @@ export function SignOutButton(): ReactElement {
   async function ask(): Promise<boolean> {
     const { photosWaiting } = await countQueue(device);
     const records = (await listQueue(device)).filter((entry) => entry.state !== 'synced');
-    const drafts = await listWaitingDrafts(device);
+    const drafts = (await listWaitingDrafts(device)).filter(needsAttention);
     const cancelLabel = t('settings.stay');
     if (records.length === 0 && photosWaiting === 0 && drafts.length === 0) {
       return confirm({
