@@ -291,3 +291,23 @@ test('signing out does not call a payment unfinished once it has synced', async 
   await expect(page.getByRole('dialog')).toBeVisible();
   await expect(page.getByRole('dialog')).not.toContainText('not finished');
 });
+
+test('a form that opens on a draft says that its receipt is not recorded yet', async ({
+  page,
+  server,
+}) => {
+  const { householdNumber } = await seedHousehold(server, { amount: '0.00' });
+  await signIn(page);
+  const openPayment = async (): Promise<void> => {
+    await openHousehold(page, householdNumber);
+    await button(page, /^Record payment/).click();
+  };
+  await openPayment();
+  await field(page, /Receipt/).fill('R-0200');
+  await expect(shown(page, 'not finished')).toBeHidden();
+  await restart(page);
+  await openPayment();
+  await expect(field(page, /Receipt/)).toHaveValue('R-0200');
+  await expect(shown(page, 'A payment is not finished')).toBeVisible();
+  await expect(shown(page, 'Receipt R-0200')).toBeVisible();
+});

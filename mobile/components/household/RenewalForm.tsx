@@ -26,6 +26,7 @@ import { useWording } from '@/hooks/useWording';
 import { membershipInputOf } from '@/services/capture/inputs';
 import { renewMembership } from '@/services/capture/renewMembership';
 import type { DraftStore } from '@/stores/draftStore';
+import { CashDraftNotices } from './CashDraftNotices';
 import { FormPage } from './FormPage';
 import type { Subject } from '@/services/queries/subject';
 import { MemberList } from './MemberList';
@@ -87,7 +88,7 @@ export function RenewalForm({
       error={error}
       action={{ label, busy, onPress: () => void renew() }}
     >
-      {state.unsaved && <Notice tone="warning" title={t('enroll.draftNotSaved')} />}
+      <CashDraftNotices form="renew" state={state} />
       {!!lastRef && (
         <Notice
           title={t('renew.lastRef', { reference: lastRef })}

@@ -3,11 +3,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { CashDraftLoader } from '@/components/household/CashDraftLoader';
+import { CashDraftNotices } from '@/components/household/CashDraftNotices';
 import { FormPage } from '@/components/household/FormPage';
 import { HouseholdLoader, NoHousehold } from '@/components/household/HouseholdLoader';
 import { type Subject } from '@/services/queries/subject';
 import { CashFields } from '@/components/membership';
-import { Card, ChoiceChips, Divider, FieldNote, Notice, ValueRow } from '@/components/ui';
+import { Card, ChoiceChips, Divider, FieldNote, ValueRow } from '@/components/ui';
 import { newCashDraft, type CashDraft } from '@/forms/cashDraft';
 import { useCashForm } from '@/hooks/household/useCashForm';
 import { useDraftSubmit } from '@/hooks/household/useDraftSubmit';
@@ -66,14 +67,7 @@ function PaymentForm({
         onPress: () => void pay(),
       }}
     >
-      {state.unsaved && <Notice tone="warning" title={t('enroll.draftNotSaved')} />}
-      {state.draft.kind === 'renew' && (
-        <Notice
-          tone="warning"
-          title={t('problems.already_enrolled')}
-          message={t('pay.afterRenewal')}
-        />
-      )}
+      <CashDraftNotices form="pay" state={state} />
       <Card>
         {payee.options.length > 1 && (
           <ChoiceChips
