@@ -16,7 +16,7 @@ import {
   test,
   type SeededHousehold,
 } from './support';
-import { expectSavedAndSynced, field, openHousehold } from './support/household';
+import { expectSavedAndSynced, field, openHousehold, typeDaughter } from './support/household';
 import { inspect } from './support/inspect';
 import { renewWithCash } from './support/renewal';
 
@@ -44,6 +44,12 @@ async function openRenewal(page: Page, { householdNumber }: SeededHousehold): Pr
 async function expectProposed(page: Page, { id }: SeededHousehold, receipt: string): Promise<void> {
   await page.goto(`/app/household/${id}/renew`);
   await expect(button(page, `Renew and record 250 ETB · receipt ${receipt}`)).toBeVisible();
+}
+
+async function setWindow(page: Page, server: TestServer, status: string): Promise<void> {
+  await changePeriod(server, server.period.id, { status });
+  await syncNow(page);
+  await openTab(page, 'Home');
 }
 
 /** Two families that are due, and a book whose last receipt is R-0012. Ends in the first one's renewal. */
@@ -188,12 +194,7 @@ for (const [answer, proposed] of [
     const [, next] = await startRenewal(page, server);
     await field(page, /Receipt/).fill('R-0013');
     await restart(page);
-    const setWindow = async (status: string): Promise<void> => {
-      await changePeriod(server, server.period.id, { status });
-      await syncNow(page);
-      await openTab(page, 'Home');
-    };
-    await setWindow('closed');
+    await setWindow(page, server, 'closed');
     const notice = shown(page, /window closed.*receipt R-0013, give it back.*250 ETB/);
     for (const last of ['Cancel', answer]) {
       await expect(notice).toBeVisible();
@@ -204,8 +205,109 @@ for (const [answer, proposed] of [
       await button(page, last).click();
     }
     await expect(notice).toBeHidden();
-    await setWindow('open');
+    await setWindow(page, server, 'open');
     await expect(shown(page, 'not finished')).toBeHidden();
     await expectProposed(page, next, proposed);
   });
 }
+
+test('a proposed receipt whose cash was given back is not proposed again', async ({
+  page,
+  server,
+}) => {
+  const [, next] = await startRenewal(page, server);
+  await field(page, /Amount/).fill('100');
+  await expect(button(page, 'Renew and record 100 ETB · receipt R-0013')).toBeVisible();
+  await restart(page);
+  await setWindow(page, server, 'closed');
+  await button(page, 'Discard').click();
+  await button(page, 'Given back to the family').click();
+  await setWindow(page, server, 'open');
+  await expectProposed(page, next, 'R-0014');
+});
+
+async function discardForm(page: Page): Promise<void> {
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+}
+
+/** Offline, saves a renewal with this amount on R-0013, and opens its correction. */
+async function correctRenewal(page: Page, server: TestServer, amount: string): Promise<void> {
+  await startRenewal(page, server);
+  await goOffline(page);
+  await field(page, /Amount/).fill(amount);
+  await button(page, amount === '0' ? /^Renew / : /^Renew and record.*R-0013/).click();
+  await expect(page.getByTestId('household-hero')).toContainText('Not synced yet');
+  await restart(page);
+  await openTab(page, 'Sync');
+  await button(page, /Almaz Tesfaye.*Renewal/).click();
+  await button(page, /^Edit/).click();
+}
+
+test('discarding a new member’s form asks what became of its cash', async ({ page, server }) => {
+  const { householdNumber } = await seedHousehold(server, { dependents: [{}, {}, {}, {}] });
+  await signIn(page);
+  await openHousehold(page, householdNumber);
+  await button(page, /Add dependent/).click();
+  await typeDaughter(page, 'Meron Kebede');
+  await field(page, /Receipt/).fill('R-0013');
+  await discardForm(page);
+  await expect(page.getByRole('dialog')).toContainText('What became of the 50 ETB?');
+  await button(page, 'Keep the payment').click();
+  await expect(field(page, /Receipt/)).toHaveValue('R-0013');
+});
+
+test('discarding a correction asks about cash that it added', async ({ page, server }) => {
+  await correctRenewal(page, server, '0');
+  await field(page, /Amount/).fill('250');
+  await field(page, /Receipt/).fill('R-0013');
+  await discardForm(page);
+  await expect(page.getByRole('dialog')).toContainText('What became of the 250 ETB?');
+});
+
+test('discarding a correction leaves the cash that is in the book', async ({ page, server }) => {
+  await correctRenewal(page, server, '250');
+  await field(page, /Receipt/).fill('R-0014');
+  await discardForm(page);
+  await expect(button(page, /Almaz Tesfaye.*Renewal/)).toBeVisible();
+  await goOnline(page);
+  await expect
+    .poll(() => payments(server))
+    .toContainEqual({ receiptNumber: 'R-0013', amount: 250_00 });
+});
+
+test('signing out does not call a payment unfinished once it has synced', async ({
+  page,
+  server,
+}) => {
+  await correctRenewal(page, server, '250');
+  await field(page, /Receipt/).fill('R-0014');
+  await restart(page);
+  await goOnline(page);
+  await openTab(page, 'Sync');
+  await expect(shown(page, 'Everything is sent')).toBeVisible();
+  await openTab(page, 'Settings');
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect(page.getByRole('dialog')).not.toContainText('not finished');
+});
+
+test('a form that opens on a draft says that its receipt is not recorded yet', async ({
+  page,
+  server,
+}) => {
+  const { householdNumber } = await seedHousehold(server, { amount: '0.00' });
+  await signIn(page);
+  const openPayment = async (): Promise<void> => {
+    await openHousehold(page, householdNumber);
+    await button(page, /^Record payment/).click();
+  };
+  await openPayment();
+  await field(page, /Receipt/).fill('R-0200');
+  await expect(shown(page, 'not finished')).toBeHidden();
+  await restart(page);
+  await openPayment();
+  await expect(field(page, /Receipt/)).toHaveValue('R-0200');
+  await expect(shown(page, 'A payment is not finished')).toBeVisible();
+  await expect(shown(page, 'Receipt R-0200')).toBeVisible();
+});
