@@ -103,17 +103,17 @@ test('a long list loads as it is scrolled, and a search follows what a sync brin
 });
 
 for (const height of [560, 740, 1400]) {
-  test(`on a screen ${height} high, scrolling shows every household once, evenly spaced`, async ({
+  test(`in a window made ${height} high, scrolling shows every household once, evenly spaced`, async ({
     page,
     server,
   }) => {
-    await page.setViewportSize({ width: 360, height });
     const numbers = [];
     for (let family = 0; family < 40; family++)
       numbers.push((await seedHousehold(server)).householdNumber);
     await signIn(page);
     await openTab(page, 'Find');
     await expect(shown(page, 'Households: 40')).toBeVisible();
+    await page.setViewportSize({ width: 360, height });
     const rows = page.getByTestId('household-row');
     await rows.first().hover();
 

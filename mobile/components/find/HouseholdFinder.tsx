@@ -4,9 +4,9 @@ import type { TextInput } from 'react-native';
 import { Column } from '@/components/layout';
 import { IconButton, TextField } from '@/components/ui';
 import { useHouseholdSearch } from '@/hooks/household/useHouseholdSearch';
+import { useRowsInSight } from '@/hooks/household/useRowsInSight';
 import { useWorkLists } from '@/hooks/household/useWorkLists';
 import { useWording } from '@/hooks/useWording';
-import { ROWS_IN_SIGHT } from './HouseholdList';
 import { SearchResults } from './SearchResults';
 import { WorkListPicker } from './WorkListPicker';
 
@@ -14,7 +14,8 @@ import { WorkListPicker } from './WorkListPicker';
 export function HouseholdFinder(): ReactElement {
   const { t } = useWording();
   const work = useWorkLists();
-  const search = useHouseholdSearch(work.filter, ROWS_IN_SIGHT);
+  const inSight = useRowsInSight();
+  const search = useHouseholdSearch(work.filter, inSight);
   const { found, searchFor } = search;
 
   // A tab stays mounted, so autoFocus would serve the first family only.
@@ -51,7 +52,7 @@ export function HouseholdFinder(): ReactElement {
         />
         <WorkListPicker work={work} />
       </Column>
-      <SearchResults search={search} work={work} />
+      <SearchResults search={search} work={work} inSight={inSight} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { Household, Member } from '@cbhi/domain';
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Dimensions, StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { LongList } from '@/platform/LongList';
 import type { Found } from '@/services/queries/search';
@@ -14,23 +14,13 @@ interface Match {
 
 interface HouseholdListProps {
   found: Found;
+  /** How many households fill the screen. */
+  inSight: number;
   /** The list returns to its top when this changes. */
   question: string;
   header: ReactNode;
   onMore: () => void;
 }
-
-// The least that a row takes of the screen's height, and that the fields and bars around the rows take.
-const ROW_HEIGHT = 105;
-const HEIGHT_AROUND_ROWS = 320;
-const FEWEST_ROWS = 3;
-const { width, height } = Dimensions.get('screen');
-
-/** Enough to fill the list, whichever way the screen is turned. */
-export const ROWS_IN_SIGHT = Math.max(
-  FEWEST_ROWS,
-  Math.ceil((Math.max(width, height) - HEIGHT_AROUND_ROWS) / ROW_HEIGHT),
-);
 
 const NONE: Match[] = [];
 const FROM_THE_TOP = { disabled: true };
@@ -55,12 +45,13 @@ function renderMatch({ item }: ListRenderItemInfo<Match>): ReactElement {
  */
 export function HouseholdList({
   found: { households, matched, total },
+  inSight,
   question,
   header,
   onMore,
 }: HouseholdListProps): ReactElement {
   const matches = households.map((household) => ({ household, matched: matched[household.id] }));
-  const others = matches.length > ROWS_IN_SIGHT ? matches.slice(ROWS_IN_SIGHT) : NONE;
+  const others = matches.length > inSight ? matches.slice(inSight) : NONE;
   const list = useRef<FlashListRef<Match>>(null);
   const scrolled = useRef(false);
   useEffect(() => {
@@ -77,7 +68,7 @@ export function HouseholdList({
   const top = (
     <>
       {header}
-      {matches.slice(0, ROWS_IN_SIGHT).map((match, place) => (
+      {matches.slice(0, inSight).map((match, place) => (
         <HouseholdRow key={place} {...match} />
       ))}
     </>

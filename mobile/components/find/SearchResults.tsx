@@ -64,9 +64,11 @@ function NothingFound({ typed, work }: { typed: string; work: WorkLists }): Reac
 export function SearchResults({
   search,
   work,
+  inSight,
 }: {
   search: HouseholdSearch;
   work: WorkLists;
+  inSight: number;
 }): ReactElement {
   const { t } = useWording();
   const { found, error, incomplete, retry, loadMore } = search;
@@ -90,6 +92,7 @@ export function SearchResults({
   return (
     <HouseholdList
       found={found}
+      inSight={inSight}
       question={JSON.stringify([typed, notRenewedIn, owingOn, village])}
       header={header}
       onMore={loadMore}
