@@ -7,7 +7,7 @@ import { space } from '@/constants/theme';
 import { useWording } from '@/hooks/useWording';
 import { bookLines, type BookLine } from './bookLines';
 
-const LINES_IN_SIGHT = 4;
+const LINES_IN_SIGHT = 3;
 const SCREENS_DRAWN = 5;
 
 interface CashListProps {
