@@ -126,7 +126,9 @@ for (const height of [560, 740, 1400]) {
       )
         .filter(({ top, bottom }) => bottom > 0 && top < height)
         .sort((a, b) => a.top - b.top);
-      const gaps = inSight.slice(1).map(({ top }, place) => Math.round(top - inSight[place].bottom));
+      const gaps = inSight
+        .slice(1)
+        .map(({ top }, place) => Math.round(top - inSight[place].bottom));
       expect(new Set(gaps)).toEqual(new Set([10]));
       expect(new Set(inSight.map(({ text }) => text)).size).toBe(inSight.length);
       for (const { text } of inSight) seen.add(text.match(/H-\d+/)[0]);

@@ -13,12 +13,7 @@ export default function CashEntryScreen(): ReactElement {
   const wording = useWording();
   const { t, format } = wording;
   const { id } = useLocalSearchParams<{ id: string }>();
-  const {
-    data: view,
-    isPending,
-    error,
-    refetch,
-  } = useDeviceQuery(viewCashEntry, [id]);
+  const { data: view, isPending, error, refetch } = useDeviceQuery(viewCashEntry, [id]);
   if (isPending) return <LoadingPage />;
   return (
     <Page top={<TopRow back />}>

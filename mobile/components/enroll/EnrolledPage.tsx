@@ -21,12 +21,13 @@ export function EnrolledPage({ saved }: { saved: Household }): ReactElement {
       top={<TopRow back={() => router.dismissTo('/')} backLabel={t('common.done')} />}
       footer={
         openPeriod && (
-<FurtherDown>
-          <Button
-            icon="add"
-            label={t('enroll.nextHousehold')}
-            onPress={() => router.replace('/enroll')}
-          /></FurtherDown>
+          <FurtherDown>
+            <Button
+              icon="add"
+              label={t('enroll.nextHousehold')}
+              onPress={() => router.replace('/enroll')}
+            />
+          </FurtherDown>
         )
       }
     >

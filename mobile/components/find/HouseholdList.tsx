@@ -75,19 +75,17 @@ export function HouseholdList({
   );
   return (
     <TopOfList value={top}>
-      
-        <LongList
-          ref={list}
-          data={others}
-          renderItem={renderMatch}
-          maintainVisibleContentPosition={FROM_THE_TOP}
-          keyboardShouldPersistTaps="handled"
-          showsVerticalScrollIndicator={false}
-          onScroll={onScroll}
-          ListHeaderComponent={Top}
-          ListFooterComponent={total > households.length ? RoomToScroll : null}
-        />
-      
+      <LongList
+        ref={list}
+        data={others}
+        renderItem={renderMatch}
+        maintainVisibleContentPosition={FROM_THE_TOP}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        onScroll={onScroll}
+        ListHeaderComponent={Top}
+        ListFooterComponent={total > households.length ? RoomToScroll : null}
+      />
     </TopOfList>
   );
 }

@@ -12,8 +12,7 @@ export function IndigentListRow(): ReactElement | null {
   const [open, setOpen] = useState(false);
   const periodId = useWorkspace().openPeriod?.id ?? '';
   const kebeleId = useKebele()?.id ?? '';
-  const families =
-    useDeviceQuery(readIndigentList, [periodId, kebeleId]).data ?? [];
+  const families = useDeviceQuery(readIndigentList, [periodId, kebeleId]).data ?? [];
   const waiting = useWaitingText(families);
   if (families.length === 0) return null;
   return (

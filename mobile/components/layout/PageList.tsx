@@ -10,14 +10,12 @@ export function PageList<Item>(props: FlashListProps<Item>): ReactElement {
   // The rows in sight are shown first, and those beyond the edge follow.
   const drawDistance = useDeferredValue(props.data?.length ? DRAW_DISTANCE : 0, 0);
   return (
-    
-      <LongList
-        drawDistance={drawDistance}
-        // New rows arrive at the top, where they must be seen and not scrolled past.
-        maintainVisibleContentPosition={{ disabled: true }}
-        {...LIST_LOOK}
-        {...props}
-      />
-    
+    <LongList
+      drawDistance={drawDistance}
+      // New rows arrive at the top, where they must be seen and not scrolled past.
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...LIST_LOOK}
+      {...props}
+    />
   );
 }

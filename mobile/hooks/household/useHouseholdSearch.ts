@@ -32,7 +32,10 @@ export interface HouseholdSearch {
  * This does not use `useDeviceQuery`, which would draw each keystroke twice: for the new text, and
  * for its answer. That is a quarter more work, and a keystroke has only 50 ms.
  */
-export function useHouseholdSearch({ list, village }: HouseholdFilter, firstPage: number): HouseholdSearch {
+export function useHouseholdSearch(
+  { list, village }: HouseholdFilter,
+  firstPage: number,
+): HouseholdSearch {
   const device = useDevice();
   const { kebeles, pulls, loaded, openPeriod, today } = useWorkspace();
   const notRenewedIn = list === 'notRenewed' ? openPeriod?.id : undefined;

@@ -17,11 +17,7 @@ export function useWorkLists(): WorkLists {
   const { openPeriod, today } = useWorkspace();
   const kebeleId = useKebele()?.id ?? '';
   const [chosen, choose] = useState<HouseholdFilter>({ list: 'all' });
-  const counted = useDeviceQuery(countByVillage, [
-    kebeleId,
-    openPeriod?.id,
-    today,
-  ]).data;
+  const counted = useDeviceQuery(countByVillage, [kebeleId, openPeriod?.id, today]).data;
   const villages = counted ?? [];
   const lists: WorkList[] = openPeriod ? ['all', 'notRenewed', 'owing'] : ['all', 'owing'];
 

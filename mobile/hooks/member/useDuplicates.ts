@@ -31,11 +31,7 @@ function useCheck(kebeleId: string): (member: CheckedMember) => DeviceQuery<Dupl
   const enabled = useIsFocused();
   return (member) => {
     const people = comparablePeople([member]);
-    const check = deviceQuery(device, findPossibleDuplicates, [
-      kebeleId,
-      people,
-      today,
-    ]);
+    const check = deviceQuery(device, findPossibleDuplicates, [kebeleId, people, today]);
     return { ...check, enabled, staleTime: Infinity, select: fewest };
   };
 }
