@@ -21,6 +21,8 @@ const folder = mkdtempSync(join(tmpdir(), 'cbhi-phone-'));
 const keychain = new Map();
 let serverUrl, authorization;
 
+vi.stubGlobal('requestAnimationFrame', setTimeout);
+vi.stubGlobal('cancelAnimationFrame', clearTimeout);
 vi.mock('expo-crypto', () => ({ randomUUID: () => randomUUID() }));
 vi.mock('@/platform/database', () => ({
   openUserDatabase: async (userId) => openSqliteDriver(join(folder, userId)),
