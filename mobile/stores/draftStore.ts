@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { DraftMember, MemberForm } from '@/forms/memberForm';
 import { logError } from '@/platform/log';
 import { recoverPendingPhoto } from '@/platform/photos';
+import { abandonDraft } from '@/services/capture/spentReceipts';
 import { discardDraft, saveDraft } from '@/services/database/drafts';
 import type { Device } from '@/services/device';
 
@@ -111,7 +112,7 @@ export function createDraftStore<Draft extends WithCamera>(
     noteCamera: (cameraFor) => get().update({ cameraFor } as Partial<Draft>),
 
     async discard() {
-      await get().finish(() => discardDraft(device, name));
+      await get().finish(() => abandonDraft(device, name));
       await removePhotoFiles(device, photosOf(get().draft), rules.savedPhotos);
     },
 

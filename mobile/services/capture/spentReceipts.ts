@@ -1,5 +1,6 @@
 import type { Sql } from '../database/connection';
 import { readDeviceState, updateDeviceState } from '../database/deviceState';
+import { deleteDraft, loadDraft } from '../database/drafts';
 import type { Device } from '../device';
 
 const MOST_KEPT = 20;
@@ -14,4 +15,13 @@ export async function keepSpentReceipt(sql: Sql, receiptNumber: string | undefin
 
 export function noteSpentReceipt(device: Device, receiptNumber: string): Promise<void> {
   return device.db.write((sql) => keepSpentReceipt(sql, receiptNumber));
+}
+
+/** Discards a form that the officer gives up, having been told to give back any cash on it. */
+export async function abandonDraft(device: Device, name: string): Promise<void> {
+  const draft = await loadDraft<{ cash?: { receiptNumber: string } }>(device, name);
+  await device.db.write(async (sql) => {
+    await keepSpentReceipt(sql, draft?.cash?.receiptNumber);
+    await deleteDraft(sql, name);
+  });
 }
