@@ -46,6 +46,7 @@ for (const { language, palette } of LOOKS) {
     await page.getByRole('radio', { name: names.enrolled[2] }).click();
     await tour.see('life-pay');
     await tour.back();
+    await tour.press('household.discard');
     await button(page, t('restoreMember.named', { name: names.due[1] })).click();
     await expect(page.getByText(t('restoreMember.hint'))).toBeVisible();
     await expect(page.getByText(t('restoreMember.uncovers'))).toBeVisible();
